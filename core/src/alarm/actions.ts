@@ -1,0 +1,152 @@
+import { deviceFlags, type Flag } from '../flags';
+import { distanceM, FAR_FROM_PROPERTY_M, roundMetres, type LatLng } from '../geo';
+import {
+  ALARM_STATUSES,
+  type Alarm,
+  type AlarmAction,
+  type AlarmEvent,
+  type AlarmOutcome,
+} from '../records/alarm';
+import { Refusal } from '../refusal';
+import type { Instant } from '../time';
+import { ALARM_EVENT_LABELS } from './labels';
+import { findEvent, officerProgress, statusAfter, type Actor } from './progress';
+
+export type DatedAlarmAction = AlarmAction & { changeId: string; at: Instant };
+type Step = Extract<DatedAlarmAction, { name: 'status' }>;
+
+export interface AlarmContext {
+  actor: Actor;
+  property: LatLng | null;
+  /** What only the server knows, such as a shift that someone else ended. */
+  flags?: Flag[];
+}
+
+const append = (alarm: Alarm, event: AlarmEvent): Alarm => ({
+  ...alarm,
+  timeline: [...alarm.timeline, event],
+});
+
+function close(alarm: Alarm, event: AlarmEvent, outcome: AlarmOutcome): Alarm {
+  return {
+    ...append(alarm, { ...event, outcome }),
+    status: 'cleared',
+    outcome,
+    statusTimes: { ...alarm.statusTimes, cleared: event.at },
+  };
+}
+
+function clearing(step: Step): { outcome: AlarmOutcome; note: string } {
+  if (!step.outcome) throw new Refusal('outcome_required', 'Choose an outcome to clear the alarm.');
+  if (!step.narrative) {
+    throw new Refusal('narrative_required', 'Describe what you found to clear the alarm.');
+  }
+  return { outcome: step.outcome, note: step.narrative };
+}
+
+function withPlace(event: AlarmEvent, step: Step, property: LatLng | null): AlarmEvent {
+  const { lat, lng, accuracyM } = step;
+  const flagged = (flag: Flag): Flag[] =>
+    step.status === 'on_scene' ? [...event.flags, flag] : event.flags;
+  if (lat === null || lng === null) return { ...event, flags: flagged('no_position') };
+  if (!property) return { ...event, lat, lng, accuracyM };
+  const distance = roundMetres(distanceM({ lat, lng }, property));
+  const flags = distance > FAR_FROM_PROPERTY_M ? flagged('far_from_property') : event.flags;
+  return { ...event, lat, lng, accuracyM, distanceM: distance, flags };
+}
+
+function takeStep(alarm: Alarm, step: Step, bare: AlarmEvent, property: LatLng | null): Alarm {
+  const progress = officerProgress(alarm);
+  const next = statusAfter(progress);
+  if (step.status === progress) return alarm;
+  if (step.status !== next) {
+    const backward = ALARM_STATUSES.indexOf(step.status) < ALARM_STATUSES.indexOf(progress);
+    // The same step from a second phone, delivered late, is a repeat and not a step back.
+    const following = statusAfter(step.status);
+    if (backward && following && step.at < (findEvent(alarm, following)?.at ?? '')) return alarm;
+    throw new Refusal(
+      'invalid_transition',
+      backward || !next
+        ? `The alarm is already at ${ALARM_EVENT_LABELS[progress]} and cannot go back.`
+        : `Steps cannot be skipped. The next step is ${ALARM_EVENT_LABELS[next]}.`,
+    );
+  }
+
+  const cleared = next === 'cleared' ? clearing(step) : null;
+  const event = {
+    ...withPlace(bare, step, property),
+    ...(cleared && { ...cleared, policeReference: step.policeReference }),
+  };
+  const statusTimes = { [next]: step.at, ...alarm.statusTimes };
+  const closedAt = alarm.statusTimes.cleared;
+  if (closedAt) {
+    const late = append(alarm, { ...event, flags: [...event.flags, 'after_stand_down'] });
+    return step.at <= closedAt ? { ...late, statusTimes } : late;
+  }
+  return cleared
+    ? close(alarm, event, cleared.outcome)
+    : { ...append(alarm, event), status: next, statusTimes };
+}
+
+/**
+ * The alarm after an action, or the same object if the action changes nothing. The server runs it to
+ * decide, and the phone to show unsent actions on top of the server's copy.
+ */
+export function applyAlarmAction(
+  alarm: Alarm,
+  action: DatedAlarmAction,
+  { actor, property, flags = [] }: AlarmContext,
+): Alarm {
+  const assignee = alarm.assignedTo === actor.id;
+  const supervisor = actor.role === 'supervisor';
+  const event = (type: AlarmEvent['type'], details?: Partial<AlarmEvent>): AlarmEvent => ({
+    id: action.changeId,
+    type,
+    at: action.at,
+    by: actor.id,
+    byName: actor.displayName,
+    clockOffsetMs: action.clockOffsetMs,
+    flags: [...deviceFlags(action), ...flags],
+    ...details,
+  });
+
+  const officersOwn = ['status', 'received', 'decline'].includes(action.name);
+  const standsDown = supervisor && action.name === 'status' && action.status === 'cleared';
+  if (officersOwn && !assignee && !standsDown) {
+    throw new Refusal('forbidden', 'Only the officer that the alarm is assigned to can do this.');
+  }
+  if (!officersOwn && !supervisor) throw new Refusal('forbidden', 'Only a supervisor can do this.');
+  if (alarm.timeline.some(({ id }) => id === action.changeId)) return alarm;
+
+  const open = alarm.status !== 'cleared';
+  switch (action.name) {
+    case 'status': {
+      if (assignee) return takeStep(alarm, action, event(action.status), property);
+      const { outcome, note } = clearing(action);
+      return open ? close(alarm, event('stood_down', { note }), outcome) : alarm;
+    }
+    case 'received':
+      return findEvent(alarm, 'received') ? alarm : append(alarm, event('received'));
+    case 'decline':
+      return append(alarm, event('declined', { note: action.reason }));
+    case 'respond':
+      return open ? append(alarm, event('responded', { concern: action.concern })) : alarm;
+    case 'stand-down':
+      return open
+        ? close(alarm, event('stood_down', { note: action.reason }), action.outcome)
+        : alarm;
+    case 'reassign':
+      if (!open) throw new Refusal('invalid_transition', 'This alarm has already been cleared.');
+      return {
+        ...close(alarm, event('reassigned', { note: action.reason }), 'other'),
+        reassignedTo: action.newAlarmId ?? action.changeId,
+      };
+  }
+}
+
+/** Notes on an open alarm that its officer's shift or sign-in ended. */
+export function leaveBehind(alarm: Alarm, officer: Actor, id: string, at: Instant): Alarm {
+  if (alarm.status === 'cleared' || alarm.timeline.at(-1)?.type === 'left_behind') return alarm;
+  const { id: by, displayName: byName } = officer;
+  return append(alarm, { id, type: 'left_behind', at, by, byName, flags: [] });
+}

@@ -1,0 +1,33 @@
+import { MINUTE } from './time';
+
+/** Doubts about a record. It is kept whole, and everyone who reads it sees these. */
+export const FLAG_LABELS = {
+  mock_location: 'Simulated location',
+  wrong_clock: "Phone's clock was wrong",
+  out_of_range: 'Out of range, not counted',
+  poor_accuracy: 'Position too uncertain, not counted',
+  checkpoint_moved: 'Checkpoint has moved since',
+  route_changed: 'Checkpoints were changed meanwhile',
+  reassigned: 'Had been moved to another officer',
+  withdrawn: 'Had been withdrawn',
+  after_stand_down: 'Arrived after the stand-down',
+  shift_ended: 'Shift had been ended by someone else',
+  property_retired: 'Property had been retired',
+  far_from_property: 'Far from the property',
+  no_position: 'No position recorded',
+  typed_time: 'Time typed in',
+} as const;
+export type Flag = keyof typeof FLAG_LABELS;
+
+export const CLOCK_TOLERANCE_MS = 2 * MINUTE;
+
+/** The flags that follow from what the phone said about itself. */
+export function deviceFlags(event: {
+  mocked?: boolean | null;
+  clockOffsetMs?: number | null;
+}): Flag[] {
+  const flags: Flag[] = [];
+  if (event.mocked) flags.push('mock_location');
+  if (Math.abs(event.clockOffsetMs ?? 0) > CLOCK_TOLERANCE_MS) flags.push('wrong_clock');
+  return flags;
+}

@@ -1,0 +1,62 @@
+import {
+  runInput,
+  type Assignment,
+  type AssignmentInput,
+  type Run,
+  type Scan,
+  type ScanTally,
+} from '../records/patrol';
+import type { Instant } from '../time';
+
+export const unstartedRun = (): Run => runInput.parse({});
+
+export const newAssignment = (id: string, plan: AssignmentInput, now: Instant): Assignment => ({
+  id,
+  ...plan,
+  ...unstartedRun(),
+  status: 'assigned',
+  tally: { scanned: 0, allScannedAt: null },
+  flags: [],
+  createdAt: now,
+  updatedAt: '',
+});
+
+/** Adds what an officer did to what is known. Facts are only ever added, so repeats are harmless. */
+export function mergeRun(known: Run, news: Partial<Run>): Run {
+  const finish = known.completedAt ? known : news;
+  const skipIds = new Set(known.skips.map((skip) => skip.id));
+  const [startedAt = null] = [known.startedAt, news.startedAt].filter(Boolean).sort();
+  return {
+    shiftId: known.shiftId ?? news.shiftId ?? null,
+    startedAt,
+    checkpointIds: known.checkpointIds ?? news.checkpointIds ?? null,
+    skips: [...known.skips, ...(news.skips ?? []).filter((skip) => !skipIds.has(skip.id))],
+    completedAt: finish.completedAt ?? null,
+    finishReason: finish.completedAt ? (finish.finishReason ?? null) : null,
+    clockOffsetMs: known.clockOffsetMs ?? news.clockOffsetMs ?? null,
+  };
+}
+
+/** The earliest counted scan of each checkpoint by the patrol's own officer. */
+export function countedScans(officerId: string, scans: Scan[]): Map<string, Scan> {
+  const first = new Map<string, Scan>();
+  for (const scan of scans) {
+    if (!scan.counted || scan.userId !== officerId) continue;
+    const earlier = first.get(scan.checkpointId);
+    if (!earlier || scan.scannedAt < earlier.scannedAt) first.set(scan.checkpointId, scan);
+  }
+  return first;
+}
+
+export function tallyScans(
+  patrol: Pick<Assignment, 'officerId' | 'checkpointIds'>,
+  scans: Scan[],
+): ScanTally {
+  const counted = countedScans(patrol.officerId, scans);
+  const route = patrol.checkpointIds ?? [];
+  const times = route.flatMap((id) => counted.get(id)?.scannedAt ?? []).sort();
+  return {
+    scanned: times.length,
+    allScannedAt: times.length === route.length ? (times.at(-1) ?? null) : null,
+  };
+}

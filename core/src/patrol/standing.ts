@@ -1,0 +1,51 @@
+import type { Assignment, PatrolStatus, ScanTally } from '../records/patrol';
+import { HOUR, toInstant } from '../time';
+
+export type PatrolPhase =
+  'due' | 'running' | 'completed' | 'ended_early' | 'late' | 'missed' | 'withdrawn';
+
+export interface PatrolStanding {
+  status: PatrolStatus;
+  phase: PatrolPhase;
+  /** The phase in words, with what the status alone would hide: "Ended early, 4 of 6". */
+  label: string;
+  startedEarly: boolean;
+}
+
+/** A run that nobody finished stops being open work this long after its window. */
+export const ABANDONED_AFTER_MS = 12 * HOUR;
+
+/** When an unfinished patrol stops being open work; null if it is finished or withdrawn. */
+export function openUntil(patrol: Assignment): number | null {
+  if (patrol.completedAt || (patrol.withdrawn && !patrol.startedAt)) return null;
+  const due = Date.parse(patrol.dueTo);
+  return patrol.startedAt ? Math.max(due, Date.parse(patrol.startedAt)) + ABANDONED_AFTER_MS : due;
+}
+
+/** A patrol's status follows from facts and their own times, never from when they arrived. */
+export function patrolStanding(patrol: Assignment, tally: ScanTally, now: number): PatrolStanding {
+  const overdue = toInstant(now) >= patrol.dueTo;
+  const count = `${tally.scanned} of ${patrol.checkpointIds?.length ?? 0}`;
+  const standing = (status: PatrolStatus, phase: PatrolPhase, label: string): PatrolStanding => ({
+    status,
+    phase,
+    label,
+    startedEarly: patrol.startedAt !== null && patrol.startedAt < patrol.dueFrom,
+  });
+
+  if (tally.allScannedAt) {
+    return tally.allScannedAt <= patrol.dueTo
+      ? standing('completed', 'completed', 'Completed')
+      : standing('missed', 'late', 'Finished late');
+  }
+  if (!patrol.startedAt) {
+    if (patrol.withdrawn) return standing('assigned', 'withdrawn', 'Withdrawn');
+    return overdue ? standing('missed', 'missed', 'Missed') : standing('assigned', 'due', 'Due');
+  }
+  const status = overdue ? 'missed' : 'in_progress';
+  if (patrol.completedAt) return standing(status, 'ended_early', `Ended early, ${count}`);
+  if (!overdue) return standing(status, 'running', `Running, ${count}`);
+  return now < (openUntil(patrol) ?? 0)
+    ? standing(status, 'late', `Running late, ${count}`)
+    : standing(status, 'missed', `Missed, ${count}`);
+}

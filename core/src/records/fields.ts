@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { countCharacters } from '../text';
+import { toInstant, type Instant } from '../time';
+
+export const idField = z.guid('Give a UUID.').toLowerCase();
+export const chosenId = (what: string): z.ZodGUID => z.guid(`Choose ${what}.`).toLowerCase();
+
+export const instantField = z.iso
+  .datetime({ offset: true, abort: true, error: 'Give a date and time, with its zone.' })
+  .refine((text) => text >= '1971' && text < '2200', 'Give a year from 1971 to 2199.')
+  .overwrite((text) => toInstant(Date.parse(text)));
+
+const between = (min: number, max: number, message: string): z.ZodNumber =>
+  z.number(message).min(min, message).max(max, message);
+
+export const latField = between(-90, 90, 'Latitude must be a number from -90 to 90.');
+export const lngField = between(-180, 180, 'Longitude must be a number from -180 to 180.');
+export const radiusField = between(
+  LIMITS.minRadiusM,
+  LIMITS.maxRadiusM,
+  `Radius must be from ${LIMITS.minRadiusM} to ${LIMITS.maxRadiusM} m.`,
+).int('Radius must be a whole number of metres.');
+
+/** Text kept exactly as typed. */
+export const boundedText = (max: number, missing: string = 'Give text.'): z.ZodString =>
+  z
+    .string(missing)
+    .refine(
+      (text) => text.length <= max || (text.length <= 2 * max && countCharacters(text) <= max),
+      `Use at most ${max} characters.`,
+    )
+    .meta({ maxLength: max });
+
+export const requiredText = (what: string, max: number = LIMITS.nameCharacters): z.ZodString =>
+  boundedText(max, `Enter ${what}.`).trim().min(1, `Enter ${what}.`);
+
+/** Absent and null mean the same. */
+export const orNull = <Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodDefault<z.ZodNullable<Schema>> => schema.nullable().default(null);
+
+/** Blank text is no text. */
+export const optionalText = (
+  max: number = LIMITS.noteCharacters,
+): z.ZodDefault<z.ZodNullable<z.ZodString>> =>
+  orNull(boundedText(max)).overwrite((text) => text?.trim() || null);
+
+export const photoIdsField = z
+  .array(idField)
+  .overwrite((ids) => [...new Set(ids)])
+  .max(LIMITS.photosPerParent, `Attach at most ${LIMITS.photosPerParent} photos.`);
+
+/**
+ * The server's clock minus the device's when the event happened. Event times are already corrected
+ * by it, so the device's own reading is the event time minus this.
+ */
+export const clockOffsetField = orNull(z.int());
+
+/** Where the phone was, for events that do not depend on it. */
+export const whereaboutsFields = {
+  lat: orNull(latField),
+  lng: orNull(lngField),
+  accuracyM: orNull(z.number()),
+  mocked: orNull(z.boolean()),
+};
+
+export interface Stored {
+  id: string;
+  /** Issued by the server alone. Empty on a phone until the server has the record. */
+  updatedAt: Instant;
+}

@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import type { Flag } from '../flags';
+import { LIMITS } from '../limits';
+import type { Instant } from '../time';
+import {
+  chosenId,
+  clockOffsetField,
+  idField,
+  instantField,
+  latField,
+  lngField,
+  optionalText,
+  orNull,
+  photoIdsField,
+  radiusField,
+  requiredText,
+  whereaboutsFields,
+  type Stored,
+} from './fields';
+
+/** What a supervisor decides about a patrol. */
+export const assignmentInput = z
+  .object({
+    propertyId: chosenId('a property'),
+    officerId: chosenId('an officer'),
+    dueFrom: instantField,
+    dueTo: instantField,
+    withdrawn: z.boolean().default(false),
+  })
+  .refine(({ dueFrom, dueTo }) => dueTo > dueFrom, {
+    path: ['dueTo'],
+    error: 'The window must end after it starts.',
+  });
+export type AssignmentInput = z.output<typeof assignmentInput>;
+
+/** "Can't check in here": an account of a checkpoint that was not scanned. */
+export const skipInput = z.object({
+  id: idField,
+  checkpointId: idField,
+  at: instantField,
+  reason: requiredText('a reason', LIMITS.noteCharacters),
+  photoIds: photoIdsField.default([]),
+  clockOffsetMs: clockOffsetField,
+  ...whereaboutsFields,
+});
+export type Skip = z.output<typeof skipInput>;
+
+/** What the officer records about a patrol, besides its scans. */
+export const runInput = z.object({
+  shiftId: orNull(idField),
+  startedAt: orNull(instantField),
+  /** The route when the run started, in order. */
+  checkpointIds: orNull(z.array(idField).max(LIMITS.checkpointsPerProperty)),
+  skips: z.array(skipInput).max(LIMITS.checkpointsPerProperty).default([]),
+  /** When the officer finished, whether or not every checkpoint was scanned. */
+  completedAt: orNull(instantField),
+  finishReason: optionalText(),
+  clockOffsetMs: clockOffsetField,
+});
+export type Run = z.output<typeof runInput>;
+
+export interface ScanTally {
+  /** Checkpoints of the route that have a counted scan. */
+  scanned: number;
+  /** When the last of them was first scanned, once all are. */
+  allScannedAt: Instant | null;
+}
+
+export type PatrolStatus = 'assigned' | 'in_progress' | 'completed' | 'missed';
+
+export interface Assignment extends Stored, AssignmentInput, Run {
+  status: PatrolStatus;
+  /** Of the scans that the server holds. */
+  tally: ScanTally;
+  flags: Flag[];
+  createdAt: Instant;
+  /** Supervisors only: who had this patrol before it was moved, and what they still walked of it. */
+  earlierRuns?: (Run & { officerId: string })[];
+}
+
+export const scanInput = z.object({
+  assignmentId: idField,
+  checkpointId: idField,
+  shiftId: orNull(idField),
+  scannedAt: instantField,
+  lat: latField,
+  lng: lngField,
+  accuracyM: orNull(z.number()),
+  mocked: orNull(z.boolean()),
+  /** The checkpoint as the phone knew it. */
+  checkedAgainst: orNull(z.object({ lat: latField, lng: lngField, radiusM: radiusField })),
+  clockOffsetMs: clockOffsetField,
+  note: optionalText(),
+  photoIds: photoIdsField.default([]),
+});
+export type ScanInput = z.output<typeof scanInput>;
+
+export interface Scan extends Stored, ScanInput {
+  userId: string;
+  /** Recomputed by the server. */
+  distanceM: number;
+  counted: boolean;
+  flags: Flag[];
+}

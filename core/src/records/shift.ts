@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import type { Flag } from '../flags';
+import type { Instant } from '../time';
+import {
+  clockOffsetField,
+  idField,
+  instantField,
+  latField,
+  lngField,
+  orNull,
+  type Stored,
+} from './fields';
+
+export const shiftInput = z
+  .object({
+    userId: idField,
+    startedAt: instantField,
+    endedAt: orNull(instantField),
+    clockOffsetMs: clockOffsetField,
+  })
+  .refine(({ startedAt, endedAt }) => !endedAt || endedAt >= startedAt, {
+    path: ['endedAt'],
+    error: 'A shift cannot end before it starts.',
+  });
+export type ShiftInput = z.output<typeof shiftInput>;
+
+export interface Shift extends Stored, ShiftInput {
+  status: 'active' | 'ended';
+  /** What ended it. Work that arrives late is kept unless the officer ended the shift before it. */
+  endCause: 'officer' | 'supervisor' | 'newer_shift' | null;
+  flags: Flag[];
+}
+
+export const pointInput = z.object({
+  id: idField,
+  shiftId: idField,
+  userId: idField,
+  lat: latField,
+  lng: lngField,
+  accuracyM: orNull(z.number()),
+  recordedAt: instantField,
+  mocked: z.boolean().nullish(),
+  clockOffsetMs: z.int().nullish(),
+});
+
+export interface LocationPoint extends z.output<typeof pointInput> {
+  /** Set by the server on a point whose accuracy is unknown or worse than 50 m. */
+  flagged?: boolean;
+}
+
+/** The same fix always gets the same id, however often the device delivers it. */
+export const pointId = (shiftId: string, deviceTimestamp: number): string =>
+  shiftId.slice(0, 24) + Math.round(deviceTimestamp).toString(16).padStart(12, '0');
+
+/** An officer on duty. The fix's fields are null until the first one arrives. */
+export interface OfficerPosition {
+  userId: string;
+  shiftId: string;
+  lat: number | null;
+  lng: number | null;
+  accuracyM: number | null;
+  mocked: boolean | null;
+  recordedAt: Instant | null;
+  lastContactAt: Instant | null;
+}

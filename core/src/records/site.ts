@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import type { Instant } from '../time';
+import {
+  chosenId,
+  idField,
+  latField,
+  lngField,
+  optionalText,
+  radiusField,
+  requiredText,
+  type Stored,
+} from './fields';
+
+export const clientInput = z.object({
+  name: requiredText('a name'),
+  contactNote: optionalText(),
+  active: z.boolean().default(true),
+});
+export type ClientInput = z.output<typeof clientInput>;
+
+export interface Client extends Stored, Omit<ClientInput, 'contactNote'> {
+  /** Supervisors only. */
+  contactNote?: string | null;
+  createdAt: Instant;
+}
+
+export const propertyInput = z.object({
+  clientId: chosenId('a client'),
+  name: requiredText('a name'),
+  address: requiredText('an address', 500),
+  lat: latField,
+  lng: lngField,
+  accessNotes: optionalText(),
+  regularOfficerIds: z.array(idField).max(200, 'Name at most 200 officers.').default([]),
+  active: z.boolean().default(true),
+});
+export type PropertyInput = z.output<typeof propertyInput>;
+
+export interface Property extends Stored, Omit<PropertyInput, 'accessNotes' | 'regularOfficerIds'> {
+  /** Absent for an officer who has no unfinished work there and is not one of its regulars. */
+  accessNotes?: string | null;
+  /** Supervisors only. */
+  regularOfficerIds?: string[];
+}
+
+export const checkpointInput = z.object({
+  propertyId: chosenId('a property'),
+  label: requiredText('a label'),
+  lat: latField,
+  lng: lngField,
+  radiusM: radiusField,
+  order: z.int('Give the place in the route as a whole number.'),
+  instruction: optionalText(),
+  active: z.boolean().default(true),
+});
+export type CheckpointInput = z.output<typeof checkpointInput>;
+
+export interface Checkpoint extends Stored, CheckpointInput {
+  createdAt: Instant;
+}
+
+export const inRouteOrder = (a: Checkpoint, b: Checkpoint): number =>
+  a.order - b.order || (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1);

@@ -1,0 +1,96 @@
+import { v5 as uuidv5 } from 'uuid';
+import { findEvent } from '../alarm/progress';
+import type { Alarm } from '../records/alarm';
+import type { Assignment } from '../records/patrol';
+import {
+  reportInput,
+  type Report,
+  type ReportInput,
+  type ReportStatus,
+  type ReviewInput,
+} from '../records/report';
+import { Refusal } from '../refusal';
+import type { Instant } from '../time';
+
+export const REPORT_STATUS_LABELS: Record<ReportStatus, string> = {
+  draft: 'Draft',
+  submitted: 'Submitted',
+  approved: 'Approved',
+  returned: 'Returned',
+};
+
+/** A patrol report with no patrol behind it is only a note, and is always called so. */
+export function reportTypeLabel(report: Pick<Report, 'type' | 'assignmentId'>): string {
+  if (report.type === 'patrol') return report.assignmentId ? 'Patrol report' : 'Patrol note';
+  return { incident: 'Incident', service: 'Service', alarm: 'Alarm report' }[report.type];
+}
+
+export const isEditable = ({ status }: Pick<Report, 'status'>): boolean =>
+  status === 'draft' || status === 'returned';
+
+export const newReport = (id: string, content: ReportInput): Report => ({
+  id,
+  ...content,
+  number: null,
+  version: 0,
+  submittedAt: null,
+  reviewComment: null,
+  reviewedAt: null,
+  reviewedByName: null,
+  flags: [],
+  updatedAt: '',
+});
+
+const REPORT_NAMESPACE = '7d1c0b52-6f0e-4a57-9c3b-2e8f5a41d6b9';
+
+/** Phone and server derive the same id, so making the report twice makes one. */
+export const generatedReportId = (patrolOrAlarmId: string, authorId: string): string =>
+  uuidv5(`${patrolOrAlarmId}/${authorId}`, REPORT_NAMESPACE);
+
+export function draftPatrolReport(patrol: Assignment): Report {
+  const { id, officerId, propertyId, startedAt, dueFrom } = patrol;
+  const content = reportInput.parse({
+    type: 'patrol',
+    authorId: officerId,
+    propertyId,
+    assignmentId: id,
+    occurredAt: startedAt ?? dueFrom,
+  });
+  return newReport(generatedReportId(id, officerId), content);
+}
+
+export function draftAlarmReport(alarm: Alarm): Report {
+  const { id, assignedTo, propertyId, createdAt } = alarm;
+  const content = reportInput.parse({
+    type: 'alarm',
+    authorId: assignedTo,
+    propertyId,
+    alarmId: id,
+    narrative: findEvent(alarm, 'cleared')?.note ?? '',
+    occurredAt: createdAt,
+  });
+  return newReport(generatedReportId(id, assignedTo), content);
+}
+
+export function applyReview(
+  report: Report,
+  review: ReviewInput,
+  reviewerName: string,
+  at: Instant,
+): Report {
+  if (review.status === 'returned' && !review.reviewComment) {
+    throw new Refusal('comment_required', 'Say what needs changing to return the report.');
+  }
+  const stale =
+    (review.version ?? report.version) !== report.version ||
+    (review.baseUpdatedAt ?? report.updatedAt) !== report.updatedAt;
+  if (stale) throw new Refusal('conflict', 'The report has changed since you read it.');
+  if (report.status !== 'submitted') {
+    throw new Refusal(
+      'invalid_transition',
+      `Only a submitted report can be reviewed. This one is ${REPORT_STATUS_LABELS[report.status]}.`,
+    );
+  }
+  const { status, reviewComment } = review;
+  return { ...report, status, reviewComment, reviewedAt: at, reviewedByName: reviewerName };
+}

@@ -1,0 +1,40 @@
+/** Counts as people do for a limit: an emoji or a rare letter is one, not two. */
+export const countCharacters = (text: string): number => [...text].length;
+
+// The zero of each script whose digits phone keypads offer.
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];
+
+function westernDigit(digit: string): string {
+  const code = digit.charCodeAt(0);
+  const zero = ZEROS.find((first) => code >= first && code < first + 10);
+  return zero === undefined ? digit : String(code - zero);
+}
+
+/** Reads a typed number, with a decimal point or comma. NaN if it is no number. */
+export function parseDecimal(typed: string): number {
+  const plain = typed
+    .normalize('NFKC')
+    .replace(/[\u0660-\u1049]/g, westernDigit)
+    .replace(/[,\u066b]/, '.')
+    .replace(/[\u2212\u2013]/, '-')
+    .replace(/\s|°\s*$/g, '');
+  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
+}
+
+const fold = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+/** A test for text that holds every word of the query, whatever the case or accents. */
+export function searchFor(query: string): (text: string) => boolean {
+  const words = fold(query).split(/\s+/).filter(Boolean);
+  return (text) => {
+    const folded = fold(text);
+    return words.every((word) => folded.includes(word));
+  };
+}
+
+export const plural = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,0 +1,22 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** A UTC time in ISO 8601 with milliseconds, so that text order is time order. */
+export type Instant = string;
+
+export const toInstant = (ms: number): Instant => new Date(ms).toISOString();
+
+/** Clocks disagree, so a later event can carry an earlier time; no span is ever negative. */
+export const spanMs = (from: Instant | number, to: Instant | number): number =>
+  Math.max(0, +new Date(to) - +new Date(from));
+
+/** A span in words: "40 s", "6 min", "2 h 5 min", "3 d". */
+export function describeSpan(ms: number): string {
+  if (ms < MINUTE) return `${Math.floor(ms / SECOND)} s`;
+  if (ms < HOUR) return `${Math.floor(ms / MINUTE)} min`;
+  if (ms >= 2 * DAY) return `${Math.floor(ms / DAY)} d`;
+  const minutes = Math.floor((ms % HOUR) / MINUTE);
+  return `${Math.floor(ms / HOUR)} h${minutes ? ` ${minutes} min` : ''}`;
+}
