@@ -1,0 +1,3 @@
+export function defaultServerAddress(): string | null {
+  return window.location.origin;
+}

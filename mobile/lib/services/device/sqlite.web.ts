@@ -1,0 +1,37 @@
+import type { SqlConnection } from '../ports';
+import { once } from './once';
+import { openSqliteFile } from './sqliteFile';
+
+/** After a reload, the page that is leaving may hold the lock a moment longer. */
+const LOCK_WAIT_MS = 3000;
+
+const claimDatabase = once(
+  () =>
+    new Promise<void>((resolve, reject) => {
+      const holdUntilPageCloses = (): Promise<never> => {
+        resolve();
+        return new Promise(() => {});
+      };
+      navigator.locks
+        .request(
+          'patrol-database',
+          { signal: AbortSignal.timeout(LOCK_WAIT_MS) },
+          holdUntilPageCloses,
+        )
+        .catch((cause: unknown) => {
+          const message =
+            'Patrol is open in another tab. Use that tab, or close it and reload this one.';
+          reject(new Error(message, { cause }));
+        });
+    }),
+);
+
+export const openConnection: () => Promise<SqlConnection> = once(async () => {
+  if (!window.isSecureContext) {
+    throw new Error(
+      'Patrol needs a secure address to store records. Open it over https://, or as localhost on the server itself.',
+    );
+  }
+  await claimDatabase();
+  return openSqliteFile();
+});
