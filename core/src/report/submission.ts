@@ -1,10 +1,26 @@
 import type { ReportInput } from '../records/report';
 import type { FieldIssue } from '../refusal';
+import { serviceOf } from '../service/details';
+import { serviceIssues } from '../service/issues';
+import { findServiceKind } from '../service/kinds';
 
-/** What stands between a draft and its submission. The form and the server both ask here. */
-export function submissionIssues(report: ReportInput): FieldIssue[] {
-  const toldByRecords = report.assignmentId !== null && report.type === 'patrol';
-  return toldByRecords || report.narrative.trim()
-    ? []
-    : [{ path: 'narrative', message: 'Describe what happened.' }];
+/** A walked patrol and a routine service are told by their records. */
+export function needsNarrative(
+  report: Pick<ReportInput, 'type' | 'assignmentId' | 'service'>,
+): boolean {
+  const service = serviceOf(report);
+  if (!service) return !(report.type === 'patrol' && report.assignmentId !== null);
+  return service.result !== 'not_done' && findServiceKind(service.kind)?.needsNarrative === true;
+}
+
+/**
+ * What stands between a draft and its submission. The form and the server both ask here. Given
+ * `now`, a typed start or end that is still to come is refused too.
+ */
+export function submissionIssues(report: ReportInput, now: number = Infinity): FieldIssue[] {
+  const service = serviceOf(report);
+  const issues = service ? serviceIssues(service, report.photoIds, now) : [];
+  return needsNarrative(report) && !report.narrative.trim()
+    ? [...issues, { path: 'narrative', message: 'Describe what happened.' }]
+    : issues;
 }

@@ -1,0 +1,167 @@
+import { deviceFlags } from '../flags';
+import { countedScans, tallyScans } from '../patrol/run';
+import { patrolStanding } from '../patrol/standing';
+import type { Assignment, Scan, Skip } from '../records/patrol';
+import { inRouteOrder, type Checkpoint } from '../records/site';
+import { describeSpan, spanMs, type Instant } from '../time';
+import { cautionIf, describePlace, fact, flagLabels, type Fact, type FormatTime } from './facts';
+
+export interface WalkedPatrol {
+  assignment: Assignment;
+  checkpoints: Checkpoint[];
+  scans: Scan[];
+  /** When its report was approved, if it was. */
+  approvedAt?: Instant | null;
+}
+
+const CHECKPOINT_STATE_LABELS = {
+  scanned: 'Checked in',
+  skipped: 'Could not check in',
+  uncounted: 'Not counted',
+  missing: 'No check-in',
+} as const;
+export type CheckpointState = keyof typeof CHECKPOINT_STATE_LABELS;
+
+/** A scan or a "Can't check in here". */
+export interface CheckpointVisit {
+  id: string;
+  state: Exclude<CheckpointState, 'missing'>;
+  stateLabel: string;
+  at: Instant;
+  time: string;
+  /** From the checkpoint, with the accuracy of the fix. */
+  distance: string | null;
+  /** The scan's note or the skip's reason. */
+  note: string | null;
+  photoIds: string[];
+  cautions: string[];
+}
+
+export interface CheckpointRow {
+  checkpointId: string;
+  label: string;
+  /** From 1. Null for a checkpoint that was not on the route. */
+  position: number | null;
+  /** Its place in the order really walked, if it has a counted scan. */
+  walkedPosition: number | null;
+  state: CheckpointState;
+  stateLabel: string;
+  /** The one that decides the state comes first, then the rest by time. */
+  visits: CheckpointVisit[];
+}
+
+const cameAfterApproval = ({ updatedAt }: Scan, approvedAt?: Instant | null): boolean =>
+  updatedAt > (approvedAt ?? updatedAt);
+
+function scanVisit(
+  scan: Scan,
+  { approvedAt }: WalkedPatrol,
+  formatTime: FormatTime,
+): CheckpointVisit {
+  const state = scan.counted ? 'scanned' : 'uncounted';
+  return {
+    id: scan.id,
+    state,
+    stateLabel: CHECKPOINT_STATE_LABELS[state],
+    at: scan.scannedAt,
+    time: formatTime(scan.scannedAt),
+    distance: describePlace(scan.distanceM, scan.accuracyM),
+    note: scan.note,
+    photoIds: scan.photoIds,
+    cautions: [
+      ...flagLabels(scan.flags),
+      ...cautionIf(cameAfterApproval(scan, approvedAt), 'Received after the report was approved'),
+    ],
+  };
+}
+
+const skipVisit = (skip: Skip, formatTime: FormatTime): CheckpointVisit => ({
+  id: skip.id,
+  state: 'skipped',
+  stateLabel: CHECKPOINT_STATE_LABELS.skipped,
+  at: skip.at,
+  time: formatTime(skip.at),
+  distance: null,
+  note: skip.reason,
+  photoIds: skip.photoIds,
+  cautions: flagLabels(deviceFlags(skip)),
+});
+
+const STRONGEST_FIRST = Object.keys(CHECKPOINT_STATE_LABELS);
+
+const ownScans = ({ assignment, scans }: WalkedPatrol): Scan[] =>
+  scans.filter(
+    ({ userId, assignmentId }) => userId === assignment.officerId && assignmentId === assignment.id,
+  );
+
+/** The route in its set order, then anything recorded off it. */
+export function patrolRows(patrol: WalkedPatrol, formatTime: FormatTime): CheckpointRow[] {
+  const { assignment, checkpoints } = patrol;
+  const scans = ownScans(patrol);
+  const route =
+    assignment.checkpointIds ??
+    checkpoints
+      .filter(({ active }) => active)
+      .sort(inRouteOrder)
+      .map(({ id }) => id);
+  const labels = new Map(checkpoints.map(({ id, label }) => [id, label]));
+  const walked = [...countedScans(assignment.officerId, scans).values()]
+    .filter(({ checkpointId }) => route.includes(checkpointId))
+    .sort((a, b) => Date.parse(a.scannedAt) - Date.parse(b.scannedAt))
+    .map(({ checkpointId }) => checkpointId);
+  const visited = [...scans, ...assignment.skips].map(({ checkpointId }) => checkpointId);
+
+  return [...new Set([...route, ...visited])].map((checkpointId) => {
+    const here = (visit: Scan | Skip): boolean => visit.checkpointId === checkpointId;
+    const visits = [
+      ...scans.filter(here).map((scan) => scanVisit(scan, patrol, formatTime)),
+      ...assignment.skips.filter(here).map((skip) => skipVisit(skip, formatTime)),
+    ].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+    const [deciding] = [...visits].sort(
+      (a, b) => STRONGEST_FIRST.indexOf(a.state) - STRONGEST_FIRST.indexOf(b.state),
+    );
+    const state = deciding?.state ?? 'missing';
+    return {
+      checkpointId,
+      label: labels.get(checkpointId) ?? 'Unknown checkpoint',
+      position: route.indexOf(checkpointId) + 1 || null,
+      walkedPosition: walked.indexOf(checkpointId) + 1 || null,
+      state,
+      stateLabel: CHECKPOINT_STATE_LABELS[state],
+      visits: deciding ? [deciding, ...visits.filter((visit) => visit !== deciding)] : [],
+    };
+  });
+}
+
+export function patrolFacts(patrol: WalkedPatrol, formatTime: FormatTime, now: number): Fact[] {
+  const { assignment, approvedAt } = patrol;
+  const { startedAt, completedAt, dueFrom, dueTo, checkpointIds } = assignment;
+  const scans = ownScans(patrol);
+  const tally = tallyScans(assignment, scans);
+  const standing = patrolStanding(assignment, tally, now);
+  const counted = [...countedScans(assignment.officerId, scans).values()];
+  const doubts = [
+    ...flagLabels([
+      ...assignment.flags,
+      ...deviceFlags(assignment),
+      ...counted.flatMap(deviceFlags),
+    ]),
+    ...cautionIf(
+      counted.some((scan) => cameAfterApproval(scan, approvedAt)),
+      'Counts check-ins received after the report was approved',
+    ),
+  ];
+  return [
+    ...fact('Result', standing.label, { detail: assignment.finishReason, cautions: doubts }),
+    ...fact(
+      'Checked in at',
+      checkpointIds && `${tally.scanned} of ${checkpointIds.length} checkpoints`,
+    ),
+    ...fact('Due', `${formatTime(dueFrom)} to ${formatTime(dueTo)}`),
+    ...fact('Started', startedAt && formatTime(startedAt), {
+      cautions: cautionIf(standing.startedEarly, 'Started early'),
+    }),
+    ...fact('Finished', completedAt && formatTime(completedAt)),
+    ...fact('Duration', startedAt && completedAt && describeSpan(spanMs(startedAt, completedAt))),
+  ];
+}
