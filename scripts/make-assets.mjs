@@ -52,7 +52,20 @@ await drawIcon('icon.png', 1024, { scale: 0.68, ground: '#000' });
 await drawIcon('adaptive-icon.png', 1024, { scale: 0.48 });
 await drawIcon('notification-icon.png', 96, { scale: 1 });
 await drawIcon('favicon.png', 64, { scale: 0.8, ground: '#000', corner: 22 });
-await writeSound('success.wav', 0.6, [[988, 0.08], [1480, 0.16]]);
-await writeSound('failure.wav', 0.7, [[392, 0.14], [0, 0.04], [294, 0.24]]);
-const siren = [[1320, 0.22], [990, 0.22], [1320, 0.22], [990, 0.22], [0, 0.12]];
+await writeSound('success.wav', 0.6, [
+  [988, 0.08],
+  [1480, 0.16],
+]);
+await writeSound('failure.wav', 0.7, [
+  [392, 0.14],
+  [0, 0.04],
+  [294, 0.24],
+]);
+const siren = [
+  [1320, 0.22],
+  [990, 0.22],
+  [1320, 0.22],
+  [990, 0.22],
+  [0, 0.12],
+];
 await writeSound('alarm.wav', 1, [siren, siren, siren, siren].flat());

@@ -1,0 +1,43 @@
+import { format, isValid } from 'date-fns';
+import type { CSSProperties, ReactElement } from 'react';
+import { fonts, radius, size, space } from '@/constants/theme';
+import { useTheme } from '@/lib/hooks/useTheme';
+import type { DateTimeFieldProps } from './DateTimeField';
+
+export function DateTimeInput({
+  label,
+  error,
+  disabled,
+  value,
+  onChange,
+}: DateTimeFieldProps): ReactElement {
+  const { colors, dark } = useTheme();
+  const style: CSSProperties = {
+    boxSizing: 'border-box',
+    width: '100%',
+    minHeight: size.target + 2,
+    padding: `0 ${space.md}px`,
+    border: error ? `2px solid ${colors.danger}` : `1px solid ${colors.border}`,
+    borderRadius: radius.input,
+    background: disabled ? colors.surface : colors.background,
+    color: value ? colors.text : colors.muted,
+    colorScheme: dark ? 'dark' : 'light',
+    font: `15px ${fonts.regular}, sans-serif`,
+  };
+  return (
+    <input
+      type="datetime-local"
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      disabled={disabled}
+      // Without a maximum the year takes six digits before the caret moves on.
+      max="9999-12-31T23:59"
+      value={value ? format(value, "yyyy-MM-dd'T'HH:mm") : ''}
+      onChange={(event) => {
+        const time = new Date(event.target.value);
+        onChange(isValid(time) ? time.toISOString() : null);
+      }}
+      style={style}
+    />
+  );
+}

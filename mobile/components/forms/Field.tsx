@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Icon } from '@/components/ui/Icon';
+import { Row, Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  optional?: boolean;
+  disabled?: boolean;
+}
+
+export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  if (!message) return null;
+  return (
+    <Row gap="xs" align="start" role="alert" aria-live="polite">
+      <Icon name="error-outline" size={18} tone="danger" />
+      <Text variant="meta" tone="danger">
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+interface FrameProps extends FieldProps {
+  counter?: string;
+  children: ReactNode;
+}
+
+/** The label above a control, and its error or hint beneath. */
+export function Field({
+  label,
+  hint,
+  error,
+  optional,
+  counter,
+  children,
+}: FrameProps): ReactElement {
+  const aside = [optional && 'Optional', counter].filter(Boolean).join(' · ');
+  return (
+    <Stack gap="xs">
+      <Row justify="between">
+        <Text variant="label">{label}</Text>
+        {aside ? (
+          <Text variant="meta" tone="muted">
+            {aside}
+          </Text>
+        ) : null}
+      </Row>
+      {children}
+      <FieldError message={error} />
+      {hint && !error ? (
+        <Text variant="meta" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}

@@ -1,0 +1,8 @@
+export { Bound, type Binding } from './Bound';
+export { ChipsField } from './ChipsField';
+export { DateTimeField } from './DateTimeField';
+export { Field, FieldError } from './Field';
+export { NumberField } from './NumberField';
+export { PickerField } from './PickerField';
+export { SwitchField } from './SwitchField';
+export { TextField } from './TextField';

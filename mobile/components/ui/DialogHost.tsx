@@ -1,0 +1,85 @@
+import { useEffect, useId, useState, type ReactElement } from 'react';
+import { TextField } from '@/components/forms/TextField';
+import {
+  registerDialogHost,
+  useDialogStore,
+  type AskTextOptions,
+  type DialogRequest,
+} from '@/lib/stores/dialog';
+import { Chips } from './Chips';
+import { Dialog } from './Dialog';
+
+/** Shows the questions asked through `confirm` and `askText`. Mount it once, at the root. */
+export function DialogHost(): ReactElement | null {
+  const id = useId();
+  useEffect(() => registerDialogHost(id), [id]);
+  const request = useDialogStore(({ queue, hosts }) =>
+    hosts.at(-1) === id ? queue[0] : undefined,
+  );
+  if (!request) return null;
+  if (request.kind === 'text') {
+    return <TextQuestion key={request.id} options={request.options} answer={request.answer} />;
+  }
+  return (
+    <Dialog
+      key={request.id}
+      {...request.options}
+      visible
+      onConfirm={() => request.answer('')}
+      onCancel={() => request.answer(null)}
+    />
+  );
+}
+
+interface TextQuestionProps {
+  options: AskTextOptions;
+  answer: DialogRequest['answer'];
+}
+
+function TextQuestion({ options, answer }: TextQuestionProps): ReactElement {
+  const {
+    label,
+    placeholder,
+    initial = '',
+    choices,
+    maxLength,
+    requiredMessage,
+    ...dialog
+  } = options;
+  const [text, setText] = useState(initial);
+  const [tried, setTried] = useState(false);
+  const trimmed = text.trim();
+  // A chip adds to words of the user's own, and replaces only another chip's.
+  const choose = (choice: string): void =>
+    setText(
+      !trimmed || choices?.includes(trimmed) ? choice : `${choice}. ${trimmed}`.slice(0, maxLength),
+    );
+  return (
+    <Dialog
+      {...dialog}
+      visible
+      onConfirm={() => (trimmed ? answer(trimmed) : setTried(true))}
+      onCancel={() => answer(null)}
+    >
+      {choices && (
+        <Chips
+          label="Quick answers"
+          options={choices.map((choice) => ({ value: choice, label: choice }))}
+          value={trimmed}
+          onChange={choose}
+        />
+      )}
+      <TextField
+        label={label}
+        placeholder={placeholder}
+        value={text}
+        onChange={setText}
+        maxLength={maxLength}
+        multiline
+        lines={3}
+        autoFocus={!choices}
+        error={tried && !trimmed ? (requiredMessage ?? 'Fill this in to continue') : undefined}
+      />
+    </Dialog>
+  );
+}

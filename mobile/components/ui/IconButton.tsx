@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import { radius, size } from '@/constants/theme';
+import { makeStyles } from '@/lib/hooks/useTheme';
+import { Icon, type IconName } from './Icon';
+import type { Tone } from './Text';
+import { usePress, type PressHandler } from './usePress';
+
+interface IconButtonProps {
+  icon: IconName;
+  /** What a screen reader says. */
+  label: string;
+  onPress: PressHandler;
+  tone?: Tone;
+  outlined?: boolean;
+  disabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone,
+  outlined,
+  disabled,
+}: IconButtonProps): ReactElement {
+  const styles = useStyles();
+  const { press, pending } = usePress(onPress);
+  const off = disabled || pending;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={off}
+      onPress={press}
+      style={({ pressed }) => [
+        styles.base,
+        outlined && styles.outlined,
+        pressed && styles.pressed,
+        off && styles.off,
+      ]}
+    >
+      <Icon name={icon} size={24} tone={tone} />
+    </Pressable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  base: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.button,
+  },
+  outlined: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
+  pressed: { backgroundColor: colors.tint },
+  off: { opacity: 0.35 },
+}));
