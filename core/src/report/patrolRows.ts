@@ -154,8 +154,8 @@ export function patrolFacts(patrol: WalkedPatrol, formatTime: FormatTime, now: n
   return [
     ...fact('Result', standing.label, { detail: assignment.finishReason, cautions: doubts }),
     ...fact(
-      'Checked in at',
-      checkpointIds && `${tally.scanned} of ${checkpointIds.length} checkpoints`,
+      'Checkpoints',
+      checkpointIds && `${tally.scanned} of ${checkpointIds.length} checked in`,
     ),
     ...fact('Due', `${formatTime(dueFrom)} to ${formatTime(dueTo)}`),
     ...fact('Started', startedAt && formatTime(startedAt), {
