@@ -42,6 +42,9 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {

@@ -1,0 +1,50 @@
+/** Each device library is replaced whole by the file of this name in test/fakes. */
+const FAKES = {
+  '@react-native-community/datetimepicker': 'datetimepicker',
+  '@react-native-community/netinfo': 'netinfo',
+  axios: 'axios',
+  'expo-audio': 'audio',
+  'expo-camera': 'camera',
+  'expo-constants': 'constants',
+  'expo-crypto': 'crypto',
+  'expo-file-system': 'fileSystem',
+  'expo-font': 'font',
+  'expo-haptics': 'haptics',
+  'expo-image-manipulator': 'imageManipulator',
+  'expo-location': 'location',
+  'expo-notifications': 'notifications',
+  'expo-secure-store': 'secureStore',
+  'expo-sharing': 'sharing',
+  'expo-sqlite': 'sqlite',
+  'expo-task-manager': 'taskManager',
+  'react-native-maps': 'maps',
+};
+
+function project(platform, testPathIgnorePatterns) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: __dirname,
+    testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+    testPathIgnorePatterns,
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    moduleNameMapper: {
+      ...Object.fromEntries(
+        Object.entries(FAKES).map(([name, fake]) => [`^${name}$`, `<rootDir>/test/fakes/${fake}`]),
+      ),
+      '^@/(.*)$': '<rootDir>/$1',
+      '^@patrol/core$': '<rootDir>/../core/src/index.ts',
+    },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid))',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  // The generated configuration covers both platforms, so one run of its test is enough.
+  projects: [project('ios', []), project('android', ['nativeConfig'])],
+  // A test's first import compiles much of React Native when the cache is cold.
+  testTimeout: 60_000,
+};

@@ -1,0 +1,47 @@
+import { Component, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { CameraViewProps } from 'expo-camera';
+import { makePicture } from './pictures';
+import { native, permissionResponse, world } from './state';
+
+export const Camera = {
+  getCameraPermissionsAsync: () => native(() => permissionResponse(world.device.cameraAccess)),
+  requestCameraPermissionsAsync: () =>
+    native(() => {
+      const { device } = world;
+      if (device.cameraAccess === 'undetermined') {
+        device.prompts.push('camera');
+        device.cameraAccess = device.answers.camera;
+      }
+      return permissionResponse(device.cameraAccess);
+    }),
+};
+
+export class CameraView extends Component<CameraViewProps> {
+  override componentDidMount(): void {
+    const { cameraAccess, camera } = world.device;
+    if (cameraAccess === 'granted' && !camera.broken) this.props.onCameraReady?.();
+    else this.props.onMountError?.({ message: 'Camera component could not be rendered' });
+  }
+
+  override componentDidUpdate(): void {
+    world.device.camera.torch = this.props.enableTorch ?? false;
+  }
+
+  override componentWillUnmount(): void {
+    world.device.camera.torch = false;
+  }
+
+  takePictureAsync(): Promise<{ uri: string; width: number; height: number }> {
+    return native(async () => {
+      const { width, height, failures } = world.device.camera;
+      const failure = failures.shift();
+      if (failure) throw failure;
+      return { uri: await makePicture(width, height), width, height };
+    });
+  }
+
+  override render(): ReactElement {
+    return <View testID="camera" />;
+  }
+}

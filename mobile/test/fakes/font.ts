@@ -1,0 +1,3 @@
+export const useFonts = (): [boolean, null] => [true, null];
+export const isLoaded = (): boolean => true;
+export const loadAsync = async (): Promise<void> => {};

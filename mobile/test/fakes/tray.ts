@@ -1,0 +1,28 @@
+import { isAndroid, type PostedNotice, world } from './state';
+
+export function toNotification({ id, content, at }: PostedNotice) {
+  return { date: at, request: { identifier: id, content, trigger: null } };
+}
+
+/** Alerts the user, unless the system would drop the notification. */
+export async function present(notice: PostedNotice): Promise<void> {
+  const { device, process } = world;
+  if (device.notificationAccess !== 'granted') return;
+  if (device.appState !== 'background') {
+    const notification = toNotification(notice) as never;
+    const behaviour = await process.noticeHandler?.handleNotification(notification);
+    if (!behaviour?.shouldShowBanner) return;
+  }
+  const known = isAndroid && device.channels.has(notice.channelId ?? '');
+  const shown = { ...notice, channelId: known ? notice.channelId : null };
+  device.tray.set(notice.id, shown);
+  device.rung.push(shown);
+}
+
+export async function presentDue(): Promise<void> {
+  for (const notice of [...world.device.scheduled.values()]) {
+    if (notice.at > Date.now()) continue;
+    world.device.scheduled.delete(notice.id);
+    await present(notice);
+  }
+}

@@ -1,0 +1,37 @@
+import { world } from '../fakes/state';
+import { presentDue } from '../fakes/tray';
+
+/** Makes `Date` read the phone's clock, which keeps running but can be moved. */
+export function installPhoneClock(): void {
+  const realNow = Date.now.bind(Date);
+  const now = (): number => realNow() + world.clockOffsetMs;
+  globalThis.Date = new Proxy(Date, {
+    construct: (target, args, newTarget) =>
+      Reflect.construct(target, args.length > 0 ? args : [now()], newTarget),
+    get: (target, key) => (key === 'now' ? now : Reflect.get(target, key)),
+  });
+}
+
+/** Under Jest's fake timers this runs the timers too; otherwise only the clock jumps. */
+export async function passTime(ms: number): Promise<void> {
+  if ('clock' in setTimeout) await jest.advanceTimersByTimeAsync(ms);
+  else world.clockOffsetMs += ms;
+  await presentDue();
+}
+
+/** Returns what cancels every timer still waiting, which a killed app cannot do for itself. */
+export function trackTimers(): () => void {
+  const timers: NodeJS.Timeout[] = [];
+  for (const name of ['setTimeout', 'setInterval'] as const) {
+    const tracked = new Proxy(globalThis[name], {
+      apply(target, self, args): NodeJS.Timeout {
+        const timer = Reflect.apply(target, self, args) as NodeJS.Timeout;
+        timers.push(timer);
+        return timer;
+      },
+    });
+    Object.assign(globalThis, { [name]: tracked });
+  }
+  const cancel = clearTimeout;
+  return (): void => timers.forEach((timer) => cancel(timer));
+}
