@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
 import { makeStyles } from '@/lib/hooks/useTheme';
+import { FormScroll } from './FormScroll';
 import { Text } from './Text';
 
 export interface PageProps {
@@ -85,14 +86,9 @@ export function Page({
         )}
         {banner}
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            style={styles.fill}
-            contentContainerStyle={content}
-            keyboardShouldPersistTaps="handled"
-          >
+          <FormScroll scrollRef={scrollRef} contentStyle={content}>
             {children}
-          </ScrollView>
+          </FormScroll>
         ) : (
           <View style={[content, styles.fill]}>{children}</View>
         )}

@@ -131,6 +131,8 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.input,
     backgroundColor: colors.surface,
     overflow: 'hidden',

@@ -3,7 +3,7 @@ import { Modal } from 'react-native';
 import { DialogHost } from './DialogHost';
 import { IconButton } from './IconButton';
 import { Page, type PageProps } from './Page';
-import { ToastHost } from './ToastHost';
+import { SheetToast } from './ToastHost';
 
 interface SheetProps extends PageProps {
   visible: boolean;
@@ -29,7 +29,7 @@ export function Sheet({ visible, onClose, ...page }: SheetProps): ReactElement |
         aboveTabBar={false}
       />
       <DialogHost />
-      <ToastHost />
+      <SheetToast />
     </Modal>
   );
 }

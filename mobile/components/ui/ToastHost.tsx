@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, useId, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { create } from 'zustand';
 import { radius, size, space } from '@/constants/theme';
 import { makeStyles } from '@/lib/hooks/useTheme';
 import { Icon } from './Icon';
@@ -39,18 +40,49 @@ function Message({ kind, isVisible, text1, text2 }: MessageProps): ReactElement 
   );
 }
 
+// A sheet covers the root's toast, so the top sheet draws it instead. A second Toast inside the
+// sheet would lose the message of a save that also closes the sheet.
+const useToastRelay = create<{ message: MessageProps | null; sheets: string[] }>(() => ({
+  message: null,
+  sheets: [],
+}));
+
+function Relay({ kind, isVisible, text1, text2 }: MessageProps): ReactElement | null {
+  const message = useMemo(
+    () => ({ kind, isVisible, text1, text2 }),
+    [kind, isVisible, text1, text2],
+  );
+  const covered = useToastRelay(({ sheets }) => sheets.length > 0);
+  useEffect(() => useToastRelay.setState({ message }), [message]);
+  return covered ? null : <Message {...message} />;
+}
+
 const config: ToastConfig = {
-  success: (toast) => <Message kind="success" {...toast} />,
-  error: (toast) => <Message kind="error" {...toast} />,
-  info: (toast) => <Message kind="info" {...toast} />,
+  success: (toast) => <Relay kind="success" {...toast} />,
+  error: (toast) => <Relay kind="error" {...toast} />,
+  info: (toast) => <Relay kind="info" {...toast} />,
 };
+
+function useToastTop(): number {
+  return useSafeAreaInsets().top + size.header + space.sm;
+}
 
 /** Toasts sit beneath the header, clear of Back and the footer, and let taps through. */
 export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
-  return (
-    <Toast config={config} topOffset={insets.top + size.header + space.sm} swipeable={false} />
-  );
+  return <Toast config={config} topOffset={useToastTop()} swipeable={false} />;
+}
+
+export function SheetToast(): ReactElement {
+  const styles = useStyles();
+  const id = useId();
+  const top = useToastTop();
+  useEffect(() => {
+    useToastRelay.setState(({ sheets }) => ({ sheets: [...sheets, id] }));
+    return () =>
+      useToastRelay.setState(({ sheets }) => ({ sheets: sheets.filter((open) => open !== id) }));
+  }, [id]);
+  const shown = useToastRelay(({ message, sheets }) => (sheets.at(-1) === id ? message : null));
+  return <View style={[styles.overSheet, { top }]}>{shown && <Message {...shown} />}</View>;
 }
 
 const useStyles = makeStyles((colors) => ({
@@ -68,6 +100,13 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.background,
     backgroundColor: colors.ink,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+  },
+  overSheet: {
+    pointerEvents: 'none',
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
   },
   error: { backgroundColor: colors.danger },
 }));
