@@ -106,7 +106,7 @@ export function applyAlarmAction(
     by: actor.id,
     byName: actor.displayName,
     clockOffsetMs: action.clockOffsetMs,
-    flags: [...deviceFlags(action), ...flags],
+    flags: [...new Set([...deviceFlags(action), ...flags])],
     ...details,
   });
 

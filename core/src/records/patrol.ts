@@ -75,8 +75,10 @@ export interface Assignment extends Stored, AssignmentInput, Run {
   flags: Flag[];
   createdAt: Instant;
   /** Supervisors only: who had this patrol before it was moved, and what they still walked of it. */
-  earlierRuns?: (Run & { officerId: string })[];
+  earlierRuns?: EarlierRun[];
 }
+
+export type EarlierRun = Run & Pick<Assignment, 'officerId' | 'status' | 'tally' | 'flags'>;
 
 export const scanInput = z.object({
   assignmentId: idField,

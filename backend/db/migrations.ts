@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Db, Engine } from './tables';
+
+function firstSchema(engine: Engine): string[] {
+  const [bytes, clustered] = engine === 'sqlite' ? ['blob', 'without rowid'] : ['bytea', ''];
+  const fix = `recorded_at bigint not null, lat double precision not null,
+    lng double precision not null, accuracy_m double precision, mocked smallint`;
+  return [
+    `create table meta (
+      id integer primary key check (id = 1), epoch text not null, stamp bigint not null,
+      report_number integer not null)`,
+
+    `create table records (
+      kind text not null, id text not null, stamp bigint not null, owner_id text not null,
+      property_id text, parent_id text, at text, status text, type text, open_until bigint,
+      review_at bigint, body text, primary key (kind, id))`,
+    `create unique index records_feed on records (stamp)`,
+    `create index records_feed_by_owner on records (owner_id, stamp)`,
+    `create index records_by_owner on records (owner_id, kind, at) where at is not null`,
+    `create index records_by_property on records (property_id, kind, at)
+      where property_id is not null`,
+    `create index records_by_parent on records (parent_id, kind) where parent_id is not null`,
+    `create index records_open on records (kind, open_until) where open_until is not null`,
+    `create index records_open_by_owner on records (owner_id, kind, open_until)
+      where open_until is not null`,
+    `create index records_to_review on records (review_at) where review_at is not null`,
+    `create unique index one_active_shift on records (owner_id)
+      where kind = 'shift' and status = 'active'`,
+    `create index reports_by_time on records (kind, at, id) where kind = 'report'`,
+    `create index reports_by_status on records (status, at, id) where kind = 'report'`,
+    `create index reports_by_type on records (type, at, id) where kind = 'report'`,
+
+    `create table accounts (
+      user_id text primary key, email text not null unique, password_hash text not null)
+      ${clustered}`,
+    `create table tokens (
+      hash text primary key, user_id text not null references accounts (user_id),
+      used_at bigint not null, revoked smallint not null) ${clustered}`,
+    `create index tokens_by_user on tokens (user_id)`,
+    `create table contacts (
+      user_id text primary key references accounts (user_id), at bigint not null) ${clustered}`,
+
+    `create table grants (
+      user_id text not null references accounts (user_id), property_id text not null,
+      scope text not null, subject_id text not null, held smallint not null, stamp bigint not null,
+      review_at bigint, primary key (property_id, user_id, scope, subject_id)) ${clustered}`,
+    `create index grants_feed on grants (user_id, stamp)`,
+    `create index grants_to_review on grants (review_at) where review_at is not null`,
+
+    `create table history (
+      kind text not null, id text not null, stamp bigint not null, at text not null,
+      by_name text not null, body text not null, primary key (kind, id, stamp))`,
+    `create table changes (
+      user_id text not null, change_id text not null, kind text not null, id text not null,
+      updated_at text not null, primary key (user_id, change_id)) ${clustered}`,
+
+    `create table points (
+      shift_id ${bytes} not null, id ${bytes} not null, ${fix}, clock_offset_ms bigint,
+      primary key (shift_id, id)) ${clustered}`,
+    `create table positions (shift_id text primary key, ${fix}) ${clustered}`,
+  ];
+}
+
+const migrationsFor = (engine: Engine): Record<string, Migration> => ({
+  '001-records': {
+    async up(db: Db): Promise<void> {
+      for (const statement of firstSchema(engine)) await sql.raw(statement).execute(db);
+      const meta = { id: 1, epoch: randomUUID(), stamp: 0, report_number: 0 } as const;
+      await db.insertInto('meta').values(meta).execute();
+    },
+  },
+});
+
+/** Kysely holds a lock meanwhile, so several processes may start at once. */
+export async function migrate(db: Db, engine: Engine): Promise<void> {
+  const provider = { getMigrations: async () => migrationsFor(engine) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}

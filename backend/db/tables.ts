@@ -1,0 +1,89 @@
+import type { Kysely } from 'kysely';
+import type { Kind } from '@patrol/core';
+
+// Times are milliseconds since 1970, except `at`, which is copied from the record.
+
+export interface RecordRow {
+  kind: Kind;
+  id: string;
+  stamp: number;
+  /** Empty for the records that belong to nobody: clients, properties and checkpoints. */
+  owner_id: string;
+  property_id: string | null;
+  parent_id: string | null;
+  at: string | null;
+  status: string | null;
+  type: string | null;
+  /** Until when a shift, patrol or alarm is open work. */
+  open_until: number | null;
+  /** When the sweeper must look at it. */
+  review_at: number | null;
+  /** The record as JSON. Null once it is deleted. */
+  body: string | null;
+}
+
+/**
+ * What an officer may see beyond their own records: a property's access `notes`, its `route` of
+ * checkpoints, the property itself though `retired`, or a `patrol` that was moved to someone else.
+ */
+export type GrantScope = 'notes' | 'route' | 'retired' | 'patrol';
+
+export interface GrantRow {
+  user_id: string;
+  property_id: string;
+  scope: GrantScope;
+  /** The patrol for that scope, else the property. */
+  subject_id: string;
+  /** A lost grant keeps its row, so that the feed can take back what it had revealed. */
+  held: 0 | 1;
+  stamp: number;
+  review_at: number | null;
+}
+
+export interface HistoryRow {
+  kind: Kind;
+  id: string;
+  stamp: number;
+  at: string;
+  by_name: string;
+  body: string;
+}
+
+export interface ChangeRow {
+  user_id: string;
+  change_id: string;
+  kind: Kind;
+  id: string;
+  updated_at: string;
+}
+
+export interface FixColumns {
+  recorded_at: number;
+  lat: number;
+  lng: number;
+  accuracy_m: number | null;
+  mocked: 0 | 1 | null;
+}
+
+export interface PointRow extends FixColumns {
+  shift_id: Buffer;
+  id: Buffer;
+  clock_offset_ms: number | null;
+}
+
+export interface Tables {
+  meta: { id: 1; epoch: string; stamp: number; report_number: number };
+  records: RecordRow;
+  grants: GrantRow;
+  history: HistoryRow;
+  changes: ChangeRow;
+  points: PointRow;
+  positions: FixColumns & { shift_id: string };
+  contacts: { user_id: string; at: number };
+  accounts: { user_id: string; email: string; password_hash: string };
+  tokens: { hash: string; user_id: string; used_at: number; revoked: 0 | 1 };
+}
+
+export type Db = Kysely<Tables>;
+
+export type Engine = 'sqlite' | 'postgres';

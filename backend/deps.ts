@@ -1,0 +1,18 @@
+import type { Passwords } from './accounts/passwords';
+import type { Presence } from './accounts/presence';
+import type { Db } from './db/tables';
+import type { PhotoStore } from './photos/store';
+import type { Wakeups } from './sync/wakeups';
+
+/** All that a route or a rule needs from outside. */
+export interface Deps {
+  db: Db;
+  now: () => number;
+  photos: PhotoStore;
+  passwords: Passwords;
+  presence: Presence;
+  wakeups: Wakeups;
+  /** The zone in which documents give times, unless the reader names another. */
+  timeZone: string;
+  companyName: string | null;
+}

@@ -1,0 +1,32 @@
+import compress from '@fastify/compress';
+import type { z } from 'zod';
+import { parseOrRefuse, Refusal } from '@patrol/core';
+import type { Api } from './api';
+
+/** JSON in and out, gzip both ways. Fastify applies its body limit to the inflated bytes as they come. */
+export async function handleBodies(api: Api): Promise<void> {
+  await api.register(compress, {
+    encodings: ['gzip'],
+    requestEncodings: ['gzip', 'identity'],
+    zlibOptions: { level: 3 },
+  });
+
+  // Clients label an empty body with all sorts of types.
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser('*', { parseAs: 'buffer' }, (request, body, done) => {
+    if (!body.length) return done(null, {});
+    parseJson(request, body.toString(), (error, value) =>
+      done(error && new Refusal('invalid', 'The body is not valid JSON.'), value),
+    );
+  });
+
+  api.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
+    try {
+      return { value: parseOrRefuse(schema, input ?? {}) };
+    } catch (error) {
+      if (error instanceof Refusal) return { error };
+      throw error;
+    }
+  });
+}

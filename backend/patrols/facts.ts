@@ -1,0 +1,116 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  draftPatrolReport,
+  mergeRun,
+  plural,
+  Refusal,
+  type Assignment,
+  type Flag,
+  type Run,
+} from '@patrol/core';
+import type { Ledger } from '../records/ledger';
+import { eventFlags, joinFlags } from '../records/rule';
+import { generateDraft } from '../reports/generated';
+import { dutyFlags } from '../shifts/duty';
+import { activeRoute } from '../sites/rules';
+import { runOf, settled, withRun } from './runs';
+
+/** What had changed at the office by the time the officer's work arrived. */
+export async function overtakenFlags(
+  ledger: Ledger,
+  patrol: Assignment,
+  officerId: string,
+): Promise<Flag[]> {
+  const flags: Flag[] = [];
+  if (patrol.officerId !== officerId) flags.push('reassigned');
+  if (patrol.withdrawn) flags.push('withdrawn');
+  if (!(await ledger.parent('property', patrol.propertyId)).active) flags.push('property_retired');
+  return flags;
+}
+
+/**
+ * The checkpoints that a run needs. The phone's list is trusted for what may have changed since the
+ * patrol was assigned, but it cannot leave out a checkpoint that was there all along.
+ */
+async function freezeRoute(
+  ledger: Ledger,
+  patrol: Assignment,
+  phoneIds: string[] | null,
+): Promise<{ checkpointIds: string[]; flags: Flag[] }> {
+  const route = await activeRoute(ledger, patrol.propertyId);
+  const routeIds = route.map(({ id }) => id);
+  if (!phoneIds) return { checkpointIds: routeIds, flags: [] };
+
+  const here = new Set((await ledger.checkpointsAt(patrol.propertyId)).map(({ id }) => id));
+  const required = route.filter(({ createdAt }) => createdAt <= patrol.createdAt);
+  const checkpointIds = [
+    ...new Set([...phoneIds.filter((id) => here.has(id)), ...required.map(({ id }) => id)]),
+  ];
+  const same = [phoneIds, checkpointIds].every((ids) => isDeepStrictEqual(ids, routeIds));
+  return { checkpointIds, flags: same ? [] : ['route_changed'] };
+}
+
+async function requireReason(ledger: Ledger, walked: Assignment, route: string[]): Promise<void> {
+  const scans = await ledger.children('scan', walked.id);
+  const scanned = new Set(
+    scans.filter(({ userId }) => userId === walked.officerId).map((scan) => scan.checkpointId),
+  );
+  const missing = route.filter((id) => !scanned.has(id)).length;
+  if (missing) {
+    throw new Refusal(
+      'reason_required',
+      `Give a reason for finishing with ${plural(missing, 'checkpoint')} not scanned.`,
+    );
+  }
+}
+
+/** A run that nobody started in so many words began with its first event. */
+function withStart(run: Run): Run {
+  const times = [run.completedAt, ...run.skips.map(({ at }) => at)].filter(Boolean).sort();
+  return { ...run, startedAt: run.startedAt ?? times[0] ?? null };
+}
+
+export function addsFacts(walked: Assignment, news: Partial<Run>): boolean {
+  const run = withStart(mergeRun(runOf(walked), news));
+  return run.startedAt !== null && !isDeepStrictEqual(run, runOf(walked));
+}
+
+/** Adds what an officer did to their run of a patrol. Nothing decided at the office refuses it. */
+export async function recordRun(
+  ledger: Ledger,
+  patrol: Assignment,
+  walked: Assignment,
+  news: Partial<Run>,
+): Promise<void> {
+  const run = withStart(mergeRun(runOf(walked), news));
+  if (!run.startedAt) return;
+  const next = { ...walked, ...run };
+  const flags = [walked.flags];
+
+  if (run.startedAt !== walked.startedAt) {
+    flags.push(
+      await dutyFlags(ledger, walked.officerId, run.startedAt, news.shiftId ?? null),
+      await overtakenFlags(ledger, patrol, walked.officerId),
+      eventFlags(run, run.startedAt, ledger.now),
+    );
+  }
+  if (!walked.startedAt) {
+    const route = await freezeRoute(ledger, patrol, run.checkpointIds);
+    next.checkpointIds = route.checkpointIds;
+    flags.push(route.flags);
+  }
+  for (const skip of run.skips.slice(walked.skips.length)) {
+    flags.push(eventFlags(skip, skip.at, ledger.now));
+  }
+  if (run.completedAt && !walked.completedAt) {
+    flags.push(eventFlags(news, run.completedAt, ledger.now));
+    // The officer answers only for the checkpoints that their phone showed them.
+    const shown = news.checkpointIds ?? (walked.flags.includes('route_changed') ? [] : null);
+    const route = (next.checkpointIds ?? []).filter((id) => shown?.includes(id) ?? true);
+    if (!run.finishReason) await requireReason(ledger, next, route);
+    await generateDraft(ledger, draftPatrolReport(next));
+  }
+
+  const merged = withRun(patrol, { ...next, flags: joinFlags(...flags) });
+  ledger.put('assignment', await settled(ledger, merged));
+}

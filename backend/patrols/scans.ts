@@ -1,0 +1,85 @@
+import {
+  isEditable,
+  judgeScan,
+  parseOrRefuse,
+  Refusal,
+  scanInput,
+  type Checkpoint,
+  type Circle,
+  type Flag,
+  type Scan,
+  type ScanInput,
+  type User,
+} from '@patrol/core';
+import type { Ledger } from '../records/ledger';
+import { unknownParent } from '../records/reader';
+import { eventFlags, joinFlags, notYours, type ChangeRule } from '../records/rule';
+import { reportOn } from '../reports/generated';
+import { dutyFlags } from '../shifts/duty';
+import { overtakenFlags, recordRun } from './facts';
+import { patrolOf } from './runs';
+
+const annotationInput = scanInput.pick({ note: true, photoIds: true });
+
+/** The phone's circle counts only if the checkpoint really had it at some time. */
+async function circleFor(
+  ledger: Ledger,
+  { checkedAgainst: claimed }: ScanInput,
+  checkpoint: Checkpoint,
+): Promise<{ circle: Circle; flags: Flag[] }> {
+  const isClaimed = ({ lat, lng, radiusM }: Circle): boolean =>
+    lat === claimed?.lat && lng === claimed.lng && radiusM === claimed.radiusM;
+  if (!claimed || isClaimed(checkpoint)) return { circle: checkpoint, flags: [] };
+  const former = (await ledger.archived('checkpoint', checkpoint.id)).find(isClaimed);
+  return former
+    ? { circle: former, flags: ['checkpoint_moved'] }
+    : { circle: checkpoint, flags: [] };
+}
+
+async function checkIn(ledger: Ledger, user: User, id: string, input: ScanInput): Promise<void> {
+  const patrol = await ledger.parent('assignment', input.assignmentId);
+  const walked = patrolOf(patrol, user.id);
+  if (!walked) throw notYours('assignment');
+  const checkpoint = await ledger.parent('checkpoint', input.checkpointId);
+  if (checkpoint.propertyId !== patrol.propertyId) {
+    throw new Refusal('invalid', "That checkpoint is not at this patrol's property.");
+  }
+
+  const duty = await dutyFlags(ledger, user.id, input.scannedAt, input.shiftId);
+  const { circle, flags: moved } = await circleFor(ledger, input, checkpoint);
+  const verdict = judgeScan(input, circle);
+  const flags = joinFlags(
+    verdict.flags,
+    moved,
+    duty,
+    eventFlags(input, input.scannedAt, ledger.now),
+    await overtakenFlags(ledger, patrol, user.id),
+  );
+  ledger.put('scan', { id, ...input, userId: user.id, ...verdict, flags, updatedAt: '' });
+  await recordRun(ledger, patrol, walked, { startedAt: input.scannedAt, shiftId: input.shiftId });
+}
+
+/** Changes a scan's note or photos, which are part of the patrol's report. */
+export async function annotateScan(ledger: Ledger, scan: Scan, fields: object): Promise<void> {
+  const next = { ...scan, ...parseOrRefuse(annotationInput, { ...scan, ...fields }) };
+  if (!ledger.alters('scan', next)) return;
+  const report = await reportOn(ledger, scan.assignmentId, scan.userId);
+  if (report && !isEditable(report)) {
+    throw new Refusal(
+      'report_locked',
+      "The patrol's report has been submitted, so its notes and photos cannot change.",
+    );
+  }
+  ledger.put('scan', next);
+}
+
+export const changeScan: ChangeRule = async (ledger, user, { id, record, baseUpdatedAt }) => {
+  if (!record) throw new Refusal('forbidden', 'A scan cannot be deleted.');
+  const current = await ledger.get('scan', id);
+  if (current) {
+    if (current.userId !== user.id) throw notYours('scan');
+    return annotateScan(ledger, current, record);
+  }
+  if (baseUpdatedAt !== null && !('assignmentId' in record)) throw unknownParent('scan');
+  return checkIn(ledger, user, id, parseOrRefuse(scanInput, record));
+};

@@ -1,0 +1,107 @@
+import { KINDS, keysOf, Refusal, type Kind, type RecordOf } from '@patrol/core';
+import { inChunks } from '../db/chunks';
+import type { Db } from '../db/tables';
+import { parseBody, recordsOf, type RecordQuery, type StoredRow } from './rows';
+
+/** A null record with an owner and a stamp is a deleted one. */
+export interface Entry<K extends Kind = Kind> {
+  record: RecordOf[K] | null;
+  ownerId: string;
+  stamp: number;
+}
+
+/** Null is an id that the database is known not to have. */
+type Shelves = { [K in Kind]: Map<string, Entry<K> | null> };
+
+const NOUNS: Partial<Record<Kind, string>> = { assignment: 'patrol' };
+export const nounOf = (kind: Kind): string => NOUNS[kind] ?? kind;
+
+export const unknownParent = (kind: Kind): Refusal =>
+  new Refusal('unknown_parent', `The server does not have that ${nounOf(kind)} yet. Try again.`);
+
+/** Reads records for one request, and asks the database for each only once. */
+export class Reader {
+  protected readonly shelves = Object.fromEntries(
+    KINDS.map((kind) => [kind, new Map()]),
+  ) as Shelves;
+  private readonly asked = new Set<string>();
+
+  constructor(readonly db: Db) {}
+
+  async preload(kind: Kind, ids: Iterable<string>): Promise<void> {
+    const shelf = this.shelves[kind];
+    const missing = [...new Set(ids)].filter((id) => !shelf.has(id));
+    const rows = await inChunks(missing, (chunk) =>
+      recordsOf(this.db, kind).where('id', 'in', chunk),
+    );
+    this.shelve(kind, rows);
+    for (const id of missing) if (!shelf.has(id)) shelf.set(id, null);
+  }
+
+  async entry<K extends Kind>(kind: K, id: string): Promise<Entry<K> | null> {
+    if (!this.shelves[kind].has(id)) await this.preload(kind, [id]);
+    return this.shelves[kind].get(id) ?? null;
+  }
+
+  async get<K extends Kind>(kind: K, id: string): Promise<RecordOf[K] | null> {
+    return (await this.entry(kind, id))?.record ?? null;
+  }
+
+  /** The records among these ids that exist, in the order given. */
+  async getAll<K extends Kind>(kind: K, ids: string[]): Promise<RecordOf[K][]> {
+    await this.preload(kind, ids);
+    return [...new Set(ids)].flatMap((id) => this.shelves[kind].get(id)?.record ?? []);
+  }
+
+  /** A record that another belongs to. It may still be on its way from some phone. */
+  async parent<K extends Kind>(kind: K, id: string): Promise<RecordOf[K]> {
+    const record = await this.get(kind, id);
+    if (!record) throw unknownParent(kind);
+    return record;
+  }
+
+  /** The record that a route names. */
+  async found<K extends Kind>(kind: K, id: string): Promise<RecordOf[K]> {
+    const record = await this.get(kind, id);
+    if (!record) throw new Refusal('not_found', `There is no such ${nounOf(kind)}.`);
+    return record;
+  }
+
+  /** The records read or written so far that pass a test. */
+  known<K extends Kind>(kind: K, test: (record: RecordOf[K]) => boolean): RecordOf[K][] {
+    const records: RecordOf[K][] = [];
+    for (const entry of this.shelves[kind].values()) {
+      if (entry?.record && test(entry.record)) records.push(entry.record);
+    }
+    return records;
+  }
+
+  /** Makes a query's records known. Queries of the same name run once. */
+  async load(kind: Kind, name: string, narrow: (all: RecordQuery) => RecordQuery): Promise<void> {
+    const key = `${kind} ${name}`;
+    if (this.asked.has(key)) return;
+    this.shelve(kind, await narrow(recordsOf(this.db, kind)).execute());
+    this.asked.add(key);
+  }
+
+  async children<K extends Kind>(kind: K, parentId: string): Promise<RecordOf[K][]> {
+    await this.load(kind, `of ${parentId}`, (all) => all.where('parent_id', '=', parentId));
+    return this.known(kind, (record) => keysOf(kind, record).parentId === parentId);
+  }
+
+  /** Retired ones too. */
+  async checkpointsAt(propertyId: string): Promise<RecordOf['checkpoint'][]> {
+    await this.load('checkpoint', `at ${propertyId}`, (all) =>
+      all.where('property_id', '=', propertyId),
+    );
+    return this.known('checkpoint', (checkpoint) => checkpoint.propertyId === propertyId);
+  }
+
+  private shelve<K extends Kind>(kind: K, rows: StoredRow[]): void {
+    const shelf: Map<string, Entry<K> | null> = this.shelves[kind];
+    for (const { id, stamp, owner_id: ownerId, body } of rows) {
+      if (!shelf.has(id))
+        shelf.set(id, { record: body ? parseBody<K>(body) : null, ownerId, stamp });
+    }
+  }
+}

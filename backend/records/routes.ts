@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import {
+  assignmentInput,
+  checkpointInput,
+  clientInput,
+  idField,
+  instantField,
+  propertyInput,
+  recordReply,
+  type AnyRecord,
+  type Change,
+  type Kind,
+  type User,
+} from '@patrol/core';
+import { showRecord } from '../access/views';
+import type { Deps } from '../deps';
+import { idParams, type Api } from '../http/api';
+import { applyChange } from '../sync/changes';
+import { Receipts } from '../sync/receipts';
+import type { Ledger } from './ledger';
+import { nounOf } from './reader';
+import { transact } from './transact';
+
+// Only the envelope is checked at the door. The fields are judged by the same rules as in a sync.
+const createEnvelope = z.looseObject({ id: idField.optional(), changeId: idField.optional() });
+export const editEnvelope = z.looseObject({
+  changeId: idField.optional(),
+  baseUpdatedAt: instantField.nullish(),
+});
+
+export const editBody = (fields: z.ZodRawShape): z.ZodType =>
+  z.object({ ...fields, ...editEnvelope.shape }).partial();
+
+/** A change that came without an id can never be repeated, so it needs no receipt. */
+async function applyAlone(
+  ledger: Ledger,
+  user: User,
+  changeId: string | undefined,
+  change: Omit<Change, 'changeId'>,
+): Promise<AnyRecord | null> {
+  const receipts = await Receipts.load(ledger.db, user, changeId ? [changeId] : []);
+  await applyChange(ledger, user, { ...change, changeId: changeId ?? change.id }, receipts);
+  if (changeId) await receipts.save();
+  return showRecord(ledger.db, user, change.kind, await ledger.get(change.kind, change.id));
+}
+
+export function registerCreateRoute(
+  api: Api,
+  deps: Deps,
+  path: string,
+  kind: Kind,
+  fields: z.ZodRawShape,
+): void {
+  api.post(
+    path,
+    {
+      config: {
+        access: 'supervisor',
+        body: z.object({ ...fields, ...createEnvelope.shape }),
+        reply: recordReply,
+      },
+      schema: { summary: `Create the ${nounOf(kind)}`, body: createEnvelope },
+    },
+    ({ user, body }) => {
+      const id = body.id ?? body.changeId ?? randomUUID();
+      const change = { kind, id, baseUpdatedAt: null, record: body };
+      return transact(deps, (ledger) => applyAlone(ledger, user, body.changeId, change));
+    },
+  );
+}
+
+export function registerEditRoute(
+  api: Api,
+  deps: Deps,
+  path: string,
+  kind: Kind,
+  fields: z.ZodRawShape,
+): void {
+  api.patch(
+    `${path}/:id`,
+    {
+      config: { access: 'supervisor', body: editBody(fields), reply: recordReply },
+      schema: { summary: `Change the ${nounOf(kind)}`, params: idParams, body: editEnvelope },
+    },
+    ({ user, params: { id }, body }) =>
+      transact(deps, async (ledger) => {
+        const { updatedAt } = await ledger.found(kind, id);
+        const change = { kind, id, baseUpdatedAt: body.baseUpdatedAt ?? updatedAt, record: body };
+        return applyAlone(ledger, user, body.changeId, change);
+      }),
+  );
+}
+
+export function registerAdminRoutes(api: Api, deps: Deps): void {
+  for (const [path, kind, { shape }] of [
+    ['/clients', 'client', clientInput],
+    ['/properties', 'property', propertyInput],
+    ['/checkpoints', 'checkpoint', checkpointInput],
+    ['/assignments', 'assignment', assignmentInput],
+  ] as const) {
+    registerCreateRoute(api, deps, path, kind, shape);
+    registerEditRoute(api, deps, path, kind, shape);
+  }
+}

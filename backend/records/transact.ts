@@ -1,0 +1,46 @@
+import { sql } from 'kysely';
+import { routeHolders, updateGrants } from '../access/grants';
+import type { Deps } from '../deps';
+import type { Audience } from '../sync/wakeups';
+import { Ledger } from './ledger';
+import { NOBODY } from './rows';
+
+async function audienceOf(ledger: Ledger): Promise<Audience> {
+  const routes = new Set<string>();
+  for (const { kind, after } of ledger.writes) {
+    if (kind === 'client' || kind === 'property') return 'everyone';
+    if (kind === 'checkpoint' && after.record) routes.add(after.record.propertyId);
+  }
+  const owners = ledger.writes.map(({ after }) => after.ownerId).filter((id) => id !== NOBODY);
+  const holders = await routeHolders(ledger.db, [...routes]);
+  return [...new Set([...owners, ...holders, ...ledger.alsoWake])];
+}
+
+/**
+ * Runs work in one transaction and resolves once that is durable. The lock on the single `meta` row
+ * lasts until the commit, so stamps rise in commit order across all processes.
+ */
+export async function transact<Result>(
+  { db, now, wakeups }: Deps,
+  work: (ledger: Ledger) => Promise<Result>,
+): Promise<Result> {
+  const { result, audience } = await db.transaction().execute(async (trx) => {
+    const counters = await trx
+      .updateTable('meta')
+      .set({ stamp: sql`stamp` })
+      .returning(['epoch', 'stamp', 'report_number'])
+      .executeTakeFirstOrThrow();
+    const ledger = new Ledger(trx, now(), counters);
+    const result = await work(ledger);
+    if (!ledger.writes.length && !ledger.alsoWake.size) return { result, audience: null };
+
+    await ledger.flush();
+    await updateGrants(ledger);
+    await trx.updateTable('meta').set(counters).execute();
+    const audience = await audienceOf(ledger);
+    await wakeups.tellOtherProcesses(trx, audience);
+    return { result, audience };
+  });
+  if (audience) wakeups.wake(audience);
+  return result;
+}

@@ -1,0 +1,141 @@
+import {
+  deviceFlags,
+  isEditable,
+  newReport,
+  parseOrRefuse,
+  Refusal,
+  REPORT_STATUS_LABELS,
+  reportInput,
+  submissionIssues,
+  type Change,
+  type Flag,
+  type Report,
+  type User,
+} from '@patrol/core';
+import { patrolOf } from '../patrols/runs';
+import type { Ledger } from '../records/ledger';
+import { unknownParent } from '../records/reader';
+import { changedMeanwhile, eventFlags, isStale, notYours, type ChangeRule } from '../records/rule';
+import { isUntouchedDraft, reportOn, subjectOf } from './generated';
+
+/** The author's phone makes a generated draft too, and sends it as new. */
+async function restsOnOlderVersion(
+  ledger: Ledger,
+  change: Change,
+  report: Report,
+): Promise<boolean> {
+  if (!isStale(change, report)) return false;
+  return change.baseUpdatedAt !== null || !(await isUntouchedDraft(ledger, report));
+}
+
+async function removeDraft(ledger: Ledger, change: Change, report: Report): Promise<void> {
+  if (report.status !== 'draft') {
+    throw new Refusal('report_locked', 'Only a Draft report can be deleted.');
+  }
+  if (await restsOnOlderVersion(ledger, change, report)) throw changedMeanwhile('report');
+  for (const photo of await ledger.children('photo', report.id)) ledger.remove('photo', photo);
+  ledger.remove('report', report);
+}
+
+/** A report on a patrol or an alarm must be the one report on the author's own work there. */
+async function checkSubject(ledger: Ledger, report: Report): Promise<void> {
+  const { id, authorId, assignmentId, alarmId } = report;
+  await ledger.parent('property', report.propertyId);
+  const subjectId = subjectOf(report);
+  if (!subjectId) return;
+  if ((assignmentId && report.type !== 'patrol') || (alarmId && report.type !== 'alarm')) {
+    throw new Refusal('invalid', "The report's type must match the patrol or alarm that it names.");
+  }
+
+  const subject = await ledger.parent(assignmentId ? 'assignment' : 'alarm', subjectId);
+  const own =
+    'assignedTo' in subject ? subject.assignedTo === authorId : patrolOf(subject, authorId);
+  if (!own) throw notYours(assignmentId ? 'assignment' : 'alarm');
+  if (subject.propertyId !== report.propertyId) {
+    throw new Refusal('invalid', 'The report must be about the property where the work was done.');
+  }
+
+  const rival = await reportOn(ledger, subjectId, authorId);
+  if (!rival || rival.id === id) return;
+  if (!(await isUntouchedDraft(ledger, rival))) {
+    throw new Refusal('conflict', 'You already have a report on this work. Edit that one.');
+  }
+  ledger.remove('report', rival);
+}
+
+async function removeDroppedPhotos(ledger: Ledger, before: Report, after: Report): Promise<void> {
+  const kept = after.photoIds;
+  const dropped = (kept && before.photoIds?.filter((id) => !kept.includes(id))) ?? [];
+  if (!dropped.length) return;
+  const submitted = await ledger.archived('report', before.id);
+  for (const photo of await ledger.getAll('photo', dropped)) {
+    const onRecord = submitted.some(({ photoIds }) => photoIds?.includes(photo.id) ?? true);
+    if (photo.reportId === before.id && !onRecord) ledger.remove('photo', photo);
+  }
+}
+
+function submit(ledger: Ledger, user: User, report: Report): void {
+  const issues = submissionIssues(report).slice(0, 3);
+  if (issues.length) {
+    throw new Refusal(
+      'invalid',
+      issues.map(({ path, message }) => `${path}: ${message}`).join(' '),
+    );
+  }
+  const submitted = ledger.put('report', {
+    ...report,
+    status: 'submitted',
+    number: report.number ?? ++ledger.counters.report_number,
+    version: report.version + 1,
+    submittedAt: ledger.instant,
+  });
+  ledger.archive('report', submitted, user.displayName);
+}
+
+const flagsOf = (report: Report, now: number): Flag[] =>
+  report.timeTyped
+    ? [...deviceFlags(report), 'typed_time']
+    : eventFlags(report, report.occurredAt, now);
+
+async function write(
+  ledger: Ledger,
+  user: User,
+  change: Change,
+  current: Report | null,
+): Promise<void> {
+  const input = parseOrRefuse(reportInput, { authorId: user.id, ...current, ...change.record });
+  if (input.authorId !== user.id) throw notYours('report');
+  const status = current?.status ?? 'draft';
+  const next = { ...(current ?? newReport(change.id, input)), ...input, status };
+  const submits = input.status === 'submitted' && isEditable(next);
+  const decides = input.status !== status && ['approved', 'returned'].includes(input.status);
+  if (!submits && !decides && !ledger.alters('report', next)) return;
+
+  // Only an old copy of a Returned report can honestly carry a decision that is not the present one.
+  const stale = current !== null && (await restsOnOlderVersion(ledger, change, current));
+  if (decides && !(stale && input.status === 'returned')) {
+    throw new Refusal('forbidden', "Only a supervisor's review can approve or return a report.");
+  }
+  if (!isEditable(next)) {
+    const label = REPORT_STATUS_LABELS[status];
+    throw new Refusal('conflict', `The report is already ${label} and can no longer be edited.`);
+  }
+  if (stale) throw changedMeanwhile('report');
+
+  await checkSubject(ledger, next);
+  if (current) await removeDroppedPhotos(ledger, current, next);
+  next.flags = flagsOf(next, ledger.now);
+  if (submits) submit(ledger, user, next);
+  else ledger.put('report', next);
+}
+
+export const changeReport: ChangeRule = async (ledger, user, change) => {
+  const entry = await ledger.entry('report', change.id);
+  if (entry && entry.ownerId !== user.id) throw notYours('report');
+  const current = entry?.record ?? null;
+  if (!change.record) return current ? removeDraft(ledger, change, current) : undefined;
+  if (!current && change.baseUpdatedAt) {
+    throw entry ? new Refusal('conflict', 'The report has been deleted.') : unknownParent('report');
+  }
+  return write(ledger, user, change, current);
+};

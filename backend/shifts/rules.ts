@@ -1,0 +1,66 @@
+import { parseOrRefuse, Refusal, shiftInput, type Shift, type User } from '@patrol/core';
+import type { Ledger } from '../records/ledger';
+import { unknownParent } from '../records/reader';
+import {
+  eventFlags,
+  joinFlags,
+  notYours,
+  requireOwnerOrSupervisor,
+  type ChangeRule,
+} from '../records/rule';
+import { ended, inStartOrder, leaveAlarmsBehind, shiftsAround } from './duty';
+
+type Fields = Record<string, unknown>;
+
+/** Of two shifts that overlap, the earlier ends where the later starts. */
+const yieldTo = (shift: Shift, later: Shift | undefined): Shift =>
+  later && (!shift.endedAt || shift.endedAt > later.startedAt)
+    ? ended(shift, later.startedAt, 'newer_shift')
+    : shift;
+
+async function start(ledger: Ledger, user: User, id: string, fields: Fields): Promise<void> {
+  const input = parseOrRefuse(shiftInput, { userId: user.id, ...fields });
+  if (input.userId !== user.id) throw notYours('shift');
+  const shift: Shift = {
+    id,
+    ...input,
+    status: input.endedAt ? 'ended' : 'active',
+    endCause: input.endedAt ? 'officer' : null,
+    flags: eventFlags(input, input.endedAt ?? input.startedAt, ledger.now),
+    updatedAt: '',
+  };
+  const others = await shiftsAround(ledger, user.id, shift.startedAt);
+  const earlier = others.findLast((other) => inStartOrder(other, shift) < 0);
+  const later = others.find((other) => inStartOrder(other, shift) > 0);
+  if (earlier) ledger.put('shift', yieldTo(earlier, shift));
+  ledger.put('shift', yieldTo(shift, later));
+  if (shift.endedAt && !later) await leaveAlarmsBehind(ledger, user, shift.endedAt);
+}
+
+async function end(ledger: Ledger, user: User, shift: Shift, fields: Fields): Promise<void> {
+  const { userId, startedAt } = shift;
+  requireOwnerOrSupervisor(user, 'shift', userId);
+  const input = parseOrRefuse(shiftInput, { ...fields, userId, startedAt });
+  if (!input.endedAt) return;
+
+  let next = shift;
+  if (userId !== user.id) {
+    const at = input.endedAt < ledger.instant ? input.endedAt : ledger.instant;
+    if (!shift.endedAt) next = ended(shift, at, 'supervisor');
+  } else if (!shift.endedAt || input.endedAt < shift.endedAt) {
+    const flags = joinFlags(shift.flags, eventFlags(input, input.endedAt, ledger.now));
+    next = { ...ended(shift, input.endedAt, 'officer'), flags };
+  }
+  ledger.put('shift', next);
+  if (!shift.endedAt && next.endedAt) {
+    await leaveAlarmsBehind(ledger, await ledger.parent('user', userId), next.endedAt);
+  }
+}
+
+export const changeShift: ChangeRule = async (ledger, user, { id, record, baseUpdatedAt }) => {
+  if (!record) throw new Refusal('forbidden', 'A shift cannot be deleted.');
+  const current = await ledger.get('shift', id);
+  if (current) return end(ledger, user, current, record);
+  if (baseUpdatedAt !== null && !('startedAt' in record)) throw unknownParent('shift');
+  return start(ledger, user, id, record);
+};

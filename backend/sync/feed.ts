@@ -1,0 +1,117 @@
+import { sql } from 'kysely';
+import type { User } from '@patrol/core';
+import { inChunks } from '../db/chunks';
+import type { Db, GrantRow } from '../db/tables';
+import {
+  allRecords,
+  NOBODY,
+  parseBody,
+  recordsOf,
+  type RecordQuery,
+  type StoredRow,
+} from '../records/rows';
+
+const PAGE_BYTES = 4 * 1024 * 1024;
+
+/** A grant can bring a property's whole route, so few of them fill a page. */
+const ROWS_PER_GRANT = 20;
+
+export interface Stretch {
+  after: number;
+  /** The last stamp issued when the pull began. Whatever commits later waits for the next. */
+  head: number;
+  limit: number;
+}
+
+export interface FeedPart {
+  rows: StoredRow[];
+  /** Everything up to this stamp has been dealt with. */
+  cursor: number;
+}
+
+/** Narrows a query to the checkpoints that an officer holds, and lets other kinds pass. */
+export const onOwnRoutes = (query: RecordQuery, userId: string): RecordQuery =>
+  query.where(sql<boolean>`(kind <> 'checkpoint' or exists (
+    select 1 from grants where grants.property_id = records.property_id
+      and user_id = ${userId} and scope = 'route' and held = 1))`);
+
+const within = (query: RecordQuery, { after, head, limit }: Stretch): Promise<StoredRow[]> =>
+  query
+    .where('stamp', '>', after)
+    .where('stamp', '<=', head)
+    .orderBy('stamp')
+    .limit(limit)
+    .execute();
+
+/** The stamp up to which a list that was cut off at `limit` is complete. */
+const reach = (list: { stamp: number }[], limit: number): number =>
+  list[limit - 1]?.stamp ?? Infinity;
+
+function cut(rows: StoredRow[], upTo: number, limit: number): FeedPart {
+  const kept: StoredRow[] = [];
+  let bytes = 0;
+  for (const row of rows) {
+    if (row.stamp > upTo) break;
+    kept.push(row);
+    bytes += row.body?.length ?? 0;
+    if (bytes >= PAGE_BYTES || kept.length >= limit) return { rows: kept, cursor: row.stamp };
+  }
+  return { rows: kept, cursor: upTo };
+}
+
+/** The records that changed grants reveal or hide. */
+async function regranted(db: Db, grants: GrantRow[]): Promise<StoredRow[]> {
+  const subjects = (...scopes: GrantRow['scope'][]): string[] =>
+    grants.filter(({ scope }) => scopes.includes(scope)).map((grant) => grant.subject_id);
+  const properties = await inChunks(subjects('notes', 'retired'), (ids) =>
+    recordsOf(db, 'property').where('id', 'in', ids),
+  );
+  const patrols = await inChunks(subjects('patrol'), (ids) =>
+    recordsOf(db, 'assignment').where('id', 'in', ids),
+  );
+  const checkpoints = await inChunks(subjects('route'), (ids) =>
+    recordsOf(db, 'checkpoint').where('property_id', 'in', ids),
+  );
+
+  // The officer never saw a checkpoint that was added after they lost the route.
+  const lost = grants.filter(({ scope, held }) => scope === 'route' && !held);
+  const lostAt = new Map(lost.map((grant) => [grant.property_id, grant.stamp]));
+  const wasSeen = ({ body }: StoredRow): boolean => {
+    if (!body || !lostAt.size) return true;
+    const { propertyId, createdAt } = parseBody<'checkpoint'>(body);
+    return Date.parse(createdAt) < (lostAt.get(propertyId) ?? Infinity);
+  };
+  return [...properties, ...checkpoints.filter(wasSeen), ...patrols];
+}
+
+async function officerFeed(db: Db, userId: string, stretch: Stretch): Promise<FeedPart> {
+  const { after, head, limit } = stretch;
+  const grantLimit = Math.ceil(limit / ROWS_PER_GRANT);
+  const own = await within(allRecords(db).where('owner_id', '=', userId), stretch);
+  const shared = await within(
+    onOwnRoutes(allRecords(db).where('owner_id', '=', NOBODY), userId),
+    stretch,
+  );
+  const grants = await db
+    .selectFrom('grants')
+    .selectAll()
+    .where('user_id', '=', userId)
+    .where('stamp', '>', after)
+    .where('stamp', '<=', head)
+    .orderBy('stamp')
+    .limit(grantLimit)
+    .execute();
+
+  const upTo = Math.min(head, reach(own, limit), reach(shared, limit), reach(grants, grantLimit));
+  const merged = [...own, ...shared].sort((a, b) => a.stamp - b.stamp);
+  const { rows, cursor } = cut(merged, upTo, limit);
+  const due = grants.filter(({ stamp }) => stamp <= cursor);
+  return { rows: [...(await regranted(db, due)), ...rows], cursor };
+}
+
+/** The next stretch of what concerns a user, in stamp order. */
+export async function readFeed(db: Db, user: User, stretch: Stretch): Promise<FeedPart> {
+  if (stretch.after >= stretch.head) return { rows: [], cursor: stretch.head };
+  if (user.role !== 'supervisor') return officerFeed(db, user.id, stretch);
+  return cut(await within(allRecords(db), stretch), stretch.head, stretch.limit);
+}

@@ -1,0 +1,34 @@
+import type { AnyRecord, User } from '@patrol/core';
+import { grantedBy, isShownWhole, viewerAt, viewOf } from '../access/views';
+import type { Db } from '../db/tables';
+import { parseBody, type StoredRow } from '../records/rows';
+
+/**
+ * Turns rows into the feed's entries as JSON text, each record once. A stored body is passed on
+ * unparsed wherever the user sees it whole. For those kinds the rows must be ones the user may see.
+ */
+export async function toEntries(
+  db: Db,
+  user: User,
+  rows: StoredRow[],
+  removals: 'with removals' | 'without removals',
+): Promise<string[]> {
+  const unique = [...new Map(rows.map((row) => [row.kind + row.id, row])).values()];
+  const parsed = new Map<StoredRow, AnyRecord>();
+  for (const row of unique) {
+    if (row.body && !isShownWhole(user, row.kind)) parsed.set(row, parseBody(row.body));
+  }
+  const propertyIds = [...parsed].flatMap(([{ kind }, record]) => grantedBy(kind, record));
+  const viewer = await viewerAt(db, user, propertyIds);
+
+  const entries: string[] = [];
+  for (const row of unique) {
+    const record = parsed.get(row);
+    const view = record && viewOf(viewer, row.kind, record);
+    const json = record ? view && JSON.stringify(view) : row.body;
+    if (json || removals === 'with removals') {
+      entries.push(`{"kind":"${row.kind}","id":"${row.id}","record":${json ?? null}}`);
+    }
+  }
+  return entries;
+}

@@ -1,0 +1,45 @@
+import { RETENTION_MS, toInstant, type User } from '@patrol/core';
+import type { Db, Tables } from '../db/tables';
+import type { Deps } from '../deps';
+import { readFeed } from './feed';
+import { firstRows } from './firstPage';
+import { toEntries } from './page';
+
+const PAGE_RECORDS = 5000;
+
+/** Small, so that Home is usable before the history arrives. */
+const FIRST_STRETCH_RECORDS = 500;
+
+export interface Page {
+  /** Each is the JSON text of one change. */
+  entries: string[];
+  cursor: number;
+  more: boolean;
+  epoch: string;
+}
+
+export const readHead = (db: Db): Promise<Pick<Tables['meta'], 'epoch' | 'stamp'>> =>
+  db.selectFrom('meta').select(['epoch', 'stamp']).executeTakeFirstOrThrow();
+
+/** One page of what is new to a user since a stamp, or the first page if there is none. */
+export async function pull({ db, now }: Deps, user: User, since: number | null): Promise<Page> {
+  const { epoch, stamp: head } = await readHead(db);
+  if (since !== null) {
+    const { rows, cursor } = await readFeed(db, user, { after: since, head, limit: PAGE_RECORDS });
+    const entries = await toEntries(db, user, rows, 'with removals');
+    return { entries, cursor, more: cursor < head, epoch };
+  }
+
+  const horizon = now() - RETENTION_MS;
+  const first = await firstRows(db, user, now(), horizon);
+  const stretch = { after: horizon, head, limit: FIRST_STRETCH_RECORDS };
+  const { rows, cursor } = await readFeed(db, user, stretch);
+  const entries = await toEntries(db, user, [...first, ...rows], 'without removals');
+  return { entries, cursor, more: cursor < head, epoch };
+}
+
+/** The JSON text of a reply that carries a page beside other fields. */
+export function pageJson({ entries, cursor, more, epoch }: Page, others: object): string {
+  const rest = JSON.stringify({ cursor: toInstant(cursor), more, epoch, ...others });
+  return `{"changes":[${entries.join(',')}],${rest.slice(1)}`;
+}

@@ -1,0 +1,117 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import {
+  changeInput,
+  LIMITS,
+  pointInput,
+  pullReply,
+  pushInput,
+  pushReply,
+  SECOND,
+  toInstant,
+  type PushReply,
+  type User,
+} from '@patrol/core';
+import { authenticate } from '../accounts/tokens';
+import type { Deps } from '../deps';
+import type { Api } from '../http/api';
+import { Reader } from '../records/reader';
+import { transact } from '../records/transact';
+import { savePoints } from '../shifts/points';
+import { applyChanges } from './changes';
+import { pageJson, pull, readHead, type Page } from './pull';
+
+const JSON_TYPE = 'application/json; charset=utf-8';
+
+const pullQuery = z.object({
+  since: pushInput.shape.since.or(z.literal('')),
+  wait: z.coerce.number('Give the seconds to wait.').min(0).default(0),
+});
+
+const pushBody = z.object({
+  changes: z.array(changeInput).max(LIMITS.changesPerRequest).optional(),
+  points: z.array(pointInput).max(LIMITS.pointsPerRequest).optional(),
+  since: pushInput.shape.since,
+});
+
+/** Holds a pull until there is something new for its user, or the time is up. */
+function heldPull(
+  deps: Deps,
+  request: FastifyRequest,
+  reply: FastifyReply,
+  since: number,
+  seconds: number,
+): Promise<Page> {
+  return deps.wakeups.watching(request.user, async (watch) => {
+    const timer = setTimeout(() => watch.end(), Math.min(seconds, LIMITS.waitSeconds) * SECOND);
+    reply.raw.once('close', () => watch.end());
+    try {
+      let page = await pull(deps, request.user, since);
+      while (!page.entries.length && !page.more && !watch.ended) {
+        await watch.next();
+        // An empty page tells nothing to a user who has lost access meanwhile.
+        if (watch.ended) break;
+        const { user } = await authenticate(deps, request.headers.authorization);
+        page = await pull(deps, user, page.cursor);
+      }
+      return page;
+    } finally {
+      clearTimeout(timer);
+    }
+  });
+}
+
+async function push(
+  deps: Deps,
+  user: User,
+  { changes, points }: z.output<typeof pushInput>,
+): Promise<Pick<PushReply, 'results' | 'points'>> {
+  if (changes.length) {
+    return transact(deps, async (ledger) => ({
+      results: await applyChanges(ledger, user, changes),
+      points: await savePoints(ledger, user, points, ledger.now),
+    }));
+  }
+  if (!points.length) return { results: [], points: { received: 0, rejected: [] } };
+  // Points take no stamps, so they need not wait for the write lock.
+  const saved = await deps.db
+    .transaction()
+    .execute((trx) => savePoints(new Reader(trx), user, points, deps.now()));
+  return { results: [], points: saved };
+}
+
+export function registerSyncRoutes(api: Api, deps: Deps): void {
+  api.get(
+    '/sync',
+    {
+      config: { reply: pullReply },
+      schema: { summary: 'What is new to the caller since a cursor', querystring: pullQuery },
+    },
+    async (request, reply) => {
+      const { since, wait } = request.query;
+      const page =
+        since && wait
+          ? await heldPull(deps, request, reply, Date.parse(since), wait)
+          : await pull(deps, request.user, since ? Date.parse(since) : null);
+      reply.type(JSON_TYPE);
+      return pageJson(page, { now: toInstant(deps.now()) });
+    },
+  );
+
+  api.post(
+    '/sync',
+    {
+      config: { body: pushBody, reply: pushReply },
+      schema: { summary: 'Send changes and points, and with `since` pull too', body: pushInput },
+    },
+    async ({ user, body }, reply) => {
+      const pushed = await push(deps, user, body);
+      const page = body.since ? await pull(deps, user, Date.parse(body.since)) : null;
+      const { epoch } = page ?? (await readHead(deps.db));
+      const fields = { ...pushed, epoch, now: toInstant(deps.now()) };
+      reply.code(pushed.results.some(({ status }) => status === 'conflict') ? 409 : 200);
+      reply.type(JSON_TYPE);
+      return page ? pageJson(page, fields) : JSON.stringify(fields);
+    },
+  );
+}

@@ -1,0 +1,110 @@
+import sharp from 'sharp';
+import {
+  HOUR,
+  offsetM,
+  type Alarm,
+  type Assignment,
+  type Checkpoint,
+  type Client,
+  type Property,
+  type Shift,
+} from '@patrol/core';
+import { creation, type Member, type TestChange } from './caller';
+import { startServer, type TestServer, type TestServerOptions } from './server';
+
+export const SITE = { lat: 51.5, lng: -0.12 };
+
+export const jpeg = (width = 64, height = 48): Promise<Buffer> =>
+  sharp({ create: { width, height, channels: 3, background: '#47a' } })
+    .jpeg()
+    .toBuffer();
+
+/** A supervisor, two officers, and a property with three checkpoints 200 m apart. */
+export class Company {
+  supervisor!: Member;
+  officer!: Member;
+  colleague!: Member;
+  client!: Client;
+  property!: Property;
+  checkpoints: Checkpoint[] = [];
+
+  private constructor(readonly server: TestServer) {}
+
+  static async on(server: TestServer): Promise<Company> {
+    const company = new Company(server);
+    const supervisor = (company.supervisor = await server.join('supervisor'));
+    company.officer = await server.join('officer');
+    company.colleague = await server.join('officer', 'Second officer');
+    company.client = await supervisor.ok('POST', '/clients', {
+      name: 'Example Storage',
+      contactNote: 'Call the night desk',
+    });
+    company.property = await supervisor.ok('POST', '/properties', {
+      clientId: company.client.id,
+      name: 'North depot',
+      address: '1 Example Road',
+      accessNotes: 'Gate code 4711',
+      ...SITE,
+    });
+    for (const order of [0, 1, 2]) company.checkpoints.push(await company.addCheckpoint(order));
+    return company;
+  }
+
+  /** The time this long from now. */
+  at(offsetMs = 0): string {
+    return this.server.clock.at(offsetMs);
+  }
+
+  async pass(ms: number): Promise<void> {
+    this.server.clock.ms += ms;
+    await this.server.sweep();
+  }
+
+  addCheckpoint(order: number): Promise<Checkpoint> {
+    return this.supervisor.ok('POST', '/checkpoints', {
+      propertyId: this.property.id,
+      label: `Door ${order + 1}`,
+      radiusM: 30,
+      order,
+      ...offsetM(SITE, 200 * order, 0),
+    });
+  }
+
+  /** A patrol that is due within the next hour. */
+  assign(officer: Member = this.officer, fields: object = {}): Promise<Assignment> {
+    return this.supervisor.ok('POST', '/assignments', {
+      propertyId: this.property.id,
+      officerId: officer.id,
+      dueFrom: this.at(),
+      dueTo: this.at(HOUR),
+      ...fields,
+    });
+  }
+
+  dispatch(officer: Member = this.officer, fields: object = {}): Promise<Alarm> {
+    const alarm = { propertyId: this.property.id, type: 'intrusion', assignedTo: officer.id };
+    return this.supervisor.ok('POST', '/alarms', { ...alarm, ...fields });
+  }
+
+  startShift(officer: Member = this.officer, fields: object = {}): Promise<Shift> {
+    return officer.apply(
+      creation('shift', { userId: officer.id, startedAt: this.at(), ...fields }),
+    );
+  }
+
+  /** A check-in, now, at the centre of the checkpoint with this place in the route. */
+  scan(patrol: { id: string }, index: number, fields: object = {}): TestChange {
+    const { id: checkpointId, lat, lng } = this.checkpoints[index]!;
+    const scan = { assignmentId: patrol.id, checkpointId, scannedAt: this.at(), lat, lng };
+    return creation('scan', { ...scan, ...fields });
+  }
+
+  /** A draft incident report. */
+  report(fields: object = {}, id?: string): TestChange {
+    const report = { propertyId: this.property.id, type: 'incident', occurredAt: this.at() };
+    return creation('report', { ...report, narrative: 'Fence cut.', ...fields }, id);
+  }
+}
+
+export const startCompany = async (options?: TestServerOptions): Promise<Company> =>
+  Company.on(await startServer(options));
