@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Notice, Sheet } from '@/components/ui';
 import { darkTheme, radius } from '@/constants/theme';
 import { takePhoto } from '@/lib/services/device/camera';
+import { errorMessage } from '@/lib/utils/errorMessage';
 
 interface CameraSheetProps {
   visible: boolean;
@@ -45,7 +46,7 @@ function OpenCamera({ onClose, onPhoto }: Omit<CameraSheetProps, 'visible'>): Re
       await onPhoto(uri);
       onClose();
     } catch (error) {
-      setProblem({ title, message: error instanceof Error ? error.message : String(error) });
+      setProblem({ title, message: errorMessage(error) });
     } finally {
       setBusy(false);
     }
