@@ -36,3 +36,4 @@ export * from './service/rounds';
 export * from './service/totals';
 export * from './text';
 export * from './time';
+export * from './patrol/offer';

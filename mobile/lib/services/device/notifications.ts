@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { isInForeground } from './appState';
-import { once } from './once';
+import { once } from '../../utils/once';
 import { playSound } from './sounds';
 import type { Access, Notice, NoticeTarget, ScheduledNotice } from './types';
 

@@ -1,6 +1,6 @@
 import type { PhotoFiles, PhotoUpload } from '../ports';
 import { createBlobShelf } from './blobShelf';
-import { once } from './once';
+import { once } from '../../utils/once';
 
 const shelf = createBlobShelf('patrol-photos');
 const askToPersist = once(() => navigator.storage.persist());

@@ -1,5 +1,5 @@
 import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { once } from './once';
+import { once } from '../../utils/once';
 import { SOUND_FILES } from './soundFiles';
 import type { SoundName } from './types';
 

@@ -1,5 +1,5 @@
 import type { SqlConnection, SqlValue } from '../ports';
-import { once } from './once';
+import { once } from '../../utils/once';
 import { openSqliteFile, type SqliteFile } from './sqliteFile';
 
 /** Android lost the handle before the statement ran, so running it again cannot double it. */

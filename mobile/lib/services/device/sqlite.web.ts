@@ -1,5 +1,5 @@
 import type { SqlConnection } from '../ports';
-import { once } from './once';
+import { once } from '../../utils/once';
 import { openSqliteFile } from './sqliteFile';
 
 /** After a reload, the page that is leaving may hold the lock a moment longer. */

@@ -1,0 +1,184 @@
+import {
+  parseOrRefuse,
+  SECOND,
+  signInInput,
+  signInReply,
+  type SignInInput,
+  type User,
+} from '@patrol/core';
+import type { AxiosInstance } from 'axios';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { Api } from '../api/client';
+import { ServerRefusal } from '../api/errors';
+import { within } from '../utils/within';
+import type { Account } from './account';
+import type { DeviceClock, PhotoFiles, SqlConnection, TokenVault } from './ports';
+import { ServerClock } from './serverClock';
+import { Database, type Store, type Tx } from './store/database';
+import { note } from './store/notes';
+import { SyncEngine } from './sync/engine';
+import { keepsEpoch } from './sync/epoch';
+import { clockOffsetNote } from './sync/exchange';
+import { pullAfresh } from './sync/feed';
+import { endOwnShift } from './work/shifts';
+
+export interface PhonePorts {
+  connection: SqlConnection;
+  http: AxiosInstance;
+  vault: TokenVault;
+  photos: PhotoFiles;
+  clock: DeviceClock;
+  newId: () => string;
+  random: () => number;
+}
+
+/** `expired` keeps recording until someone else signs in; `disabled` does not. Neither syncs. */
+export type Standing = 'signedIn' | 'expired' | 'disabled';
+
+export interface Session extends Account {
+  readonly standing: Standing;
+  readonly sync: SyncEngine;
+}
+
+interface SavedSession {
+  account: number;
+  server: string;
+  user: User;
+  standing: Standing;
+}
+
+/** Notes of the device itself, which belong to no user. */
+const DEVICE = 0;
+const sessionNote = note<SavedSession>('session');
+const roleNote = note<User['role']>('role');
+export const lastServerNote = note<string>('server');
+
+const SIGN_OUT_PATIENCE_MS = 4 * SECOND;
+
+async function accountNumber(tx: Tx, server: string, userId: string): Promise<number> {
+  const [row] = await tx.all<{ id: number }>(
+    `INSERT INTO accounts (server, user_id) VALUES (?, ?)
+     ON CONFLICT DO UPDATE SET server = server RETURNING id`,
+    server,
+    userId,
+  );
+  if (!row) throw new Error('The account could not be stored on this phone.');
+  return row.id;
+}
+
+/** The phone's data and who is using it. Each user's records and queue are kept apart. */
+export class Phone {
+  readonly state: StoreApi<{ session: Session | null }> = createStore(() => ({ session: null }));
+  readonly device: Store;
+
+  private constructor(
+    private readonly ports: PhonePorts,
+    private readonly database: Database,
+  ) {
+    this.device = database.storeFor(DEVICE);
+  }
+
+  static async open(ports: PhonePorts): Promise<Phone> {
+    const phone = new Phone(ports, await Database.open(ports.connection));
+    const saved = await phone.device.read(sessionNote.read);
+    // With no saved session the keychain is never read, so a token that outlived a reinstall is unused.
+    if (saved) phone.present(await phone.resume(saved));
+    return phone;
+  }
+
+  get session(): Session | null {
+    return this.state.getState().session;
+  }
+
+  /** For calls that need no sign-in. */
+  apiFor(server: string): Api {
+    return new Api(this.ports.http, server);
+  }
+
+  async signIn(server: string, typed: SignInInput): Promise<Session> {
+    const sentAt = this.ports.clock.now();
+    const { token, user, epoch, now } = await this.apiFor(server).call({
+      method: 'POST',
+      path: '/auth/sign-in',
+      body: parseOrRefuse(signInInput, typed),
+      reply: signInReply,
+    });
+    const account = await this.device.write((tx) => accountNumber(tx, server, user.id));
+    const saved: SavedSession = { account, server, user, standing: 'signedIn' };
+    const session = await this.resume(saved);
+    session.clock.observe(now, sentAt);
+    await session.store.write(async (tx) => {
+      await clockOffsetNote.write(tx, session.clock.offsetMs);
+      await keepsEpoch(tx, session, epoch);
+      if (((await roleNote.read(tx)) ?? user.role) !== user.role) await pullAfresh(tx);
+      await roleNote.write(tx, user.role);
+    });
+    await this.ports.vault.write(token);
+    await this.device.write(async (tx) => {
+      await sessionNote.write(tx, saved);
+      await lastServerNote.write(tx, server);
+    });
+    this.present(session);
+    return session;
+  }
+
+  /** Ends the shift. Whatever cannot be sent in a few seconds waits for this user's return. */
+  async signOut(): Promise<void> {
+    const { session } = this;
+    if (!session) return;
+    await endOwnShift(session);
+    if (session.standing === 'signedIn') {
+      await within(this.ports.clock, SIGN_OUT_PATIENCE_MS, session.sync.syncNow());
+      session.sync.stop();
+      const request = { method: 'POST', path: '/auth/sign-out', reply: z.unknown() } as const;
+      // With no signal the server is not told, and the erased token expires there unused.
+      const told = session.api.call(request).catch(() => undefined);
+      await within(this.ports.clock, SIGN_OUT_PATIENCE_MS, told);
+    }
+    await this.device.write((tx) => sessionNote.write(tx, null));
+    this.present(null);
+    await this.ports.vault.erase();
+  }
+
+  private async resume(saved: SavedSession): Promise<Session> {
+    const { http, vault, photos, clock, newId, random } = this.ports;
+    const store = this.database.storeFor(saved.account);
+    let token: string | null = null;
+
+    const onRevoked = async (refusal: ServerRefusal): Promise<void> => {
+      if (this.session !== session) return;
+      const standing = refusal.code === 'account_disabled' ? 'disabled' : 'expired';
+      this.present({ ...session, standing });
+      await this.device.write((tx) => sessionNote.write(tx, { ...saved, standing }));
+    };
+    const readToken = async (): Promise<string> => {
+      // A locked keychain rejects, which is a reason to try later and not to sign out.
+      if (this.session === session) token ??= await vault.read();
+      if (token) return token;
+      const refusal = new ServerRefusal(401, 'unauthorized', 'Sign in again.');
+      await onRevoked(refusal);
+      throw refusal;
+    };
+
+    const account: Account = {
+      user: saved.user,
+      store,
+      api: new Api(http, saved.server, { token: readToken, onRevoked }),
+      clock: new ServerClock(clock, (await store.read(clockOffsetNote.read)) ?? 0),
+      ...{ photos, newId, random },
+    };
+    const session: Session = {
+      ...account,
+      standing: saved.standing,
+      sync: await SyncEngine.open(account),
+    };
+    if (saved.standing !== 'signedIn') session.sync.stop();
+    return session;
+  }
+
+  private present(session: Session | null): void {
+    this.session?.sync.stop();
+    this.state.setState({ session });
+  }
+}

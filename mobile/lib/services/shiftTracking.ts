@@ -1,0 +1,25 @@
+import { useTrackingFault } from '../stores/tracking';
+import { errorMessage } from '../utils/errorMessage';
+import { readLocationAccess } from './device/location';
+import { startTracking, stopTracking } from './device/tracking';
+import type { Session } from './phone';
+import { activeShift } from './work/shifts';
+
+/** The shift to record, if any. An expired sign-in keeps recording; a disabled account does not. */
+export async function trackedShiftId(session: Session | null): Promise<string | null> {
+  if (!session || session.standing === 'disabled') return null;
+  const shift = await session.store.read((tx) => activeShift(tx, session.user.id));
+  return shift?.id ?? null;
+}
+
+/** Starts or stops the system's location task. Starting again revives it after a kill or reboot. */
+export async function switchTracking(on: boolean): Promise<void> {
+  try {
+    const permission = on && (await readLocationAccess()).permission;
+    const allowed = permission === 'always' || permission === 'whileUsing';
+    await (allowed ? startTracking() : stopTracking());
+    useTrackingFault.setState({ fault: null });
+  } catch (error) {
+    useTrackingFault.setState({ fault: errorMessage(error) });
+  }
+}

@@ -1,0 +1,130 @@
+import type { AnyRecord, DatedAlarmAction, Instant, Kind, ReviewInput } from '@patrol/core';
+import type { SqlValue } from '../ports';
+import { LIST, type Tx } from './database';
+
+/** One thing that the user did to one record. */
+export type Op =
+  /** The whole record: any creation, and every save of a report. */
+  | { type: 'put'; record: AnyRecord }
+  /** A supervisor's edit, which conflicts if someone else edited first. */
+  | { type: 'patch'; fields: object }
+  /** Something that happened, which never conflicts. */
+  | { type: 'fact'; fields: object }
+  | { type: 'delete' }
+  | { type: 'alarm'; action: DatedAlarmAction }
+  | { type: 'review'; review: ReviewInput; at: Instant };
+
+/**
+ * `waiting` has never left the phone and may still be merged with a later edit. `sent` may have
+ * reached the server, so it is frozen. `done` is kept for replay after a restored backup.
+ */
+export type EntryState = 'waiting' | 'sent' | 'refused' | 'conflict' | 'done';
+
+export interface Entry {
+  seq: number;
+  changeId: string;
+  kind: Kind;
+  id: string;
+  op: Op;
+  /** Records that must be on the server first. */
+  parents: string[];
+  /** Entries of one thread, such as a patrol with its scans and report, go in order. */
+  thread: string;
+  /** The server's version that this was made on. */
+  base: Instant | null;
+  state: EntryState;
+  /** 1 when sent again to a restored server, whose versions differ. */
+  replay: number;
+  tries: number;
+  madeAt: number;
+  notBefore: number;
+  /** From then on it leaves only if the user confirms it. */
+  askAfter: number | null;
+  doneAt: number | null;
+  error: string | null;
+  message: string | null;
+}
+
+const COLUMNS: Record<keyof Entry, string> = {
+  seq: 'seq',
+  changeId: 'change_id',
+  kind: 'kind',
+  id: 'id',
+  op: 'op',
+  parents: 'parents',
+  thread: 'thread',
+  base: 'base',
+  state: 'state',
+  replay: 'replay',
+  tries: 'tries',
+  madeAt: 'made_at',
+  notBefore: 'not_before',
+  askAfter: 'ask_after',
+  doneAt: 'done_at',
+  error: 'error',
+  message: 'message',
+};
+const SELECTION = Object.entries(COLUMNS)
+  .map(([key, column]) => `${column} AS ${key}`)
+  .join(', ');
+
+function toColumns(fields: Partial<Entry>): { columns: string[]; values: SqlValue[] } {
+  const pairs = Object.entries(fields);
+  return {
+    columns: pairs.map(([key]) => COLUMNS[key as keyof Entry]),
+    values: pairs.map(([, v]) => (v !== null && typeof v === 'object' ? JSON.stringify(v) : v)),
+  };
+}
+
+export const isSetAside = ({ state }: Entry): boolean =>
+  state === 'refused' || state === 'conflict';
+
+export const needsConfirming = ({ askAfter }: Entry, now: number): boolean =>
+  askAfter !== null && now > askAfter;
+
+/** Oldest first: all that the server has not acknowledged, or only that of the given records. */
+export async function unsentEntries(tx: Tx, ids?: string[]): Promise<Entry[]> {
+  const rows = await tx.all<Omit<Entry, 'op' | 'parents'> & { op: string; parents: string }>(
+    `SELECT ${SELECTION} FROM outbox WHERE account = ? AND state <> 'done'
+     ${ids ? `AND id IN ${LIST}` : ''} ORDER BY seq`,
+    tx.account,
+    ...(ids ? [JSON.stringify(ids)] : []),
+  );
+  return rows.map((row) => ({ ...row, op: JSON.parse(row.op), parents: JSON.parse(row.parents) }));
+}
+
+export type NewEntry = Pick<Entry, 'changeId' | 'kind' | 'id' | 'op' | 'parents' | 'thread'> &
+  Pick<Entry, 'base' | 'madeAt' | 'notBefore' | 'askAfter'>;
+
+export async function addEntry(tx: Tx, entry: NewEntry): Promise<void> {
+  const { columns, values } = toColumns({ ...entry, state: 'waiting' });
+  tx.touch('outbox');
+  await tx.run(
+    `INSERT INTO outbox (account, ${columns.join()}) VALUES (?${',?'.repeat(values.length)})`,
+    tx.account,
+    ...values,
+  );
+}
+
+const seqs = (entries: Entry[]): string => JSON.stringify(entries.map(({ seq }) => seq));
+
+export async function updateEntries(
+  tx: Tx,
+  entries: Entry[],
+  fields: Partial<Entry>,
+): Promise<void> {
+  if (!entries.length) return;
+  const { columns, values } = toColumns(fields);
+  tx.touch('outbox');
+  await tx.run(
+    `UPDATE outbox SET ${columns.map((column) => `${column} = ?`).join()} WHERE seq IN ${LIST}`,
+    ...values,
+    seqs(entries),
+  );
+}
+
+export async function dropEntries(tx: Tx, entries: Entry[]): Promise<void> {
+  if (!entries.length) return;
+  tx.touch('outbox');
+  await tx.run(`DELETE FROM outbox WHERE seq IN ${LIST}`, seqs(entries));
+}

@@ -1,0 +1,185 @@
+import {
+  MINUTE,
+  pullReply,
+  pushReply,
+  recordReply,
+  SECOND,
+  type AnyRecord,
+  type Change,
+  type ChangeResult,
+  type Photo,
+} from '@patrol/core';
+import { LinkFailure, ServerRefusal } from '../../api/errors';
+import type { Account } from '../account';
+import type { Tx } from '../store/database';
+import { note } from '../store/notes';
+import type { Entry } from '../store/outbox';
+import type { QueuedPoint } from '../store/points';
+import { keepsEpoch } from './epoch';
+import { applyPage, feedNote } from './feed';
+import { settleEntries, settlePoints } from './settle';
+
+export const clockOffsetNote = note<number>('clockOffset');
+
+const PHOTO_TIMEOUT_MS = 3 * MINUTE;
+
+function toChange({ changeId, kind, id, op, base, replay }: Entry): Change {
+  const record = op.type === 'put' ? op.record : 'fields' in op ? op.fields : null;
+  const versionless = replay === 1 || op.type === 'fact';
+  return {
+    changeId,
+    kind,
+    id,
+    baseUpdatedAt: versionless ? undefined : base,
+    record: record as Change['record'],
+  };
+}
+
+/** The server's answer about one entry, unless the error says nothing about that entry. */
+function verdictFrom(entry: Entry, error: unknown): ChangeResult {
+  if (!(error instanceof ServerRefusal) || error.revokesSignIn || error.status === 429) throw error;
+  const status = error.code === 'conflict' ? 'conflict' : 'rejected';
+  return { changeId: entry.changeId, status, error: error.code, message: error.message };
+}
+
+/** The requests that sync makes, each with the storing of its reply. */
+export class Exchange {
+  /** Up to when this phone is known to hold all that the server had for it, by the device's clock. */
+  caughtUpAt = -Infinity;
+
+  constructor(
+    private readonly account: Account,
+    private readonly signal: AbortSignal,
+  ) {}
+
+  /** One page of the feed. True if more is waiting. */
+  async pull(waitSeconds: number = 0, signal: AbortSignal = this.signal): Promise<boolean> {
+    const { api, store, clock } = this.account;
+    const since = (await store.read(feedNote.read))?.cursor;
+    const sentAt = clock.device.now();
+    const reply = await api.call({
+      method: 'GET',
+      path: '/sync',
+      params: { since, wait: waitSeconds || undefined },
+      reply: pullReply,
+      holdMs: waitSeconds * SECOND,
+      signal,
+    });
+    const current = await this.store(reply, sentAt, (tx) =>
+      applyPage(tx, this.account, since, reply),
+    );
+    if (current && !reply.more) this.caughtUpAt = waitSeconds ? clock.device.now() : sentAt;
+    return reply.more || !current;
+  }
+
+  /** Changes and points in one request. With `since` it pulls too. */
+  async push(entries: Entry[], points: QueuedPoint[], since?: string): Promise<void> {
+    const { account } = this;
+    const envelope = JSON.stringify({ since, changes: entries.map(toChange) }).slice(0, -1);
+    const sentAt = account.clock.device.now();
+    const reply = await account.api.call({
+      method: 'POST',
+      path: '/sync',
+      body: `${envelope},"points":[${points.map(({ body }) => body).join()}]}`,
+      reply: pushReply,
+      signal: this.signal,
+    });
+    const named = new Set(reply.results.map(({ changeId }) => changeId));
+    const whole =
+      entries.every(({ changeId }) => named.has(changeId)) &&
+      reply.points.received + reply.points.rejected.length === points.length;
+    if (!whole) throw new LinkFailure('foreign_reply');
+
+    const { changes, cursor, more = true } = reply;
+    const current = await this.store(reply, sentAt, async (tx) => {
+      await settleEntries(tx, account, entries, reply.results);
+      await settlePoints(tx, account, points, reply.points);
+      if (since && changes && cursor)
+        await applyPage(tx, account, since, { changes, cursor, more });
+    });
+    if (current && !more) this.caughtUpAt = sentAt;
+  }
+
+  /** An alarm action or a review, through its own route. */
+  act(entry: Entry): Promise<void> {
+    const { id, op, changeId } = entry;
+    const [path, body] =
+      op.type === 'alarm'
+        ? [`/alarms/${id}/${op.action.name}`, op.action]
+        : [`/reports/${id}/review`, { ...(op.type === 'review' && op.review), changeId }];
+    return this.settleOne(entry, () =>
+      this.account.api.call({
+        method: 'POST',
+        path,
+        body,
+        reply: recordReply,
+        signal: this.signal,
+      }),
+    );
+  }
+
+  uploadPhoto(entry: Entry): Promise<void> {
+    const { api, photos, clock } = this.account;
+    const photo = (entry.op.type === 'put' ? entry.op.record : {}) as Photo;
+    const names = ['id', 'reportId', 'scanId', 'assignmentId', 'takenAt', 'lat', 'lng'] as const;
+    const fields = Object.fromEntries(
+      names.filter((name) => photo[name] !== null).map((name) => [name, String(photo[name])]),
+    );
+    return this.settleOne(entry, async () => {
+      const address = await api.authorize('/photos');
+      const upload = new AbortController();
+      const abort = (): void => upload.abort();
+      const cancelTimeout = clock.device.after(PHOTO_TIMEOUT_MS, abort);
+      this.signal.addEventListener('abort', abort);
+      const response = await photos
+        .upload({ id: entry.id, ...address, fields, signal: upload.signal })
+        .catch(async () => {
+          if (!(await photos.uri(entry.id))) {
+            throw new ServerRefusal(0, 'photo_missing', "The photo's file is not on this phone.");
+          }
+          throw new LinkFailure(upload.signal.aborted ? 'timeout' : 'unreachable');
+        })
+        .finally(() => {
+          cancelTimeout();
+          this.signal.removeEventListener('abort', abort);
+        });
+      return api.accept(response.status, response.body, recordReply);
+    });
+  }
+
+  private async settleOne(entry: Entry, send: () => Promise<AnyRecord>): Promise<void> {
+    const result = await send().then(
+      (record): ChangeResult => {
+        if (record.id !== entry.id) throw new LinkFailure('foreign_reply');
+        return { changeId: entry.changeId, status: 'applied', updatedAt: record.updatedAt, record };
+      },
+      (error: unknown) => verdictFrom(entry, error),
+    );
+    this.refuseIfStopped();
+    await this.account.store.write((tx) => settleEntries(tx, this.account, [entry], [result]));
+  }
+
+  /** Stores a reply in one transaction. False if it came from a new epoch and was not used. */
+  private store(
+    reply: { epoch: string; now: string },
+    sentAt: number,
+    apply: (tx: Tx) => Promise<void>,
+  ): Promise<boolean> {
+    const { clock, store } = this.account;
+    this.refuseIfStopped();
+    clock.observe(reply.now, sentAt);
+    return store.write(async (tx) => {
+      if (clock.offsetMs !== ((await clockOffsetNote.read(tx)) ?? 0)) {
+        await clockOffsetNote.write(tx, clock.offsetMs);
+      }
+      const current = await keepsEpoch(tx, this.account, reply.epoch);
+      if (current) await apply(tx);
+      return current;
+    });
+  }
+
+  /** A reply that outlives its sign-in could undo what the next sign-in has learnt. */
+  private refuseIfStopped(): void {
+    if (this.signal.aborted) throw new LinkFailure('unreachable');
+  }
+}

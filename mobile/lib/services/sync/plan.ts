@@ -1,0 +1,87 @@
+import { isSetAside, needsConfirming, type Entry } from '../store/outbox';
+
+/** Alarm steps and reviews have routes of their own; the rest goes in batches. */
+export const hasOwnRoute = ({ op }: Entry): boolean => op.type === 'alarm' || op.type === 'review';
+
+const creates = ({ op, base }: Entry): boolean => op.type === 'put' && base === null;
+
+/** A change that can conflict needs the version that the change before it made. */
+const needsVersion = ({ op, replay }: Entry): boolean => !replay && op.type !== 'fact';
+
+const isAlarmStep = ({ op }: Entry): boolean => op.type === 'alarm' && op.action.name === 'status';
+
+export interface Plan {
+  /** Several changes for one batch, or one entry that has its own route. */
+  entries: Entry[];
+  /** Records that the server will still lack after this request. */
+  absent: Set<string>;
+}
+
+/** The next request: as many wanted entries as can go now, parents before children. */
+export function planRequest(
+  queue: Entry[],
+  wanted: (entry: Entry) => boolean,
+  limit: number,
+  now: number,
+): Plan {
+  const entries: Entry[] = [];
+  const included = new Set<string>();
+  const absent = new Set<string>();
+  const stalledThreads = new Set<string>();
+  let stepWaits = false;
+  let room = limit;
+
+  for (const entry of queue) {
+    if (isSetAside(entry)) {
+      if (creates(entry)) absent.add(entry.id);
+      continue;
+    }
+    const orphaned = absent.has(entry.id) || entry.parents.some((id) => absent.has(id));
+    const goes =
+      room > 0 &&
+      wanted(entry) &&
+      !orphaned &&
+      !stalledThreads.has(entry.thread) &&
+      entry.notBefore <= now &&
+      !needsConfirming(entry, now) &&
+      !(needsVersion(entry) && included.has(entry.id)) &&
+      !(hasOwnRoute(entry) && entries.length > 0) &&
+      // A shift that ended before its alarm steps arrived would show the alarm as left behind.
+      !(entry.kind === 'shift' && stepWaits);
+
+    if (goes) {
+      entries.push(entry);
+      included.add(entry.id);
+      room = hasOwnRoute(entry) ? 0 : room - 1;
+    } else {
+      if (creates(entry)) absent.add(entry.id);
+      if (entry.kind !== 'photo') stalledThreads.add(entry.thread);
+      stepWaits ||= isAlarmStep(entry) && !orphaned && !entry.error && entry.notBefore <= now;
+    }
+  }
+  return { entries, absent };
+}
+
+/** Alarm work, and whatever must reach the server before it. */
+export function urgentAmong(queue: Entry[]): (entry: Entry) => boolean {
+  const urgent = new Set<Entry>();
+  const needed = new Set<string>();
+  for (const entry of [...queue].reverse()) {
+    const leadsTo = (entry.kind === 'shift' && urgent.size > 0) || needed.has(entry.id);
+    if (entry.kind !== 'alarm' && !leadsTo) continue;
+    urgent.add(entry);
+    entry.parents.forEach((id) => needed.add(id));
+  }
+  return (entry) => urgent.has(entry);
+}
+
+export const isBulk = ({ kind }: Entry): boolean => kind !== 'alarm' && kind !== 'photo';
+
+/** The next photo whose report or scan is wholly on the server. One that failed goes last. */
+export function nextPhoto(queue: Entry[], now: number): Entry | undefined {
+  const unsent = new Set(queue.map(({ id }) => id));
+  return queue
+    .filter((entry) => entry.kind === 'photo' && !isSetAside(entry) && entry.notBefore <= now)
+    .filter(({ parents }) => !parents.some((id) => unsent.has(id)))
+    .sort((a, b) => a.tries - b.tries)[0];
+}

@@ -1,0 +1,97 @@
+import { MINUTE, type ChangeResult, type PushReply } from '@patrol/core';
+import type { Account } from '../account';
+import { refKey, refresh, type Refresh } from '../store/copies';
+import type { Tx } from '../store/database';
+import { unsentEntries, updateEntries, type Entry } from '../store/outbox';
+import { markPoints, type QueuedPoint } from '../store/points';
+import { retryDelayMs } from './backoff';
+
+const LONGEST_DEFERRAL_MS = 5 * MINUTE;
+/** About a day. After a restore each phone brings back its own part, in no set order. */
+const MOST_DEFERRALS = 400;
+
+const mayYetSucceed = (entry: Entry, { error }: ChangeResult): boolean =>
+  (error === 'unknown_parent' || entry.replay === 1) && entry.tries < MOST_DEFERRALS;
+
+async function settleFailure(
+  tx: Tx,
+  { clock, random }: Account,
+  entry: Entry,
+  result: ChangeResult,
+): Promise<void> {
+  const tries = entry.tries + 1;
+  const reason = { tries, error: result.error ?? result.status, message: result.message ?? null };
+  await updateEntries(
+    tx,
+    [entry],
+    mayYetSucceed(entry, result)
+      ? { ...reason, notBefore: clock.now() + retryDelayMs(tries, LONGEST_DEFERRAL_MS, random) }
+      : { ...reason, state: result.status === 'conflict' ? 'conflict' : 'refused' },
+  );
+}
+
+/** Each save of a report holds all of it, so only submissions and the last save need replaying. */
+const dropSupersededSaves = (tx: Tx, { id, seq }: Entry): Promise<void> =>
+  tx.run(
+    `DELETE FROM outbox WHERE account = ? AND id = ? AND seq < ? AND state = 'done'
+     AND op ->> '$.record.status' IN ('draft', 'returned')`,
+    tx.account,
+    id,
+    seq,
+  );
+
+/** Takes the server's verdicts. An entry that the reply does not name stays unsent. */
+export async function settleEntries(
+  tx: Tx,
+  account: Account,
+  sent: Entry[],
+  results: ChangeResult[],
+): Promise<void> {
+  if (!sent.length) return;
+  const verdicts = new Map(results.map((result) => [result.changeId, result]));
+  const applied: Entry[] = [];
+  const targets: Refresh[] = [];
+  const versions = new Map<string, string | null>();
+
+  // Read again: another request may have settled an entry, and later edits may have joined it.
+  const ids = sent.map(({ id }) => id);
+  for (const entry of await unsentEntries(tx, ids)) {
+    const result = verdicts.get(entry.changeId);
+    if (!result) {
+      const base = versions.get(refKey(entry));
+      if (base !== undefined) await updateEntries(tx, [entry], { base });
+      continue;
+    }
+    const deleted = result.status === 'applied' && entry.op.type === 'delete' && !result.record;
+    const arrived = deleted ? null : (result.record ?? undefined);
+    targets.push({ kind: entry.kind, id: entry.id, arrived });
+    if (result.status !== 'applied') {
+      await settleFailure(tx, account, entry, result);
+      continue;
+    }
+    applied.push(entry);
+    const version = entry.replay ? result.record?.updatedAt : result.updatedAt;
+    versions.set(refKey(entry), deleted ? null : (version ?? entry.base));
+    if (entry.kind === 'report' && entry.base) await dropSupersededSaves(tx, entry);
+  }
+  const done = { state: 'done', doneAt: account.clock.now(), error: null, message: null } as const;
+  await updateEntries(tx, applied, done);
+  await refresh(tx, account.user, targets);
+}
+
+export async function settlePoints(
+  tx: Tx,
+  { clock }: Account,
+  sent: QueuedPoint[],
+  { rejected }: PushReply['points'],
+): Promise<void> {
+  const errors = new Map(rejected.map(({ id, error }) => [id, error]));
+  const where = (test: (error: string | undefined) => boolean): string[] =>
+    sent.map(({ id }) => id).filter((id) => test(errors.get(id)));
+  const accepted = where((error) => error === undefined);
+  const early = where((error) => error === 'unknown_parent');
+  const refused = where((error) => error !== undefined && error !== 'unknown_parent');
+  await markPoints(tx, accepted, 'done');
+  await markPoints(tx, early, 'waiting', clock.now() + MINUTE);
+  await markPoints(tx, refused, 'refused');
+}

@@ -1,0 +1,140 @@
+import { LIMITS } from '@patrol/core';
+import { LinkFailure, ServerRefusal } from '../../api/errors';
+import type { Account } from '../account';
+import type { Tx } from '../store/database';
+import { note } from '../store/notes';
+import { unsentEntries, updateEntries, type Entry } from '../store/outbox';
+import { queuedPoints } from '../store/points';
+import type { Exchange } from './exchange';
+import { feedNote } from './feed';
+import { hasOwnRoute, isBulk, nextPhoto, planRequest, urgentAmong } from './plan';
+
+/** A request that is ready to go. */
+export type Sending = () => Promise<void>;
+
+/** How many times the batch size has been halved because the link could not carry it. */
+const halvingsNote = note<number>('halvings');
+const MOST_HALVINGS = 9;
+
+const tooBig = (error: unknown): boolean =>
+  error instanceof LinkFailure
+    ? error.reason === 'timeout' || error.reason === 'too_large'
+    : error instanceof ServerRefusal && error.status === 413;
+
+/** From here on an entry may have reached the server, so it is never merged with a later edit. */
+function freeze(tx: Tx, entries: Entry[]): Promise<void> {
+  const waiting = entries.filter(({ state }) => state === 'waiting');
+  return updateEntries(tx, waiting, { state: 'sent' });
+}
+
+/** Chooses the next request of each lane. Each method gives null when its lane has nothing to send. */
+export class Uploader {
+  /** Ids of the points in the bulk request under way. */
+  private pointsInFlight: Set<string> | null = null;
+
+  constructor(
+    private readonly account: Account,
+    private readonly exchange: Exchange,
+  ) {}
+
+  /** Alarm work, and the newest fix if it would otherwise wait behind a bulk upload. */
+  urgent(): Promise<Sending | null> {
+    const { store, clock } = this.account;
+    return store.write(async (tx) => {
+      const queue = await unsentEntries(tx);
+      const now = clock.now();
+      const { entries, absent } = planRequest(queue, urgentAmong(queue), 50, now);
+      await freeze(tx, entries);
+      const [first] = entries;
+      if (first && hasOwnRoute(first)) return () => this.exchange.act(first);
+
+      const busy = this.pointsInFlight;
+      const newest = busy
+        ? await queuedPoints(tx, { limit: 1, now, exceptShifts: [...absent] })
+        : [];
+      const points = newest.filter(({ id }) => !busy?.has(id));
+      return first || points.length ? () => this.exchange.push(entries, points) : null;
+    });
+  }
+
+  /** Records and points together, in one request if they fit. */
+  bulk(withPull: boolean): Promise<Sending | null> {
+    const { store, clock } = this.account;
+    return store.write(async (tx) => {
+      const halvings = (await halvingsNote.read(tx)) ?? 0;
+      const fit = (limit: number): number => Math.ceil(limit / 2 ** halvings);
+      const now = clock.now();
+      const queue = await unsentEntries(tx);
+      const room = fit(LIMITS.changesPerRequest);
+      const { entries, absent } = planRequest(queue, isBulk, room, now);
+      await freeze(tx, entries);
+      const [first] = entries;
+      if (first && hasOwnRoute(first)) return () => this.exchange.act(first);
+
+      // Old fixes wait until every scan and report has gone.
+      const limit = entries.length === room ? 1 : fit(LIMITS.pointsPerRequest);
+      const points = await queuedPoints(tx, { limit, now, exceptShifts: [...absent] });
+      if (!first && !points.length) return null;
+      const since = withPull ? (await feedNote.read(tx))?.cursor : undefined;
+
+      return async () => {
+        const resize = (to: number): Promise<void> =>
+          store.write((later) => halvingsNote.write(later, Math.min(to, MOST_HALVINGS)));
+        this.pointsInFlight = new Set(points.map(({ id }) => id));
+        try {
+          await this.exchange.push(entries, points, since);
+        } catch (error) {
+          if (tooBig(error)) await resize(halvings + 2);
+          throw error;
+        } finally {
+          this.pointsInFlight = null;
+        }
+        if (halvings) await resize(halvings - 1);
+      };
+    });
+  }
+
+  photo(): Promise<Sending | null> {
+    const { store, clock } = this.account;
+    return store.write(async (tx) => {
+      const entry = nextPhoto(await unsentEntries(tx), clock.now());
+      if (!entry) return null;
+      await freeze(tx, [entry]);
+      return async () => {
+        this.pointsInFlight = new Set();
+        try {
+          await this.exchange.uploadPhoto(entry);
+        } catch (error) {
+          // Counted, so that one bad photo cannot keep the others waiting.
+          await store.write((later) => updateEntries(later, [entry], { tries: entry.tries + 1 }));
+          throw error;
+        } finally {
+          this.pointsInFlight = null;
+        }
+      };
+    });
+  }
+}
+
+/** When the next entry or point that was told to wait may go. */
+export async function nextDeferredAt(tx: Tx, now: number): Promise<number | null> {
+  const [row] = await tx.all<{ at: number | null }>(
+    `SELECT min(not_before) AS at FROM (
+       SELECT not_before FROM outbox WHERE account = ? AND state <> 'done' UNION ALL
+       SELECT not_before FROM points WHERE account = ? AND state <> 'done'
+     ) WHERE not_before > ?`,
+    tx.account,
+    tx.account,
+    now,
+  );
+  return row?.at ?? null;
+}
+
+export async function endDeferrals(tx: Tx): Promise<void> {
+  for (const table of ['outbox', 'points']) {
+    await tx.run(
+      `UPDATE ${table} SET not_before = 0 WHERE account = ? AND state <> 'done' AND not_before > 0`,
+      tx.account,
+    );
+  }
+}

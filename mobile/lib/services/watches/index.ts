@@ -1,0 +1,4 @@
+import { housekeeping } from './housekeeping';
+import type { MakeWatch } from './watch';
+
+export const WATCHES: MakeWatch[] = [housekeeping];

@@ -1,0 +1,74 @@
+import { SECOND } from '@patrol/core';
+import { singleFlight } from '../../utils/singleFlight';
+import type { Notice, ScheduledNotice } from '../device/types';
+import type { Session } from '../phone';
+import type { Topic } from '../store/database';
+
+export interface Notifier {
+  show(notice: Notice): Promise<void>;
+  schedule(notice: ScheduledNotice): Promise<void>;
+  cancel(id: string): Promise<void>;
+}
+
+/**
+ * Looks at the phone's records and tells the user what they need to know, with no screen mounted.
+ * What it has already told belongs in a note, since the app can be killed at any time.
+ */
+export interface Watch {
+  /** It is checked when any of these change, every few seconds, and from the location task. */
+  topics: Topic[];
+  check(): Promise<void>;
+  stop?(): void;
+}
+export type MakeWatch = (session: Session, notifier: Notifier) => Watch;
+
+export interface RunningWatches {
+  check(): Promise<void>;
+  stop(): void;
+}
+
+const TICK_MS = 5 * SECOND;
+
+export function runWatches(
+  session: Session,
+  notifier: Notifier,
+  makers: MakeWatch[],
+): RunningWatches {
+  let stopped = false;
+  // A check that is under way at sign-out must not ring for the next user.
+  const guarded: Notifier = {
+    show: async (notice) => (stopped ? undefined : notifier.show(notice)),
+    schedule: async (notice) => (stopped ? undefined : notifier.schedule(notice)),
+    cancel: (id) => notifier.cancel(id),
+  };
+  const watches = makers.map((make) => {
+    const watch = make(session, guarded);
+    const run = singleFlight(async () => {
+      // One failing watch must not silence the others; it is tried again on the next tick.
+      if (!stopped) await watch.check().catch((error: unknown) => console.error(error));
+    });
+    return { watch, run };
+  });
+  const check = async (): Promise<void> =>
+    void (await Promise.all(watches.map(({ run }) => run())));
+
+  const unsubscribe = session.store.subscribe((topics) => {
+    for (const { watch, run } of watches) if (watch.topics.some((t) => topics.has(t))) void run();
+  });
+  let cancelTick = (): void => {};
+  const tick = (): void => {
+    void check();
+    cancelTick = session.clock.device.after(TICK_MS, tick);
+  };
+  tick();
+
+  return {
+    check,
+    stop() {
+      stopped = true;
+      unsubscribe();
+      cancelTick();
+      watches.forEach(({ watch }) => watch.stop?.());
+    },
+  };
+}

@@ -1,0 +1,121 @@
+import {
+  assignmentInput,
+  checkpointInput,
+  clientInput,
+  keysOf,
+  LIMITS,
+  newAssignment,
+  parseOrRefuse,
+  propertyInput,
+  Refusal,
+  type AnyRecord,
+  type Assignment,
+  type AssignmentInput,
+} from '@patrol/core';
+import type { z } from 'zod';
+import type { Account } from '../account';
+import { refresh } from '../store/copies';
+import type { Tx } from '../store/database';
+import { unsentEntries, updateEntries } from '../store/outbox';
+import { findRecords, requireRecord } from '../store/records';
+import { enqueue } from '../sync/enqueue';
+
+const INPUTS = {
+  client: clientInput,
+  property: propertyInput,
+  checkpoint: checkpointInput,
+  assignment: assignmentInput,
+};
+
+/** What supervisors set up. Like all else it is written on the phone first. */
+export type SetupKind = keyof typeof INPUTS;
+export type SetupInput<K extends SetupKind> = z.input<(typeof INPUTS)[K]>;
+
+async function parentsOf(tx: Tx, kind: SetupKind, record: AnyRecord): Promise<(string | null)[]> {
+  const { parentId, propertyId } = keysOf(kind, record as never);
+  if (kind === 'client' || kind === 'property' || !propertyId) return [parentId];
+
+  const checkpoints = await findRecords(tx, 'checkpoint', { propertyId });
+  const route = checkpoints.filter(({ active, id }) => active && id !== record.id);
+  if (kind === 'checkpoint') {
+    if (route.length < LIMITS.checkpointsPerProperty) return [propertyId];
+    const message = `A property has at most ${LIMITS.checkpointsPerProperty} checkpoints.`;
+    throw new Refusal('too_many_checkpoints', message);
+  }
+  if (!route.length && !(record as Assignment).withdrawn) {
+    throw new Refusal('no_checkpoints', 'Add a checkpoint to this property first.');
+  }
+  const unsent = route.filter(({ syncState }) => syncState === 'local');
+  return [propertyId, ...unsent.map(({ id }) => id)];
+}
+
+export async function addSetup<K extends SetupKind>(
+  tx: Tx,
+  account: Account,
+  kind: K,
+  input: SetupInput<K>,
+): Promise<string> {
+  const id = account.newId();
+  const fields = parseOrRefuse(INPUTS[kind as SetupKind], input);
+  const { at } = account.clock.stamp();
+  const record =
+    kind === 'assignment'
+      ? newAssignment(id, fields as AssignmentInput, at)
+      : ({ id, ...fields, createdAt: at, updatedAt: '' } as AnyRecord);
+  const parents = await parentsOf(tx, kind, record);
+  await enqueue(tx, account, { kind, id, op: { type: 'put', record }, parents });
+  return id;
+}
+
+/** Only fields that differ are sent, so an edit never writes back stale values of the others. */
+export async function changeSetup<K extends SetupKind>(
+  tx: Tx,
+  account: Account,
+  kind: K,
+  id: string,
+  changes: Partial<SetupInput<K>>,
+): Promise<void> {
+  const current = await requireRecord(tx, kind, id);
+  const wanted = parseOrRefuse(INPUTS[kind as SetupKind], { ...current, ...changes });
+  const differences = Object.entries(wanted).filter(
+    ([key, value]) =>
+      JSON.stringify(value) !== JSON.stringify(current[key as keyof typeof current]),
+  );
+  if (!differences.length) return;
+  if (kind === 'assignment' && (current as Assignment).startedAt) {
+    throw new Refusal('already_started', 'This patrol has started and can no longer be changed.');
+  }
+  const fields = Object.fromEntries(differences);
+  const parents = await parentsOf(tx, kind, { ...current, ...fields });
+
+  const last = (await unsentEntries(tx, [id])).filter(({ state }) => state !== 'conflict').at(-1);
+  const { op } = last ?? {};
+  if (last && last.state !== 'sent' && (op?.type === 'put' || op?.type === 'patch')) {
+    // The server has not taken the earlier edit, so this one corrects it.
+    await updateEntries(tx, [last], {
+      op:
+        op.type === 'put'
+          ? { type: 'put', record: { ...op.record, ...fields } }
+          : { type: 'patch', fields: { ...(last.state === 'waiting' && op.fields), ...fields } },
+      parents: parents.filter((parent) => parent !== null),
+      ...{ changeId: account.newId(), state: 'waiting', error: null, message: null },
+    });
+    tx.touch('queued');
+    return refresh(tx, account.user, [{ kind, id }]);
+  }
+  const base = last ? last.base : current.updatedAt;
+  await enqueue(tx, account, { kind, id, op: { type: 'patch', fields }, parents, base });
+}
+
+export const createSetup = <K extends SetupKind>(
+  account: Account,
+  kind: K,
+  input: SetupInput<K>,
+): Promise<string> => account.store.write((tx) => addSetup(tx, account, kind, input));
+
+export const editSetup = <K extends SetupKind>(
+  account: Account,
+  kind: K,
+  id: string,
+  changes: Partial<SetupInput<K>>,
+): Promise<void> => account.store.write((tx) => changeSetup(tx, account, kind, id, changes));
