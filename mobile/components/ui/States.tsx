@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { radius, size, space } from '@/constants/theme';
 import { makeStyles, useTheme } from '@/lib/hooks/useTheme';
+import { errorMessage } from '@/lib/utils/errorMessage';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { describeError, type PressHandler } from './usePress';
+import type { PressHandler } from './usePress';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -78,7 +79,7 @@ export function ErrorState({
     <EmptyState
       icon="error-outline"
       title={title}
-      message={describeError(error)}
+      message={errorMessage(error)}
       action={onRetry && { label: 'Try again', icon: 'refresh', onPress: onRetry }}
     />
   );

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import Toast from 'react-native-toast-message';
+import { errorMessage } from '@/lib/utils/errorMessage';
 
 /** May return a promise. */
 export type PressHandler = () => unknown;
@@ -20,7 +21,7 @@ export function usePress(onPress: PressHandler | undefined): {
     running.current = true;
     setPending(true);
     void result
-      .catch((error: unknown) => Toast.show({ type: 'error', text1: describeError(error) }))
+      .catch((error: unknown) => Toast.show({ type: 'error', text1: errorMessage(error) }))
       .finally(() => {
         running.current = false;
         setPending(false);
@@ -28,8 +29,4 @@ export function usePress(onPress: PressHandler | undefined): {
   }
 
   return { press, pending };
-}
-
-export function describeError(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
 }

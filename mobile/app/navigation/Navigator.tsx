@@ -1,0 +1,80 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { AlarmBanner } from '@/components/alarms/AlarmBanner';
+import { DemoPosition } from '@/components/patrol/DemoPosition';
+import { ScreenBannerContext } from '@/components/ui';
+import { useTheme } from '@/lib/hooks/useTheme';
+import type { Session } from '@/lib/services/phone';
+import { adminScreens } from '../admin/routes';
+import { alarmScreens } from '../alarms/routes';
+import { mapScreens } from '../map/routes';
+import { patrolScreens } from '../patrol/routes';
+import { profileScreens } from '../profile/routes';
+import { reportScreens } from '../reports/routes';
+import { SignInScreen } from '../signIn/SignInScreen';
+import type { Routes } from './routes';
+import { Tabs } from './Tabs';
+import { useNoticeNavigation } from './useNoticeNavigation';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const OFFICER_SCREENS = {
+  Tabs,
+  ...patrolScreens,
+  ...alarmScreens,
+  ...reportScreens,
+  ...mapScreens,
+  ...profileScreens,
+};
+const SCREENS = {
+  signedOut: { SignIn: SignInScreen },
+  officer: OFFICER_SCREENS,
+  supervisor: { ...OFFICER_SCREENS, ...adminScreens },
+};
+
+// Screen names are capitalised, so in a browser their addresses never meet the server's routes.
+const LINKING: LinkingOptions<Routes> = {
+  prefixes: [],
+  config: { initialRouteName: 'Tabs', screens: { Tabs: { path: '', screens: { Home: '' } } } },
+};
+const BANNER = <AlarmBanner />;
+
+export function Navigator({ session }: { session: Session | null }): ReactElement {
+  const { dark, colors } = useTheme();
+  const container = useNavigationContainerRef<Routes>();
+  const [ready, setReady] = useState(false);
+  useNoticeNavigation(ready && session ? container : null);
+
+  const { background, text, ink: primary, hairline: border, danger: notification } = colors;
+  const palette = { background, card: background, text, primary, border, notification };
+  return (
+    <NavigationContainer
+      ref={container}
+      onReady={() => setReady(true)}
+      linking={LINKING}
+      documentTitle={{ formatter: () => 'Patrol' }}
+      theme={{ ...DefaultTheme, dark, colors: palette }}
+    >
+      <ScreenBannerContext value={session && BANNER}>
+        {session && <DemoPosition />}
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {Object.entries(SCREENS[session?.user.role ?? 'signedOut']).map(([name, screen]) => (
+            <Stack.Screen
+              key={name}
+              name={name as keyof Routes}
+              component={screen as ComponentType}
+              // A second record gets a screen of its own instead of the first one's state.
+              getId={({ params }) => (params && 'id' in params ? params.id : undefined)}
+            />
+          ))}
+        </Stack.Navigator>
+      </ScreenBannerContext>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+export function AlarmBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function OpenAlarms(): null {
+  return null;
+}

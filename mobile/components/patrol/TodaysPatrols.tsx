@@ -1,0 +1,3 @@
+export function TodaysPatrols(): null {
+  return null;
+}

@@ -1,0 +1,42 @@
+import type { Photo } from '@patrol/core';
+import { useState, type ReactElement } from 'react';
+import { PhotoTile, PhotoViewer } from '@/components/ui';
+import { usePhotoUri } from '@/lib/hooks/usePhotoUri';
+import { fullDateTime } from '@/lib/utils/dates';
+
+interface RecordPhotoProps {
+  id: string;
+  /** Absent while a listed photo has not reached the server from someone else's phone. */
+  photo: Photo | undefined;
+  label: string;
+  onRemove?: () => Promise<void>;
+}
+
+export function RecordPhoto({ id, photo, label, onRemove }: RecordPhotoProps): ReactElement {
+  const stored = Boolean(photo?.remotePath);
+  const { uri, failed } = usePhotoUri(id, stored);
+  const [open, setOpen] = useState(false);
+  const source = uri ? { uri } : null;
+  const unstored = uri ? 'Not sent' : 'Awaited';
+  return (
+    <>
+      <PhotoTile
+        source={source}
+        label={label}
+        status={failed ? 'Offline' : stored ? undefined : unstored}
+        placeholderIcon={failed ? 'cloud-off' : 'hourglass-empty'}
+        onPress={source ? () => setOpen(true) : undefined}
+        onRemove={onRemove}
+      />
+      {source && open && (
+        <PhotoViewer
+          visible
+          source={source}
+          title={label}
+          subtitle={photo && `Taken ${fullDateTime(photo.takenAt)}`}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

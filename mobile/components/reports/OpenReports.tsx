@@ -1,0 +1,3 @@
+export function OpenReports(): null {
+  return null;
+}

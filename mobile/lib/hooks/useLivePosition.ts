@@ -1,0 +1,35 @@
+import { useEffect, useState } from 'react';
+import { readLocationAccess, watchPosition } from '@/lib/services/device/location';
+import type { DeviceFix } from '@/lib/services/ports';
+import { errorMessage } from '@/lib/utils/errorMessage';
+import { useOnScreen } from './useOnScreen';
+
+export interface LivePosition {
+  /** The latest fix, however poor or old. */
+  fix: DeviceFix | null;
+  error: string | null;
+}
+
+/** Follows the phone while the screen is in sight. It never asks for permission; `key` looks again. */
+export function useLivePosition(key?: unknown): LivePosition {
+  const [position, setPosition] = useState<LivePosition>({ fix: null, error: null });
+  const onScreen = useOnScreen();
+  useEffect(() => {
+    if (!onScreen) return;
+    let stop: (() => void) | null = () => {};
+    const fail = (error: unknown): void =>
+      setPosition(({ fix }) => ({ fix, error: errorMessage(error) }));
+    readLocationAccess().then(({ permission }) => {
+      if (!stop) return;
+      if (permission !== 'always' && permission !== 'whileUsing') {
+        return fail('Location is not allowed.');
+      }
+      stop = watchPosition((fix) => setPosition({ fix, error: null }), fail);
+    }, fail);
+    return () => {
+      stop?.();
+      stop = null;
+    };
+  }, [onScreen, key]);
+  return position;
+}

@@ -1,0 +1,18 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+
+/** False while the caller's screen is covered or in another tab. Outside a screen it is true. */
+export function useOnScreen(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const stops = [
+        navigation?.addListener('focus', notify),
+        navigation?.addListener('blur', notify),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+}

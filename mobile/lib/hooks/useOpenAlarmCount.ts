@@ -1,0 +1,3 @@
+export function useOpenAlarmCount(): number {
+  return 0;
+}

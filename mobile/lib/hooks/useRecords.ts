@@ -1,0 +1,32 @@
+import type { Kind } from '@patrol/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+import {
+  byId,
+  findRecords,
+  getRecord,
+  type Held,
+  type RecordFilter,
+} from '@/lib/services/store/records';
+import { useStoreQuery } from './useStoreQuery';
+
+export const useRecords = <K extends Kind>(
+  kind: K,
+  filter: RecordFilter = {},
+): UseQueryResult<Held<K>[]> =>
+  useStoreQuery([kind, 'list', filter], [kind], (tx) => findRecords(tx, kind, filter));
+
+/** `data` is null if the phone does not hold the record. */
+export const useRecord = <K extends Kind>(
+  kind: K,
+  id: string | null | undefined,
+): UseQueryResult<Held<K> | null> =>
+  useStoreQuery([kind, 'one', id], [kind], async (tx) => (id ? getRecord(tx, kind, id) : null));
+
+const NOTHING = {};
+
+/** All users, clients or properties by id, for putting names to ids. Empty while loading. */
+export const useDirectory = <K extends 'user' | 'client' | 'property'>(
+  kind: K,
+): Record<string, Held<K>> =>
+  useStoreQuery([kind, 'byId'], [kind], async (tx) => byId(await findRecords(tx, kind))).data ??
+  NOTHING;

@@ -1,0 +1,26 @@
+import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import type { Topic, Tx } from '@/lib/services/store/database';
+import { useOnScreen } from './useOnScreen';
+import { useSession } from './useSession';
+
+export const STORE_KEY = 'store';
+
+/**
+ * Reads the phone's database, and again whenever one of the topics changes. A screen that is out of
+ * sight catches up when it returns. The key must hold everything that `read` depends on.
+ */
+export function useStoreQuery<T>(
+  key: QueryKey,
+  topics: Topic[],
+  read: (tx: Tx) => Promise<T>,
+): UseQueryResult<T> {
+  const { store } = useSession();
+  return useQuery({
+    queryKey: [STORE_KEY, ...key],
+    queryFn: () => store.read(read),
+    meta: { topics },
+    staleTime: Infinity,
+    retry: false,
+    enabled: useOnScreen(),
+  });
+}

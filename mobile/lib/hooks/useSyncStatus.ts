@@ -1,0 +1,6 @@
+import { useStore } from 'zustand';
+import type { SyncStatus } from '@/lib/services/sync/engine';
+import { useSession } from './useSession';
+
+export const useSyncStatus = <T>(select: (status: SyncStatus) => T): T =>
+  useStore(useSession().sync.status, select);
