@@ -1,0 +1,41 @@
+import { createUser } from '../../backend/accounts/users';
+import { openServer, type PatrolServer, type ServerOptions } from '../../backend/server';
+import { SUPERVISOR } from './api';
+
+export type TestServerOptions = Partial<Omit<ServerOptions, 'now'>>;
+
+export interface TestServer {
+  url: string;
+  deps: PatrolServer['deps'];
+  /** Moves the server's clock, and does what has fallen due. */
+  advanceClock(ms: number): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** The real server in this process, on a free loopback port, with SUPERVISOR as its first user. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  let aheadMs = 0;
+  const server = await openServer({
+    dataDir: null,
+    cheapHashes: true,
+    timeZone: 'UTC',
+    logger: { level: 'error' },
+    ...options,
+    now: () => Date.now() + aheadMs,
+  });
+  const { password, ...person } = SUPERVISOR;
+  const account = await server.deps.db.selectFrom('accounts').select('email').executeTakeFirst();
+  if (!account) await createUser(server.deps, { ...person, role: 'supervisor' }, password);
+  return {
+    url: await server.app.listen({ host: '127.0.0.1', port: 0 }),
+    deps: server.deps,
+    advanceClock(ms) {
+      aheadMs += ms;
+      return server.sweep();
+    },
+    stop() {
+      server.app.server.closeAllConnections();
+      return server.close();
+    },
+  };
+}
