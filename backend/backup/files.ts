@@ -1,0 +1,69 @@
+import { constants, existsSync, readdirSync } from 'node:fs';
+import { copyFile, mkdir, open } from 'node:fs/promises';
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+
+export interface PhotoCount {
+  copied: number;
+  /** Ids that have a record but no file. */
+  missing: string[];
+}
+
+export const isOccupied = (folder: string): boolean =>
+  existsSync(folder) && readdirSync(folder).length > 0;
+
+async function flush(path: string, mode: 'r' | 'r+'): Promise<void> {
+  const handle = await open(path, mode);
+  await handle.sync().finally(() => handle.close());
+}
+
+const flushFile = (file: string): Promise<void> => flush(file, 'r+');
+
+/** Windows cannot open a folder to flush it. */
+export async function flushFolder(folder: string): Promise<void> {
+  if (process.platform !== 'win32') await flush(folder, 'r');
+}
+
+export function readDatabase<Result>(
+  file: string,
+  read: (database: Database.Database) => Result,
+): Result {
+  const database = new Database(file, { readonly: true });
+  try {
+    return read(database);
+  } finally {
+    database.close();
+  }
+}
+
+/** One consistent moment of a database, even while a server writes to it. */
+export async function copyDatabase(from: string, to: string): Promise<void> {
+  readDatabase(from, (database) => database.prepare('vacuum into ?').run(to));
+  await flushFile(to);
+}
+
+export const listPhotos = (file: string): string[] =>
+  readDatabase(file, (database) =>
+    database
+      .prepare<[], string>("select id from records where kind = 'photo' and body is not null")
+      .pluck()
+      .all(),
+  );
+
+/** A photo never changes once stored, so one that is there already is not copied again. */
+export async function copyPhotos(ids: string[], from: string, to: string): Promise<PhotoCount> {
+  await mkdir(to, { recursive: true });
+  const missing = [];
+  for (const id of ids) {
+    const copy = join(to, id);
+    if (existsSync(copy)) continue;
+    try {
+      await copyFile(join(from, id), copy, constants.COPYFILE_FICLONE);
+      await flushFile(copy);
+    } catch (error) {
+      if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+      missing.push(id);
+    }
+  }
+  return { copied: ids.length - missing.length, missing };
+}

@@ -1,0 +1,47 @@
+import { text } from 'node:stream/consumers';
+import { inviteInput, newPasswordField, parseOrRefuse } from '@patrol/core';
+import { renewEpoch } from '../accounts/tokens';
+import { createUser } from '../accounts/users';
+import { open, requireDatabase } from './open';
+import { readDatabaseUrl, type DataSettings } from './settings';
+
+export const EPOCH_NOTICE =
+  'Everyone must sign in again. Their phones then send the work that this database lacks.';
+
+export const describeSignIn = (
+  heading: string,
+  { email, password }: { email: string; password: string },
+): string => `${heading}\n  E-mail:   ${email}\n  Password: ${password}`;
+
+interface NewSupervisor extends DataSettings {
+  email: string;
+  name: string;
+  passwordStdin?: boolean;
+}
+
+const readPassword = async (): Promise<string> =>
+  parseOrRefuse(newPasswordField, (await text(process.stdin)).replace(/\r?\n$/, ''));
+
+export async function addSupervisor(settings: NewSupervisor): Promise<void> {
+  const { email, name, data } = settings;
+  const invite = parseOrRefuse(inviteInput, { email, displayName: name, role: 'supervisor' });
+  const chosen = settings.passwordStdin ? await readPassword() : undefined;
+  const databaseUrl = readDatabaseUrl();
+  const server = await open({ dataDir: data, databaseUrl });
+  try {
+    const { user, password } = await createUser(server.deps, invite, chosen);
+    const added = `Added the supervisor ${user.displayName} to ${databaseUrl ? 'PostgreSQL' : data}.`;
+    const heading = `${added} The password is shown only this once.`;
+    console.log(chosen ? added : describeSignIn(heading, { ...user, password }));
+  } finally {
+    await server.close();
+  }
+}
+
+export async function newEpoch({ data }: DataSettings): Promise<void> {
+  const databaseUrl = readDatabaseUrl();
+  if (!databaseUrl) requireDatabase(data);
+  const server = await open({ dataDir: databaseUrl ? null : data, databaseUrl });
+  await renewEpoch(server.deps).finally(server.close);
+  console.log(`The epoch is changed. ${EPOCH_NOTICE}`);
+}

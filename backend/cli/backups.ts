@@ -1,0 +1,45 @@
+import { restoreBackup } from '../backup/restore';
+import { writeBackup } from '../backup/write';
+import type { PhotoCount } from '../backup/files';
+import { EPOCH_NOTICE } from './accounts';
+import { CommandError } from './failure';
+import { lockFolder } from './folderLock';
+import { requireDatabase } from './open';
+import { readDatabaseUrl, type DataSettings } from './settings';
+
+function requireSqlite(): void {
+  if (readDatabaseUrl()) {
+    throw new CommandError(
+      'DATABASE_URL is set. Use pg_dump and pg_restore, copy the photo folder yourself, and run ' +
+        '"patrol new-epoch" after a restore.',
+    );
+  }
+}
+
+/** One lost file must not stand in the way of everything else, but a script must notice it. */
+function reportPhotos({ copied, missing }: PhotoCount, from: string): void {
+  console.log(`Photos: ${copied}`);
+  if (missing.length === 0) return;
+  console.error(`These photos have a record but no file in ${from}:\n${missing.join('\n')}`);
+  process.exitCode = 2;
+}
+
+export async function backup(target: string, { data }: DataSettings): Promise<void> {
+  requireSqlite();
+  requireDatabase(data);
+  const photos = await writeBackup(data, target);
+  console.log(`Backed up ${data} to ${target}.`);
+  reportPhotos(photos, data);
+}
+
+export async function restore(
+  source: string,
+  { data, replace = false }: DataSettings & { replace?: boolean },
+): Promise<void> {
+  requireSqlite();
+  const unlock = lockFolder(data);
+  const { photos, setAsideIn } = await restoreBackup(source, data, { replace }).finally(unlock);
+  console.log(`Restored ${source} to ${data}. ${EPOCH_NOTICE}`);
+  if (setAsideIn) console.log(`What was there before is in ${setAsideIn}.`);
+  reportPhotos(photos, source);
+}
