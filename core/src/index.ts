@@ -37,3 +37,4 @@ export * from './service/totals';
 export * from './text';
 export * from './time';
 export * from './patrol/offer';
+export * from './trail';

@@ -1,0 +1,32 @@
+import { pointInput, type Instant, type LocationPoint, type OfficerPosition } from '@patrol/core';
+import { z } from 'zod';
+import type { Api } from './client';
+
+const positionsReply = z.array(
+  z.object({
+    userId: z.string(),
+    shiftId: z.string(),
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    accuracyM: z.number().nullable(),
+    mocked: z.boolean().nullable(),
+    recordedAt: z.string().nullable(),
+    lastContactAt: z.string().nullable(),
+  }),
+);
+const trackReply = z.array(pointInput.extend({ flagged: z.boolean().optional() }));
+
+export const fetchPositions = (api: Api): Promise<OfficerPosition[]> =>
+  api.call({ method: 'GET', path: '/positions', reply: positionsReply });
+
+export const fetchTrack = (
+  api: Api,
+  shiftId: string,
+  params: { from?: Instant; to?: Instant },
+): Promise<LocationPoint[]> =>
+  api.call({
+    method: 'GET',
+    path: `/shifts/${encodeURIComponent(shiftId)}/points`,
+    params,
+    reply: trackReply,
+  });
