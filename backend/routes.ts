@@ -8,6 +8,7 @@ import { registerAlarmRoutes } from './alarms/routes';
 import type { Deps } from './deps';
 import type { Api } from './http/api';
 import { describeApi } from './http/openapi';
+import { registerPdfRoutes } from './pdf/routes';
 import { registerPhotoRoutes } from './photos/routes';
 import { registerAdminRoutes } from './records/routes';
 import { requireSupervisor } from './records/rule';
@@ -62,5 +63,6 @@ export async function registerApi(api: Api, deps: Deps, config: ConfigReply): Pr
   registerShiftRoutes(api, deps);
   registerAlarmRoutes(api, deps);
   registerReportRoutes(api, deps);
+  registerPdfRoutes(api, deps);
   registerPhotoRoutes(api, deps);
 }

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { FormatTime } from '@patrol/core';
 
 /**
@@ -16,3 +17,12 @@ export function timeFormatter(timeZone: string): FormatTime {
   });
   return (at) => format.format(new Date(at));
 }
+
+export const timeZoneField = z.string().refine((timeZone) => {
+  try {
+    timeFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}, 'Name a time zone, such as Europe/London or UTC.');
