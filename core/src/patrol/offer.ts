@@ -15,6 +15,16 @@ export function fixFault(fix: Fix | null, now: number): FixFault | null {
   return isAccurate(fix.accuracyM) ? null : 'poor_accuracy';
 }
 
+/**
+ * The fix to check in from: the newest usable one. Between buildings good and poor fixes alternate,
+ * so the one `kept` from before bridges the poor ones until it is too old itself.
+ */
+export function usableFix<F extends Fix>(kept: F | null, latest: F | null, now: number): F | null {
+  const [before, after] = [kept, latest].map((fix) => (fixFault(fix, now) ? null : fix));
+  if (before && after) return after.timestamp < before.timestamp ? before : after;
+  return before ?? after ?? null;
+}
+
 export const FIX_FAULT_MESSAGES: Record<FixFault, string> = {
   none: 'Waiting for a position.',
   stale: 'The last position is too old. Waiting for a new one.',
@@ -39,3 +49,40 @@ export function approach(fix: Fix, circle: Circle): Approach {
 
 export const outOfRangeMessage = (metres: number): string =>
   `You are ${Math.round(metres)} m from this checkpoint`;
+
+const COMPASS = 'north north-east east south-east south south-west west north-west'.split(' ');
+
+export const compassPoint = (degrees: number): string =>
+  COMPASS[Math.round(degrees / 45) % COMPASS.length] ?? '';
+
+/** A checkpoint that has no counted scan yet. */
+export interface OpenStop extends Circle {
+  id: string;
+  /** The officer has said why they cannot check in here. They still may. */
+  skipped: boolean;
+}
+
+export interface Offer<Stop> {
+  /** Where the officer is heading; null when every checkpoint is accounted for. */
+  target: Stop | null;
+  /** What Check in would scan now. */
+  offered: Stop | null;
+}
+
+/**
+ * Chooses among `stops`, given in route order, from a usable fix. Where circles overlap the order
+ * decides, since the nearest would change with every jitter.
+ */
+export function offerStop<Stop extends OpenStop>(
+  stops: Stop[],
+  fix: Fix | null,
+  pickedId: string | null = null,
+): Offer<Stop> {
+  const inRange = (stop: Stop): boolean => fix !== null && approach(fix, stop).inRange;
+  const picked = stops.find(({ id }) => id === pickedId);
+  const owed = stops.filter(({ skipped }) => !skipped);
+  const reached = owed.find(inRange);
+  const target = picked ?? reached ?? owed[0] ?? null;
+  if (!target) return { target, offered: null };
+  return { target, offered: inRange(target) ? target : (reached ?? stops.find(inRange) ?? null) };
+}
