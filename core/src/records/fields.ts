@@ -9,7 +9,7 @@ export const chosenId = (what: string): z.ZodGUID => z.guid(`Choose ${what}.`).t
 export const instantField = z.iso
   .datetime({ offset: true, abort: true, error: 'Give a date and time, with its zone.' })
   .refine((text) => text >= '1971' && text < '2200', 'Give a year from 1971 to 2199.')
-  .overwrite((text) => toInstant(Date.parse(text)));
+  .overwrite((text) => (/\.\d{3}Z$/.test(text) ? text : toInstant(Date.parse(text))));
 
 const between = (min: number, max: number, message: string): z.ZodNumber =>
   z.number(message).min(min, message).max(max, message);
