@@ -1,42 +1,40 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { keysOf, openUntil, RETENTION_MS, toInstant, type Assignment } from '@patrol/core';
 import { inChunks } from '../db/chunks';
 import type { Db, GrantRow, GrantScope } from '../db/tables';
-import { fromNewRow } from '../db/upsert';
+import { fromNewRow, inserter, onlyRow, prepared } from '../db/prepared';
 import type { Ledger, Write } from '../records/ledger';
 import { FOREVER, NOBODY } from '../records/rows';
 
 export type Place = Pick<GrantRow, 'user_id' | 'property_id'>;
 
-const GRANT_UPDATE = fromNewRow('held', 'stamp', 'review_at');
+const saveGrants = inserter('grants', (taken) =>
+  taken
+    .columns(['property_id', 'user_id', 'scope', 'subject_id'])
+    .doUpdateSet(fromNewRow('held', 'stamp', 'review_at')),
+);
 
-const saveGrants = (db: Db, grants: GrantRow[]): Promise<unknown> =>
-  inChunks(grants, (chunk) =>
-    db
-      .insertInto('grants')
-      .values(chunk)
-      .onConflict((taken) =>
-        taken.columns(['property_id', 'user_id', 'scope', 'subject_id']).doUpdateSet(GRANT_UPDATE),
-      ),
-  );
+const grantsAt = prepared((db, userId: string, propertyId: string) =>
+  db
+    .selectFrom('grants')
+    .selectAll()
+    .where('property_id', '=', propertyId)
+    .where('user_id', '=', userId),
+);
 
 /** When a user's open work at a property ends, and when their last patrol there is due. */
-async function workAt(
-  db: Db,
-  { user_id, property_id }: Place,
-  now: number,
-): Promise<{ patrol: number | null; alarm: number | null; due: string | null }> {
-  const own = sql`owner_id = ${user_id} and property_id = ${property_id}`;
-  const { rows } = await sql<{ patrol: number | null; alarm: number | null; due: string | null }>`
-    select
-      (select max(open_until) from records
-        where ${own} and kind = 'assignment' and open_until > ${now}) as patrol,
-      (select max(open_until) from records
-        where ${own} and kind = 'alarm' and open_until > ${now}) as alarm,
-      (select max(at) from records where ${own} and kind = 'assignment'
-        and at > ${toInstant(now - RETENTION_MS)} and status <> 'withdrawn') as due`.execute(db);
-  return rows[0] ?? { patrol: null, alarm: null, due: null };
-}
+const workAt = prepared((db, userId: string, propertyId: string, now: number, horizon: string) => {
+  const own = sql`from records where owner_id = ${userId} and property_id = ${propertyId}`;
+  const openUntilOf = (kind: string): RawBuilder<number | null> =>
+    sql`(select max(open_until) ${own} and kind = ${sql.lit(kind)} and open_until > ${now})`;
+  const due = sql<string | null>`(select max(at) ${own}
+    and kind = 'assignment' and at > ${horizon} and status <> 'withdrawn')`;
+  return db.selectNoFrom([
+    openUntilOf('assignment').as('patrol'),
+    openUntilOf('alarm').as('alarm'),
+    due.as('due'),
+  ]);
+});
 
 const ownersAt = async (db: Db, propertyId: string): Promise<string[]> => {
   const query = db.selectFrom('records').select('owner_id').distinct();
@@ -49,13 +47,8 @@ export async function reviewGrants(ledger: Ledger, place: Place): Promise<void> 
   const { db, now } = ledger;
   const { user_id, property_id } = place;
   const property = await ledger.parent('property', property_id);
-  const grants = await db
-    .selectFrom('grants')
-    .selectAll()
-    .where('property_id', '=', property_id)
-    .where('user_id', '=', user_id)
-    .execute();
-  const work = await workAt(db, place, now);
+  const grants = await grantsAt(db, user_id, property_id);
+  const work = onlyRow(await workAt(db, user_id, property_id, now, toInstant(now - RETENTION_MS)));
   const movedAway = await ledger.getAll(
     'assignment',
     grants.filter(({ scope, held }) => scope === 'patrol' && held).map((row) => row.subject_id),

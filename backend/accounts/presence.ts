@@ -1,10 +1,14 @@
 import { HOUR } from '@patrol/core';
 import { inChunks } from '../db/chunks';
 import type { Db } from '../db/tables';
-import { fromNewRow } from '../db/upsert';
+import { fromNewRow, inserter } from '../db/prepared';
 
 /** A token expires after weeks, so its last use need not be exact. */
 const TOKEN_PRECISION_MS = HOUR;
+
+const saveContacts = inserter('contacts', (taken) =>
+  taken.column('user_id').doUpdateSet(fromNewRow('at')).whereRef('excluded.at', '>', 'contacts.at'),
+);
 
 function forgetSaved(unsaved: Map<string, number>, saved: [string, number][]): void {
   for (const [key, at] of saved) if (unsaved.get(key) === at) unsaved.delete(key);
@@ -33,21 +37,8 @@ export class Presence {
     // Sorted, so that two processes lock rows in the same order.
     const contacts = [...this.contacts].sort(([a], [b]) => (a < b ? -1 : 1));
     const uses = [...this.tokenUses];
-    if (contacts.length) {
-      await db.transaction().execute((trx) =>
-        inChunks(contacts, (chunk) =>
-          trx
-            .insertInto('contacts')
-            .values(chunk.map(([user_id, at]) => ({ user_id, at })))
-            .onConflict((taken) =>
-              taken
-                .column('user_id')
-                .doUpdateSet(fromNewRow('at'))
-                .whereRef('excluded.at', '>', 'contacts.at'),
-            ),
-        ),
-      );
-    }
+    const rows = contacts.map(([user_id, at]) => ({ user_id, at }));
+    if (rows.length) await db.transaction().execute((trx) => saveContacts(trx, rows));
     forgetSaved(this.contacts, contacts);
     await inChunks(uses, (chunk) =>
       db

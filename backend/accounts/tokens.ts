@@ -1,6 +1,7 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { ACCOUNT_DISABLED, DAY, Refusal, type User } from '@patrol/core';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import type { Deps } from '../deps';
 import type { Ledger } from '../records/ledger';
@@ -31,20 +32,26 @@ export async function issueToken({ db, now }: Ledger, userId: string): Promise<s
   return token;
 }
 
+const findToken = prepared((db, hash: string) =>
+  db
+    .selectFrom('tokens')
+    .innerJoin('records', 'records.id', 'tokens.user_id')
+    .select(['used_at', 'revoked', 'body'])
+    .where('kind', '=', sql.lit('user'))
+    .where('hash', '=', hash),
+);
+
 /** Asks the database each time, so that what any process revokes holds from the next call. */
 export async function authenticate(
   { db, now, presence }: Deps,
   authorization: string | undefined,
 ): Promise<Session> {
   const hash = hashOf(/^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1] ?? '');
-  const { rows } = await sql<{ used_at: number; revoked: number; body: string }>`
-    select used_at, revoked, body from tokens
-    join records on kind = 'user' and id = user_id where hash = ${hash}`.execute(db);
-  const [row] = rows;
-  const user = row && parseBody<'user'>(row.body);
+  const [row] = await findToken(db, hash);
+  const user = row?.body ? parseBody<'user'>(row.body) : null;
   if (user && !user.active) throw accountDisabled();
   const usedAt = Math.max(row?.used_at ?? 0, presence.lastUse(hash));
-  if (!user || row.revoked || now() - usedAt > TOKEN_IDLE_MS) {
+  if (!user || row?.revoked || now() - usedAt > TOKEN_IDLE_MS) {
     throw new Refusal('unauthorized', 'Sign in again.');
   }
   return { user, token: { hash, usedAt } };

@@ -17,8 +17,9 @@ function firstSchema(engine: Engine): string[] {
       review_at bigint, body text, primary key (kind, id))`,
     `create unique index records_feed on records (stamp)`,
     `create index records_feed_by_owner on records (owner_id, stamp)`,
-    `create index records_by_owner on records (owner_id, kind, at) where at is not null`,
-    `create index records_by_property on records (property_id, kind, at)
+    `create index records_by_owner on records (owner_id, kind, at)
+      where kind = 'shift' or kind = 'alarm'`,
+    `create index records_by_property on records (property_id, kind, at, id)
       where property_id is not null`,
     `create index records_by_parent on records (parent_id, kind) where parent_id is not null`,
     `create index records_open on records (kind, open_until) where open_until is not null`,
@@ -28,6 +29,9 @@ function firstSchema(engine: Engine): string[] {
     `create unique index one_active_shift on records (owner_id)
       where kind = 'shift' and status = 'active'`,
     `create index reports_by_time on records (kind, at, id) where kind = 'report'`,
+    `create index reports_by_author on records (owner_id, kind, at, id) where kind = 'report'`,
+    `create index reports_by_author_and_status on records (owner_id, kind, status, at, id)
+      where kind = 'report'`,
     `create index reports_by_status on records (status, at, id) where kind = 'report'`,
     `create index reports_by_type on records (type, at, id) where kind = 'report'`,
 

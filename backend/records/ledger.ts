@@ -1,8 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { keysOf, toInstant, type Instant, type Kind, type RecordOf } from '@patrol/core';
-import { inChunks } from '../db/chunks';
 import type { Db, HistoryRow, RecordRow, Tables } from '../db/tables';
-import { fromNewRow } from '../db/upsert';
+import { fromNewRow, inserter } from '../db/prepared';
 import { Reader, type Entry } from './reader';
 import { NOBODY, parseBody, toRow } from './rows';
 
@@ -25,6 +24,11 @@ const RECORD_UPDATE = fromNewRow(
   'review_at',
   'body',
 );
+
+const saveRecords = inserter('records', (taken) =>
+  taken.columns(['kind', 'id']).doUpdateSet(RECORD_UPDATE),
+);
+const saveHistory = inserter('history');
 
 const isActiveShift = (row: RecordRow): number =>
   +(row.kind === 'shift' && row.status === 'active');
@@ -116,13 +120,8 @@ export class Ledger extends Reader {
       .map(({ kind, id, after }) => toRow<Kind>(kind, id, after))
       // The index that allows one active shift is checked row by row, so the old one ends first.
       .sort((a, b) => isActiveShift(a) - isActiveShift(b));
-    await inChunks(rows, (chunk) =>
-      this.db
-        .insertInto('records')
-        .values(chunk)
-        .onConflict((taken) => taken.columns(['kind', 'id']).doUpdateSet(RECORD_UPDATE)),
-    );
-    await inChunks(this.history, (chunk) => this.db.insertInto('history').values(chunk));
+    await saveRecords(this.db, rows);
+    await saveHistory(this.db, this.history);
   }
 
   private shelf(kind: Kind): Map<string, Entry | null> {

@@ -1,7 +1,6 @@
 import { KINDS, keysOf, Refusal, type Kind, type RecordOf } from '@patrol/core';
-import { inChunks } from '../db/chunks';
 import type { Db } from '../db/tables';
-import { parseBody, recordsOf, type RecordQuery, type StoredRow } from './rows';
+import { parseBody, recordsOf, rowsById, type RecordQuery, type StoredRow } from './rows';
 
 /** A null record with an owner and a stamp is a deleted one. */
 export interface Entry<K extends Kind = Kind> {
@@ -31,10 +30,7 @@ export class Reader {
   async preload(kind: Kind, ids: Iterable<string>): Promise<void> {
     const shelf = this.shelves[kind];
     const missing = [...new Set(ids)].filter((id) => !shelf.has(id));
-    const rows = await inChunks(missing, (chunk) =>
-      recordsOf(this.db, kind).where('id', 'in', chunk),
-    );
-    this.shelve(kind, rows);
+    this.shelve(kind, await rowsById(this.db, kind, missing));
     for (const id of missing) if (!shelf.has(id)) shelf.set(id, null);
   }
 

@@ -1,5 +1,15 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { HOUR, keysOf, openUntil, type Assignment, type Kind, type RecordOf } from '@patrol/core';
+import {
+  HOUR,
+  keysOf,
+  KINDS,
+  openUntil,
+  type Assignment,
+  type Kind,
+  type RecordOf,
+} from '@patrol/core';
+import { inChunks } from '../db/chunks';
+import { prepared } from '../db/prepared';
 import type { Db, RecordRow, Tables } from '../db/tables';
 
 export const NOBODY = '';
@@ -17,6 +27,18 @@ export const allRecords = (db: Db): RecordQuery => db.selectFrom('records').sele
 /** The kind is written into the SQL, or SQLite would plan again for each value to try its partial indexes. */
 export const recordsOf = (db: Db, kind: Kind): RecordQuery =>
   allRecords(db).where('kind', '=', sql.lit(kind));
+
+const ONE_RECORD = Object.fromEntries(
+  KINDS.map((kind) => [
+    kind,
+    prepared((db, id: string) => recordsOf(db, kind).where('id', '=', id)),
+  ]),
+) as Record<Kind, (db: Db, id: string) => Promise<StoredRow[]>>;
+
+export const rowsById = (db: Db, kind: Kind, ids: string[]): Promise<StoredRow[]> =>
+  ids[0] && ids.length === 1
+    ? ONE_RECORD[kind](db, ids[0])
+    : inChunks(ids, (chunk) => recordsOf(db, kind).where('id', 'in', chunk));
 
 export const parseBody = <K extends Kind>(body: string): RecordOf[K] =>
   JSON.parse(body) as RecordOf[K];

@@ -1,9 +1,21 @@
 import { sql } from 'kysely';
 import { routeHolders, updateGrants } from '../access/grants';
+import { onlyRow, prepared } from '../db/prepared';
 import type { Deps } from '../deps';
 import type { Audience } from '../sync/wakeups';
 import { Ledger } from './ledger';
 import { NOBODY } from './rows';
+
+const takeLock = prepared((db) =>
+  db
+    .updateTable('meta')
+    .set({ stamp: sql`stamp` })
+    .returning(['epoch', 'stamp', 'report_number']),
+);
+
+const saveCounters = prepared((db, stamp: number, report_number: number) =>
+  db.updateTable('meta').set({ stamp, report_number }),
+);
 
 async function audienceOf(ledger: Ledger): Promise<Audience> {
   const routes = new Set<string>();
@@ -25,18 +37,14 @@ export async function transact<Result>(
   work: (ledger: Ledger) => Promise<Result>,
 ): Promise<Result> {
   const { result, audience } = await db.transaction().execute(async (trx) => {
-    const counters = await trx
-      .updateTable('meta')
-      .set({ stamp: sql`stamp` })
-      .returning(['epoch', 'stamp', 'report_number'])
-      .executeTakeFirstOrThrow();
+    const counters = onlyRow(await takeLock(trx));
     const ledger = new Ledger(trx, now(), counters);
     const result = await work(ledger);
     if (!ledger.writes.length && !ledger.alsoWake.size) return { result, audience: null };
 
     await ledger.flush();
     await updateGrants(ledger);
-    await trx.updateTable('meta').set(counters).execute();
+    await saveCounters(trx, counters.stamp, counters.report_number);
     const audience = await audienceOf(ledger);
     await wakeups.tellOtherProcesses(trx, audience);
     return { result, audience };

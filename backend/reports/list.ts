@@ -5,11 +5,13 @@ import {
   instantField,
   REPORT_STATUSES,
   REPORT_TYPES,
+  type Property,
   type Report,
   type User,
 } from '@patrol/core';
 import type { Db } from '../db/tables';
-import { parseBody, recordsOf } from '../records/rows';
+import { Reader } from '../records/reader';
+import { parseBody, recordsOf, type RecordQuery } from '../records/rows';
 
 export const reportFilter = z.object({
   status: z.enum(REPORT_STATUSES).optional(),
@@ -26,38 +28,64 @@ export const reportFilter = z.object({
   limit: z.coerce.number().int().min(1).max(500, 'Ask for at most 500 reports a page.').default(50),
 });
 
+const reportsFrom = async (query: RecordQuery): Promise<Report[]> =>
+  (await query.execute()).flatMap(({ body }) => (body ? parseBody<'report'>(body) : []));
+
+/** Asks property by property, since one query for them all would read every report of a big client. */
+async function acrossProperties(
+  query: RecordQuery,
+  properties: Property[],
+  from: string,
+  count: number,
+): Promise<Report[]> {
+  let newest: Report[] = [];
+  for (const { id } of properties) {
+    const oldest = newest[count - 1]?.occurredAt ?? from;
+    const here = await reportsFrom(query.where('property_id', '=', id).where('at', '>=', oldest));
+    newest = [...newest, ...here]
+      .sort((a, b) => (a.occurredAt + a.id < b.occurredAt + b.id ? 1 : -1))
+      .slice(0, count);
+  }
+  return newest;
+}
+
 /** A page of reports, newest first. An officer gets only their own. */
 export async function listReports(
   db: Db,
   user: User,
   filter: z.output<typeof reportFilter>,
 ): Promise<{ reports: Report[]; next: string | null }> {
-  const { status, type, propertyId, clientId, authorId, from, to, cursor, limit } = filter;
+  const { status, type, propertyId, clientId, authorId, to, cursor, limit } = filter;
   // Deleted reports have no time, so this bound also leaves them out.
-  let query = recordsOf(db, 'report').where('at', '>=', from ?? '');
+  const from = filter.from ?? '';
+  let query = recordsOf(db, 'report');
   if (user.role !== 'supervisor') query = query.where('owner_id', '=', user.id);
   if (authorId) query = query.where('owner_id', '=', authorId);
   if (status) query = query.where('status', '=', sql.lit(status));
   if (type) query = query.where('type', '=', sql.lit(type));
   if (propertyId) query = query.where('property_id', '=', propertyId);
-  if (clientId) {
-    const properties = recordsOf(db, 'property').where('parent_id', '=', clientId);
-    query = query.where('property_id', 'in', properties.clearSelect().select('id'));
-  }
   if (to) query = query.where('at', '<=', to);
   if (cursor) {
     const [at = '', id = ''] = cursor.split('_');
     query = query.where('at', '<=', at).where((is) => is('at', '<', at).or('id', '<', id));
   }
 
-  const rows = await query
+  query = query
     .orderBy('at', 'desc')
     .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const reports = rows
-    .slice(0, limit)
-    .flatMap(({ body }) => (body ? parseBody<'report'>(body) : []));
-  const last = reports.at(-1);
-  return { reports, next: last && rows.length > limit ? `${last.occurredAt}_${last.id}` : null };
+    .limit(limit + 1);
+
+  const found = clientId
+    ? await acrossProperties(
+        query,
+        await new Reader(db).children('property', clientId),
+        from,
+        limit + 1,
+      )
+    : await reportsFrom(query.where('at', '>=', from));
+  const last = found[limit - 1];
+  return {
+    reports: found.slice(0, limit),
+    next: last && found.length > limit ? `${last.occurredAt}_${last.id}` : null,
+  };
 }

@@ -10,9 +10,8 @@ import {
   type Shift,
   type User,
 } from '@patrol/core';
-import { inChunks } from '../db/chunks';
 import type { Db, FixColumns, PointRow } from '../db/tables';
-import { fromNewRow } from '../db/upsert';
+import { fromNewRow, inserter } from '../db/prepared';
 import type { Deps } from '../deps';
 import type { Reader } from '../records/reader';
 import { isInFuture } from '../records/rule';
@@ -25,7 +24,14 @@ const unpackId = (bytes: Buffer): string =>
   bytes.toString('hex').replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 
 const FIX_COLUMNS = ['recorded_at', 'lat', 'lng', 'accuracy_m', 'mocked'] as const;
-const POSITION_UPDATE = fromNewRow(...FIX_COLUMNS);
+
+const insertPoints = inserter('points', (taken) => taken.doNothing());
+const advancePosition = inserter('positions', (taken) =>
+  taken
+    .column('shift_id')
+    .doUpdateSet(fromNewRow(...FIX_COLUMNS))
+    .whereRef('excluded.recorded_at', '>', 'positions.recorded_at'),
+);
 
 function faultOf(point: LocationPoint, shift: Shift | undefined, user: User): string | null {
   if (point.userId !== user.id) return 'forbidden';
@@ -58,24 +64,10 @@ async function saveTrack(
     if (newer && !isInFuture(row.recorded_at, now)) latest = row;
     return row;
   });
-  await inChunks(rows, (chunk) =>
-    db
-      .insertInto('points')
-      .values(chunk)
-      .onConflict((taken) => taken.doNothing()),
-  );
+  await insertPoints(db, rows);
   if (!latest) return;
   const { recorded_at, lat, lng, accuracy_m, mocked } = latest;
-  await db
-    .insertInto('positions')
-    .values({ shift_id: shiftId, recorded_at, lat, lng, accuracy_m, mocked })
-    .onConflict((taken) =>
-      taken
-        .column('shift_id')
-        .doUpdateSet(POSITION_UPDATE)
-        .whereRef('excluded.recorded_at', '>', 'positions.recorded_at'),
-    )
-    .execute();
+  await advancePosition(db, [{ shift_id: shiftId, recorded_at, lat, lng, accuracy_m, mocked }]);
 }
 
 /** Stores the good points, each once, and names the others. The reader must be in a transaction. */

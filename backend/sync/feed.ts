@@ -1,12 +1,14 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { User } from '@patrol/core';
 import { inChunks } from '../db/chunks';
+import { prepared } from '../db/prepared';
 import type { Db, GrantRow } from '../db/tables';
 import {
   allRecords,
   NOBODY,
   parseBody,
   recordsOf,
+  rowsById,
   type RecordQuery,
   type StoredRow,
 } from '../records/rows';
@@ -35,13 +37,34 @@ export const onOwnRoutes = (query: RecordQuery, userId: string): RecordQuery =>
     select 1 from grants where grants.property_id = records.property_id
       and user_id = ${userId} and scope = 'route' and held = 1))`);
 
-const within = (query: RecordQuery, { after, head, limit }: Stretch): Promise<StoredRow[]> =>
-  query
+type Bounds = [after: number, head: number, limit: number];
+
+/** SQLite plans a query again at each run if its limit is a bare parameter. */
+const atMost = (limit: number): RawBuilder<number> => sql`${limit} + 0`;
+
+const within = (query: RecordQuery, ...[after, head, limit]: Bounds): RecordQuery =>
+  query.where('stamp', '>', after).where('stamp', '<=', head).orderBy('stamp').limit(atMost(limit));
+
+const everything = prepared((db, ...bounds: Bounds) => within(allRecords(db), ...bounds));
+
+const ownRecords = prepared((db, userId: string, ...bounds: Bounds) =>
+  within(allRecords(db).where('owner_id', '=', userId), ...bounds),
+);
+
+const sharedRecords = prepared((db, userId: string, ...bounds: Bounds) =>
+  within(onOwnRoutes(allRecords(db).where('owner_id', '=', NOBODY), userId), ...bounds),
+);
+
+const changedGrants = prepared((db, userId: string, ...[after, head, limit]: Bounds) =>
+  db
+    .selectFrom('grants')
+    .selectAll()
+    .where('user_id', '=', userId)
     .where('stamp', '>', after)
     .where('stamp', '<=', head)
     .orderBy('stamp')
-    .limit(limit)
-    .execute();
+    .limit(atMost(limit)),
+);
 
 /** The stamp up to which a list that was cut off at `limit` is complete. */
 const reach = (list: { stamp: number }[], limit: number): number =>
@@ -63,12 +86,8 @@ function cut(rows: StoredRow[], upTo: number, limit: number): FeedPart {
 async function regranted(db: Db, grants: GrantRow[]): Promise<StoredRow[]> {
   const subjects = (...scopes: GrantRow['scope'][]): string[] =>
     grants.filter(({ scope }) => scopes.includes(scope)).map((grant) => grant.subject_id);
-  const properties = await inChunks(subjects('notes', 'retired'), (ids) =>
-    recordsOf(db, 'property').where('id', 'in', ids),
-  );
-  const patrols = await inChunks(subjects('patrol'), (ids) =>
-    recordsOf(db, 'assignment').where('id', 'in', ids),
-  );
+  const properties = await rowsById(db, 'property', subjects('notes', 'retired'));
+  const patrols = await rowsById(db, 'assignment', subjects('patrol'));
   const checkpoints = await inChunks(subjects('route'), (ids) =>
     recordsOf(db, 'checkpoint').where('property_id', 'in', ids),
   );
@@ -87,20 +106,9 @@ async function regranted(db: Db, grants: GrantRow[]): Promise<StoredRow[]> {
 async function officerFeed(db: Db, userId: string, stretch: Stretch): Promise<FeedPart> {
   const { after, head, limit } = stretch;
   const grantLimit = Math.ceil(limit / ROWS_PER_GRANT);
-  const own = await within(allRecords(db).where('owner_id', '=', userId), stretch);
-  const shared = await within(
-    onOwnRoutes(allRecords(db).where('owner_id', '=', NOBODY), userId),
-    stretch,
-  );
-  const grants = await db
-    .selectFrom('grants')
-    .selectAll()
-    .where('user_id', '=', userId)
-    .where('stamp', '>', after)
-    .where('stamp', '<=', head)
-    .orderBy('stamp')
-    .limit(grantLimit)
-    .execute();
+  const own = await ownRecords(db, userId, after, head, limit);
+  const shared = await sharedRecords(db, userId, after, head, limit);
+  const grants = await changedGrants(db, userId, after, head, grantLimit);
 
   const upTo = Math.min(head, reach(own, limit), reach(shared, limit), reach(grants, grantLimit));
   const merged = [...own, ...shared].sort((a, b) => a.stamp - b.stamp);
@@ -111,7 +119,8 @@ async function officerFeed(db: Db, userId: string, stretch: Stretch): Promise<Fe
 
 /** The next stretch of what concerns a user, in stamp order. */
 export async function readFeed(db: Db, user: User, stretch: Stretch): Promise<FeedPart> {
-  if (stretch.after >= stretch.head) return { rows: [], cursor: stretch.head };
+  const { after, head, limit } = stretch;
+  if (after >= head) return { rows: [], cursor: head };
   if (user.role !== 'supervisor') return officerFeed(db, user.id, stretch);
-  return cut(await within(allRecords(db), stretch), stretch.head, stretch.limit);
+  return cut(await everything(db, after, head, limit), head, limit);
 }

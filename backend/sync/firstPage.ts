@@ -26,7 +26,7 @@ class Selection {
     const all = recordsOf(this.db, kind);
     if (this.user.role === 'supervisor' || kind === 'client' || kind === 'property') return all;
     if (kind === 'checkpoint') return onOwnRoutes(all, this.user.id);
-    return all.where('owner_id', '=', this.user.id);
+    return all.where(kind === 'user' ? 'id' : 'owner_id', '=', this.user.id);
   }
 
   /** Rows are narrowed here and not in SQL, which would tempt it to search by owner. */

@@ -1,4 +1,5 @@
 import { RETENTION_MS, toInstant, type User } from '@patrol/core';
+import { onlyRow, prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
 import type { Deps } from '../deps';
 import { readFeed } from './feed';
@@ -18,8 +19,10 @@ export interface Page {
   epoch: string;
 }
 
+const selectHead = prepared((db) => db.selectFrom('meta').select(['epoch', 'stamp']));
+
 export const readHead = (db: Db): Promise<Pick<Tables['meta'], 'epoch' | 'stamp'>> =>
-  db.selectFrom('meta').select(['epoch', 'stamp']).executeTakeFirstOrThrow();
+  selectHead(db).then(onlyRow);
 
 /** One page of what is new to a user since a stamp, or the first page if there is none. */
 export async function pull({ db, now }: Deps, user: User, since: number | null): Promise<Page> {

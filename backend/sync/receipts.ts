@@ -1,8 +1,11 @@
 import { Refusal, type Change, type Instant, type User } from '@patrol/core';
 import { inChunks } from '../db/chunks';
+import { inserter } from '../db/prepared';
 import type { ChangeRow, Db } from '../db/tables';
 
 type ChangeName = Pick<Change, 'changeId' | 'kind' | 'id'>;
+
+const saveReceipts = inserter('changes');
 
 /** A user's applied changes, so that repeating one does nothing and gets the same answer. */
 export class Receipts {
@@ -42,6 +45,6 @@ export class Receipts {
   }
 
   async save(): Promise<void> {
-    await inChunks(this.unsaved.splice(0), (chunk) => this.db.insertInto('changes').values(chunk));
+    await saveReceipts(this.db, this.unsaved.splice(0));
   }
 }
