@@ -1,10 +1,12 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { cleanup, configure, render, screen } from '@testing-library/react-native';
 import type { Session } from '@/lib/services/phone';
 import type { Runtime } from '@/lib/services/runtime';
 import type { Credentials } from '../../../e2e/support/api';
 import { load, phone } from './phone';
 
-let mounted = false;
+/** Only a failing test waits this long. */
+export const PATIENCE_MS = 20_000;
+configure({ asyncUtilTimeout: PATIENCE_MS });
 
 /** The running app's runtime. It is another one after each kill. */
 export const runtime = (): Promise<Runtime> =>
@@ -19,8 +21,7 @@ export async function session(): Promise<Session> {
 /** Ends the app at once, as the system does. A location event or `openApp` starts it again. */
 export function killApp(): void {
   phone.kill();
-  if (mounted) screen.unmount();
-  mounted = false;
+  cleanup();
 }
 
 /** A new phone with the app installed but not yet opened. Arrange `phone.state` after this. */
@@ -49,9 +50,10 @@ export async function signIn({ email, password }: Credentials): Promise<Session>
 export async function showApp(): Promise<void> {
   await openApp();
   const { App } = load<typeof import('@/app/App')>('@/app/App');
+  // Sync and tracking change the screens at moments of their own, which no `act` can enclose.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   render(<App />);
-  mounted = true;
-  await screen.findByRole('heading', { name: /^(Home|Patrol)$/ }, { timeout: PATIENCE_MS });
+  await screen.findByRole('heading', { name: /^(Home|Patrol)$/ });
 }
 
 /** A new phone with everything allowed and this user signed in, with or without screens. */
@@ -68,19 +70,15 @@ export async function startApp(
   return signedIn;
 }
 
-/** Only a failing test waits this long. */
-export const PATIENCE_MS = 20_000;
-
 /** Repeats the assertions until they hold. Unlike `waitFor`, it needs no screen. */
 export async function eventually<T>(check: () => T | Promise<T>): Promise<T> {
   const deadline = process.hrtime.bigint() + BigInt(PATIENCE_MS * 1e6);
-  const pause = () => new Promise<void>((resolve) => setTimeout(resolve, 20));
   for (;;) {
     try {
       return await check();
     } catch (error) {
       if (process.hrtime.bigint() > deadline) throw error;
     }
-    await (mounted ? act(pause) : pause());
+    await new Promise((resolve) => setTimeout(resolve, 20));
   }
 }
