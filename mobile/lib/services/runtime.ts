@@ -12,8 +12,9 @@ import { photoFiles } from './device/photoFiles';
 import { openConnection } from './device/sqlite';
 import { tokenVault } from './device/tokenVault';
 import { Phone, type Session } from './phone';
-import type { DeviceClock, DeviceFix } from './ports';
+import type { DeviceFix } from './ports';
 import { switchTracking, trackedShiftId } from './shiftTracking';
+import { systemClock as clock } from './systemClock';
 import { WATCHES } from './watches';
 import { runWatches, type Notifier, type RunningWatches } from './watches/watch';
 import { recordFixes } from './work/track';
@@ -22,13 +23,6 @@ import { recordFixes } from './work/track';
 const TASK_NETWORK_BUDGET_MS = 10 * SECOND;
 const SIGN_IN_NOTICE = 'sign-in';
 
-const clock: DeviceClock = {
-  now: () => Date.now(),
-  after(ms, callback) {
-    const timer = setTimeout(callback, ms);
-    return () => clearTimeout(timer);
-  },
-};
 const notifier: Notifier = { show: showNotice, schedule: scheduleNotice, cancel: cancelNotice };
 const report = (error: unknown): void => console.error(error);
 

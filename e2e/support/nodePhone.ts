@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { copyFile, mkdir, readFile, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import axios from 'axios';
+import Database from 'better-sqlite3';
+import { Phone, type PhonePorts, type Session } from '@/lib/services/phone';
+import type { PhotoFiles, PhotoUpload, SqlConnection, TokenVault } from '@/lib/services/ports';
+import { systemClock } from '@/lib/services/systemClock';
+import type { Credentials } from './api';
+import { multipart, type Call } from './http';
+
+/** expo-sqlite's part, played by the same SQLite. Like it, this prepares each statement anew. */
+export const sqliteConnection = (db: Database.Database): SqlConnection => ({
+  exec: async (sql) => void db.exec(sql),
+  run: async (sql, params) => void db.prepare(sql).run(params),
+  all: async <Row>(sql: string, params: unknown[]) => db.prepare(sql).all(params) as Row[],
+});
+
+export function memoryVault(): TokenVault {
+  let token: string | null = null;
+  return {
+    read: async () => token,
+    write: async (value) => void (token = value),
+    erase: async () => void (token = null),
+  };
+}
+
+export function uploadCall({ fields, token }: PhotoUpload, jpeg: Buffer): Call {
+  const call = multipart(fields, jpeg);
+  return { ...call, headers: { ...call.headers, authorization: `Bearer ${token}` } };
+}
+
+function photoFolder(dir: string): PhotoFiles {
+  const path = (id: string) => join(dir, `${id}.jpg`);
+  return {
+    keep: (id, source) => copyFile(source, path(id)),
+    copy: (from, to) => copyFile(path(from), path(to)),
+    remove: (id) => rm(path(id), { force: true }),
+    uri: async (id) => (existsSync(path(id)) ? path(id) : null),
+    async upload(request) {
+      const { body, headers } = uploadCall(request, await readFile(path(request.id)));
+      const { status, data } = await axios.post(request.url, body, {
+        ...{ headers, signal: request.signal },
+        ...{ responseType: 'text', validateStatus: null, proxy: false },
+      });
+      return { status, body: data };
+    },
+  };
+}
+
+export interface NodePhone {
+  phone: Phone;
+  signIn(server: string, user: Credentials): Promise<Session>;
+  /** Kills the app and starts it again on the same storage. */
+  restart(): Promise<NodePhone>;
+  close(): void;
+}
+
+/** The app's real store and sync engine on a SQLite file in `dir`, with no screens. */
+export async function openNodePhone(
+  dir: string,
+  ports: Partial<PhonePorts> = {},
+): Promise<NodePhone> {
+  await mkdir(dir, { recursive: true });
+  const db = new Database(join(dir, 'patrol.db'));
+  const kept = { vault: memoryVault(), ...ports };
+  const phone = await Phone.open({
+    connection: sqliteConnection(db),
+    http: axios.create({ proxy: false, maxRedirects: 0 }),
+    photos: photoFolder(dir),
+    clock: systemClock,
+    newId: randomUUID,
+    random: Math.random,
+    ...kept,
+  });
+  const close = () => {
+    phone.session?.sync.stop();
+    db.close();
+  };
+  return {
+    phone,
+    signIn: (server, { email, password }) => phone.signIn(server, { email, password }),
+    restart: () => (close(), openNodePhone(dir, kept)),
+    close,
+  };
+}
