@@ -51,14 +51,20 @@ export const STYLES = {
 } satisfies StyleDictionary;
 export type StyleName = keyof typeof STYLES;
 
-/** A paragraph, or none for no text. Runs too long to be words may break anywhere. */
+/**
+ * Lets a line break every few characters, and after each spelled-out code point. Left to itself, or
+ * told to break anywhere, pdfmake takes time that grows with the square of the run's length.
+ */
+const breakable = (run: string): Content[] =>
+  (run.match(/\[U\+\w{4,6}\]|.[^[]{0,9}/g) ?? []).flatMap((piece) => [
+    piece.slice(0, -1),
+    { text: piece.slice(-1), wordBreak: 'break-all' },
+  ]);
+
+/** A paragraph, or none for no text. Runs too long to be words still wrap. */
 export function paragraph(text: string | null | undefined, style: StyleName = 'plain'): Content[] {
   if (!text) return [];
-  // A line can already break after a spelled-out code point.
-  const runs = text.split(/([^\s\]]{40,})/).map((run, index) => ({
-    text: run,
-    wordBreak: index % 2 ? ('break-all' as const) : ('normal' as const),
-  }));
+  const runs = text.split(/(\S{40,})/).flatMap((run, index) => (index % 2 ? breakable(run) : run));
   return [{ text: runs, style }];
 }
 

@@ -236,10 +236,11 @@ test('only its author and supervisors get it, also when they ask at once', async
     supervisor.call('GET', `/reports/${randomUUID()}/pdf`),
   ]);
   expect(replies.map(({ status }) => status)).toEqual([200, 200, 403, 401, 404]);
-  expect(Object.fromEntries(replies[0].headers)).toMatchObject({
-    'content-type': 'application/pdf',
-    'content-disposition': `attachment; filename="report-${first.number}.pdf"`,
-  });
+  const { headers } = replies[0];
+  expect(headers.get('content-type')).toBe('application/pdf');
+  expect(headers.get('content-disposition')).toBe(
+    `attachment; filename="report-${first.number}.pdf"`,
+  );
   expect(await pdfText(replies[0].body)).toContain(`No. ${first.number}`);
   expect(await pdfText(replies[1].body)).toContain('Not approved: draft');
 });
