@@ -42,8 +42,10 @@ export async function dutyFlags(
 
   const shifts = await shiftsAround(reader, userId, at);
   if (shifts.some(onDuty)) return [];
+  // A phone names the shift that it believes to be running. Its officer may have ended it on another.
+  if (named) return [at < named.startedAt ? 'wrong_clock' : 'shift_ended'];
   const last = shifts.findLast(({ startedAt }) => startedAt <= at);
-  if ([named, last].some((shift) => shift && wasCutShortBefore(shift, at))) return ['shift_ended'];
+  if (last && wasCutShortBefore(last, at)) return ['shift_ended'];
   throw new Refusal('no_active_shift', 'You were not on shift at that time. Start a shift first.');
 }
 

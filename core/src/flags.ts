@@ -11,7 +11,7 @@ export const FLAG_LABELS = {
   reassigned: 'Had been moved to another officer',
   withdrawn: 'Had been withdrawn',
   after_stand_down: 'Arrived after the stand-down',
-  shift_ended: 'Shift had been ended by someone else',
+  shift_ended: 'Shift had already been ended',
   property_retired: 'Property had been retired',
   far_from_property: 'Far from the property',
   no_position: 'No position recorded',

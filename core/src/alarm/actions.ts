@@ -61,9 +61,10 @@ function takeStep(alarm: Alarm, step: Step, bare: AlarmEvent, property: LatLng |
   if (step.status === progress) return alarm;
   if (step.status !== next) {
     const backward = ALARM_STATUSES.indexOf(step.status) < ALARM_STATUSES.indexOf(progress);
-    // The same step from a second phone, delivered late, is a repeat and not a step back.
-    const following = statusAfter(step.status);
-    if (backward && following && step.at < (findEvent(alarm, following)?.at ?? '')) return alarm;
+    // The same step from a second phone, delivered late, is a repeat and not a step back. Our app,
+    // which names the shift, only ever steps forward from what it knows.
+    const overtakenAt = findEvent(alarm, statusAfter(step.status) ?? step.status)?.at ?? '';
+    if (backward && (step.shiftId || step.at < overtakenAt)) return alarm;
     throw new Refusal(
       'invalid_transition',
       backward || !next

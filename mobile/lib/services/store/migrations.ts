@@ -54,6 +54,7 @@ export const MIGRATIONS = [
     made_at INTEGER NOT NULL,
     not_before INTEGER NOT NULL DEFAULT 0,
     ask_after INTEGER,
+    failed_at INTEGER,
     done_at INTEGER,
     error TEXT,
     message TEXT

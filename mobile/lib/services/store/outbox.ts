@@ -40,6 +40,8 @@ export interface Entry {
   notBefore: number;
   /** From then on it leaves only if the user confirms it. */
   askAfter: number | null;
+  /** When the server first said no, while `error` is set. */
+  failedAt: number | null;
   doneAt: number | null;
   error: string | null;
   message: string | null;
@@ -60,6 +62,7 @@ const COLUMNS: Record<keyof Entry, string> = {
   madeAt: 'made_at',
   notBefore: 'not_before',
   askAfter: 'ask_after',
+  failedAt: 'failed_at',
   doneAt: 'done_at',
   error: 'error',
   message: 'message',

@@ -15,6 +15,8 @@ export interface RecordFilter {
   parentId?: string | string[];
   status?: string | string[];
   syncState?: SyncState | SyncState[];
+  /** Of a report or an alarm. It has no index, so narrow by another key or a limit too. */
+  type?: string;
   from?: Instant;
   to?: Instant;
   order?: 'oldest' | 'newest';
@@ -44,6 +46,7 @@ function matching(tx: Tx, kind: Kind, filter: RecordFilter): [string, ...SqlValu
     if (Array.isArray(value)) add(`${column} IN ${LIST}`, JSON.stringify(value));
     else add(`${column} = ?`, value);
   }
+  add(`body ->> '$.type' = ?`, filter.type);
   add('at >= ?', filter.from);
   add('at <= ?', filter.to);
   if (filter.order) terms.push('at IS NOT NULL');

@@ -1,4 +1,4 @@
-import { MINUTE, type ChangeResult, type PushReply } from '@patrol/core';
+import { DAY, MINUTE, type ChangeResult, type PushReply } from '@patrol/core';
 import type { Account } from '../account';
 import { refKey, refresh, type Refresh } from '../store/copies';
 import type { Tx } from '../store/database';
@@ -7,11 +7,16 @@ import { markPoints, type QueuedPoint } from '../store/points';
 import { retryDelayMs } from './backoff';
 
 const LONGEST_DEFERRAL_MS = 5 * MINUTE;
-/** About a day. After a restore each phone brings back its own part, in no set order. */
-const MOST_DEFERRALS = 400;
+const FEWEST_TRIES = 8;
 
-const mayYetSucceed = (entry: Entry, { error }: ChangeResult): boolean =>
-  (error === 'unknown_parent' || entry.replay === 1) && entry.tries < MOST_DEFERRALS;
+/**
+ * A missing parent may be on its way, and after a restore each phone brings back its own part in no
+ * set order. Both get a day before they are shown as refused.
+ */
+function mayYetSucceed(entry: Entry, { error }: ChangeResult, now: number): boolean {
+  const hopeless = entry.tries >= FEWEST_TRIES && now - (entry.failedAt ?? now) > DAY;
+  return (error === 'unknown_parent' || entry.replay === 1) && !hopeless;
+}
 
 async function settleFailure(
   tx: Tx,
@@ -19,13 +24,19 @@ async function settleFailure(
   entry: Entry,
   result: ChangeResult,
 ): Promise<void> {
-  const tries = entry.tries + 1;
-  const reason = { tries, error: result.error ?? result.status, message: result.message ?? null };
+  const [tries, now] = [entry.tries + 1, clock.now()];
+  const failedAt = entry.error ? entry.failedAt : now;
+  const reason = {
+    tries,
+    failedAt,
+    error: result.error ?? result.status,
+    message: result.message ?? null,
+  };
   await updateEntries(
     tx,
     [entry],
-    mayYetSucceed(entry, result)
-      ? { ...reason, notBefore: clock.now() + retryDelayMs(tries, LONGEST_DEFERRAL_MS, random) }
+    mayYetSucceed({ ...entry, failedAt }, result, now)
+      ? { ...reason, notBefore: now + retryDelayMs(tries, LONGEST_DEFERRAL_MS, random) }
       : { ...reason, state: result.status === 'conflict' ? 'conflict' : 'refused' },
   );
 }
@@ -85,7 +96,9 @@ export async function settlePoints(
   sent: QueuedPoint[],
   { rejected }: PushReply['points'],
 ): Promise<void> {
-  const errors = new Map(rejected.map(({ id, error }) => [id, error]));
+  // After a shift that the officer ended on another device, a position is their own business.
+  const faults = rejected.filter(({ error }) => error !== 'outside_shift');
+  const errors = new Map(faults.map(({ id, error }) => [id, error]));
   const where = (test: (error: string | undefined) => boolean): string[] =>
     sent.map(({ id }) => id).filter((id) => test(errors.get(id)));
   const accepted = where((error) => error === undefined);

@@ -1,0 +1,165 @@
+import assert from 'node:assert/strict';
+import {
+  ALARM_STATUSES,
+  callOff,
+  KINDS,
+  keysOf,
+  openUntil,
+  type AnyRecord,
+  type Assignment,
+  type Kind,
+  type RecordOf,
+  type User,
+} from '@patrol/core';
+import type { Session } from '@/lib/services/phone';
+import { findRecords } from '@/lib/services/store/records';
+import type { Device } from './device';
+import type { Servers } from './servers';
+import { wordsIn, type Witness } from './witness';
+
+export type Truth = { [K in Kind]: RecordOf[K][] } & { pointIds: Set<string> };
+
+/** All that the server holds, read from its tables and not through its feed. */
+export async function readTruth({ deps: { db } }: Servers): Promise<Truth> {
+  const rows = await db.selectFrom('records').select(['kind', 'body']).execute();
+  const points = await db.selectFrom('points').select('id').execute();
+  const ofKind = (kind: Kind) =>
+    rows.flatMap((row) => (row.kind === kind && row.body ? [JSON.parse(row.body)] : []));
+  const records = Object.fromEntries(KINDS.map((kind) => [kind, ofKind(kind)]));
+  return { ...records, pointIds: new Set(points.map(({ id }) => id.toString('hex'))) } as Truth;
+}
+
+const find = <T extends { id: string }>(records: T[], id: string) => records.find((r) => r.id === id);
+
+const runOf = (patrol: Assignment | undefined, userId: string) =>
+  [patrol, ...(patrol?.earlierRuns ?? [])].find((run) => run?.officerId === userId);
+
+const repeats = (values: string[]) => values.filter((value, i) => values.indexOf(value) !== i);
+
+export function nothingLost(truth: Truth, witness: Witness, devices: Device[]) {
+  for (const [id, kind] of witness.records) {
+    const there = find<AnyRecord>(truth[kind], id) || witness.deletedReports.has(id);
+    assert(there, `lost ${kind} ${id}`);
+  }
+  for (const id of witness.endedShifts) assert(find(truth.shift, id)?.endedAt, `lost end of ${id}`);
+  for (const { patrolId, userId } of witness.finishes) {
+    assert(runOf(find(truth.assignment, patrolId), userId)?.completedAt, `lost finish of ${patrolId}`);
+  }
+  for (const { patrolId, userId, checkpointId } of witness.skips) {
+    const { skips = [] } = runOf(find(truth.assignment, patrolId), userId) ?? {};
+    assert(skips.some((skip) => skip.checkpointId === checkpointId), `lost skip in ${patrolId}`);
+  }
+  for (const { alarmId, status } of witness.steps) {
+    const { timeline = [] } = find(truth.alarm, alarmId) ?? {};
+    assert(timeline.some(({ type }) => type === status), `lost step ${status} of ${alarmId}`);
+  }
+  for (const [id, [userId, word]] of witness.scanNotes) {
+    const kept = find(truth.scan, id)?.note?.includes(word!);
+    assert(kept || !witness.usedOnePhone(userId!), `lost note on ${id}`);
+  }
+
+  const written = new Set(truth.report.flatMap(({ narrative }) => wordsIn(narrative)));
+  for (const word of witness.words) {
+    assert(written.has(word) || witness.deletedWords.has(word), `lost text ${word}`);
+  }
+  for (const { id, authorId, photoIds, version } of truth.report) {
+    if (!witness.usedOnePhone(authorId)) continue;
+    assert(version > 0 || !witness.submitted.has(id), `lost submission of ${id}`);
+    for (const [photoId, reportId] of witness.photosTaken) {
+      const kept = reportId !== id || witness.deletedReports.has(id) || photoIds?.includes(photoId);
+      assert(kept, `lost photo ${photoId} from the list of ${id}`);
+    }
+  }
+  const skips = truth.assignment.flatMap((p) => [p, ...(p.earlierRuns ?? [])].flatMap((r) => r.skips));
+  for (const { id, photoIds } of [...truth.report, ...truth.scan, ...skips]) {
+    for (const photoId of photoIds ?? []) assert(find(truth.photo, photoId), `lost photo of ${id}`);
+  }
+
+  for (const { db } of devices) {
+    for (const body of db.prepare('SELECT body FROM points').pluck().all() as string[]) {
+      const { id, shiftId, recordedAt } = JSON.parse(body);
+      const { endCause, endedAt } = find(truth.shift, shiftId) ?? {};
+      const offDuty = endCause === 'officer' && recordedAt > endedAt!;
+      assert(offDuty || truth.pointIds.has(id.replaceAll('-', '')), `lost point ${id}`);
+    }
+  }
+}
+
+export function nothingDoubled(truth: Truth, witness: Witness) {
+  const onePhone = (userId: string) => witness.usedOnePhone(userId);
+  const scans = truth.scan.filter((scan) => scan.counted && onePhone(scan.userId));
+  assert.deepEqual(repeats(scans.map((s) => s.userId + s.assignmentId + s.checkpointId)), []);
+  const reports = truth.report.filter(({ authorId }) => onePhone(authorId));
+  assert.deepEqual(repeats(reports.flatMap(({ narrative }) => wordsIn(narrative))), []);
+  assert.deepEqual(repeats(truth.report.flatMap(({ number }) => number?.toString() ?? [])), []);
+  assert.deepEqual(repeats(truth.shift.flatMap((s) => (s.endedAt ? [] : s.userId))), []);
+  assert.deepEqual(repeats(truth.alarm.flatMap(({ reassignedFrom }) => reassignedFrom ?? [])), []);
+  for (const { id, version } of truth.report) {
+    assert(version <= (witness.submitTaps.get(id) ?? 0), `report ${id} was submitted twice`);
+  }
+  for (const alarm of truth.alarm) {
+    const steps = alarm.timeline.filter(({ type }) => ALARM_STATUSES.includes(type as never));
+    const inOrder = ALARM_STATUSES.slice(0, steps.length);
+    assert.deepEqual(steps.map(({ type }) => type), inOrder, `steps of alarm ${alarm.id}`);
+    assert.deepEqual(repeats(alarm.timeline.map(({ id }) => id)), []);
+    assert(!callOff(alarm) || alarm.status === 'cleared', `alarm ${alarm.id} was reopened`);
+  }
+}
+
+/** The access rules, written a second time and as plainly as possible. */
+function visibleTo(user: User, truth: Truth, now: number): Record<Kind, AnyRecord[]> {
+  if (user.role === 'supervisor') {
+    const users = truth.user.map((u) => (u.id === user.id ? u : { ...u, pushToken: null }));
+    return { ...truth, user: users };
+  }
+  const own = <K extends Kind>(kind: K) =>
+    (truth[kind] as RecordOf[K][]).filter((record) => keysOf(kind, record).ownerId === user.id);
+  const patrols = truth.assignment.flatMap(({ earlierRuns = [], ...patrol }): Assignment[] => {
+    if (patrol.officerId === user.id) return patrol.startedAt || !patrol.withdrawn ? [patrol] : [];
+    const run = earlierRuns.find(({ officerId, startedAt }) => officerId === user.id && startedAt);
+    if (!run) return [];
+    return [{ ...patrol, ...run, withdrawn: true, flags: [...new Set([...run.flags, 'reassigned' as const])] }];
+  });
+  const openWork = [
+    ...own('assignment').filter((patrol) => (openUntil(patrol) ?? 0) > now),
+    ...own('alarm').filter(({ status }) => status !== 'cleared'),
+  ];
+  const anyWork = [...patrols, ...own('assignment'), ...own('alarm'), ...own('report')];
+  const isAt = (id: string, work: { propertyId: string }[]) => work.some((w) => w.propertyId === id);
+  return {
+    user: own('user'),
+    shift: own('shift'),
+    scan: own('scan'),
+    alarm: own('alarm'),
+    report: own('report'),
+    photo: own('photo'),
+    assignment: patrols,
+    client: truth.client.map(({ contactNote: _, ...client }) => client),
+    checkpoint: truth.checkpoint.filter(({ propertyId }) => isAt(propertyId, patrols)),
+    property: truth.property
+      .filter(({ id, active }) => active || isAt(id, anyWork))
+      .map(({ accessNotes, regularOfficerIds, ...listed }) =>
+        isAt(listed.id, openWork) || (listed.active && regularOfficerIds?.includes(user.id))
+          ? { ...listed, accessNotes }
+          : listed,
+      ),
+  };
+}
+
+export async function holdsExactlyItsShare(session: Session, truth: Truth, now: number) {
+  const visible = visibleTo(session.user, truth, now);
+  const byId = (records: AnyRecord[]) => Object.fromEntries(records.map((r) => [r.id, r]));
+  for (const kind of KINDS) {
+    const held = await session.store.read((tx) => findRecords(tx, kind));
+    const expected = visible[kind].map((record) => ({ ...record, syncState: 'synced' }));
+    assert.deepEqual(byId(held), byId(expected), `${session.user.displayName} holds the wrong ${kind}s`);
+  }
+}
+
+export function rangOnlyForItsUser({ notices }: Device, truth: Truth) {
+  for (const { target, userId = '' } of notices) {
+    const alarm = target.kind === 'alarm' && find(truth.alarm, target.id);
+    const entitled = !alarm || alarm.assignedTo === userId;
+    assert(entitled || find(truth.user, userId)?.role === 'supervisor', `${target.id} rang for another`);
+  }
+}

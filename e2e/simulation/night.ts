@@ -1,0 +1,245 @@
+import assert from 'node:assert/strict';
+import { HOUR, MINUTE, Refusal, SECOND, type Role, type User as Account } from '@patrol/core';
+import { LinkFailure } from '@/lib/api/errors';
+import type { Session } from '@/lib/services/phone';
+import { isSetAside, needsConfirming, unsentEntries } from '@/lib/services/store/outbox';
+import { readPending } from '@/lib/services/store/pending';
+import { canDiscard, discardSetAside } from '@/lib/services/sync/setAside';
+import { confirmDispatch } from '@/lib/services/work/alarms';
+import { settleConflict } from '@/lib/services/work/reportConflicts';
+import { createUser } from '../../backend/accounts/users';
+import * as actions from './actions';
+import * as audit from './audit';
+import { Device } from './device';
+import { Dice } from './dice';
+import { Network, SERVER } from './network';
+import type { Backup, Servers } from './servers';
+import { letPhonesRun, Time } from './time';
+import { Witness } from './witness';
+
+const PASSWORD = 'only for the simulation';
+const STAFF: Role[] = ['supervisor', 'officer', 'officer', 'supervisor'];
+const EVENTS = 260;
+
+/** One seeded night of several phones, a bad network and the real server. */
+export class Night {
+  readonly log: string[] = [];
+  readonly network: Network;
+  private readonly dice: Dice;
+  private readonly time = new Time();
+  private readonly witness = new Witness();
+  private readonly devices: Device[];
+  private readonly staff: Account[] = [];
+  private readonly surprises: unknown[] = [];
+  private backup: Backup | null = null;
+
+  constructor(
+    seed: number,
+    private readonly servers: Servers,
+    jpeg: Buffer,
+  ) {
+    const dice = (this.dice = new Dice(seed));
+    const network = (this.network = new Network(servers, this.time, dice));
+    const world = { time: this.time, dice, network, jpeg };
+    this.devices = STAFF.slice(0, 3).map((_, index) => new Device(`phone ${index}`, world));
+  }
+
+  /** Throws if any promise was broken. */
+  async run() {
+    try {
+      await this.openCompany();
+      const { dice } = this;
+      // Each night has its own weather, so that rare troubles are not drowned by common ones.
+      this.network.faultRate = dice.pick([0, 0.1, 0.25, 0.4])!;
+      const some = (weight: number, share: number) => (dice.chance(share) ? weight : 0);
+      const events: [number, (device: Device) => unknown][] = [
+        [100, (device) => this.work(device)],
+        [70, () => this.carry(1 + dice.below(5))],
+        [25, () => this.pass(dice.pick([SECOND, 5 * SECOND, 20 * SECOND, 4 * MINUTE])!)],
+        [some(6, 0.8), (device) => this.note(device, 'online', (device.online = dice.chance(0.6)))],
+        [some(6, 0.8), (device) => device.killAfter(this.note(device, 'kill', dice.below(70)))],
+        [some(3, 0.5), (device) => this.handOver(device)],
+        [some(1, 0.3), (device) => this.setClock(device)],
+        [some(1, 0.05), () => this.restartServer()],
+        [some(2, 0.2), () => this.backUpOrRestore()],
+      ];
+      for (let event = 0; event < EVENTS; event++) await dice.weighted(events)(dice.pick(this.devices)!);
+      await this.settleAndAudit();
+    } finally {
+      this.devices.forEach((device) => device.kill());
+    }
+  }
+
+  private note<T>(device: Device | null, what: string, detail: T): T {
+    const who = device ? `${device.name} ${device.phone?.session?.user.displayName}` : 'server';
+    this.log.push(`${new Date(this.time.ms).toISOString()} ${who}: ${what} ${detail}`);
+    return detail;
+  }
+
+  private async openCompany() {
+    this.servers.now = this.time.now;
+    await this.servers.restore();
+    for (const [index, role] of STAFF.entries()) {
+      const person = { email: `${index}@example.com`, displayName: `${role} ${index}`, role };
+      this.staff.push((await createUser(this.servers.deps, person, PASSWORD)).user);
+    }
+    for (const [index, device] of this.devices.entries()) {
+      if (this.dice.chance(0.3)) this.setClock(device);
+      await device.launch();
+      this.signIn(device, this.staff[index]!);
+    }
+    await this.quiet();
+    const first = new actions.User(this.devices[0]!.session!, this.dice, this.witness);
+    for (let site = 0; site < 2; site++) await actions.addSite(first);
+    for (let patrol = 0; patrol < 4; patrol++) await actions.assignPatrol(first);
+    await this.quiet();
+    await this.pullEverywhere();
+  }
+
+  private async work(device: Device) {
+    if (!device.alive) return device.launch();
+    const { session, phone } = device;
+    if (!session) {
+      const user = phone?.session?.user ?? this.dice.pick(this.staff)!;
+      return device.busy || this.signIn(device, user);
+    }
+    const supervises = session.user.role === 'supervisor' && this.dice.chance(0.7);
+    const choices = supervises ? actions.SUPERVISOR_ACTIONS : actions.OFFICER_ACTIONS;
+    const [, name, action] = this.dice.weighted(choices.map((choice) => [choice[0], choice]));
+    const used = this.witness.devicesOf.get(session.user.id) ?? new Set();
+    this.witness.devicesOf.set(session.user.id, used.add(device.name));
+    action(new actions.User(session, this.dice, this.witness)).then(
+      () => this.note(device, name, 'done'),
+      (error) => {
+        if (error instanceof Refusal) this.note(device, name, error.code);
+        else if (!(error instanceof actions.NothingToDo)) this.surprises.push(error);
+      },
+    );
+    await letPhonesRun();
+  }
+
+  private occupy(device: Device, work: Promise<unknown>) {
+    device.busy = true;
+    work
+      .catch((error) => error instanceof LinkFailure || this.surprises.push(error))
+      .finally(() => (device.busy = false));
+  }
+
+  private signIn(device: Device, { id, email }: Account) {
+    device.users.add(id);
+    this.note(device, 'sign in', email);
+    this.occupy(device, device.phone!.signIn(SERVER, { email, password: PASSWORD }));
+  }
+
+  private async handOver(device: Device) {
+    if (!device.session) return;
+    this.note(device, 'sign out', '');
+    this.occupy(device, device.phone!.signOut());
+    await letPhonesRun();
+  }
+
+  private setClock(device: Device) {
+    device.clockErrorMs = this.note(device, 'clock', this.dice.pick([-2 * HOUR, 0, 2 * HOUR])!);
+  }
+
+  private async restartServer() {
+    this.note(null, 'restart', '');
+    await this.servers.restart();
+    await this.network.reset();
+  }
+
+  private async backUpOrRestore() {
+    this.note(null, this.backup ? 'restore' : 'backup', '');
+    if (!this.backup) return void (this.backup = await this.servers.backup());
+    await this.servers.restore(this.backup);
+    this.backup = null;
+    this.witness.restored = true;
+    this.network.forgetResults();
+    await this.network.reset();
+  }
+
+  private async carry(steps: number) {
+    for (let step = 0; step < steps; step++) await this.network.step(true);
+  }
+
+  private async pass(ms: number) {
+    this.time.ms += ms;
+    await this.servers.sweep();
+    await this.time.advance(0);
+  }
+
+  /** Carries packets until only held pulls remain. */
+  private async quiet() {
+    await letPhonesRun();
+    for (let steps = 0; this.network.busy; steps++) {
+      assert(steps < 2000, 'the phones never stop sending');
+      await this.network.step(false);
+    }
+  }
+
+  private async pullEverywhere() {
+    await this.pass(1);
+    for (const { session } of this.devices) void session?.sync.syncNow();
+    await this.quiet();
+  }
+
+  private async become(device: Device, userId: string): Promise<Session> {
+    if (device.session?.user.id !== userId) {
+      this.signIn(device, this.staff.find(({ id }) => id === userId)!);
+      await this.quiet();
+    }
+    await this.pass(1);
+    void device.session!.sync.syncNow();
+    await this.quiet();
+    return device.session!;
+  }
+
+  /** Does what the app asks of its user. Gives what still waits afterwards. */
+  private async tidy(session: Session): Promise<string[]> {
+    const queue = await session.store.read((tx) => unsentEntries(tx));
+    for (const entry of queue) {
+      const { kind, id, op, state, changeId } = entry;
+      if (isSetAside(entry) && canDiscard(entry)) await discardSetAside(session, changeId);
+      else if (needsConfirming(entry, session.clock.now())) await confirmDispatch(session, id);
+      else if (kind === 'report' && op.type === 'put' && state === 'conflict') {
+        assert(!this.witness.usedOnePhone(session.user.id), `report ${id} conflicts with itself`);
+        await settleConflict(session, id, 'newDraft');
+      }
+    }
+    const { points } = await session.store.read(readPending);
+    const waiting = queue.map((entry) => `${session.user.displayName} ${JSON.stringify(entry)}`);
+    return points ? [...waiting, `${points} points`] : waiting;
+  }
+
+  /** The network heals, and everyone who left work on a phone comes back to it. */
+  private async settleAndAudit() {
+    this.network.faultRate = 0;
+    for (const device of this.devices) {
+      device.online = true;
+      device.killAfter(Infinity);
+      if (!device.alive) await device.launch();
+    }
+    await this.quiet();
+    await this.pass(20 * MINUTE);
+    await this.quiet();
+
+    const accounts = this.devices.flatMap((device) => [...device.users].map((id) => [device, id] as const));
+    for (let round = 0, waiting = ['']; waiting.length; round++) {
+      assert(round < 14, `queues do not empty:\n${waiting.join('\n')}`);
+      // What a restore has made impossible is tried for a day before it is shown as refused.
+      if (round > 3) await this.pass(7 * HOUR);
+      waiting = [];
+      for (const [device, id] of accounts) waiting.push(...(await this.tidy(await this.become(device, id))));
+    }
+    assert.deepEqual(this.surprises, []);
+
+    for (const [device, id] of accounts) {
+      const session = await this.become(device, id);
+      await audit.holdsExactlyItsShare(session, await audit.readTruth(this.servers), this.time.ms);
+    }
+    const truth = await audit.readTruth(this.servers);
+    audit.nothingLost(truth, this.witness, this.devices);
+    audit.nothingDoubled(truth, this.witness);
+    this.devices.forEach((device) => audit.rangOnlyForItsUser(device, truth));
+  }
+}

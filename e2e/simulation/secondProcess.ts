@@ -1,0 +1,20 @@
+// The second server process of a simulation on PostgreSQL. Each request tells it the simulated time.
+import { openServer } from '../../backend/server';
+
+const [dataDir, databaseUrl] = process.argv.slice(2) as [string, string];
+let now = 0;
+let answering = 0;
+
+// Between requests its clock reads zero, so that its sweeper never acts on the time of an earlier run.
+const clock = () => (answering ? now : 0);
+const server = await openServer({ dataDir, databaseUrl, now: clock, cheapHashes: true });
+server.app.addHook('onRequest', async ({ headers }) => {
+  now = Number(headers['x-now']);
+  answering++;
+});
+server.app.addHook('onResponse', async () => void answering--);
+
+const stop = () => void server.close().then(() => process.exit());
+process.once('SIGTERM', stop);
+process.stdin.once('end', stop).resume();
+console.log(`Serving at ${await server.app.listen({ host: '127.0.0.1', port: 0 })}`);

@@ -1,0 +1,120 @@
+import { spawn } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { sql } from 'kysely';
+import { renewEpoch } from '../../backend/accounts/tokens';
+import { openServer, type PatrolServer } from '../../backend/server';
+import { freshDatabase, TEST_DATABASE_URL } from '../../backend/test/support/database';
+import { untilListening, type Listening } from '../support/child';
+import { send, type Call } from '../support/http';
+
+export interface Answer {
+  status: number;
+  text: string;
+}
+
+/** Parents first. */
+const TABLES = ['meta', 'records', 'accounts', 'tokens', 'contacts', 'grants'].concat([
+  'history',
+  'changes',
+  'points',
+  'positions',
+]);
+export type Backup = Map<string, object[]>;
+
+/**
+ * The real server, kept from run to run because starting one is slow. On PostgreSQL a second process
+ * shares its database and photos, and answers some of the requests.
+ */
+export class Servers {
+  now: () => number = () => 0;
+  private server!: PatrolServer;
+  private second: Listening | null = null;
+  private empty!: Backup;
+
+  private constructor(
+    private readonly dataDir: string,
+    private readonly database: Awaited<ReturnType<typeof freshDatabase>> | null,
+  ) {}
+
+  static async open(): Promise<Servers> {
+    const dataDir = await mkdtemp(join(tmpdir(), 'patrol-simulation-'));
+    const database = TEST_DATABASE_URL ? await freshDatabase(TEST_DATABASE_URL) : null;
+    const servers = new Servers(dataDir, database);
+    await servers.start();
+    servers.empty = await servers.backup();
+    if (database) {
+      const args = ['--import', 'tsx', 'e2e/simulation/secondProcess.ts', dataDir, database.url];
+      servers.second = await untilListening(spawn(process.execPath, args));
+    }
+    return servers;
+  }
+
+  get deps() {
+    return this.server.deps;
+  }
+
+  private async start() {
+    this.server = await openServer({
+      dataDir: this.dataDir,
+      databaseUrl: this.database?.url,
+      now: () => this.now(),
+      cheapHashes: true,
+      logger: { level: 'error' },
+    });
+    // No power is cut here, and waiting for the disk would take most of a run's time.
+    if (!this.database) await sql`pragma synchronous = off`.execute(this.deps.db);
+  }
+
+  async answer(path: string, call: Call, preferSecond: boolean): Promise<Answer> {
+    if (this.second && preferSecond) {
+      const headers = { ...call.headers, 'x-now': String(this.now()) };
+      const { status, bytes } = await send(this.second.url + path, { ...call, headers });
+      return { status, text: bytes.toString() };
+    }
+    const { method, headers, body: payload } = call;
+    const reply = await this.server.app.inject({ method: method as 'GET', url: path, headers, payload });
+    return { status: reply.statusCode, text: reply.body };
+  }
+
+  sweep() {
+    return this.server.sweep();
+  }
+
+  async restart() {
+    await this.server.close();
+    await this.start();
+  }
+
+  async backup(): Promise<Backup> {
+    const backup: Backup = new Map();
+    await this.sweep();
+    for (const table of TABLES) {
+      const { rows } = await sql<object>`select * from ${sql.table(table)}`.execute(this.deps.db);
+      backup.set(table, rows);
+    }
+    return backup;
+  }
+
+  /** Puts the tables back as they were and starts a new epoch. With no backup, they are emptied. */
+  async restore(backup: Backup = this.empty) {
+    const { db } = this.deps;
+    await this.sweep();
+    await db.transaction().execute(async (trx) => {
+      for (const table of TABLES.toReversed()) await sql`delete from ${sql.table(table)}`.execute(trx);
+      for (const table of TABLES) {
+        const rows = backup.get(table)!;
+        if (rows.length) await trx.insertInto(table as 'meta').values(rows as never).execute();
+      }
+    });
+    await renewEpoch({ db });
+  }
+
+  async close() {
+    await this.second?.stop();
+    await this.server.close();
+    await this.database?.drop();
+    await rm(this.dataDir, { recursive: true });
+  }
+}
