@@ -39,3 +39,6 @@ export * from './text';
 export * from './time';
 export * from './patrol/offer';
 export * from './trail';
+export * from './alarm/concerns';
+export * from './alarm/stage';
+export * from './alarm/clearing';

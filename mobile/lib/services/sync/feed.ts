@@ -59,8 +59,15 @@ export async function applyPage(
     await runOnRecords(tx, 'UPDATE records SET removed = 0', beneath);
     await runOnRecords(tx, 'UPDATE records SET removed = 1', removed);
     // A dispatch that the feed shows has arrived: there is nothing left to ask about.
-    const arrived = new Set(beneath.map(({ id }) => id));
-    const confirmed = unsent.filter((e) => e.askAfter && e.op.type === 'put' && arrived.has(e.id));
+    const arrived = new Set(
+      beneath.flatMap(({ record }) =>
+        'timeline' in record ? record.timeline.map((e) => e.id) : [],
+      ),
+    );
+    const confirmed = unsent.filter(
+      ({ askAfter, op, id, changeId }) =>
+        askAfter && arrived.has(op.type === 'put' ? id : changeId),
+    );
     await updateEntries(tx, confirmed, { askAfter: null });
   } else if (page.cursor < position.cursor) return;
 

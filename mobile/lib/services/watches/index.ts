@@ -1,4 +1,5 @@
+import { alarmWatch } from './alarms';
 import { housekeeping } from './housekeeping';
 import type { MakeWatch } from './watch';
 
-export const WATCHES: MakeWatch[] = [housekeeping];
+export const WATCHES: MakeWatch[] = [alarmWatch, housekeeping];

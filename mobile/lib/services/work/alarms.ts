@@ -4,21 +4,24 @@ import {
   dispatchInput,
   draftAlarmReport,
   newAlarm,
+  officerProgress,
   owesReport,
   parseOrRefuse,
   Refusal,
   type AlarmActionName,
+  type ClearingDraft,
   type DatedAlarmAction,
 } from '@patrol/core';
 import type { z } from 'zod';
 import type { Account } from '../account';
 import { refresh } from '../store/copies';
 import type { Tx } from '../store/database';
+import { note, type Note } from '../store/notes';
 import { dropEntries, unsentEntries, type Entry } from '../store/outbox';
 import { requireRecord } from '../store/records';
 import { enqueue } from '../sync/enqueue';
 import { DISPATCH_PATIENCE_MS, requeue } from '../sync/setAside';
-import { ensureDraft } from './reports';
+import { ensureDraft, saveReport } from './reports';
 import { momentOnShift } from './shifts';
 
 export type AlarmDetails<Name extends AlarmActionName> = z.input<
@@ -71,8 +74,9 @@ export const actOnAlarm = <Name extends AlarmActionName>(
     const action = { name, ...parsed } as DatedAlarmAction;
 
     const unconfirmed = await unconfirmedDispatch(tx, id);
-    if (action.name === 'stand-down' && unconfirmed) {
-      // Only what the officer did stays queued; the instruction is replaced by its stand-down.
+    // A supervisor who sent themselves may have taken steps, which need the dispatch before them.
+    const worked = unconfirmed?.op.type === 'put' && officerProgress(alarm) !== 'dispatched';
+    if (action.name === 'stand-down' && unconfirmed && !worked) {
       await dropEntries(tx, [unconfirmed]);
       if (unconfirmed.op.type === 'put') {
         if (unconfirmed.state !== 'sent') {
@@ -92,8 +96,24 @@ export const actOnAlarm = <Name extends AlarmActionName>(
       parents: [alarm.propertyId, action.name === 'status' ? action.shiftId : null],
       askAfter: name === 'reassign' ? account.clock.now() + DISPATCH_PATIENCE_MS : undefined,
     });
-    if (action.name === 'status' && action.status === 'cleared') await draftReport(tx, account, id);
+    if (action.name !== 'status' || action.status !== 'cleared') return;
+    await clearingNote(id).write(tx, null);
+    const reportId = await draftReport(tx, account, id);
+    // A stand-down that came while the officer was typing has already made a draft with no words.
+    const draft = reportId ? await requireRecord(tx, 'report', reportId) : null;
+    if (draft?.status === 'draft' && !draft.narrative && draft.syncState !== 'conflict') {
+      await saveReport(tx, account, { ...draft, narrative: action.narrative ?? '' });
+    }
   });
+
+/** What has been typed into an alarm's clearing form. */
+export const clearingNote = (id: string): Note<ClearingDraft> => note(`clearing/${id}`);
+
+export const keepClearingDraft = (
+  account: Account,
+  id: string,
+  draft: ClearingDraft,
+): Promise<void> => account.store.write((tx) => clearingNote(id).write(tx, draft));
 
 async function draftReport(tx: Tx, account: Account, id: string): Promise<string | null> {
   const alarm = await requireRecord(tx, 'alarm', id);
