@@ -1,5 +1,5 @@
 import type { Assignment } from '../records/patrol';
-import { HOUR } from '../time';
+import { describeSpan, HOUR, spanMs } from '../time';
 import { ABANDONED_AFTER_MS, openUntil } from './standing';
 
 /** A night shift crosses midnight, so "today" reaches at least this far ahead. */
@@ -27,4 +27,13 @@ export function belongsToDay(patrol: Assignment, { start, end }: DaySpan, now: n
   if (today && isUnderWay(patrol, now)) return true;
   const horizon = today ? Math.max(end, now + LOOK_AHEAD_MS) : end;
   return Date.parse(patrol.dueTo) >= start && Date.parse(patrol.dueFrom) <= horizon;
+}
+
+export function timeLeft(patrol: Assignment, now: number): string {
+  if (!patrol.startedAt && now < Date.parse(patrol.dueFrom)) {
+    return `Due in ${describeSpan(spanMs(now, patrol.dueFrom))}`;
+  }
+  return now < Date.parse(patrol.dueTo)
+    ? `${describeSpan(spanMs(now, patrol.dueTo))} left`
+    : `${describeSpan(spanMs(patrol.dueTo, now))} overdue`;
 }

@@ -1,3 +1,47 @@
-export function TodaysPatrols(): null {
-  return null;
+import { isUnderWay } from '@patrol/core';
+import { useState, type ReactElement } from 'react';
+import { Button, EmptyState, ErrorState, Section } from '@/components/ui';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useOpenPatrol } from '@/lib/hooks/useOpenPatrol';
+import { usePatrolsOfDay, type StandingPatrol } from '@/lib/hooks/usePatrolsOfDay';
+import { useResumePatrol } from '@/lib/hooks/useResumePatrol';
+import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
+import { PatrolCard } from './PatrolCard';
+
+/** A mobile patrol has dozens of calls a night, and Home has other things to show. */
+const SHOWN_AT_FIRST = 6;
+
+export function TodaysPatrols(): ReactElement {
+  const navigation = useAppNavigation();
+  const { patrols, now, error, refetch } = usePatrolsOfDay({ officerId: useSession().user.id });
+  const open = useOpenPatrol();
+  const [showAll, setShowAll] = useState(false);
+  useResumePatrol();
+
+  const urgency = ({ patrol, standing }: StandingPatrol): number =>
+    isUnderWay(patrol, now) ? 0 : standing.phase === 'due' ? 1 : 2;
+  const listed = (patrols ?? [])
+    .filter(({ standing }) => standing.phase !== 'withdrawn')
+    .sort((a, b) => urgency(a) - urgency(b) || a.patrol.dueFrom.localeCompare(b.patrol.dueFrom));
+  const shown = showAll ? listed : listed.slice(0, SHOWN_AT_FIRST);
+  const board = { label: 'All patrols', onPress: () => navigation.navigate('PatrolBoard') };
+
+  return (
+    <Section title="Today's patrols" action={useIsSupervisor() ? board : undefined}>
+      {error && <ErrorState error={error} onRetry={refetch} />}
+      {patrols && !listed.length && (
+        <EmptyState compact icon="route" title="No patrols assigned today." />
+      )}
+      {shown.map((item) => (
+        <PatrolCard key={item.patrol.id} {...item} now={now} onPress={() => open(item.patrol)} />
+      ))}
+      {listed.length > shown.length && (
+        <Button
+          variant="plain"
+          label={`Show ${listed.length - shown.length} more`}
+          onPress={() => setShowAll(true)}
+        />
+      )}
+    </Section>
+  );
 }

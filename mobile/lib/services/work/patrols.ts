@@ -12,6 +12,7 @@ import {
   Refusal,
   runInput,
   scanInput,
+  SECOND,
   skipInput,
   tallyScans,
   type Assignment,
@@ -21,6 +22,7 @@ import {
 import type { Account } from '../account';
 import type { DeviceFix } from '../ports';
 import type { Tx } from '../store/database';
+import { dropEntries, unsentEntries } from '../store/outbox';
 import { findRecords, getRecord, requireRecord } from '../store/records';
 import { enqueue } from '../sync/enqueue';
 import {
@@ -34,6 +36,7 @@ import {
 } from './photos';
 import { ensureDraft } from './reports';
 import { momentOnShift } from './shifts';
+import { takeSkipDrafts } from './skipDrafts';
 import { whereabouts } from './track';
 
 const recordRun = (
@@ -116,6 +119,18 @@ export const checkIn = (
 
 type ScanRemarks = Partial<Pick<Scan, 'note' | 'photoIds'>>;
 
+/** Every keystroke of a note is saved on the phone at once; the server gets it this often. */
+const NOTE_UPLOAD_EVERY_MS = 3 * SECOND;
+
+/** Drops the note's wordings that never left the phone, and says when the next one may. */
+async function supersedeNote(tx: Tx, account: Account, scanId: string): Promise<number> {
+  const earlier = (await unsentEntries(tx, [scanId])).filter(
+    ({ state, op }) => state === 'waiting' && op.type === 'fact' && 'note' in op.fields,
+  );
+  await dropEntries(tx, earlier);
+  return earlier[0]?.notBefore ?? account.clock.now() + NOTE_UPLOAD_EVERY_MS;
+}
+
 /** A scan's note and photos are part of the patrol report, and lock with it. */
 async function remarkOnScan(
   tx: Tx,
@@ -137,6 +152,7 @@ async function remarkOnScan(
     op: { type: 'fact', fields: 'note' in wanted ? { note } : { photoIds } },
     parents: [scan.assignmentId],
     thread: scan.assignmentId,
+    notBefore: 'note' in wanted ? await supersedeNote(tx, account, id) : 0,
   });
 }
 
@@ -179,11 +195,12 @@ export const skipCheckpoint = (
     });
     await recordRun(tx, account, patrol, { skips: [entry] }, shiftId);
     for (const photo of skip.photos) await queuePhoto(tx, account, photo, { assignmentId });
+    await takeSkipDrafts(tx, assignmentId, skip.checkpointId);
   });
 
 /** Finishes the patrol and makes its Draft report, whose id it gives. Also remakes a deleted draft. */
-export const finishPatrol = (account: Account, id: string, reason?: string): Promise<string> =>
-  account.store.write(async (tx) => {
+export async function finishPatrol(account: Account, id: string, reason?: string): Promise<string> {
+  const { reportId, unused } = await account.store.write(async (tx) => {
     let patrol = await ownPatrol(tx, account, id);
     if (!patrol.completedAt) {
       const { shiftId, at } = await momentOnShift(tx, account);
@@ -196,5 +213,14 @@ export const finishPatrol = (account: Account, id: string, reason?: string): Pro
       const finish = { completedAt: at, finishReason, checkpointIds: patrol.checkpointIds };
       await recordRun(tx, account, patrol, finish, shiftId);
     }
-    return ensureDraft(tx, account, draftPatrolReport(patrol));
+    return {
+      reportId: await ensureDraft(tx, account, draftPatrolReport(patrol)),
+      unused: await takeSkipDrafts(tx, id),
+    };
   });
+  await removePhotoFiles(
+    account,
+    unused.flatMap(({ photos }) => photos.map((photo) => photo.id)),
+  );
+  return reportId;
+}

@@ -1,0 +1,112 @@
+import type { PatrolPhase } from '@patrol/core';
+import { addDays } from 'date-fns';
+import { useState, type ReactElement } from 'react';
+import { PHASE_LOOKS } from '@/components/patrol/looks';
+import { PatrolCard } from '@/components/patrol/PatrolCard';
+import { Button, Chips, EmptyState, IconButton, List, Row, Screen, Text } from '@/components/ui';
+import { usePatrolsOfDay, type StandingPatrol } from '@/lib/hooks/usePatrolsOfDay';
+import { useDirectory } from '@/lib/hooks/useRecords';
+import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
+import { dayOf } from '@/lib/utils/dates';
+import type { ScreenProps } from '../navigation/routes';
+
+const FILTERS: PatrolPhase[] = ['due', 'running', 'completed', 'ended_early', 'late', 'missed'];
+/** What needs a supervisor's eye comes first. */
+const ORDER: PatrolPhase[] = [
+  'late',
+  'missed',
+  'ended_early',
+  'running',
+  'due',
+  'completed',
+  'withdrawn',
+];
+
+const inBoardOrder = (a: StandingPatrol, b: StandingPatrol): number =>
+  ORDER.indexOf(a.standing.phase) - ORDER.indexOf(b.standing.phase) ||
+  Date.parse(a.patrol.dueFrom) - Date.parse(b.patrol.dueFrom);
+
+export function PatrolBoardScreen({ navigation }: ScreenProps<'PatrolBoard'>): ReactElement {
+  const { clock } = useSession();
+  const [daysAhead, setDaysAhead] = useState(0);
+  const [phase, setPhase] = useState<PatrolPhase | 'all'>('all');
+  const day = +addDays(clock.now(), daysAhead);
+  const { patrols, now, error, refetch } = usePatrolsOfDay({ day });
+  const users = useDirectory('user');
+  const properties = useDirectory('property');
+
+  const inPhase = (wanted: typeof phase): StandingPatrol[] | undefined =>
+    patrols?.filter(({ standing }) => wanted === 'all' || standing.phase === wanted);
+  const options = (['all', ...FILTERS] as const).map((value) => ({
+    value,
+    label: `${value === 'all' ? 'All' : PHASE_LOOKS[value].name} ${inPhase(value)?.length ?? 0}`,
+  }));
+  const officerOf = ({ patrol }: StandingPatrol): string =>
+    users[patrol.officerId]?.displayName ?? '';
+  const assign = (): void => navigation.navigate('AssignmentEditor', {});
+
+  return (
+    <Screen
+      title="Patrols"
+      scroll={false}
+      action={
+        daysAhead !== 0 && <Button variant="plain" label="Today" onPress={() => setDaysAhead(0)} />
+      }
+      footer={
+        useIsSupervisor() && <Button large icon="add" label="Assign patrol" onPress={assign} />
+      }
+    >
+      <List
+        items={inPhase(phase)?.sort(inBoardOrder)}
+        keyOf={({ patrol }) => patrol.id}
+        error={error}
+        onRetry={refetch}
+        search={{
+          label: 'Search by property or officer',
+          textOf: (item) => `${properties[item.patrol.propertyId]?.name} ${officerOf(item)}`,
+        }}
+        header={
+          <>
+            <Row>
+              <IconButton
+                outlined
+                icon="chevron-left"
+                label="Previous day"
+                onPress={() => setDaysAhead(daysAhead - 1)}
+              />
+              <Text variant="heading" align="center" grow>
+                {dayOf(day, now)}
+              </Text>
+              <IconButton
+                outlined
+                icon="chevron-right"
+                label="Next day"
+                onPress={() => setDaysAhead(daysAhead + 1)}
+              />
+            </Row>
+            <Chips scroll label="Status" options={options} value={phase} onChange={setPhase} />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon="route"
+            title={patrols?.length ? 'None with this status' : 'No patrols on this day'}
+            message={
+              patrols?.length
+                ? 'Choose another status or day.'
+                : 'Assign one, or choose another day.'
+            }
+          />
+        }
+        renderItem={(item) => (
+          <PatrolCard
+            {...item}
+            now={now}
+            officerName={officerOf(item)}
+            onPress={() => navigation.navigate('PatrolDetail', { id: item.patrol.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,143 @@
+import {
+  generatedReportId,
+  isEditable,
+  isWalkable,
+  REPORT_STATUS_LABELS,
+  unstartedRun,
+  type EarlierRun,
+} from '@patrol/core';
+import { useMemo, type ReactElement } from 'react';
+import { PatrolAbsent } from '@/components/patrol/PatrolAbsent';
+import { PatrolRecord } from '@/components/patrol/PatrolRecord';
+import { PatrolSummary } from '@/components/patrol/PatrolSummary';
+import { WalkMap } from '@/components/patrol/WalkMap';
+import { Button, Divider, Notice, Screen, Section, type Action } from '@/components/ui';
+import { useAction } from '@/lib/hooks/useAction';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useOpenPatrol } from '@/lib/hooks/useOpenPatrol';
+import { usePatrol, type PatrolData } from '@/lib/hooks/usePatrol';
+import { useRecord } from '@/lib/hooks/useRecords';
+import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
+import { finishPatrol } from '@/lib/services/work/patrols';
+import type { ScreenProps } from '../navigation/routes';
+
+/** One officer's walk: its result, where they went, and each checkpoint. */
+function Walk({ data }: { data: PatrolData }): ReactElement {
+  const { id, officerId, completedAt } = data.assignment;
+  const navigation = useAppNavigation();
+  const own = useSession().user.id === officerId;
+  const report = useRecord('report', generatedReportId(id, officerId)).data;
+  const editable = own && (!report || isEditable(report));
+  return (
+    <>
+      <PatrolSummary
+        {...data}
+        approvedAt={report?.status === 'approved' ? report.reviewedAt : null}
+      />
+      <WalkMap data={data} />
+      <Section title="Checkpoints">
+        <PatrolRecord
+          dossier={{ ...data, report }}
+          onEditScan={
+            editable ? (scanId) => navigation.navigate('PatrolScan', { id: scanId }) : undefined
+          }
+        />
+      </Section>
+      {completedAt && report === null ? (
+        <Notice message="This patrol has no report. Its draft was deleted; the check-ins are kept." />
+      ) : null}
+    </>
+  );
+}
+
+function EarlierWalk({ data, run }: { data: PatrolData; run: EarlierRun }): ReactElement {
+  const navigation = useAppNavigation();
+  const report = useRecord('report', generatedReportId(data.assignment.id, run.officerId)).data;
+  const theirs = useMemo(
+    () => ({ ...data, assignment: { ...data.assignment, ...unstartedRun(), ...run } }),
+    [data, run],
+  );
+  return (
+    <>
+      <Divider />
+      <Section
+        title="Walked by a former officer"
+        action={
+          report
+            ? {
+                label: 'Their report',
+                onPress: () => navigation.navigate('Report', { id: report.id }),
+              }
+            : undefined
+        }
+      />
+      <Walk data={theirs} />
+    </>
+  );
+}
+
+function useNextSteps({ assignment: patrol }: PatrolData): Action[] {
+  const { id, officerId, startedAt, completedAt } = patrol;
+  const { user, clock } = useSession();
+  const navigation = useAppNavigation();
+  const report = useRecord('report', generatedReportId(id, officerId)).data;
+  const open = useOpenPatrol();
+  const remake = useAction(finishPatrol);
+  const own = officerId === user.id;
+  const steps: Action[] = [];
+  if (own && isWalkable(patrol, clock.now())) {
+    const label = startedAt ? 'Resume patrol' : 'Open patrol';
+    steps.push({ label, icon: 'directions-walk', onPress: () => open(patrol) });
+  }
+  if (report) {
+    const label = `Open report (${REPORT_STATUS_LABELS[report.status]})`;
+    const onPress = (): void => navigation.navigate('Report', { id: report.id }, { pop: true });
+    steps.push({ label, icon: 'description', onPress });
+  } else if (own && completedAt && report === null) {
+    const onPress = async (): Promise<void> =>
+      navigation.navigate('Report', { id: await remake(id) });
+    steps.push({ label: 'Make the report again', icon: 'note-add', onPress });
+  }
+  if (useIsSupervisor() && !startedAt) {
+    const onPress = (): void => navigation.navigate('AssignmentEditor', { id });
+    steps.push({ label: 'Edit patrol', icon: 'edit', onPress });
+  }
+  return steps;
+}
+
+function Details({ data }: { data: PatrolData }): ReactElement {
+  const { assignment, property } = data;
+  const [main, ...others] = useNextSteps(data);
+  return (
+    <Screen
+      title={property?.name ?? 'Patrol'}
+      subtitle={property?.address}
+      footer={
+        main && (
+          <>
+            {others.map((step) => (
+              <Button key={step.label} variant="outlined" {...step} />
+            ))}
+            <Button large {...main} />
+          </>
+        )
+      }
+    >
+      <Walk data={data} />
+      {assignment.earlierRuns
+        ?.filter(({ startedAt }) => startedAt)
+        .map((run) => (
+          <EarlierWalk key={run.officerId} data={data} run={run} />
+        ))}
+    </Screen>
+  );
+}
+
+export function PatrolDetailScreen({ route }: ScreenProps<'PatrolDetail'>): ReactElement {
+  const { data, error } = usePatrol(route.params.id);
+  return data ? (
+    <Details data={data} />
+  ) : (
+    <PatrolAbsent loading={data === undefined} error={error} />
+  );
+}

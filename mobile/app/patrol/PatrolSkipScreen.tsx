@@ -1,0 +1,96 @@
+import { LIMITS, type Assignment } from '@patrol/core';
+import { useState, type ReactElement } from 'react';
+import { Field, TextField } from '@/components/forms';
+import { PatrolAbsent } from '@/components/patrol/PatrolAbsent';
+import { PhotoStrip } from '@/components/photos/PhotoStrip';
+import { Button, Chips, Screen, Text } from '@/components/ui';
+import { useAction } from '@/lib/hooks/useAction';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useMayStart } from '@/lib/hooks/usePatrolActions';
+import { useRecord } from '@/lib/hooks/useRecords';
+import { useSavedAsTyped } from '@/lib/hooks/useSavedAsTyped';
+import { useSession } from '@/lib/hooks/useSession';
+import { useSkipDraft } from '@/lib/hooks/useSkipDraft';
+import { positionNow } from '@/lib/services/positionNow';
+import { skipCheckpoint } from '@/lib/services/work/patrols';
+import {
+  addSkipPhoto,
+  removeSkipPhoto,
+  setSkipReason,
+  type SkipDraft,
+  type SkipPlace,
+} from '@/lib/services/work/skipDrafts';
+import type { ScreenProps } from '../navigation/routes';
+
+const REASONS = ['Gate or door locked', 'No GPS signal', 'Way blocked', 'Unsafe to enter'];
+const OPTIONS = REASONS.map((reason) => ({ value: reason, label: reason }));
+const POSITION_PATIENCE_MS = 1000;
+
+interface SkipFormProps {
+  patrol: Assignment;
+  place: SkipPlace;
+  draft: SkipDraft;
+}
+
+function SkipForm({ patrol, place, draft }: SkipFormProps): ReactElement {
+  const session = useSession();
+  const navigation = useAppNavigation();
+  const { checkpointId } = place;
+  const checkpoint = useRecord('checkpoint', checkpointId).data;
+  const reason = useSavedAsTyped(draft.reason, (text) => setSkipReason(session, place, text));
+  const addPhoto = useAction(addSkipPhoto);
+  const removePhoto = useAction(removeSkipPhoto);
+  const skip = useAction(skipCheckpoint, 'Reason recorded');
+  const mayStart = useMayStart();
+  const [tried, setTried] = useState(false);
+
+  const text = reason.value.trim();
+  const chosen = REASONS.find((common) => text.startsWith(common));
+  // A chip replaces only another chip's words, never the officer's own.
+  const choose = (common: string): void =>
+    reason.onChange(chosen ? text.replace(chosen, common) : text ? `${common}. ${text}` : common);
+
+  async function save(): Promise<void> {
+    setTried(true);
+    if (!text || !(await mayStart(patrol))) return;
+    const fix = await positionNow(POSITION_PATIENCE_MS);
+    await skip(patrol.id, { checkpointId, reason: text, fix, photos: draft.photos });
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title="Can't check in here"
+      subtitle={checkpoint?.label}
+      footer={<Button large icon="check" label="Record reason" onPress={save} />}
+    >
+      <Text tone="muted">
+        Your supervisor sees the reason. It is not a check-in, and you can still check in later.
+      </Text>
+      <Chips label="Common reasons" options={OPTIONS} value={chosen ?? ''} onChange={choose} />
+      <TextField
+        {...reason}
+        label="Reason"
+        multiline
+        lines={3}
+        counter={LIMITS.noteCharacters}
+        error={tried && !text ? 'Choose or type a reason.' : reason.error}
+      />
+      <Field label="Photos" optional>
+        <PhotoStrip
+          ids={draft.photos.map(({ id }) => id)}
+          onAdd={(shot) => addPhoto(place, shot)}
+          onRemove={(id) => removePhoto(place, id)}
+        />
+      </Field>
+    </Screen>
+  );
+}
+
+export function PatrolSkipScreen({ route }: ScreenProps<'PatrolSkip'>): ReactElement {
+  const place = { patrolId: route.params.id, checkpointId: route.params.checkpointId };
+  const { data: patrol, error } = useRecord('assignment', place.patrolId);
+  const draft = useSkipDraft(place);
+  if (!patrol || !draft) return <PatrolAbsent loading={patrol !== null} error={error} />;
+  return <SkipForm key={place.checkpointId} patrol={patrol} place={place} draft={draft} />;
+}

@@ -1,0 +1,56 @@
+import { isUnderWay, timeLeft } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { Card, Icon, Pill, ProgressBar, Row, Stack, Text } from '@/components/ui';
+import type { StandingPatrol } from '@/lib/hooks/usePatrolsOfDay';
+import { useRecord } from '@/lib/hooks/useRecords';
+import { describeWindow } from '@/lib/utils/dates';
+import { PHASE_LOOKS } from './looks';
+
+interface PatrolCardProps extends StandingPatrol {
+  now: number;
+  /** Who walks it, on a supervisor's list. */
+  officerName?: string;
+  onPress: () => unknown;
+}
+
+export function PatrolCard(props: PatrolCardProps): ReactElement {
+  const { patrol, tally, standing, interrupted, now, officerName, onPress } = props;
+  const property = useRecord('property', patrol.propertyId).data;
+  const { icon, tone } = PHASE_LOOKS[standing.phase];
+  const underWay = isUnderWay(patrol, now);
+  const pressing = standing.phase === 'due' || (underWay && !tally.allScannedAt);
+  return (
+    <Card stripe onPress={onPress}>
+      <Row>
+        <Stack gap="none" grow>
+          <Text variant="strong">{property?.name ?? 'Patrol'}</Text>
+          {officerName ? <Text variant="meta">{officerName}</Text> : null}
+          <Text variant="meta" tone="muted">
+            {describeWindow(patrol.dueFrom, patrol.dueTo, now)}
+          </Text>
+        </Stack>
+        {underWay && officerName === undefined ? <Text variant="strong">Resume</Text> : null}
+        <Icon name="chevron-right" tone="muted" />
+      </Row>
+      {underWay && (
+        <ProgressBar
+          value={tally.scanned}
+          max={patrol.checkpointIds?.length ?? 0}
+          label="Checkpoints checked in"
+        />
+      )}
+      <Row wrap>
+        <Pill label={standing.label} icon={icon} tone={tone} />
+        {underWay && tally.allScannedAt ? <Pill label="Not finished yet" icon="flag" /> : null}
+        {interrupted && <Pill label="Interrupted by an alarm" icon="notifications-active" />}
+        {standing.startedEarly && <Pill label="Started early" icon="fast-forward" tone="muted" />}
+        {patrol.flags.length > 0 && <Pill label="Flagged" icon="warning-amber" />}
+        {pressing && (
+          <Text variant="meta" tone="muted">
+            {timeLeft(patrol, now)}
+          </Text>
+        )}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import { patrolFacts, patrolStanding, SECOND, tallyScans, type Instant } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { UploadPill } from '@/components/sync/UploadPill';
+import { Card, Detail, Pill, Row, Stack, Text } from '@/components/ui';
+import { useNow } from '@/lib/hooks/useNow';
+import type { PatrolData } from '@/lib/hooks/usePatrol';
+import { useRecord } from '@/lib/hooks/useRecords';
+import { useSession } from '@/lib/hooks/useSession';
+import { dayAndTime } from '@/lib/utils/dates';
+import { Cautions } from './Cautions';
+import { PHASE_LOOKS } from './looks';
+
+export function PatrolSummary(patrol: PatrolData & { approvedAt: Instant | null }): ReactElement {
+  const { assignment, scans } = patrol;
+  const now = useNow(15 * SECOND, useSession().clock.now);
+  const officer = useRecord('user', assignment.officerId).data;
+  const { phase, label } = patrolStanding(assignment, tallyScans(assignment, scans), now);
+  const { icon, tone } = PHASE_LOOKS[phase];
+  const [result, ...facts] = patrolFacts(patrol, (at) => dayAndTime(at, now), now);
+  const unsent = [assignment, ...scans].find(({ syncState }) => syncState !== 'synced');
+  return (
+    <Card>
+      <Text variant="heading">{officer?.displayName ?? 'Officer'}</Text>
+      <Row wrap>
+        <Pill label={label} icon={icon} tone={tone} />
+        {unsent && <UploadPill state={unsent.syncState} />}
+      </Row>
+      <Cautions cautions={result?.cautions ?? []} />
+      {result?.detail ? <Detail label="Reason for finishing early" value={result.detail} /> : null}
+      {facts.map((fact) => (
+        <Stack key={fact.label} gap="xs">
+          <Detail inline label={fact.label} value={fact.value} />
+          <Cautions cautions={fact.cautions} />
+        </Stack>
+      ))}
+    </Card>
+  );
+}

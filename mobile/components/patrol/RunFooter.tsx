@@ -1,0 +1,95 @@
+import { distanceM, outOfRangeMessage, type Assignment } from '@patrol/core';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Button, Text } from '@/components/ui';
+import { useActiveShift } from '@/lib/hooks/useActiveShift';
+import { useGuidance, type Guidance } from '@/lib/hooks/useGuidance';
+import { useFinishPatrol, useScanStop } from '@/lib/hooks/usePatrolActions';
+import { useStartShift } from '@/lib/hooks/useStartShift';
+import { stopName, type Stop } from '@/lib/utils/patrolStops';
+import { DemoWalk } from './DemoWalk';
+
+/**
+ * After a check-in the button rests this long. It is about to mean something else, the next
+ * checkpoint of an overlap or Finish patrol, and a gloved double tap must not reach that.
+ */
+const REST_MS = 1200;
+
+function describe({ offered, target, fix, problem }: Guidance): string | null {
+  if (offered) return `In range of ${stopName(offered)}`;
+  return fix && target ? outOfRangeMessage(distanceM(fix, target)) : problem;
+}
+
+const Line = ({ children }: { children: string | null }): ReactElement => (
+  <Text variant="label" align="center" numberOfLines={3}>
+    {children}
+  </Text>
+);
+
+/** The one large button: Check in, then Finish patrol. */
+export function RunFooter({ patrol, stops }: { patrol: Assignment; stops: Stop[] }): ReactElement {
+  const guidance = useGuidance();
+  const { target, offered, fix } = guidance;
+  const shift = useActiveShift().data;
+  const startShift = useStartShift();
+  const scan = useScanStop(patrol);
+  const finish = useFinishPatrol(patrol, stops);
+  const [tap, setTap] = useState<{ stop: Stop; saved: boolean } | null>(null);
+  useEffect(() => {
+    if (!tap?.saved) return;
+    const timer = setTimeout(() => setTap(null), REST_MS);
+    return () => clearTimeout(timer);
+  }, [tap]);
+
+  async function checkIn(): Promise<void> {
+    if (!offered || !fix) return;
+    let saved = false;
+    setTap({ stop: offered, saved });
+    try {
+      saved = await scan(offered, fix);
+    } finally {
+      setTap(saved ? { stop: offered, saved } : null);
+    }
+  }
+
+  if (shift === null) {
+    return (
+      <>
+        <Line>A patrol needs an active shift.</Line>
+        <Button key="shift" large icon="play-arrow" label="Start shift" onPress={startShift} />
+      </>
+    );
+  }
+  if (tap?.saved) {
+    return (
+      <>
+        <Text variant="label" align="center" numberOfLines={3} role="status" aria-live="polite">
+          Checked in at {stopName(tap.stop)}
+        </Text>
+        <Button
+          key="saved"
+          large
+          disabled
+          icon="check-circle"
+          label="Checked in"
+          onPress={checkIn}
+        />
+      </>
+    );
+  }
+  if (!target && !tap && patrol.startedAt) {
+    return <Button key="finish" large icon="flag" label="Finish patrol" onPress={finish} />;
+  }
+  return (
+    <>
+      {target && <DemoWalk to={target} arrived={offered === target || tap !== null} />}
+      <Line>{tap ? `In range of ${stopName(tap.stop)}` : describe(guidance)}</Line>
+      <Button
+        large
+        icon="where-to-vote"
+        label="Check in"
+        disabled={!offered && !tap}
+        onPress={checkIn}
+      />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { describeDistance, knownAccuracy, plural } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { StatusRow } from '@/components/ui';
+import { useGuidance } from '@/lib/hooks/useGuidance';
+import { usePending } from '@/lib/hooks/usePending';
+import { useSyncStatus } from '@/lib/hooks/useSyncStatus';
+import { canOpenSettings, openAppSettings } from '@/lib/services/device/settings';
+
+export function GpsRow(): ReactElement {
+  const { fix, latest, unavailable } = useGuidance();
+  if (unavailable) {
+    const action = canOpenSettings
+      ? { label: 'Open settings', onPress: openAppSettings }
+      : undefined;
+    return (
+      <StatusRow icon="gps-off" label="GPS" value="Unavailable" tone="danger" action={action} />
+    );
+  }
+  const accuracy = knownAccuracy((fix ?? latest)?.accuracyM);
+  const state = fix ? (fix.mocked ? 'Simulated' : 'Good') : latest ? 'Not usable' : 'Searching';
+  return (
+    <StatusRow
+      icon={fix ? 'gps-fixed' : 'gps-not-fixed'}
+      label="GPS"
+      value={accuracy ? `${state}, ±${describeDistance(accuracy)}` : state}
+    />
+  );
+}
+
+export function UploadRow(): ReactElement {
+  const pending = usePending();
+  const offline = useSyncStatus(({ error }) => error !== null);
+  const refused = pending?.setAside.length ?? 0;
+  if (refused) {
+    const value = `${refused} refused, see Profile`;
+    return <StatusRow icon="sync-problem" label="Uploads" value={value} tone="danger" />;
+  }
+  // Track points come and go all the time, and would only make the row restless.
+  const waiting = pending ? pending.total - pending.points : 0;
+  const online = waiting ? `${plural(waiting, 'record')} waiting` : 'All uploaded';
+  const cutOff = waiting ? `Offline, ${waiting} saved on the phone` : 'Offline, work is saved here';
+  return (
+    <StatusRow
+      icon={offline ? 'cloud-off' : waiting ? 'cloud-upload' : 'cloud-done'}
+      label="Uploads"
+      value={offline ? cutOff : online}
+    />
+  );
+}

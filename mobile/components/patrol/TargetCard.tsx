@@ -1,0 +1,68 @@
+import { approach, compassPoint, describeDistance, type Assignment } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { Badge, Button, Card, Icon, Notice, Row, Stack, Text } from '@/components/ui';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useGuidance } from '@/lib/hooks/useGuidance';
+import { useReportIncident } from '@/lib/hooks/usePatrolActions';
+import type { Stop } from '@/lib/utils/patrolStops';
+
+function Direction({ target }: { target: Stop }): ReactElement | null {
+  const { fix } = useGuidance();
+  if (!fix) return null;
+  const { distanceM, bearingDeg, inRange } = approach(fix, target);
+  return (
+    <Stack gap="none" align="end">
+      <Row gap="xs">
+        {/* North is up, as on the map above. */}
+        <Icon name={inRange ? 'my-location' : 'navigation'} rotate={inRange ? 0 : bearingDeg} />
+        <Text variant="title">{describeDistance(distanceM)}</Text>
+      </Row>
+      <Text variant="meta" tone="muted">
+        {inRange ? 'in range' : compassPoint(bearingDeg)}
+      </Text>
+    </Stack>
+  );
+}
+
+/** The checkpoint that the officer is heading for, and what can be done there besides checking in. */
+export function TargetCard({
+  patrol,
+  stops,
+}: {
+  patrol: Assignment;
+  stops: Stop[];
+}): ReactElement | null {
+  const navigation = useAppNavigation();
+  const reportIncident = useReportIncident();
+  const { target } = useGuidance();
+  if (!target) {
+    if (!stops.some(({ skipped }) => skipped)) return null;
+    const message = 'To try again where you could not check in, tap that checkpoint in the list.';
+    return <Notice title="Every checkpoint is accounted for" message={message} />;
+  }
+  const cannot = (): void =>
+    navigation.navigate('PatrolSkip', { id: patrol.id, checkpointId: target.id });
+  return (
+    <Card testID="next-checkpoint">
+      <Row gap="md">
+        <Badge label={target.position} tone="solid" />
+        <Stack gap="none" grow>
+          <Text variant="overline" tone="muted">
+            Next
+          </Text>
+          <Text variant="heading">{target.label}</Text>
+        </Stack>
+        <Direction target={target} />
+      </Row>
+      {target.instruction ? <Text>{target.instruction}</Text> : null}
+      <Row wrap justify="between" gap="none">
+        {!target.skipped && <Button variant="plain" label="Can't check in here" onPress={cannot} />}
+        <Button
+          variant="plain"
+          label="Report an incident"
+          onPress={() => reportIncident(patrol.propertyId, target.id)}
+        />
+      </Row>
+    </Card>
+  );
+}

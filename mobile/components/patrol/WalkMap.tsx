@@ -1,0 +1,58 @@
+import { plural, type Scan } from '@patrol/core';
+import { useMemo, type ReactElement } from 'react';
+import { SiteMap, type MapPin } from '@/components/map';
+import { Notice, Stack, Text } from '@/components/ui';
+import type { PatrolData } from '@/lib/hooks/usePatrol';
+import { useTrail } from '@/lib/hooks/useTrail';
+import { timeOfDay } from '@/lib/utils/dates';
+import { routeStops } from '@/lib/utils/patrolStops';
+import { stopPins } from './stopPins';
+
+const scanPin = ({ id, lat, lng, counted, scannedAt }: Scan, place: string): MapPin => ({
+  ...{ id, lat, lng },
+  title: `${counted ? 'Check-in' : 'Uncounted check-in'} at ${place}, ${timeOfDay(scannedAt)}`,
+  shape: 'scan',
+  tone: counted ? 'next' : 'alert',
+});
+
+/** Where the officer stood at each check-in, and the track that their phone recorded between. */
+export function WalkMap({ data }: { data: PatrolData }): ReactElement {
+  const { shiftId, startedAt, completedAt, officerId } = data.assignment;
+  const trail = useTrail({ shiftId: startedAt && shiftId, from: startedAt, to: completedAt });
+  const pins = useMemo(() => {
+    const labels = new Map(data.checkpoints.map(({ id, label }) => [id, label]));
+    const scans = data.scans
+      .filter(({ userId }) => userId === officerId)
+      .map((scan) => scanPin(scan, labels.get(scan.checkpointId) ?? 'a checkpoint'));
+    return [...stopPins(routeStops(data)), ...scans];
+  }, [data, officerId]);
+
+  const gaps = trail.segments.length - 1;
+  const line = trail.segments.some((segment) => segment.length > 1)
+    ? `The line is the recorded track${gaps ? `, with ${plural(gaps, 'gap')} left open` : ''}.`
+    : 'No track was recorded.';
+  return (
+    <Stack gap="sm">
+      <SiteMap
+        label="Patrol map"
+        pins={pins}
+        trails={trail.segments}
+        center={data.property}
+        height={300}
+      />
+      {startedAt ? (
+        <Text variant="meta" tone="muted">
+          Small marks show where each check-in was made. {trail.loading || trail.error ? '' : line}
+        </Text>
+      ) : null}
+      {trail.error && (
+        <Notice
+          icon="cloud-off"
+          title="The track could not be loaded"
+          message={trail.error.message}
+          action={{ label: 'Try again', onPress: trail.refetch }}
+        />
+      )}
+    </Stack>
+  );
+}

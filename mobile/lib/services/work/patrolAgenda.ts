@@ -1,0 +1,71 @@
+import {
+  belongsToDay,
+  countedScans,
+  DAY,
+  interrupts,
+  isUnderWay,
+  tallyScans,
+  toInstant,
+  type ScanTally,
+} from '@patrol/core';
+import { endOfDay, startOfDay } from 'date-fns';
+import type { Account } from '../account';
+import type { Tx } from '../store/database';
+import { findRecords, type Held } from '../store/records';
+
+export interface ListedPatrol {
+  patrol: Held<'assignment'>;
+  /** For the user's own patrols this counts scans that are still on the phone. */
+  tally: ScanTally;
+  /** An alarm has called the user away since their last check-in. */
+  interrupted: boolean;
+}
+
+/** The patrols of the calendar day that holds `day`, everyone's unless an officer is named. */
+export async function readPatrolsOfDay(
+  tx: Tx,
+  { user, clock }: Account,
+  day: number,
+  officerId?: string,
+): Promise<ListedPatrol[]> {
+  const now = clock.now();
+  const span = { start: +startOfDay(day), end: +endOfDay(day) };
+  // Patrols are indexed by the end of their window. One that ended yesterday may still be running,
+  // and looking back must not read every week that has passed since.
+  const from = toInstant(span.start - DAY);
+  const to = span.end < now ? toInstant(span.end + 2 * DAY) : undefined;
+  const near = await findRecords(tx, 'assignment', { ownerId: officerId, from, to });
+  const patrols = near.filter((patrol) => belongsToDay(patrol, span, now));
+
+  const own = patrols.filter(
+    (patrol) => patrol.officerId === user.id && patrol.startedAt && !patrol.tally.allScannedAt,
+  );
+  const scans = await findRecords(tx, 'scan', { parentId: own.map(({ id }) => id) });
+  const alarms = own.length ? await findRecords(tx, 'alarm', { ownerId: user.id, from }) : [];
+
+  return patrols.map((patrol) => {
+    if (!own.includes(patrol)) return { patrol, tally: patrol.tally, interrupted: false };
+    const mine = scans.filter(({ assignmentId }) => assignmentId === patrol.id);
+    const scanTimes = [...countedScans(user.id, mine).values()].map(({ scannedAt }) => scannedAt);
+    const lastAt = [patrol.startedAt, ...scanTimes].sort().at(-1) ?? from;
+    const calledAway = alarms.some((alarm) => interrupts(alarm, lastAt, null));
+    return {
+      patrol,
+      tally: tallyScans(patrol, mine),
+      interrupted: calledAway && isUnderWay(patrol, now),
+    };
+  });
+}
+
+/** The run to go back to when the app starts: the latest of this shift, unless an alarm is open. */
+export async function patrolToResume(tx: Tx, account: Account): Promise<string | null> {
+  const { user, clock } = account;
+  const [shift] = await findRecords(tx, 'shift', { ownerId: user.id, status: 'active' });
+  const status = ['dispatched', 'acknowledged', 'en_route', 'on_scene'];
+  if (!shift || (await findRecords(tx, 'alarm', { ownerId: user.id, status })).length) return null;
+  const [latest] = (await readPatrolsOfDay(tx, account, clock.now(), user.id))
+    .map(({ patrol }) => patrol)
+    .filter((patrol) => patrol.shiftId === shift.id && isUnderWay(patrol, clock.now()))
+    .sort((a, b) => Date.parse(b.startedAt ?? '') - Date.parse(a.startedAt ?? ''));
+  return latest?.id ?? null;
+}
