@@ -1,8 +1,17 @@
-import { parseOrRefuse, Refusal, shiftInput, type Shift, type User } from '@patrol/core';
+import {
+  parseOrRefuse,
+  Refusal,
+  shiftInput,
+  toInstant,
+  type Shift,
+  type ShiftInput,
+  type User,
+} from '@patrol/core';
 import type { Ledger } from '../records/ledger';
 import { unknownParent } from '../records/reader';
 import {
   eventFlags,
+  isInFuture,
   joinFlags,
   notYours,
   requireOwnerOrSupervisor,
@@ -18,9 +27,21 @@ const yieldTo = (shift: Shift, later: Shift | undefined): Shift =>
     ? ended(shift, later.startedAt, 'newer_shift')
     : shift;
 
+/**
+ * A phone whose clock was set forward with no signal dates its shift in the future, where it would
+ * hide all the work that follows. The offset keeps the device's own reading.
+ */
+function startedByNow(input: ShiftInput, now: number): ShiftInput {
+  const startedAt = Date.parse(input.startedAt);
+  if (input.clockOffsetMs === null || input.endedAt || !isInFuture(startedAt, now)) return input;
+  const clockOffsetMs = input.clockOffsetMs + now - startedAt;
+  return { ...input, startedAt: toInstant(now), clockOffsetMs };
+}
+
 async function start(ledger: Ledger, user: User, id: string, fields: Fields): Promise<void> {
-  const input = parseOrRefuse(shiftInput, { userId: user.id, ...fields });
-  if (input.userId !== user.id) throw notYours('shift');
+  const claimed = parseOrRefuse(shiftInput, { userId: user.id, ...fields });
+  if (claimed.userId !== user.id) throw notYours('shift');
+  const input = startedByNow(claimed, ledger.now);
   const shift: Shift = {
     id,
     ...input,
