@@ -1,19 +1,13 @@
 import { existsSync } from 'node:fs';
-import pg from 'pg';
 import { dataPaths } from '../dataPaths';
 import { openServer, type PatrolServer, type ServerOptions } from '../server';
 import { CommandError } from './failure';
 
-const cannotConnect = (error: Error): boolean =>
-  error instanceof pg.DatabaseError ||
-  error instanceof AggregateError ||
-  ('syscall' in error && error.syscall === 'connect') ||
-  /timeout|SASL|SSL|Invalid URL/.test(error.message);
-
 /** Opens the server, naming DATABASE_URL, though never its value, if that is what failed. */
 export function open(options: ServerOptions): Promise<PatrolServer> {
-  return openServer(options).catch((error: Error & { code?: string }) => {
-    if (!options.databaseUrl || !cannotConnect(error)) throw error;
+  return openServer(options).catch((error: NodeJS.ErrnoException) => {
+    // An error with a path is about the photo folder.
+    if (!options.databaseUrl || error.path) throw error;
     const reason = error.message || error.code;
     throw new CommandError(`Cannot use the PostgreSQL database in DATABASE_URL: ${reason}.`);
   });

@@ -1,0 +1,31 @@
+import type { PullReply } from '@patrol/core';
+import { expect, onTestFinished, test } from 'vitest';
+import { freshDatabase, TEST_DATABASE_URL } from '../../backend/test/support/database';
+import { Api } from '../support/api';
+import { patrolCommand, printedSignIns, scratchFolder } from './patrol';
+import { Uploads } from './uploads';
+
+const patrol = patrolCommand();
+
+test.skipIf(!TEST_DATABASE_URL)(
+  'two processes share a database, photos and one first supervisor, and obey a new epoch',
+  async () => {
+    const database = await freshDatabase(TEST_DATABASE_URL!);
+    onTestFinished(async () => void (await database.drop()));
+    const env = { DATABASE_URL: database.url, PATROL_DATA: scratchFolder() };
+    const [one, other] = await Promise.all([patrol.serve([], { env }), patrol.serve([], { env })]);
+    const signIns = printedSignIns(one.output() + other.output());
+    expect(signIns).toHaveLength(1);
+
+    const api = await Api.signIn(one.url, signIns[0]!);
+    const uploads = await Uploads.begin(api);
+    await uploads.oneOfEach(api);
+    await uploads.promised()(api.at(other.url));
+
+    const before = await api.get<PullReply>('/sync');
+    expect(await patrol.run(['new-epoch'], { env })).toMatchObject({ code: 0 });
+    await expect(api.at(other.url).get('/sync')).rejects.toMatchObject({ status: 401 });
+    const after = await (await api.as(api.user)).get<PullReply>('/sync');
+    expect(after.epoch).not.toBe(before.epoch);
+  },
+);
