@@ -49,6 +49,9 @@ function explainStorage({ code, path = 'the data folder' }: SystemError): string
 export function describeFailure(error: unknown): string {
   if (error instanceof CommandError || error instanceof Refusal) return error.message;
   if (!(error instanceof Error)) return String(error);
+  if (/previously executed migration .* is missing/.test(error.message)) {
+    return 'A newer version of patrol has used this database. Install that version.';
+  }
   const failure: SystemError = error;
   if (failure.syscall === 'getaddrinfo') return `The host ${failure.hostname} is not known.`;
   const explain = failure.syscall === 'listen' ? explainListening : explainStorage;

@@ -3,6 +3,7 @@ import { existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { distanceM, inRouteOrder, type ConfigReply } from '@patrol/core';
+import Database from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 import { version } from '../../package.json';
 import { Api } from '../support/api';
@@ -77,6 +78,15 @@ test('a data folder or database that cannot be used is named, but not its passwo
   const message = await expectFailure(serveIn(folder), 'DATABASE_URL', { DATABASE_URL });
   expect(message).not.toContain('secret');
   await expectFailure(['backup', scratchFolder()], 'pg_dump', { DATABASE_URL });
+});
+
+test('a database that a newer version has migrated is refused', async () => {
+  const { server, data } = await patrol.serveNew();
+  await server.stop();
+  new Database(join(data, 'patrol.db'))
+    .exec("insert into kysely_migration values ('999-later', '2199-01-01T00:00:00Z')")
+    .close();
+  await expectFailure(['serve', '--port', '0', '--data', data], 'A newer version');
 });
 
 test.each([
