@@ -1,3 +1,4 @@
+import '@/lib/schemas/withoutEval';
 import { registerRootComponent } from 'expo';
 import { App } from '@/app/App';
 import { prepareNotifications } from '@/lib/services/device/notifications';
