@@ -41,7 +41,17 @@ const SCREENS = {
 // Screen names are capitalised, so in a browser their addresses never meet the server's routes.
 const LINKING: LinkingOptions<Routes> = {
   prefixes: [],
-  config: { initialRouteName: 'Tabs', screens: { Tabs: { path: '', screens: { Home: '' } } } },
+  config: {
+    initialRouteName: 'Tabs',
+    // An address is only read back if its screen is listed.
+    screens: {
+      ...Object.fromEntries(Object.keys(SCREENS.supervisor).map((name) => [name, name])),
+      Tabs: {
+        path: '',
+        screens: { Home: '', Alarms: 'Alarms', Reports: 'Reports', Map: 'Map', Profile: 'Profile' },
+      },
+    },
+  },
 };
 const BANNER = <AlarmBanner />;
 
