@@ -26,14 +26,17 @@ import { activeRoute } from '../sites/rules';
 import { addsFacts, recordRun } from './facts';
 import { moveTo, patrolOf, settled } from './runs';
 
-async function create(ledger: Ledger, id: string, plan: AssignmentInput): Promise<Assignment> {
+async function create(ledger: Ledger, change: Change, plan: AssignmentInput): Promise<Assignment> {
   const property = await ledger.parent('property', plan.propertyId);
+  const patrol = newAssignment(change.id, plan, ledger.creationTime());
+  await ledger.parent('user', plan.officerId);
+  if (change.replay) return patrol;
   await requireActiveUser(ledger, plan.officerId);
   if (!property.active) throw new Refusal('invalid', 'This property has been retired.');
   if (!(await activeRoute(ledger, property.id)).length) {
     throw new Refusal('no_checkpoints', 'Add a checkpoint to this property first.');
   }
-  return newAssignment(id, plan, ledger.creationTime());
+  return patrol;
 }
 
 async function replan(
@@ -62,14 +65,12 @@ async function changePlan(
     if (isDeepStrictEqual({ ...current, ...plan }, current)) return;
     const takenAway =
       plan.officerId !== current.officerId || (plan.withdrawn && !current.withdrawn);
-    if (takenAway && current.startedAt) {
+    if (takenAway && current.startedAt && !change.replay) {
       throw new Refusal('already_started', 'The officer has already started this patrol.');
     }
     if (isStale(change, current)) throw changedMeanwhile('assignment');
   }
-  const next = current
-    ? await replan(ledger, current, plan)
-    : await create(ledger, change.id, plan);
+  const next = current ? await replan(ledger, current, plan) : await create(ledger, change, plan);
   const edit = { ...change, kind: 'assignment' } as const;
   saveAdminEdit(ledger, user, edit, current, await settled(ledger, next));
 }

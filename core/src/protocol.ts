@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { idField, instantField } from './records/fields';
+import { idField, instantField, replayField } from './records/fields';
 import { KINDS, type AnyRecord } from './records/kinds';
 import type { User } from './records/user';
 
@@ -20,6 +20,7 @@ export const changeInput = z.object({
   baseUpdatedAt: instantField.nullish(),
   /** The whole record, or just the fields that changed. Null deletes. */
   record: jsonObject<Record<string, unknown>>().nullable(),
+  replay: replayField,
 });
 export type Change = z.output<typeof changeInput>;
 

@@ -13,6 +13,7 @@ import {
 } from '@patrol/core';
 import type { Session } from '@/lib/services/phone';
 import { findRecords, type Held, type RecordFilter } from '@/lib/services/store/records';
+import { retrySetAside } from '@/lib/services/sync/setAside';
 import { actOnAlarm, confirmDispatch, dispatchAlarm } from '@/lib/services/work/alarms';
 import * as patrols from '@/lib/services/work/patrols';
 import { keepShot } from '@/lib/services/work/photos';
@@ -177,11 +178,22 @@ export async function addSite({ session, dice, witness }: User) {
   }
 }
 
+/** What a supervisor does about a patrol refused because a colleague had retired its site. */
+export async function reopenSite(session: Session, propertyId: string) {
+  await editSetup(session, 'property', propertyId, { active: true });
+  const doors = await session.store.read((tx) => findRecords(tx, 'checkpoint', { propertyId }));
+  for (const { id } of doors) await editSetup(session, 'checkpoint', id, { active: true });
+  await retrySetAside(session);
+}
+
 export async function assignPatrol(user: User) {
   const { id: propertyId } = await user.choose('property', {}, ({ active }) => active);
   const { id: officerId } = await user.choose('user');
   const now = user.session.clock.now();
-  const due = { dueFrom: toInstant(now), dueTo: toInstant(now + 5 * MINUTE + user.dice.below(HOUR)) };
+  const due = {
+    dueFrom: toInstant(now),
+    dueTo: toInstant(now + 5 * MINUTE + user.dice.below(HOUR)),
+  };
   await createSetup(user.session, 'assignment', { propertyId, officerId, ...due });
 }
 

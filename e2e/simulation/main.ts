@@ -13,7 +13,10 @@ async function runSeeds() {
   const [servers, jpeg] = await Promise.all([Servers.open(), noisyJpeg(8)]);
   for (let seed = first; seed < first + count; seed += stride) {
     const night = new Night(seed, servers, jpeg);
-    const failure = await night.run().then(() => null, (error) => error);
+    const failure = await night.run().then(
+      () => null,
+      (error) => error,
+    );
     if (count === 1) console.log(night.log.join('\n'), '\n', failure ?? '');
     process.send!({ seed, failure: failure && String(failure.message).slice(0, 600) });
   }
@@ -27,7 +30,8 @@ async function shareOutSeeds() {
     const child = fork(import.meta.filename, [count - worker, first + worker, workers].map(String));
     child.on('message', ({ seed, failure }: { seed: number; failure: string | null }) => {
       if (failure) console.log(`Seed ${seed}: ${failure}`);
-      if ((failure ? ++failed + passed : ++passed + failed) % 500 === 0) console.log(`${passed + failed} run`);
+      if ((failure ? ++failed + passed : ++passed + failed) % 500 === 0)
+        console.log(`${passed + failed} run`);
     });
     return once(child, 'exit');
   });

@@ -1,5 +1,15 @@
 import assert from 'node:assert/strict';
-import { HOUR, MINUTE, Refusal, SECOND, type Role, type User as Account } from '@patrol/core';
+import crypto from 'node:crypto';
+import { syncBuiltinESMExports } from 'node:module';
+import {
+  HOUR,
+  MINUTE,
+  Refusal,
+  SECOND,
+  type Assignment,
+  type Role,
+  type User as Account,
+} from '@patrol/core';
 import { LinkFailure } from '@/lib/api/errors';
 import type { Session } from '@/lib/services/phone';
 import { isSetAside, needsConfirming, unsentEntries } from '@/lib/services/store/outbox';
@@ -7,6 +17,7 @@ import { readPending } from '@/lib/services/store/pending';
 import { canDiscard, discardSetAside } from '@/lib/services/sync/setAside';
 import { confirmDispatch } from '@/lib/services/work/alarms';
 import { settleConflict } from '@/lib/services/work/reportConflicts';
+import { startShift } from '@/lib/services/work/shifts';
 import { createUser } from '../../backend/accounts/users';
 import * as actions from './actions';
 import * as audit from './audit';
@@ -31,6 +42,8 @@ export class Night {
   private readonly devices: Device[];
   private readonly staff: Account[] = [];
   private readonly surprises: unknown[] = [];
+  /** The actions that this night dwells on, so that their rarer sequences come up. */
+  private readonly focus: RegExp;
   private backup: Backup | null = null;
 
   constructor(
@@ -40,6 +53,11 @@ export class Night {
   ) {
     const dice = (this.dice = new Dice(seed));
     const network = (this.network = new Network(servers, this.time, dice));
+    this.focus = dice.pick([
+      /report|review|draft|conflict/,
+      /alarm|dispatch|stand/,
+      /patrol|check|scan/,
+    ])!;
     const world = { time: this.time, dice, network, jpeg };
     this.devices = STAFF.slice(0, 3).map((_, index) => new Device(`phone ${index}`, world));
   }
@@ -63,7 +81,8 @@ export class Night {
         [some(1, 0.05), () => this.restartServer()],
         [some(2, 0.2), () => this.backUpOrRestore()],
       ];
-      for (let event = 0; event < EVENTS; event++) await dice.weighted(events)(dice.pick(this.devices)!);
+      for (let event = 0; event < EVENTS; event++)
+        await dice.weighted(events)(dice.pick(this.devices)!);
       await this.settleAndAudit();
     } finally {
       this.devices.forEach((device) => device.kill());
@@ -78,6 +97,9 @@ export class Night {
 
   private async openCompany() {
     this.servers.now = this.time.now;
+    // The server's own ids decide the order of some lists, so they follow the seed too.
+    Object.assign(crypto, { randomUUID: this.dice.uuid });
+    syncBuiltinESMExports();
     await this.servers.restore();
     for (const [index, role] of STAFF.entries()) {
       const person = { email: `${index}@example.com`, displayName: `${role} ${index}`, role };
@@ -94,6 +116,7 @@ export class Night {
     for (let patrol = 0; patrol < 4; patrol++) await actions.assignPatrol(first);
     await this.quiet();
     await this.pullEverywhere();
+    for (const { session } of this.devices) if (this.dice.chance(0.7)) await startShift(session!);
   }
 
   private async work(device: Device) {
@@ -105,7 +128,9 @@ export class Night {
     }
     const supervises = session.user.role === 'supervisor' && this.dice.chance(0.7);
     const choices = supervises ? actions.SUPERVISOR_ACTIONS : actions.OFFICER_ACTIONS;
-    const [, name, action] = this.dice.weighted(choices.map((choice) => [choice[0], choice]));
+    const [, name, action] = this.dice.weighted(
+      choices.map((choice) => [choice[0] * (this.focus.test(choice[1]) ? 8 : 1), choice]),
+    );
     const used = this.witness.devicesOf.get(session.user.id) ?? new Set();
     this.witness.devicesOf.set(session.user.id, used.add(device.name));
     action(new actions.User(session, this.dice, this.witness)).then(
@@ -185,7 +210,10 @@ export class Night {
 
   private async become(device: Device, userId: string): Promise<Session> {
     if (device.session?.user.id !== userId) {
-      this.signIn(device, this.staff.find(({ id }) => id === userId)!);
+      this.signIn(
+        device,
+        this.staff.find(({ id }) => id === userId)!,
+      );
       await this.quiet();
     }
     await this.pass(1);
@@ -199,7 +227,9 @@ export class Night {
     const queue = await session.store.read((tx) => unsentEntries(tx));
     for (const entry of queue) {
       const { kind, id, op, state, changeId } = entry;
-      if (isSetAside(entry) && canDiscard(entry)) await discardSetAside(session, changeId);
+      if (isSetAside(entry) && kind === 'assignment' && op.type === 'put') {
+        await actions.reopenSite(session, (op.record as Assignment).propertyId);
+      } else if (isSetAside(entry) && canDiscard(entry)) await discardSetAside(session, changeId);
       else if (needsConfirming(entry, session.clock.now())) await confirmDispatch(session, id);
       else if (kind === 'report' && op.type === 'put' && state === 'conflict') {
         assert(!this.witness.usedOnePhone(session.user.id), `report ${id} conflicts with itself`);
@@ -207,7 +237,11 @@ export class Night {
       }
     }
     const { points } = await session.store.read(readPending);
-    const waiting = queue.map((entry) => `${session.user.displayName} ${JSON.stringify(entry)}`);
+    const waiting = queue.map(({ kind, id, op, state, replay, message }) =>
+      [session.user.displayName, kind, id, op.type, state, replay ? 'replay' : '', message].join(
+        ' ',
+      ),
+    );
     return points ? [...waiting, `${points} points`] : waiting;
   }
 
@@ -223,13 +257,16 @@ export class Night {
     await this.pass(20 * MINUTE);
     await this.quiet();
 
-    const accounts = this.devices.flatMap((device) => [...device.users].map((id) => [device, id] as const));
+    const accounts = this.devices.flatMap((device) =>
+      [...device.users].map((id) => [device, id] as const),
+    );
     for (let round = 0, waiting = ['']; waiting.length; round++) {
       assert(round < 14, `queues do not empty:\n${waiting.join('\n')}`);
       // What a restore has made impossible is tried for a day before it is shown as refused.
       if (round > 3) await this.pass(7 * HOUR);
       waiting = [];
-      for (const [device, id] of accounts) waiting.push(...(await this.tidy(await this.become(device, id))));
+      for (const [device, id] of accounts)
+        waiting.push(...(await this.tidy(await this.become(device, id))));
     }
     assert.deepEqual(this.surprises, []);
 

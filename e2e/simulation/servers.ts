@@ -74,7 +74,12 @@ export class Servers {
       return { status, text: bytes.toString() };
     }
     const { method, headers, body: payload } = call;
-    const reply = await this.server.app.inject({ method: method as 'GET', url: path, headers, payload });
+    const reply = await this.server.app.inject({
+      method: method as 'GET',
+      url: path,
+      headers,
+      payload,
+    });
     return { status: reply.statusCode, text: reply.body };
   }
 
@@ -102,10 +107,15 @@ export class Servers {
     const { db } = this.deps;
     await this.sweep();
     await db.transaction().execute(async (trx) => {
-      for (const table of TABLES.toReversed()) await sql`delete from ${sql.table(table)}`.execute(trx);
+      for (const table of TABLES.toReversed())
+        await sql`delete from ${sql.table(table)}`.execute(trx);
       for (const table of TABLES) {
         const rows = backup.get(table)!;
-        if (rows.length) await trx.insertInto(table as 'meta').values(rows as never).execute();
+        if (rows.length)
+          await trx
+            .insertInto(table as 'meta')
+            .values(rows as never)
+            .execute();
       }
     });
     await renewEpoch({ db });

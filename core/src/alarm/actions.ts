@@ -28,6 +28,7 @@ const append = (alarm: Alarm, event: AlarmEvent): Alarm => ({
 });
 
 function close(alarm: Alarm, event: AlarmEvent, outcome: AlarmOutcome): Alarm {
+  if (alarm.status === 'cleared') return append(alarm, { ...event, outcome });
   return {
     ...append(alarm, { ...event, outcome }),
     status: 'cleared',
@@ -119,7 +120,7 @@ export function applyAlarmAction(
   if (!officersOwn && !supervisor) throw new Refusal('forbidden', 'Only a supervisor can do this.');
   if (alarm.timeline.some(({ id }) => id === action.changeId)) return alarm;
 
-  const open = alarm.status !== 'cleared';
+  const open = alarm.status !== 'cleared' || action.replay === true;
   switch (action.name) {
     case 'status': {
       if (assignee) return takeStep(alarm, action, event(action.status), property);

@@ -9,6 +9,7 @@ import {
   instantField,
   optionalText,
   orNull,
+  replayField,
   requiredText,
   whereaboutsFields,
   type Stored,
@@ -53,6 +54,7 @@ const event = z.object({
   changeId: idField.optional(),
   at: instantField.optional(),
   clockOffsetMs: clockOffsetField,
+  replay: replayField,
 });
 
 /** What can be done to an alarm. Each key is the last segment of its route. */

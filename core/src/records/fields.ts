@@ -57,6 +57,12 @@ export const photoIdsField = z
  */
 export const clockOffsetField = orNull(z.int());
 
+/**
+ * Set on what a server acknowledged before it was restored from a backup. A supervisor's instruction
+ * then stands although later work has come back ahead of it, since other work rests on it.
+ */
+export const replayField = z.boolean().optional();
+
 /** Where the phone was, for events that do not depend on it. */
 export const whereaboutsFields = {
   lat: orNull(latField),

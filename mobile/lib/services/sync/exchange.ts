@@ -23,7 +23,11 @@ export const clockOffsetNote = note<number>('clockOffset');
 
 const PHOTO_TIMEOUT_MS = 3 * MINUTE;
 
-function toChange({ changeId, kind, id, op, base, replay }: Entry): Change {
+/** Set only on what the server had acknowledged before it was restored. */
+const replayMark = ({ doneAt }: Entry): true | undefined => (doneAt === null ? undefined : true);
+
+function toChange(entry: Entry): Change {
+  const { changeId, kind, id, op, base, replay } = entry;
   const record = op.type === 'put' ? op.record : 'fields' in op ? op.fields : null;
   const versionless = replay === 1 || op.type === 'fact';
   return {
@@ -32,6 +36,7 @@ function toChange({ changeId, kind, id, op, base, replay }: Entry): Change {
     id,
     baseUpdatedAt: versionless ? undefined : base,
     record: record as Change['record'],
+    replay: replayMark(entry),
   };
 }
 
@@ -105,7 +110,7 @@ export class Exchange {
     const { id, op, changeId } = entry;
     const [path, body] =
       op.type === 'alarm'
-        ? [`/alarms/${id}/${op.action.name}`, op.action]
+        ? [`/alarms/${id}/${op.action.name}`, { ...op.action, replay: replayMark(entry) }]
         : [`/reports/${id}/review`, { ...(op.type === 'review' && op.review), changeId }];
     return this.settleOne(entry, () =>
       this.account.api.call({

@@ -15,7 +15,7 @@ const FEWEST_TRIES = 8;
  */
 function mayYetSucceed(entry: Entry, { error }: ChangeResult, now: number): boolean {
   const hopeless = entry.tries >= FEWEST_TRIES && now - (entry.failedAt ?? now) > DAY;
-  return (error === 'unknown_parent' || entry.replay === 1) && !hopeless;
+  return (error === 'unknown_parent' || (entry.replay === 1 && !entry.askAfter)) && !hopeless;
 }
 
 async function settleFailure(
