@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Flag } from '../flags';
-import type { Instant } from '../time';
+import { HOUR, type Instant } from '../time';
 import {
   clockOffsetField,
   idField,
@@ -63,3 +63,6 @@ export interface OfficerPosition {
   recordedAt: Instant | null;
   lastContactAt: Instant | null;
 }
+
+/** After this long the officer is asked whether they forgot to end the shift. */
+export const LONG_SHIFT_MS = 12 * HOUR;

@@ -1,11 +1,16 @@
 import type { Screens } from '../navigation/routes';
+import { PropertyScreen } from './PropertyScreen';
+import { ShiftsScreen } from './ShiftsScreen';
+import { ShiftTrailScreen } from './ShiftTrailScreen';
 
 export type MapRoutes = {
   Property: { id: string };
+  Shifts: undefined;
   ShiftTrail: { id: string };
 };
 
 export const mapScreens: Screens<MapRoutes> = {
-  Property: () => null,
-  ShiftTrail: () => null,
+  Property: PropertyScreen,
+  Shifts: ShiftsScreen,
+  ShiftTrail: ShiftTrailScreen,
 };

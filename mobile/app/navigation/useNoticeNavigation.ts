@@ -15,7 +15,9 @@ export function useNoticeNavigation(navigation: NavigationContainerRef<Routes> |
   useEffect(() => {
     if (!navigation) return;
     return onNoticeTap(({ kind, id }) => {
-      if (kind !== 'signIn') navigation.navigate(SCREENS[kind], { id });
+      if (kind === 'home') navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+      else if (kind === 'patrols') navigation.navigate('PatrolBoard');
+      else if (kind !== 'signIn') navigation.navigate(SCREENS[kind], { id });
     });
   }, [navigation]);
 }

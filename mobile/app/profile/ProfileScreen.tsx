@@ -1,18 +1,55 @@
 import type { ReactElement } from 'react';
-import { Button, ListRow, Screen } from '@/components/ui';
+import { LeaveDutyButton } from '@/components/shift/LeaveDutyButton';
+import { SyncSummary } from '@/components/sync/SyncSummary';
+import { Button, ListRow, Pill, Screen, Section, Stack, Text } from '@/components/ui';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useRuntime } from '@/lib/hooks/useRuntime';
-import { useIsSupervisor } from '@/lib/hooks/useSession';
+import { useRecord } from '@/lib/hooks/useRecords';
+import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
+import { useSyncNow } from '@/lib/hooks/useSyncNow';
+import { Permissions } from './Permissions';
 
 export function ProfileScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { phone } = useRuntime();
+  const { user } = useSession();
+  const { displayName, email } = useRecord('user', user.id).data ?? user;
+  const supervises = useIsSupervisor();
+  const syncNow = useSyncNow();
   return (
-    <Screen title="Profile">
-      {useIsSupervisor() && (
-        <ListRow icon="tune" title="Admin" onPress={() => navigation.navigate('Admin')} />
+    <Screen
+      title="Profile"
+      footer={<Button large icon="sync" label="Sync now" onPress={syncNow} />}
+    >
+      <Stack gap="xs">
+        <Text variant="title">{displayName}</Text>
+        <Text variant="meta" tone="muted">
+          {email}
+        </Text>
+        <Pill icon="badge" label={supervises ? 'Supervisor' : 'Officer'} />
+      </Stack>
+      {supervises && (
+        <ListRow
+          icon="tune"
+          title="Admin"
+          accessibilityLabel="Admin"
+          detail="Clients, patrols, alarms, review, users"
+          onPress={() => navigation.navigate('Admin')}
+        />
       )}
-      <Button variant="outlined" icon="logout" label="Sign out" onPress={() => phone.signOut()} />
+      <Section
+        title="Sync"
+        action={{ label: 'Sync details', onPress: () => navigation.navigate('SyncDetails') }}
+      >
+        <SyncSummary />
+      </Section>
+      <Permissions />
+      <Section title="Account">
+        <ListRow
+          icon="password"
+          title="Change password"
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <LeaveDutyButton way="signOut" />
+      </Section>
     </Screen>
   );
 }

@@ -13,11 +13,10 @@ import { openConnection } from './device/sqlite';
 import { tokenVault } from './device/tokenVault';
 import { Phone, type Session } from './phone';
 import type { DeviceFix } from './ports';
-import { switchTracking, trackedShiftId } from './shiftTracking';
+import { storeFixes, switchTracking, trackedShiftId } from './shiftTracking';
 import { systemClock as clock } from './systemClock';
 import { WATCHES } from './watches';
 import { runWatches, type Notifier, type RunningWatches } from './watches/watch';
-import { recordFixes } from './work/track';
 
 /** Android ends a background job at 15 s. */
 const TASK_NETWORK_BUDGET_MS = 10 * SECOND;
@@ -57,7 +56,7 @@ export class Runtime {
   async onFixes(fixes: DeviceFix[]): Promise<void> {
     const { session } = this.phone;
     if (!session || session.standing === 'disabled') return switchTracking(false);
-    if (fixes.length) await recordFixes(session, fixes);
+    if (fixes.length) await storeFixes(session, fixes);
     // Android stops timers after 10 minutes of overlapping callbacks, so only one waits.
     if (this.awaitingNetwork) return;
     this.awaitingNetwork = true;

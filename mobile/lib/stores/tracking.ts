@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
-/** Why the system would not start tracking, until it does. */
+/** Why tracking would not start or a fix could not be stored, until that is over. */
 export const useTrackingFault = create<{ fault: string | null }>(() => ({ fault: null }));

@@ -8,7 +8,7 @@ export interface LocationAccess {
 }
 
 export interface NoticeTarget {
-  kind: 'alarm' | 'assignment' | 'report' | 'shift' | 'signIn';
+  kind: 'alarm' | 'assignment' | 'report' | 'shift' | 'home' | 'patrols' | 'signIn';
   id: string;
 }
 

@@ -1,5 +1,18 @@
 import { alarmWatch } from './alarms';
+import { dutyReminders } from './dutyReminders';
 import { housekeeping } from './housekeeping';
+import { missedPatrols } from './missedPatrols';
+import { patrolNews } from './patrolNews';
+import { shiftCutShort } from './shiftCutShort';
+import { silentOfficers } from './silentOfficers';
 import type { MakeWatch } from './watch';
 
-export const WATCHES: MakeWatch[] = [alarmWatch, housekeeping];
+export const WATCHES: MakeWatch[] = [
+  alarmWatch,
+  patrolNews,
+  dutyReminders,
+  shiftCutShort,
+  missedPatrols,
+  silentOfficers,
+  housekeeping,
+];

@@ -1,0 +1,132 @@
+import { describeDistance, distanceM, inRouteOrder } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { SiteMap, type MapPin } from '@/components/map';
+import {
+  Badge,
+  Button,
+  Card,
+  Detail,
+  EmptyState,
+  ErrorState,
+  List,
+  ListRow,
+  Loading,
+  Notice,
+  Row,
+  Screen,
+  Section,
+} from '@/components/ui';
+import { useLivePosition } from '@/lib/hooks/useLivePosition';
+import { useRecord, useRecords } from '@/lib/hooks/useRecords';
+import { useIsSupervisor } from '@/lib/hooks/useSession';
+import type { ScreenProps } from '../navigation/routes';
+
+export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): ReactElement {
+  const { id } = route.params;
+  const supervises = useIsSupervisor();
+  const { data: property, error, refetch } = useRecord('property', id);
+  const client = useRecord('client', property?.clientId).data;
+  const held = useRecords('checkpoint', { propertyId: id }).data;
+  const { fix } = useLivePosition();
+
+  if (!property) {
+    return (
+      <Screen title="Property">
+        {error ? (
+          <ErrorState error={error} onRetry={() => refetch()} />
+        ) : property === null ? (
+          <EmptyState icon="apartment" title="This property is not on this phone." />
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+    );
+  }
+
+  const { name, address, lat, lng, accessNotes, active } = property;
+  const checkpoints = held?.filter((checkpoint) => checkpoint.active).sort(inRouteOrder);
+  const pins: MapPin[] = [
+    { id, lat, lng, title: name, shape: 'property', tone: 'next' },
+    ...(checkpoints ?? []).map((stop, index): MapPin => ({
+      ...stop,
+      label: String(index + 1),
+      title: stop.label,
+      shape: 'checkpoint',
+      tone: 'normal',
+    })),
+  ];
+  return (
+    <Screen
+      title={name}
+      scroll={false}
+      action={
+        supervises && (
+          <Button
+            variant="plain"
+            icon="edit"
+            label="Edit"
+            onPress={() => navigation.navigate('PropertyEditor', { id })}
+          />
+        )
+      }
+      footer={
+        supervises &&
+        active && (
+          <Row>
+            <Button
+              grow
+              variant="outlined"
+              label="Assign patrol"
+              onPress={() => navigation.navigate('AssignmentEditor', { propertyId: id })}
+            />
+            <Button
+              grow
+              icon="notifications-active"
+              label="Dispatch"
+              onPress={() => navigation.navigate('Dispatch', { propertyId: id })}
+            />
+          </Row>
+        )
+      }
+    >
+      <List
+        divided
+        items={checkpoints}
+        keyOf={(stop) => stop.id}
+        renderItem={(stop, index) => (
+          <ListRow
+            leading={<Badge label={index + 1} />}
+            title={stop.label}
+            detail={[`Radius ${stop.radiusM} m`, stop.instruction].filter(Boolean).join(' · ')}
+          />
+        )}
+        empty={
+          <EmptyState
+            compact
+            icon="flag"
+            title={
+              supervises ? 'No checkpoints yet.' : 'Checkpoints show when you have a patrol here.'
+            }
+          />
+        }
+        header={
+          <>
+            {!active && <Notice tone="warning" message="This property has been retired." />}
+            <SiteMap pins={pins} position={fix} height={240} />
+            <Card gap="md">
+              <Detail label="Address" value={address} />
+              {client && <Detail label="Client" value={client.name} />}
+              {client?.contactNote ? <Detail label="Contact" value={client.contactNote} /> : null}
+              {accessNotes ? <Detail label="Access notes" value={accessNotes} /> : null}
+              <Detail
+                label="Pin"
+                value={`${lat.toFixed(5)}, ${lng.toFixed(5)}${fix ? ` · ${describeDistance(distanceM(fix, property))} from you` : ''}`}
+              />
+            </Card>
+            <Section title="Checkpoints" />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

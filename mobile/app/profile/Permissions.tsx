@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { Button, Card, Row, Section, StatusRow, Text } from '@/components/ui';
+import { useCameraAccess } from '@/lib/hooks/useCameraAccess';
+import { useDeviceAccess } from '@/lib/hooks/useDeviceAccess';
+import { tracksWhileLocked } from '@/lib/services/device/location';
+import {
+  canOpenBatterySettings,
+  canOpenSettings,
+  openAppSettings,
+  openBatterySettings,
+} from '@/lib/services/device/settings';
+import type { LocationAccess } from '@/lib/services/device/types';
+import { BROWSER_SETTINGS_HINT } from '@/lib/services/settingsPrompt';
+import { allowsLocation } from '@/lib/services/trackingHealth';
+
+const WORDS = {
+  undetermined: 'Not allowed yet',
+  denied: 'Denied',
+  granted: 'Allowed',
+  whileUsing: 'While using',
+  always: tracksWhileLocked ? 'Always' : 'While this page is open',
+};
+
+function describeLocation(access: LocationAccess): string {
+  if (!access.servicesOn) return 'Switched off';
+  const approximate = allowsLocation(access) && !access.precise;
+  return WORDS[access.permission] + (approximate ? ', approximate' : '');
+}
+
+export function Permissions(): ReactElement {
+  const access = useDeviceAccess();
+  const camera = useCameraAccess();
+  return (
+    <Section title="Permissions">
+      {access && (
+        <Card>
+          <StatusRow
+            icon="location-on"
+            label="Location"
+            value={describeLocation(access.location)}
+            tone={
+              access.location.permission === 'denied' || !access.location.servicesOn
+                ? 'danger'
+                : 'text'
+            }
+          />
+          <StatusRow
+            icon="notifications"
+            label="Notifications"
+            value={WORDS[access.notifications]}
+            tone={access.notifications === 'denied' ? 'danger' : 'text'}
+          />
+          {camera.denied && (
+            <StatusRow icon="photo-camera" label="Camera" value={WORDS.denied} tone="danger" />
+          )}
+        </Card>
+      )}
+      {canOpenSettings ? (
+        <Row>
+          <Button grow variant="outlined" label="Open settings" onPress={openAppSettings} />
+          {canOpenBatterySettings && (
+            <Button
+              grow
+              variant="outlined"
+              label="Battery settings"
+              onPress={openBatterySettings}
+            />
+          )}
+        </Row>
+      ) : (
+        <Text variant="meta" tone="muted">
+          {BROWSER_SETTINGS_HINT}
+        </Text>
+      )}
+    </Section>
+  );
+}

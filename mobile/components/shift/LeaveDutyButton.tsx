@@ -1,0 +1,73 @@
+import { useState, type ReactElement } from 'react';
+import { FinishServicesDialog } from '@/components/services/FinishServicesDialog';
+import { Button, Dialog } from '@/components/ui';
+import { useAction } from '@/lib/hooks/useAction';
+import { useLooseEnds, type Leaving } from '@/lib/hooks/useLooseEnds';
+import { useRuntime } from '@/lib/hooks/useRuntime';
+import { useUnfinishedReports } from '@/lib/hooks/useUnfinishedReports';
+import { endOwnShift } from '@/lib/services/work/shifts';
+import { LooseEndsList } from './LooseEndsList';
+
+const WAYS = {
+  endShift: {
+    label: 'End shift',
+    icon: 'stop',
+    title: 'End your shift?',
+    onShift: 'Your position will no longer be recorded.',
+  },
+  signOut: {
+    label: 'Sign out',
+    icon: 'logout',
+    title: 'Sign out?',
+    onShift: 'This ends your shift, and alarms will not reach you.',
+  },
+} as const;
+
+/** Going off duty, either way, first shows what is still open and asks. */
+export function LeaveDutyButton({ way }: { way: keyof typeof WAYS }): ReactElement {
+  const { label, icon, title, onShift } = WAYS[way];
+  const { phone } = useRuntime();
+  const endShift = useAction(endOwnShift, 'Shift ended');
+  const look = useLooseEnds();
+  const { drafts, returned, runningServices } = useUnfinishedReports();
+  const [asking, setAsking] = useState<Leaving | 'services' | null>(null);
+  const close = (): void => setAsking(null);
+  const leave = (): Promise<void> =>
+    (way === 'signOut' ? phone.signOut() : endShift()).finally(close);
+
+  async function ask(): Promise<void> {
+    const leaving = await look();
+    const { alarms, patrols, pending } = leaving;
+    const open = alarms.length + patrols.length + pending.total + drafts + returned;
+    if (leaving.onShift || open > 0) setAsking(leaving);
+    else await leave();
+  }
+
+  return (
+    <>
+      <Button variant="outlined" icon={icon} label={label} onPress={ask} />
+      {asking === 'services' ? (
+        <FinishServicesDialog services={runningServices} onDone={leave} onCancel={close} />
+      ) : (
+        asking && (
+          <Dialog
+            visible
+            title={title}
+            message={asking.onShift ? onShift : undefined}
+            confirmLabel={label}
+            danger={asking.alarms.length > 0}
+            onConfirm={runningServices.length ? () => setAsking('services') : leave}
+            onCancel={close}
+          >
+            <LooseEndsList
+              leaving={asking}
+              drafts={drafts}
+              returned={returned}
+              stopsUploads={way === 'signOut'}
+            />
+          </Dialog>
+        )
+      )}
+    </>
+  );
+}

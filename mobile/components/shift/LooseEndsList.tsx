@@ -1,0 +1,56 @@
+import { ALARM_TYPE_LABELS, plural } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { describePending } from '@/components/sync/pendingWords';
+import { ListRow, Notice, Stack } from '@/components/ui';
+import type { Leaving } from '@/lib/hooks/useLooseEnds';
+import { useDirectory } from '@/lib/hooks/useRecords';
+import { timeOfDay } from '@/lib/utils/dates';
+
+interface LooseEndsListProps {
+  leaving: Leaving;
+  drafts: number;
+  returned: number;
+  /** After a shift the phone goes on uploading; after a sign-out it does not. */
+  stopsUploads: boolean;
+}
+
+export function LooseEndsList(props: LooseEndsListProps): ReactElement {
+  const { leaving, drafts, returned, stopsUploads } = props;
+  const properties = useDirectory('property');
+  const at = (id: string): string => (properties[id] ? ` at ${properties[id].name}` : '');
+  return (
+    <Stack gap="sm">
+      {leaving.alarms.map((alarm) => (
+        <Notice
+          key={alarm.id}
+          tone="danger"
+          icon="notifications-active"
+          title={`${ALARM_TYPE_LABELS[alarm.type]} alarm${at(alarm.propertyId)}`}
+          message="Still open. Supervisors will be alerted that you left it."
+        />
+      ))}
+      {stopsUploads && leaving.pending.total > 0 && (
+        <Notice
+          tone="warning"
+          icon="cloud-off"
+          title={`Not uploaded: ${describePending(leaving.pending)}`}
+          message="What cannot be sent now stays on this phone until you sign in here again."
+        />
+      )}
+      {leaving.patrols.map((patrol) => (
+        <ListRow
+          key={patrol.id}
+          icon="directions-walk"
+          title={`Patrol${at(patrol.propertyId)}`}
+          detail={`${patrol.startedAt ? 'Not finished' : 'Not started'}, due by ${timeOfDay(patrol.dueTo)}`}
+        />
+      ))}
+      {drafts > 0 && (
+        <ListRow icon="edit-note" title={`${plural(drafts, 'draft')} not submitted`} />
+      )}
+      {returned > 0 && (
+        <ListRow icon="undo" title={`${plural(returned, 'report')} returned to you`} />
+      )}
+    </Stack>
+  );
+}

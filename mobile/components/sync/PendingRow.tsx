@@ -1,0 +1,44 @@
+import { plural } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Badge, ListRow, Pill } from '@/components/ui';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { usePending } from '@/lib/hooks/usePending';
+import { useSyncStatus } from '@/lib/hooks/useSyncStatus';
+import type { Pending } from '@/lib/services/store/pending';
+import { describeRefused } from './pendingWords';
+
+function describeRest({ others, points, reportIds }: Pending, error: string | null): string {
+  const rest = [
+    others && plural(others, 'other record'),
+    // With a connection a position leaves within a second, and is not worth a flicker.
+    error && points && plural(points, 'position'),
+  ].filter(Boolean);
+  const waiting = rest.length ? `${rest.join(' and ')} waiting.` : null;
+  const calm = reportIds.length ? 'Saved on this phone.' : 'Everything is uploaded.';
+  return [waiting, error].filter(Boolean).join(' ') || calm;
+}
+
+/** The badge counts reports that are not wholly on the server, photos included. */
+export function PendingRow(): ReactElement | null {
+  const navigation = useAppNavigation();
+  const pending = usePending();
+  const error = useSyncStatus((status) => status.error);
+  if (!pending) return null;
+  const reports = pending.reportIds.length;
+  const refused = describeRefused(pending);
+  return (
+    <ListRow
+      leading={
+        <View testID="pending-reports">
+          <Badge label={reports} tone={reports ? 'solid' : 'muted'} />
+        </View>
+      }
+      title={`${reports === 1 ? 'Report' : 'Reports'} waiting to upload`}
+      detail={describeRest(pending, error)}
+      onPress={() => navigation.navigate('SyncDetails')}
+    >
+      {refused ? <Pill tone="danger" icon="sync-problem" label={refused} /> : null}
+    </ListRow>
+  );
+}

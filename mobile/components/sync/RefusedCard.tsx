@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { Button, Card, Row, Text } from '@/components/ui';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useSession } from '@/lib/hooks/useSession';
+import { useDiscardRefused, useRetryRefused } from '@/lib/hooks/useUnsentWork';
+import type { UnsentItem } from '@/lib/services/unsentWork';
+import { confirm } from '@/lib/stores/dialog';
+import { describeOrigin } from './pendingWords';
+
+export function RefusedCard({ item }: { item: UnsentItem }): ReactElement {
+  const { entry, title } = item;
+  const { clock } = useSession();
+  const navigation = useAppNavigation();
+  const retry = useRetryRefused();
+  const discard = useDiscardRefused();
+
+  async function askToRetry(): Promise<void> {
+    const overwrites = entry.state === 'conflict' && entry.op.type === 'patch';
+    const message = 'Someone else changed this first. Your change will replace theirs.';
+    if (overwrites && !(await confirm({ title, message, confirmLabel: 'Use mine' }))) return;
+    await retry(entry.changeId);
+  }
+  async function askToDiscard(): Promise<void> {
+    const message = `${title} will never reach the server.`;
+    if (await confirm({ title: 'Discard this?', message, confirmLabel: 'Discard', danger: true })) {
+      await discard(entry.changeId);
+    }
+  }
+
+  return (
+    <Card stripe danger>
+      <Text variant="strong">{title}</Text>
+      <Text variant="meta" tone="muted">
+        {describeOrigin(item, clock.now())}
+      </Text>
+      <Text tone="danger">{entry.message ?? 'The server gave no reason.'}</Text>
+      <Row>
+        {item.canDiscard && (
+          <Button grow variant="outlined" label="Discard" onPress={askToDiscard} />
+        )}
+        {entry.kind === 'report' && entry.op.type === 'put' && (
+          <Button
+            grow
+            variant="outlined"
+            label="Open report"
+            onPress={() => navigation.navigate('Report', { id: entry.id })}
+          />
+        )}
+        {item.canRetry && <Button grow icon="refresh" label="Retry" onPress={askToRetry} />}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { plural } from '@patrol/core';
+import type { Pending } from '@/lib/services/store/pending';
+import type { UnsentItem } from '@/lib/services/unsentWork';
+import { dayAndTime } from '@/lib/utils/dates';
+
+/** "2 reports, 5 other records, 40 positions". */
+export function describePending({ reportIds, others, points }: Pending): string {
+  const parts = [
+    reportIds.length && plural(reportIds.length, 'report'),
+    others && plural(others, reportIds.length ? 'other record' : 'record'),
+    points && plural(points, 'position'),
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
+/** "1 record refused", or null if the server has refused nothing. */
+export function describeRefused({ setAside, refusedPoints }: Pending): string | null {
+  const parts = [
+    setAside.length && plural(setAside.length, 'record'),
+    refusedPoints && plural(refusedPoints, 'position'),
+  ].filter(Boolean);
+  return parts.length ? `${parts.join(' and ')} refused` : null;
+}
+
+/** Where and when it was recorded. */
+export const describeOrigin = ({ place, entry }: UnsentItem, now: number): string =>
+  [place, dayAndTime(entry.madeAt, now)].filter(Boolean).join(' · ');

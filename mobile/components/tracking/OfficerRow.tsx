@@ -1,0 +1,64 @@
+import {
+  describeDistance,
+  describeSpan,
+  distanceM,
+  FAR_FROM_PROPERTY_M,
+  type Property,
+} from '@patrol/core';
+import type { ReactElement } from 'react';
+import { ListRow, Pill, Text } from '@/components/ui';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import type { OfficerOnDuty } from '@/lib/hooks/useOfficersOnDuty';
+import { ageOf } from '@/lib/utils/dates';
+import { FixPills } from './FixPills';
+import { describeAccuracy } from './fixWords';
+
+interface OfficerRowProps {
+  officer: OfficerOnDuty;
+  properties: readonly Property[];
+  now: number;
+}
+
+/** Without a basemap, the nearest property is what tells a supervisor where someone is. */
+function describePlace(
+  { lat, lng }: OfficerOnDuty,
+  properties: readonly Property[],
+): string | null {
+  if (lat === null || lng === null) return null;
+  const [nearest] = properties
+    .map((property) => ({ name: property.name, metres: distanceM({ lat, lng }, property) }))
+    .sort((a, b) => a.metres - b.metres);
+  if (!nearest || nearest.metres > 10 * FAR_FROM_PROPERTY_M) return null;
+  return `${describeDistance(nearest.metres)} from ${nearest.name}`;
+}
+
+export function OfficerRow({ officer, properties, now }: OfficerRowProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { name, recordedAt, accuracyM, lastContactAt, silentMs } = officer;
+  const place = describePlace(officer, properties);
+  return (
+    <ListRow
+      icon="person-pin-circle"
+      title={name}
+      onPress={() => navigation.navigate('ShiftTrail', { id: officer.shiftId })}
+    >
+      {place ? <Text variant="meta">{place}</Text> : null}
+      <Text variant="meta" tone="muted">
+        {recordedAt
+          ? `Last fix ${ageOf(recordedAt, now)} · ${describeAccuracy(accuracyM)}`
+          : 'No fix yet'}
+      </Text>
+      <Text variant="meta" tone="muted">
+        {lastContactAt ? `Last contact ${ageOf(lastContactAt, now)}` : 'No contact yet'}
+      </Text>
+      {silentMs !== null && (
+        <Pill
+          tone="danger"
+          icon="location-disabled"
+          label={`No position for ${describeSpan(silentMs)}`}
+        />
+      )}
+      {recordedAt ? <FixPills {...officer} /> : null}
+    </ListRow>
+  );
+}

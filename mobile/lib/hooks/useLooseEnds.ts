@@ -1,0 +1,20 @@
+import { readLooseEnds, type LooseEnds } from '@/lib/services/looseEnds';
+import { readPending, type Pending } from '@/lib/services/store/pending';
+import { activeShift } from '@/lib/services/work/shifts';
+import { useSession } from './useSession';
+
+export interface Leaving extends LooseEnds {
+  onShift: boolean;
+  pending: Pending;
+}
+
+/** Reads, at the moment of asking, what going off duty would leave behind. */
+export function useLooseEnds(): () => Promise<Leaving> {
+  const { store, user, clock } = useSession();
+  return () =>
+    store.read(async (tx) => ({
+      ...(await readLooseEnds(tx, user.id, clock.now())),
+      onShift: (await activeShift(tx, user.id)) !== null,
+      pending: await readPending(tx),
+    }));
+}

@@ -1,0 +1,25 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Session } from '@/lib/services/phone';
+import { discardSetAside, retrySetAside } from '@/lib/services/sync/setAside';
+import { readUnsentWork, type UnsentWork } from '@/lib/services/unsentWork';
+import { useAction } from './useAction';
+import { useSession } from './useSession';
+import { useStoreQuery } from './useStoreQuery';
+import { useSyncNow } from './useSyncNow';
+
+export function useUnsentWork(): UseQueryResult<UnsentWork> {
+  const { clock } = useSession();
+  return useStoreQuery(['unsentWork'], ['outbox'], (tx) => readUnsentWork(tx, clock.now()));
+}
+
+/** Sends one refused record again, or all of them, and says how it went. */
+export function useRetryRefused(): (changeId?: string) => Promise<void> {
+  const retry = useAction((session: Session, changeId?: string) =>
+    retrySetAside(session, changeId),
+  );
+  const syncNow = useSyncNow();
+  return (changeId) => retry(changeId).then(syncNow);
+}
+
+export const useDiscardRefused = (): ((changeId: string) => Promise<void>) =>
+  useAction(discardSetAside, 'Discarded');
