@@ -2,6 +2,7 @@ import {
   assignmentInput,
   checkpointInput,
   clientInput,
+  inRouteOrder,
   keysOf,
   LIMITS,
   newAssignment,
@@ -119,3 +120,38 @@ export const editSetup = <K extends SetupKind>(
   id: string,
   changes: Partial<SetupInput<K>>,
 ): Promise<void> => account.store.write((tx) => changeSetup(tx, account, kind, id, changes));
+
+/** All of them or, if one is refused, none. */
+export const assignPatrols = (account: Account, plans: SetupInput<'assignment'>[]): Promise<void> =>
+  account.store.write(async (tx) => {
+    for (const plan of plans) await addSetup(tx, account, 'assignment', plan);
+  });
+
+export const appendCheckpoint = (
+  account: Account,
+  input: Omit<SetupInput<'checkpoint'>, 'order'>,
+): Promise<string> =>
+  account.store.write(async (tx) => {
+    const others = await findRecords(tx, 'checkpoint', { propertyId: input.propertyId });
+    const order = Math.max(0, ...others.map((other) => other.order)) + 1;
+    return addSetup(tx, account, 'checkpoint', { ...input, order });
+  });
+
+/** Swaps a checkpoint with the one before (-1) or after (1) it in the route. */
+export const moveCheckpoint = (account: Account, id: string, step: -1 | 1): Promise<void> =>
+  account.store.write(async (tx) => {
+    const { propertyId } = await requireRecord(tx, 'checkpoint', id);
+    const checkpoints = await findRecords(tx, 'checkpoint', { propertyId });
+    const route = checkpoints.filter(({ active }) => active).sort(inRouteOrder);
+    const from = route.findIndex((checkpoint) => checkpoint.id === id);
+    const [moved, neighbour] = [route[from], route[from + step]];
+    if (!moved || !neighbour) return;
+
+    // The places keep their numbers, so only two checkpoints change, unless numbers were shared.
+    let order = -Infinity;
+    for (const place of route) {
+      order = Math.max(order + 1, place.order);
+      const taker = place === moved ? neighbour : place === neighbour ? moved : place;
+      if (taker.order !== order) await changeSetup(tx, account, 'checkpoint', taker.id, { order });
+    }
+  });

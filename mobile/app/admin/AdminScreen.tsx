@@ -1,0 +1,45 @@
+import { Fragment, type ReactElement } from 'react';
+import { FirstClient } from '@/components/admin/FirstClient';
+import { Button, Divider, ListRow, Screen, Section, Stack, type IconName } from '@/components/ui';
+import { useRecords } from '@/lib/hooks/useRecords';
+import type { ScreenProps } from '../navigation/routes';
+
+const MENU = {
+  Operations: [
+    { to: 'PatrolBoard', title: 'Patrols', icon: 'directions-walk' },
+    { to: 'AssignmentEditor', title: 'Assign patrol', icon: 'event' },
+    { to: 'Dispatch', title: 'Dispatch alarm', icon: 'notifications-active' },
+    { to: 'ReviewQueue', title: 'Report review', icon: 'fact-check' },
+    { to: 'ClientServices', title: 'Services by client', icon: 'summarize' },
+  ],
+  'Set-up': [
+    { to: 'Clients', title: 'Clients', icon: 'business-center' },
+    { to: 'Properties', title: 'Properties', icon: 'domain' },
+    { to: 'Users', title: 'Users', icon: 'group' },
+  ],
+} as const satisfies Record<string, { to: string; title: string; icon: IconName }[]>;
+
+export function AdminScreen({ navigation }: ScreenProps<'Admin'>): ReactElement {
+  const isNew = useRecords('client', { limit: 1 }).data?.length === 0;
+  const addClient = (): void => navigation.navigate('ClientEditor');
+  return (
+    <Screen
+      title="Admin"
+      footer={isNew && <Button large icon="add" label="Add client" onPress={addClient} />}
+    >
+      {isNew && <FirstClient />}
+      {Object.entries(MENU).map(([heading, entries]) => (
+        <Section key={heading} title={heading}>
+          <Stack gap="none">
+            {entries.map(({ to, title, icon }, index) => (
+              <Fragment key={to}>
+                {index > 0 && <Divider />}
+                <ListRow icon={icon} title={title} onPress={() => navigation.navigate(to)} />
+              </Fragment>
+            ))}
+          </Stack>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { clientInput } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { ClientProperties } from '@/components/admin/ClientProperties';
+import { RecordGate } from '@/components/admin/RecordGate';
+import { RecordNotices } from '@/components/admin/RecordMarks';
+import { RetireButton } from '@/components/admin/RetireButton';
+import { SaveBar } from '@/components/admin/SaveBar';
+import { Bound, TextField } from '@/components/forms';
+import { Screen } from '@/components/ui';
+import { useAction } from '@/lib/hooks/useAction';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useEditorForm } from '@/lib/hooks/useEditorForm';
+import type { Held } from '@/lib/services/store/records';
+import { createSetup, editSetup } from '@/lib/services/work/setup';
+import type { ScreenProps } from '../navigation/routes';
+
+function ClientForm({ client }: { client?: Held<'client'> }): ReactElement {
+  const navigation = useAppNavigation();
+  const create = useAction(createSetup<'client'>);
+  const edit = useAction(editSetup<'client'>, 'Client saved');
+  const { form, changesIn, leave } = useEditorForm(
+    clientInput,
+    client ?? { name: '', contactNote: '' },
+  );
+
+  const save = form.handleSubmit(async (values) => {
+    if (client) {
+      await edit('client', client.id, changesIn(values));
+      return leave();
+    }
+    const addedId = await create('client', values);
+    leave(() => navigation.popTo('Clients', { addedId }));
+  });
+
+  return (
+    <Screen
+      title={client ? 'Edit client' : 'New client'}
+      footer={<SaveBar label="Save client" errors={form.formState.errors} onPress={save} />}
+    >
+      {client && <RecordNotices record={client} />}
+      <Bound control={form.control} name="name">
+        {(field) => <TextField label="Name" keypad="name" autoFocus={!client} {...field} />}
+      </Bound>
+      <Bound control={form.control} name="contactNote">
+        {(field) => (
+          <TextField
+            label="Contact note"
+            hint="Only supervisors see this."
+            optional
+            multiline
+            lines={3}
+            {...field}
+          />
+        )}
+      </Bound>
+      {client && <ClientProperties client={client} />}
+      {client && <RetireButton kind="client" record={client} />}
+    </Screen>
+  );
+}
+
+export function ClientEditorScreen({ route }: ScreenProps<'ClientEditor'>): ReactElement {
+  const id = route.params?.id;
+  if (!id) return <ClientForm />;
+  return (
+    <RecordGate kind="client" id={id} title="Edit client">
+      {(client) => <ClientForm client={client} />}
+    </RecordGate>
+  );
+}

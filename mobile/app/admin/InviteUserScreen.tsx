@@ -1,0 +1,58 @@
+import { inviteInput, ROLES } from '@patrol/core';
+import { useState, type ReactElement } from 'react';
+import { PasswordDialog } from '@/components/admin/PasswordDialog';
+import { ROLE_LABELS } from '@/components/admin/roles';
+import { SaveBar } from '@/components/admin/SaveBar';
+import { Bound, ChipsField, TextField } from '@/components/forms';
+import { Notice, Screen, Text } from '@/components/ui';
+import type { Credentials } from '@/lib/api/users';
+import { useAccountAttempts } from '@/lib/hooks/useAccountAttempts';
+import { useAction } from '@/lib/hooks/useAction';
+import { useEditorForm } from '@/lib/hooks/useEditorForm';
+import { inviteUser } from '@/lib/services/work/users';
+
+const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
+
+export function InviteUserScreen(): ReactElement {
+  const invite = useAction(inviteUser);
+  const [credentials, setCredentials] = useState<Credentials | null>(null);
+  const { form, leave } = useEditorForm(inviteInput, {
+    displayName: '',
+    email: '',
+    role: 'officer',
+  });
+  const { failure, attempt } = useAccountAttempts({
+    email_taken: (message) => form.setError('email', { message }, { shouldFocus: true }),
+  });
+  const send = form.handleSubmit((values) => attempt(() => invite(values).then(setCredentials)));
+
+  return (
+    <Screen
+      title="Invite user"
+      footer={
+        <SaveBar label="Invite" icon="person-add" errors={form.formState.errors} onPress={send} />
+      }
+    >
+      {failure ? <Notice tone="danger" message={failure} /> : null}
+      <Bound control={form.control} name="displayName">
+        {(field) => <TextField label="Name" keypad="name" autoFocus {...field} />}
+      </Bound>
+      <Bound control={form.control} name="email">
+        {(field) => <TextField label="E-mail" keypad="email" autoComplete="off" {...field} />}
+      </Bound>
+      <Bound control={form.control} name="role">
+        {(field) => <ChipsField label="Role" options={ROLE_OPTIONS} {...field} />}
+      </Bound>
+      <Text variant="meta" tone="muted">
+        Inviting needs a connection. No e-mail is sent: you get a password to pass on.
+      </Text>
+      <PasswordDialog
+        credentials={credentials}
+        onDone={() => {
+          setCredentials(null);
+          leave();
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,132 @@
+import { plural, propertyInput } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { PinField } from '@/components/admin/PinField';
+import { RecordGate } from '@/components/admin/RecordGate';
+import { RecordNotices } from '@/components/admin/RecordMarks';
+import { RetireButton } from '@/components/admin/RetireButton';
+import { SaveBar } from '@/components/admin/SaveBar';
+import { Bound, PickerField, TextField } from '@/components/forms';
+import { Card, ListRow, Screen } from '@/components/ui';
+import { useAction } from '@/lib/hooks/useAction';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useEditorForm } from '@/lib/hooks/useEditorForm';
+import { useCheckpointList, useClientList } from '@/lib/hooks/useSetupLists';
+import { useUserOptions } from '@/lib/hooks/useUserOptions';
+import type { Held } from '@/lib/services/store/records';
+import { createSetup, editSetup } from '@/lib/services/work/setup';
+import type { ScreenProps } from '../navigation/routes';
+
+function CheckpointsLink({ id }: { id: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const route = useCheckpointList(id).data?.route;
+  return (
+    <Card>
+      <ListRow
+        icon="route"
+        title="Checkpoints"
+        detail={route && (route.length ? plural(route.length, 'checkpoint') : 'None yet')}
+        onPress={() => navigation.navigate('Checkpoints', { id })}
+      />
+    </Card>
+  );
+}
+
+interface PropertyFormProps {
+  property?: Held<'property'>;
+  clientId?: string;
+}
+
+function PropertyForm({
+  property,
+  clientId = property?.clientId,
+}: PropertyFormProps): ReactElement {
+  const navigation = useAppNavigation();
+  const create = useAction(createSetup<'property'>);
+  const edit = useAction(editSetup<'property'>, 'Property saved');
+  const officers = useUserOptions(property?.regularOfficerIds ?? []);
+  const clients = (useClientList().data ?? [])
+    .filter(({ id, active }) => active || id === clientId)
+    .map(({ id, name }) => ({ value: id, label: name }));
+  const { form, changesIn, leave } = useEditorForm(
+    propertyInput,
+    property ?? {
+      ...{ clientId, name: '', address: '', accessNotes: '', regularOfficerIds: [] },
+      ...{ lat: undefined, lng: undefined },
+    },
+  );
+
+  const save = form.handleSubmit(async (values) => {
+    if (property) {
+      await edit('property', property.id, changesIn(values));
+      return leave();
+    }
+    const id = await create('property', values);
+    leave(() => navigation.replace('Checkpoints', { id }));
+  });
+
+  return (
+    <Screen
+      title={property ? 'Edit property' : 'New property'}
+      footer={<SaveBar label="Save property" errors={form.formState.errors} onPress={save} />}
+    >
+      {property && <RecordNotices record={property} />}
+      {property && <CheckpointsLink id={property.id} />}
+      <Bound control={form.control} name="clientId">
+        {(field) => (
+          <PickerField
+            label="Client"
+            options={clients}
+            emptyText="Add a client first, under Admin."
+            {...field}
+          />
+        )}
+      </Bound>
+      <Bound control={form.control} name="name">
+        {(field) => <TextField label="Name" keypad="name" {...field} />}
+      </Bound>
+      <Bound control={form.control} name="address">
+        {(field) => <TextField label="Address" keypad="name" {...field} />}
+      </Bound>
+      <FormProvider {...form}>
+        <PinField pin={{ title: 'Property pin', shape: 'property', tone: 'next' }} />
+      </FormProvider>
+      <Bound control={form.control} name="accessNotes">
+        {(field) => (
+          <TextField
+            label="Access notes"
+            hint="Gates, keys and hazards. Officers see this while they have work here."
+            optional
+            multiline
+            lines={3}
+            {...field}
+          />
+        )}
+      </Bound>
+      <Bound control={form.control} name="regularOfficerIds">
+        {(field) => (
+          <PickerField
+            label="Regular officers"
+            hint="They always see the access notes."
+            optional
+            multiple
+            options={officers}
+            {...field}
+            value={field.value ?? []}
+          />
+        )}
+      </Bound>
+      {property && <RetireButton kind="property" record={property} />}
+    </Screen>
+  );
+}
+
+export function PropertyEditorScreen({ route }: ScreenProps<'PropertyEditor'>): ReactElement {
+  const { id, clientId } = route.params ?? {};
+  if (!id) return <PropertyForm clientId={clientId} />;
+  return (
+    <RecordGate kind="property" id={id} title="Edit property">
+      {(property) => <PropertyForm property={property} />}
+    </RecordGate>
+  );
+}

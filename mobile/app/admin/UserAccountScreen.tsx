@@ -1,0 +1,75 @@
+import type { User } from '@patrol/core';
+import { useState, type ReactElement } from 'react';
+import { PasswordDialog } from '@/components/admin/PasswordDialog';
+import { RecordGate } from '@/components/admin/RecordGate';
+import { ROLE_LABELS } from '@/components/admin/roles';
+import { Button, Card, Detail, Notice, Screen, Text } from '@/components/ui';
+import type { Credentials } from '@/lib/api/users';
+import { useAccountAttempts } from '@/lib/hooks/useAccountAttempts';
+import { useAction } from '@/lib/hooks/useAction';
+import { useSession } from '@/lib/hooks/useSession';
+import { resetPassword, setUserActive } from '@/lib/services/work/users';
+import { confirm } from '@/lib/stores/dialog';
+import type { ScreenProps } from '../navigation/routes';
+
+function Account({ user }: { user: User }): ReactElement {
+  const { id, displayName, email, role, active } = user;
+  const isOwn = useSession().user.id === id;
+  const setActive = useAction(setUserActive, active ? 'Account disabled' : 'Account enabled');
+  const newPassword = useAction(resetPassword);
+  const { failure, attempt } = useAccountAttempts();
+  const [credentials, setCredentials] = useState<Credentials | null>(null);
+
+  async function toggle(): Promise<void> {
+    const question = {
+      title: isOwn ? 'Disable your own account?' : `Disable ${displayName}?`,
+      message: isOwn
+        ? 'You are signed out, and only another supervisor can enable you again.'
+        : 'They are signed out and their shift ends. Unsent work stays on their phone, and uploads if you enable them again.',
+      confirmLabel: 'Disable',
+    };
+    if (!active || (await confirm(question))) await attempt(() => setActive(id, !active));
+  }
+
+  async function reset(): Promise<void> {
+    const sure = await confirm({
+      title: `Reset the password of ${displayName}?`,
+      message: 'They are signed out, and get no alarms until they sign in with the new one.',
+      confirmLabel: 'Reset',
+    });
+    if (sure) await attempt(() => newPassword(id).then(setCredentials));
+  }
+
+  return (
+    <Screen title={displayName}>
+      {failure ? <Notice tone="danger" message={failure} /> : null}
+      <Card gap="md">
+        <Detail label="E-mail" value={email} />
+        <Detail label="Role" value={ROLE_LABELS[role]} />
+        <Detail label="Account" value={active ? 'Active' : 'Disabled'} />
+      </Card>
+      {/* A reset of one's own would sign out before the new password could be read. */}
+      {!isOwn && (
+        <Button variant="outlined" icon="lock-reset" label="Reset password" onPress={reset} />
+      )}
+      <Button
+        variant={active ? 'outlined' : 'solid'}
+        icon={active ? 'block' : 'check'}
+        label={active ? 'Disable account' : 'Enable account'}
+        onPress={toggle}
+      />
+      <Text variant="meta" tone="muted">
+        Changing an account needs a connection.{isOwn && ' Change your own password in Profile.'}
+      </Text>
+      <PasswordDialog credentials={credentials} onDone={() => setCredentials(null)} />
+    </Screen>
+  );
+}
+
+export function UserAccountScreen({ route }: ScreenProps<'UserAccount'>): ReactElement {
+  return (
+    <RecordGate kind="user" id={route.params.id} title="User">
+      {(user) => <Account user={user} />}
+    </RecordGate>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Kind } from '@patrol/core';
+import { useState, type ReactElement } from 'react';
+import { EmptyState, ErrorState, Loading, Screen } from '@/components/ui';
+import { useRecord } from '@/lib/hooks/useRecords';
+import type { Held } from '@/lib/services/store/records';
+
+interface RecordGateProps<K extends Kind> {
+  kind: K;
+  id: string;
+  title: string;
+  children: (record: Held<K>) => ReactElement;
+}
+
+/** Holds a screen back until its record is read, so that no form opens on a cached older copy. */
+export function RecordGate<K extends Kind>({
+  kind,
+  id,
+  title,
+  children,
+}: RecordGateProps<K>): ReactElement {
+  const { data, error, isFetching, refetch } = useRecord(kind, id);
+  const [read, setRead] = useState(false);
+  if (!read && data !== undefined && !isFetching) setRead(true);
+  if (read && data) return children(data);
+
+  return (
+    <Screen title={title}>
+      {error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : read ? (
+        <EmptyState
+          icon="search-off"
+          title="Not on this device"
+          message="If it is new, it appears with the next sync."
+        />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}
