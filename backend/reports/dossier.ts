@@ -1,11 +1,10 @@
 import {
   DAY,
   interrupts,
-  openUntil,
   toInstant,
+  workSpan,
   type Alarm,
   type Assignment,
-  type Instant,
   type Photo,
   type Report,
   type ReportDossier,
@@ -22,14 +21,6 @@ export async function readableReport(reader: Reader, user: User, id: string): Pr
   const report = await reader.found('report', id);
   requireOwnerOrSupervisor(user, 'report', report.authorId);
   return report;
-}
-
-function workSpan(report: Report, patrol: Assignment | null): [Instant, Instant | null] | null {
-  if (patrol?.startedAt) {
-    return [patrol.startedAt, patrol.completedAt ?? toInstant(openUntil(patrol) ?? 0)];
-  }
-  const { service, submittedAt } = report;
-  return service?.start ? [service.start.at, service.end?.at ?? submittedAt] : null;
 }
 
 async function interruptionsOf(

@@ -1,8 +1,9 @@
+import { openUntil } from '../patrol/standing';
 import type { Alarm } from '../records/alarm';
 import type { Assignment, Scan } from '../records/patrol';
 import type { Photo, Report } from '../records/report';
 import type { Checkpoint, Property } from '../records/site';
-import type { Instant } from '../time';
+import { toInstant, type Instant } from '../time';
 
 /** A report with all that it rests on. It never holds access notes. */
 export interface ReportDossier {
@@ -27,6 +28,18 @@ export interface ReportHistoryEntry {
   byName: string;
   /** The report as it stood just afterwards. */
   report: Report;
+}
+
+/** From when to when the reported patrol or service ran. It has no end while it runs. */
+export function workSpan(
+  report: Report,
+  patrol: Assignment | null,
+): [Instant, Instant | null] | null {
+  if (patrol?.startedAt) {
+    return [patrol.startedAt, patrol.completedAt ?? toInstant(openUntil(patrol) ?? 0)];
+  }
+  const { service, submittedAt } = report;
+  return service?.start ? [service.start.at, service.end?.at ?? submittedAt] : null;
 }
 
 /** Whether an alarm took its officer away at some time between `from` and `to`. */

@@ -1,7 +1,8 @@
+import { CLOCK_TOLERANCE_MS } from '../flags';
 import type { ReportInput } from '../records/report';
 import type { FieldIssue } from '../refusal';
 import { serviceOf } from '../service/details';
-import { serviceIssues } from '../service/issues';
+import { serviceIssues, STILL_TO_COME } from '../service/issues';
 import { findServiceKind } from '../service/kinds';
 
 /** A walked patrol and a routine service are told by their records. */
@@ -15,11 +16,14 @@ export function needsNarrative(
 
 /**
  * What stands between a draft and its submission. The form and the server both ask here. Given
- * `now`, a typed start or end that is still to come is refused too.
+ * `now`, a typed time that is still to come is refused too.
  */
 export function submissionIssues(report: ReportInput, now: number = Infinity): FieldIssue[] {
   const service = serviceOf(report);
   const issues = service ? serviceIssues(service, report.photoIds, now) : [];
+  if (!service && report.timeTyped && Date.parse(report.occurredAt) > now + CLOCK_TOLERANCE_MS) {
+    issues.push({ path: 'occurredAt', message: STILL_TO_COME });
+  }
   return needsNarrative(report) && !report.narrative.trim()
     ? [...issues, { path: 'narrative', message: 'Describe what happened.' }]
     : issues;

@@ -6,6 +6,8 @@ import { describeAnswer, shownQuestions } from './details';
 import { findServiceKind } from './kinds';
 import type { ServiceKind, ServiceQuestion } from './kindShape';
 
+export const STILL_TO_COME = 'This time is still to come. Check the date.';
+
 const issue = (path: string, message: string): FieldIssue => ({ path: `service.${path}`, message });
 
 function timeIssues(service: ServiceDetails, now: number): FieldIssue[] {
@@ -19,7 +21,7 @@ function timeIssues(service: ServiceDetails, now: number): FieldIssue[] {
   ] as const) {
     if (!stamp) issues.push(issue(path, `Record when the service ${verb}.`));
     else if (stamp.typed && Date.parse(stamp.at) > now + CLOCK_TOLERANCE_MS) {
-      issues.push(issue(path, 'This time is still to come. Check the date.'));
+      issues.push(issue(path, STILL_TO_COME));
     }
   }
   if (start && end && end.at < start.at)

@@ -5,6 +5,7 @@ import { missedPatrols } from './missedPatrols';
 import { patrolNews } from './patrolNews';
 import { shiftCutShort } from './shiftCutShort';
 import { silentOfficers } from './silentOfficers';
+import { roundReminders } from './roundReminders';
 import type { MakeWatch } from './watch';
 
 export const WATCHES: MakeWatch[] = [
@@ -15,4 +16,5 @@ export const WATCHES: MakeWatch[] = [
   missedPatrols,
   silentOfficers,
   housekeeping,
+  roundReminders,
 ];

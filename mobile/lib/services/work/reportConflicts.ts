@@ -1,15 +1,17 @@
-import { isEditable, Refusal, type Report } from '@patrol/core';
+import { isEditable, Refusal, reportInput, type Report } from '@patrol/core';
 import type { Account } from '../account';
 import { refKey, refresh, serverCopies } from '../store/copies';
 import type { Tx } from '../store/database';
 import { dropEntries, unsentEntries } from '../store/outbox';
 import { findRecords } from '../store/records';
 import { queuePhoto, removePhotoFiles, unqueuePhotos, type KeptPhoto } from './photos';
-import { addDraft, saveReport } from './reports';
+import { addDraft, mapChecks, saveReport, unfitContent } from './reports';
 
 export interface ReportConflict {
   /** The author's last save, which the server did not take. */
   mine: Report;
+  /** Its narrative as last typed, which may be newer or too long to save. */
+  typed: string;
   /** Null if the report was deleted elsewhere. */
   theirs: Report | null;
 }
@@ -19,7 +21,10 @@ export async function readConflict(tx: Tx, id: string): Promise<ReportConflict |
   const last = saves.at(-1);
   if (last?.op.type !== 'put' || !saves.some(({ state }) => state === 'conflict')) return null;
   const theirs = (await serverCopies(tx, [last])).get(refKey(last))?.record ?? null;
-  return { mine: last.op.record as Report, theirs: theirs as Report | null };
+  const saved = last.op.record as Report;
+  const typed = (await unfitContent(id).read(tx))?.narrative ?? saved.narrative;
+  const narrative = reportInput.shape.narrative.safeParse(typed).data ?? saved.narrative;
+  return { mine: { ...saved, narrative }, typed, theirs: theirs as Report | null };
 }
 
 /**
@@ -55,8 +60,14 @@ export async function settleConflict(
     await dropEntries(tx, entries);
     await refresh(tx, account.user, [{ kind: 'report', id }]);
     await unqueuePhotos(tx, account, unused);
-    if (keep === 'theirs') return theirs && id;
-    if (keep === 'newDraft') return copyToDraft(tx, account, mine, copies);
+    if (keep !== 'mine') {
+      const unfit = await unfitContent(id).read(tx);
+      await unfitContent(id).write(tx, null);
+      if (keep === 'theirs') return theirs && id;
+      const draftId = await copyToDraft(tx, account, mine, copies);
+      await unfitContent(draftId).write(tx, unfit);
+      return draftId;
+    }
     if (!theirs || !isEditable(theirs)) {
       throw new Refusal('report_locked', 'That report is locked. Make a new draft instead.');
     }
@@ -74,15 +85,11 @@ async function copyToDraft(
   copies: Map<string, KeptPhoto>,
 ): Promise<string> {
   const { propertyId, narrative, occurredAt, timeTyped, clockOffsetMs, checkpointId } = mine;
-  const checks = Object.entries(mine.service?.checklist ?? {}).map(([key, check]) => [
-    key,
-    { ...check, photoId: copies.get(check.photoId ?? '')?.id ?? null },
-  ]);
   const reportId = await addDraft(tx, account, {
     // A patrol or an alarm has one report, so further text about it is a note or an incident.
     type: mine.type === 'alarm' ? 'incident' : mine.type,
     ...{ propertyId, narrative, occurredAt, timeTyped, clockOffsetMs, checkpointId },
-    service: mine.service && { ...mine.service, checklist: Object.fromEntries(checks) },
+    ...mapChecks(mine, ({ photoId }) => ({ photoId: copies.get(photoId ?? '')?.id ?? null })),
     photoIds: (mine.photoIds ?? []).flatMap((photoId) => copies.get(photoId)?.id ?? []),
   });
   for (const copy of copies.values()) await queuePhoto(tx, account, copy, { reportId });

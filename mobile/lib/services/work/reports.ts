@@ -10,11 +10,13 @@ import {
   type Report,
   type ReportInput,
   type ReviewInput,
+  type ServiceCheck,
 } from '@patrol/core';
 import type { Account } from '../account';
 import { refresh } from '../store/copies';
 import type { Tx } from '../store/database';
 import { dropEntries, unsentEntries, type Op } from '../store/outbox';
+import { note, type Note } from '../store/notes';
 import { getRecord, requireRecord } from '../store/records';
 import { enqueue } from '../sync/enqueue';
 import {
@@ -30,6 +32,30 @@ import {
 const DRAFT_UPLOAD_EVERY_MS = 10 * SECOND;
 
 export type ReportEdit = Partial<Omit<ReportInput, 'authorId' | 'status'>>;
+
+/** What an author fills in. */
+export type ReportContent = Pick<
+  ReportInput,
+  'propertyId' | 'narrative' | 'occurredAt' | 'timeTyped' | 'photoIds' | 'service'
+>;
+
+/** The editor's content while the report cannot take all of it, such as a text past its limit. */
+export const unfitContent = (id: string): Note<ReportContent> => note(`unfit/${id}`);
+
+export const mapChecks = (
+  { service }: Pick<Report, 'service'>,
+  change: (check: ServiceCheck, key: string) => Partial<ServiceCheck> | false,
+): Pick<Report, 'service'> => ({
+  service: service && {
+    ...service,
+    checklist: Object.fromEntries(
+      Object.entries(service.checklist).map(([key, check]) => [
+        key,
+        { ...check, ...change(check, key) },
+      ]),
+    ),
+  },
+});
 
 /** Queues a save or a deletion in place of any save that the server has not taken. */
 async function queueReport(tx: Tx, account: Account, report: Report, op: Op): Promise<void> {
@@ -71,7 +97,7 @@ export async function ensureDraft(tx: Tx, account: Account, draft: Report): Prom
   return draft.id;
 }
 
-async function editableReport(tx: Tx, { user }: Account, id: string): Promise<Report> {
+export async function editableReport(tx: Tx, { user }: Account, id: string): Promise<Report> {
   const report = await requireRecord(tx, 'report', id);
   if (report.authorId !== user.id) throw new Refusal('forbidden', 'Only its author can change it.');
   if (report.syncState === 'conflict') {
@@ -132,14 +158,30 @@ export async function addReportPhoto(
   return kept.id;
 }
 
+export const removeReportPhoto = (account: Account, id: string, photoId: string): Promise<void> =>
+  editReport(account, id, (report) => ({
+    ...mapChecks(report, (check) => check.photoId === photoId && { photoId: null }),
+    photoIds: (report.photoIds ?? []).filter((kept) => kept !== photoId),
+  }));
+
 export const submitReport = (account: Account, id: string): Promise<void> =>
   account.store.write(async (tx) => {
     const report = await editableReport(tx, account, id);
-    const [issue] = submissionIssues(report);
+    const [issue] = submissionIssues(report, account.clock.now());
     if (issue) throw new Refusal('invalid', issue.message);
+    await unfitContent(id).write(tx, null);
     const submittedAt = account.clock.stamp().at;
     await saveReport(tx, account, { ...report, status: 'submitted', submittedAt });
   });
+
+/** A service must not go on naming an incident that no longer exists. */
+async function unlinkIncident(tx: Tx, account: Account, incident: Report): Promise<void> {
+  const source =
+    incident.sourceReportId && (await getRecord(tx, 'report', incident.sourceReportId));
+  if (!source || !isEditable(source) || source.syncState === 'conflict') return;
+  const unlinked = mapChecks(source, (c) => c.incidentId === incident.id && { incidentId: null });
+  await saveReport(tx, account, { ...source, ...unlinked });
+}
 
 export async function deleteReport(account: Account, id: string): Promise<void> {
   const photoIds = await account.store.write(async (tx) => {
@@ -147,6 +189,8 @@ export async function deleteReport(account: Account, id: string): Promise<void> 
     if (report.status !== 'draft')
       throw new Refusal('report_locked', 'Only a Draft can be deleted.');
     await queueReport(tx, account, report, { type: 'delete' });
+    await unfitContent(id).write(tx, null);
+    await unlinkIncident(tx, account, report);
     await unqueuePhotos(tx, account, report.photoIds ?? []);
     return report.photoIds ?? [];
   });

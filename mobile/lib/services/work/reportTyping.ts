@@ -1,0 +1,62 @@
+import { isEditable, type Report } from '@patrol/core';
+import { reportContent } from '../../schemas/reportForm';
+import { mergeChanges, sameData, valueAt, withValueAt } from '../../utils/merge';
+import type { Account } from '../account';
+import type { Tx } from '../store/database';
+import { getRecord, type Held } from '../store/records';
+import { saveReport, unfitContent, type ReportContent } from './reports';
+
+export function contentOf(report: Report): ReportContent {
+  const { propertyId, narrative, occurredAt, timeTyped, photoIds, service } = report;
+  return { propertyId, narrative, occurredAt, timeTyped, photoIds, service };
+}
+
+const faultyPaths = (content: ReportContent): PropertyKey[][] =>
+  reportContent.safeParse(content).error?.issues.map(({ path }) => path) ?? [];
+
+const copyFields = (
+  from: ReportContent,
+  to: ReportContent,
+  paths: PropertyKey[][],
+): ReportContent =>
+  paths.reduce((content, path) => withValueAt(content, path, valueAt(from, path) ?? ''), to);
+
+const takesEdits = (report: Held<'report'> | null): report is Held<'report'> =>
+  report !== null && isEditable(report) && report.syncState !== 'conflict';
+
+/** The report's content, with whatever was typed that it could not take. */
+async function readContent(tx: Tx, report: Report): Promise<ReportContent> {
+  const unfit = await unfitContent(report.id).read(tx);
+  return unfit ? copyFields(unfit, contentOf(report), faultyPaths(unfit)) : contentOf(report);
+}
+
+/**
+ * Saves what the author changed from `base` to `typed`, over the report as it stands now, and gives
+ * the result. So a photo, a stamp or a pull that came in between is neither undone nor lost.
+ */
+export function saveTyping(
+  account: Account,
+  id: string,
+  base: ReportContent,
+  typed: ReportContent,
+): Promise<ReportContent> {
+  if (sameData(base, typed)) {
+    return account.store.read(async (tx) => {
+      const report = await getRecord(tx, 'report', id);
+      return takesEdits(report) ? readContent(tx, report) : typed;
+    });
+  }
+  return account.store.write(async (tx) => {
+    const report = await getRecord(tx, 'report', id);
+    if (!takesEdits(report)) {
+      // The last keystrokes before a conflict showed still count as the author's text.
+      await unfitContent(id).write(tx, typed);
+      return typed;
+    }
+    const content = mergeChanges(base, typed, await readContent(tx, report));
+    const faulty = faultyPaths(content);
+    await unfitContent(id).write(tx, faulty.length ? content : null);
+    await saveReport(tx, account, { ...report, ...copyFields(report, content, faulty) });
+    return content;
+  });
+}
