@@ -1,6 +1,64 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui';
+import { ReportList } from '@/components/reports/ReportList';
+import { Button, Divider, EmptyState, ListRow, Screen, Stack, Text } from '@/components/ui';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useAwaitingReview } from '@/lib/hooks/useAwaitingReview';
+import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
+
+function SupervisorLinks(): ReactElement {
+  const navigation = useAppNavigation();
+  const awaiting = useAwaitingReview();
+  return (
+    <Stack gap="xs">
+      <ListRow
+        icon="rate-review"
+        title="Report review"
+        detail={awaiting ? `${awaiting} awaiting review` : "Everyone's reports"}
+        onPress={() => navigation.navigate('ReviewQueue')}
+      />
+      <Divider />
+      <ListRow
+        icon="summarize"
+        title="Services by client"
+        detail="Counts and hours for a period"
+        onPress={() => navigation.navigate('ClientServices')}
+      />
+    </Stack>
+  );
+}
 
 export function ReportsScreen(): ReactElement {
-  return <Screen title="Reports" />;
+  const { user } = useSession();
+  const supervising = useIsSupervisor();
+  const navigation = useAppNavigation();
+  return (
+    <Screen
+      title="Reports"
+      scroll={false}
+      footer={
+        <Button
+          large
+          icon="add"
+          label="New report"
+          onPress={() => navigation.navigate('NewReport')}
+        />
+      }
+    >
+      <ReportList
+        filter={{ authorId: user.id }}
+        leading={['returned', 'draft']}
+        header={
+          supervising && (
+            <>
+              <SupervisorLinks />
+              <Text role="heading" variant="heading">
+                Your reports
+              </Text>
+            </>
+          )
+        }
+        empty={<EmptyState icon="description" title="No reports yet, tap New report." />}
+      />
+    </Screen>
+  );
 }

@@ -1,3 +1,4 @@
+import { countCharacters } from '@patrol/core';
 import { useState, type ReactElement, type Ref } from 'react';
 import { Platform, type TextInput, type TextInputProps } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -76,7 +77,7 @@ export function TextField({
       hint={hint}
       error={error}
       optional={optional}
-      counter={counter ? `${text.length}/${counter}` : undefined}
+      counter={counter ? `${countCharacters(text)}/${counter}` : undefined}
     >
       <Input
         {...KEYPADS[keypad]}

@@ -1,7 +1,8 @@
 import { LIMITS, type Photo } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { CameraSheet } from '@/components/camera/CameraSheet';
-import { AddPhotoTile, Notice, Row, Stack } from '@/components/ui';
+import { AddPhotoTile, Notice, Row, Stack, Text } from '@/components/ui';
 import { useCameraAccess } from '@/lib/hooks/useCameraAccess';
 import { useRecords } from '@/lib/hooks/useRecords';
 import { canOpenSettings, openAppSettings } from '@/lib/services/device/settings';
@@ -33,7 +34,7 @@ function AddPhoto({ ids, max = LIMITS.photosPerParent, onAdd }: PhotoStripProps)
         onPress={async () => setOpen(await camera.request())}
       />
       {camera.denied && (
-        <Stack grow>
+        <Stack style={styles.line}>
           <Notice
             tone="warning"
             icon="no-photography"
@@ -43,6 +44,11 @@ function AddPhoto({ ids, max = LIMITS.photosPerParent, onAdd }: PhotoStripProps)
             }
           />
         </Stack>
+      )}
+      {ids.length >= max && (
+        <Text variant="meta" tone="muted">
+          {`At most ${max} photos. Remove one to add another.`}
+        </Text>
       )}
       <CameraSheet
         visible={open}
@@ -78,3 +84,5 @@ export function PhotoStrip(props: PhotoStripProps): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ line: { width: '100%' } });

@@ -11,6 +11,8 @@ interface CardProps {
   danger?: boolean;
   /** A grey ground in place of the border. */
   filled?: boolean;
+  /** Takes the spare height, as in a grid. */
+  grow?: boolean;
   gap?: Space;
   onPress?: PressHandler;
   /** Without it, a pressable card is named by its text. */
@@ -23,6 +25,7 @@ export function Card({
   stripe,
   danger,
   filled,
+  grow,
   gap = 'sm',
   onPress,
   accessibilityLabel,
@@ -32,7 +35,7 @@ export function Card({
   const { press } = usePress(onPress);
   const look = [
     styles.card,
-    { gap: space[gap] },
+    { gap: space[gap], flexGrow: grow ? 1 : 0 },
     filled && styles.filled,
     danger && styles.danger,
     stripe && styles.striped,

@@ -1,0 +1,110 @@
+import { newService, reportTitle, SERVICE_KINDS, type ReportInput } from '@patrol/core';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TYPE_ICONS } from '@/components/reports/looks';
+import {
+  Card,
+  Divider,
+  EmptyState,
+  Icon,
+  List,
+  ListRow,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  Text,
+  type IconName,
+} from '@/components/ui';
+import { useAction } from '@/lib/hooks/useAction';
+import { useNearestProperties } from '@/lib/hooks/useNearestProperties';
+import { createReport } from '@/lib/services/work/reports';
+import type { ScreenProps } from '../navigation/routes';
+
+type Subject = Pick<ReportInput, 'type' | 'service'>;
+
+/** The kinds of service are offered at once, which spares every lock-up a tap. */
+function TypeChoice({ onChoose }: { onChoose: (subject: Subject) => void }): ReactElement {
+  return (
+    <Screen title="New report" subtitle="Choose the type">
+      <Stack gap="xs">
+        <ListRow
+          icon={TYPE_ICONS.incident}
+          title="Incident"
+          detail="Something that happened or was found"
+          onPress={() => onChoose({ type: 'incident', service: null })}
+        />
+        <Divider />
+        <ListRow
+          icon={TYPE_ICONS.patrol}
+          title="Patrol note"
+          detail="A remark, without check-ins"
+          onPress={() => onChoose({ type: 'patrol', service: null })}
+        />
+      </Stack>
+      <Section title="Service">
+        <Row wrap style={styles.grid}>
+          {SERVICE_KINDS.map(({ key, label, icon }) => (
+            <View key={key} style={styles.tile}>
+              <Card
+                grow
+                gap="xs"
+                accessibilityLabel={label}
+                onPress={() => onChoose({ type: 'service', service: newService(key) })}
+              >
+                <Icon name={icon as IconName} size={24} />
+                <Text variant="strong">{label}</Text>
+              </Card>
+            </View>
+          ))}
+        </Row>
+      </Section>
+    </Screen>
+  );
+}
+
+export function NewReportScreen({ navigation }: ScreenProps<'NewReport'>): ReactElement {
+  const [subject, setSubject] = useState<Subject | null>(null);
+  const { options, locating } = useNearestProperties();
+  const create = useAction(createReport);
+  // A glove can land on two rows, and must still make one draft.
+  const creating = useRef(false);
+  if (!subject) return <TypeChoice onChoose={setSubject} />;
+
+  const start = async (propertyId: string): Promise<void> => {
+    if (creating.current) return;
+    creating.current = true;
+    const id = await create({ ...subject, propertyId }).finally(() => (creating.current = false));
+    navigation.replace('Report', { id });
+  };
+  return (
+    <Screen
+      title={reportTitle({ ...subject, assignmentId: null })}
+      subtitle="Choose the property"
+      scroll={false}
+      onBack={() => setSubject(null)}
+    >
+      <List
+        divided
+        items={locating ? undefined : options}
+        keyOf={({ value }) => value}
+        search={{ label: 'Search', textOf: ({ label, detail }) => `${label} ${detail}` }}
+        empty={
+          <EmptyState
+            icon="apartment"
+            title="No properties yet."
+            message="A supervisor adds them under Admin."
+          />
+        }
+        renderItem={({ value, label, detail }) => (
+          <ListRow title={label} detail={detail} onPress={() => start(value)} />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  tile: { flexBasis: '45%', flexGrow: 1 },
+});

@@ -1,0 +1,116 @@
+import {
+  isEditable,
+  presentReport,
+  REPORT_STATUS_LABELS,
+  reportTitle,
+  type Report,
+  type ReportDossier,
+  type ReportSection,
+} from '@patrol/core';
+import type { ReactElement } from 'react';
+import { UploadPill } from '@/components/sync/UploadPill';
+import { Button, Card, Notice, Screen, Section, Text } from '@/components/ui';
+import { useAction } from '@/lib/hooks/useAction';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useSession } from '@/lib/hooks/useSession';
+import { settleConflict, type ReportConflict } from '@/lib/services/work/reportConflicts';
+import { confirm } from '@/lib/stores/dialog';
+import { fullDateTime } from '@/lib/utils/dates';
+import { sameData } from '@/lib/utils/merge';
+import { ReportSections } from './ReportSections';
+
+interface ConflictViewProps {
+  dossier: ReportDossier;
+  conflict: ReportConflict;
+}
+
+const LOSSES = {
+  mine: {
+    title: "Replace the server's version?",
+    message: 'What was written on the other device will be lost.',
+    confirmLabel: 'Replace',
+  },
+  theirs: {
+    title: 'Discard your version?',
+    message: 'What you changed on this phone will be lost.',
+    confirmLabel: 'Discard',
+  },
+};
+
+function whatHappened(theirs: Report | null): string {
+  if (!theirs) return 'This report was deleted on another device.';
+  return isEditable(theirs)
+    ? 'This report was also changed on another device.'
+    : `This report is already ${REPORT_STATUS_LABELS[theirs.status]} and can no longer be edited.`;
+}
+
+function Version({ title, text }: { title: string; text: string }): ReactElement {
+  return (
+    <Section title={title}>
+      <Card testID={title}>
+        <Text selectable tone={text ? 'text' : 'muted'}>
+          {text || 'No narrative.'}
+        </Text>
+      </Card>
+    </Section>
+  );
+}
+
+/** The author's text beside the server's, until they say which to keep. */
+export function ConflictView({ dossier, conflict }: ConflictViewProps): ReactElement {
+  const { mine, typed, theirs } = conflict;
+  const { clock } = useSession();
+  const navigation = useAppNavigation();
+  const settle = useAction(settleConflict);
+
+  const sectionsOf = (report: Report): ReportSection[] =>
+    presentReport({ ...dossier, report }, fullDateTime, clock.now()).sections.filter(
+      ({ heading }) => heading !== 'Narrative' && heading !== 'Approval',
+    );
+  const differences = (report: Report, other: Report | null, whose: string): ReactElement => {
+    const others = other ? sectionsOf(other) : [];
+    const sections = sectionsOf(report)
+      .filter((section) => !others.some((same) => sameData(section, same)))
+      .map((section) => ({ ...section, heading: `${section.heading}, ${whose}` }));
+    return <ReportSections dossier={dossier} sections={sections} />;
+  };
+
+  async function keep(which: Parameters<typeof settleConflict>[2]): Promise<void> {
+    const next = await settle(mine.id, which);
+    if (!next) navigation.goBack();
+    else if (next !== mine.id) navigation.replace('Report', { id: next });
+  }
+  async function keepOnly(which: keyof typeof LOSSES): Promise<void> {
+    if (await confirm({ ...LOSSES[which], danger: true })) await keep(which);
+  }
+
+  return (
+    <Screen
+      title={reportTitle(mine)}
+      subtitle={dossier.property.name}
+      footer={
+        <Button
+          large
+          icon="note-add"
+          label="Make mine a new draft"
+          onPress={() => keep('newDraft')}
+        />
+      }
+    >
+      <UploadPill state="conflict" />
+      <Notice
+        tone="danger"
+        title={whatHappened(theirs)}
+        message="Your text is safe on this phone."
+      />
+      <Version title="Your text" text={typed} />
+      {differences(mine, theirs, 'yours')}
+      {theirs && <Version title="On the server" text={theirs.narrative} />}
+      {theirs && differences(theirs, mine, 'on the server')}
+      {theirs && isEditable(theirs) && (
+        <Button variant="outlined" label="Replace it with mine" onPress={() => keepOnly('mine')} />
+      )}
+      <Button variant="dangerOutlined" label="Discard mine" onPress={() => keepOnly('theirs')} />
+    </Screen>
+  );
+}

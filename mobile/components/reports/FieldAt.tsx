@@ -1,0 +1,32 @@
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { get, type FieldErrors } from 'react-hook-form';
+import { View } from 'react-native';
+
+interface FormPlaces {
+  errors: FieldErrors;
+  /** Each field's view, by the path of its value. */
+  views: Map<string, View>;
+}
+
+export const FormPlacesContext = createContext<FormPlaces>({ errors: {}, views: new Map() });
+
+export const messageAt = (errors: FieldErrors, path: string): string | undefined =>
+  get(errors, path)?.message;
+
+interface FieldAtProps {
+  path: string;
+  children: (error: string | undefined) => ReactNode;
+}
+
+/** Hands a field its issue, and notes where it is so that a refused form can scroll to it. */
+export function FieldAt({ path, children }: FieldAtProps): ReactElement {
+  const { errors, views } = useContext(FormPlacesContext);
+  return (
+    <View
+      collapsable={false}
+      ref={(view) => void (view ? views.set(path, view) : views.delete(path))}
+    >
+      {children(messageAt(errors, path))}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { presentReport, type ReportDossier } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/ui';
+import { useSession } from '@/lib/hooks/useSession';
+import { fullDateTime } from '@/lib/utils/dates';
+import { FactRows } from './FactRows';
+import { ReportSections } from './ReportSections';
+
+interface ReportBodyProps {
+  dossier: ReportDossier;
+  onOpenIncident?: (id: string) => void;
+}
+
+/** All that a report says, read-only. */
+export function ReportBody(props: ReportBodyProps): ReactElement {
+  const { clock } = useSession();
+  const { summary, sections } = presentReport(props.dossier, fullDateTime, clock.now());
+  return (
+    <>
+      <Card filled>
+        <FactRows facts={summary} />
+      </Card>
+      <ReportSections {...props} sections={sections} />
+    </>
+  );
+}

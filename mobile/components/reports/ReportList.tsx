@@ -1,0 +1,45 @@
+import { DAY, RETENTION_MS, type ReportStatus } from '@patrol/core';
+import type { ReactElement, ReactNode } from 'react';
+import { FieldError } from '@/components/forms';
+import { Button, List, Text } from '@/components/ui';
+import { useReportList, type ReportListFilter } from '@/lib/hooks/useReportList';
+import { ReportCard } from './ReportCard';
+
+interface ReportListProps {
+  filter: ReportListFilter;
+  /** Reports in these statuses come first. */
+  leading: ReportStatus[];
+  header?: ReactNode;
+  empty: ReactNode;
+}
+
+export function ReportList({ filter, leading, header, empty }: ReportListProps): ReactElement {
+  const { reports, error, retry, showMore, older } = useReportList(filter, leading);
+  const footer = older?.exhausted ? (
+    <Text variant="meta" tone="muted" align="center">
+      There are no older reports.
+    </Text>
+  ) : (
+    older && (
+      <>
+        <Button
+          variant="plain"
+          icon="history"
+          label={`Show older than ${RETENTION_MS / DAY} days`}
+          onPress={older.fetch}
+        />
+        <FieldError message={older.error?.message} />
+      </>
+    )
+  );
+  return (
+    <List
+      items={reports}
+      keyOf={({ id }) => id}
+      renderItem={(report) => <ReportCard report={report} />}
+      {...{ header, footer, empty, error }}
+      onRetry={retry}
+      onEndReached={showMore}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Notice } from '@/components/ui';
+import { useReportTrouble } from '@/lib/hooks/useReportTrouble';
+import type { HeldDossier } from '@/lib/services/work/reportDossier';
+
+/** What the server refused, what the reviewer asked for, and what this phone cannot show. */
+export function ReportNotices({ dossier }: { dossier: HeldDossier }): ReactElement {
+  const { id, status, reviewComment, reviewedByName } = dossier.report;
+  const troubles = useReportTrouble(id);
+  return (
+    <>
+      {troubles.map(({ key, title, reason, action }) => (
+        <Notice key={key} tone="danger" title={title} message={reason} action={action} />
+      ))}
+      {reviewComment && status !== 'approved' ? (
+        <Notice
+          tone={status === 'returned' ? 'warning' : 'info'}
+          icon="undo"
+          title={`${status === 'returned' ? 'Returned' : 'Earlier returned'} by ${reviewedByName}`}
+          message={reviewComment}
+        />
+      ) : null}
+      {dossier.partial && (
+        <Notice
+          icon="cloud-queue"
+          message="Some of the records behind this report are only on the server. They show with a connection."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { Report } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { UploadPill } from '@/components/sync/UploadPill';
+import { Pill, Row } from '@/components/ui';
+import { usePending } from '@/lib/hooks/usePending';
+import { useSession } from '@/lib/hooks/useSession';
+import type { SyncState } from '@/lib/services/store/records';
+import { statusPill } from './looks';
+
+export type ListedReport = Report & { syncState?: SyncState };
+
+/** A report counts as uploaded only once its photos are too. */
+export function ReportPills({ report }: { report: ListedReport }): ReactElement {
+  const { user } = useSession();
+  const pending = usePending();
+  const { id, authorId, syncState = 'synced' } = report;
+  const state = syncState === 'synced' && pending?.reportIds.includes(id) ? 'local' : syncState;
+  const ownAndKnown = authorId === user.id && pending !== undefined;
+  return (
+    <Row wrap>
+      <Pill {...statusPill(report)} />
+      {(ownAndKnown || state !== 'synced') && <UploadPill state={state} />}
+    </Row>
+  );
+}

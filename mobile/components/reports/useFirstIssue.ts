@@ -1,0 +1,36 @@
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import type { ScrollView, View } from 'react-native';
+import { messageAt } from './FieldAt';
+
+interface FirstIssue {
+  scrollRef: RefObject<ScrollView | null>;
+  /** For the view that holds all of the page's content. */
+  contentRef: RefObject<View | null>;
+  views: Map<string, View>;
+  reveal: () => void;
+}
+
+/** Scrolls to the topmost field that has an issue, once the issues have been drawn. */
+export function useFirstIssue(errors: FieldErrors): FirstIssue {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const [views] = useState(() => new Map<string, View>());
+  const [wanted, setWanted] = useState(false);
+
+  useEffect(() => {
+    const content = contentRef.current;
+    const faulty = [...views].filter(([path]) => messageAt(errors, path));
+    if (!wanted || !content || !faulty.length) return;
+    setWanted(false);
+    let top = Infinity;
+    for (const [, view] of faulty) {
+      view.measureLayout(content, (_x, y) => {
+        top = Math.min(top, y);
+        scrollRef.current?.scrollTo({ y: top });
+      });
+    }
+  }, [wanted, errors, views]);
+
+  return { scrollRef, contentRef, views, reveal: () => setWanted(true) };
+}

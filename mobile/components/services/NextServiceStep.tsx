@@ -1,0 +1,56 @@
+import { roundsLog } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { Button, Row, type Action } from '@/components/ui';
+import { useAction } from '@/lib/hooks/useAction';
+import { signal } from '@/lib/services/device/signals';
+import { positionNow } from '@/lib/services/positionNow';
+import { stampService, type ServiceMoment } from '@/lib/services/work/services';
+import { confirm } from '@/lib/stores/dialog';
+import type { ServiceFormProps } from './serviceForm';
+
+/** The next step takes the same spot, so the second half of a double tap must find it busy. */
+const DOUBLE_TAP_MS = 500;
+
+const END_WATCH_QUESTION = {
+  title: 'Finish the watch?',
+  message: 'The reminders for its rounds will stop.',
+  confirmLabel: 'Finish now',
+};
+
+/** The one large button: Start now, a watch's rounds, Finish now, and then the submission. */
+export function NextServiceStep({
+  report,
+  service,
+  save,
+  submission,
+}: ServiceFormProps & { submission: Action }): ReactElement {
+  const record = useAction(stampService);
+  async function stamp(moment: ServiceMoment): Promise<void> {
+    const pause = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+    await record(report.id, moment, positionNow);
+    signal('success');
+    await Promise.all([save(), pause]);
+  }
+
+  const running = service.start !== null && service.end === null;
+  const watching = running && roundsLog(service) !== null;
+  function next(): Action {
+    if (watching) return { label: 'Round done', icon: 'check', onPress: () => stamp('round') };
+    if (running) return { label: 'Finish now', icon: 'stop', onPress: () => stamp('end') };
+    if (service.start || service.end || service.result === 'not_done') return submission;
+    return { label: 'Start now', icon: 'play-arrow', onPress: () => stamp('start') };
+  }
+
+  return (
+    <Row>
+      {watching && (
+        <Button
+          variant="outlined"
+          label="Finish now"
+          onPress={async () => (await confirm(END_WATCH_QUESTION)) && stamp('end')}
+        />
+      )}
+      <Button large grow {...next()} />
+    </Row>
+  );
+}

@@ -1,0 +1,53 @@
+import { findServiceKind, shownQuestions, type ServiceQuestion } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { Notice, Section, Stack } from '@/components/ui';
+import { ChecklistItem } from './ChecklistItem';
+import { QuestionField } from './QuestionField';
+import type { ServiceFormProps } from './serviceForm';
+import { ServiceResultField } from './ServiceOutcome';
+import { ServiceRounds } from './ServiceRounds';
+import { ServiceTimer } from './ServiceTimer';
+import { ServiceTimes } from './ServiceTimes';
+
+/** A service's form, drawn from its row in the table of kinds. */
+export function ServiceFields(form: ServiceFormProps): ReactElement {
+  const { report, service } = form;
+  const kind = findServiceKind(service.kind);
+  if (!kind) {
+    return <Notice tone="warning" message="Update the app to fill in this kind of service." />;
+  }
+  // What names the service and what paces it are needed from the start.
+  const isEarly = ({ key }: ServiceQuestion): boolean =>
+    key === kind.titleKey || key === kind.roundIntervalKey;
+  const fields = (questions: ServiceQuestion[]): ReactElement[] =>
+    questions.map((question) => <QuestionField key={question.key} {...form} question={question} />);
+  const questions = shownQuestions(service);
+  const later = questions.filter((question) => !isEarly(question));
+  const marked = kind.checklist.filter(({ key }) => service.checklist[key]).length;
+
+  return (
+    <>
+      {!service.end && <ServiceTimer report={report} />}
+      {fields(questions.filter(isEarly))}
+      {kind.roundIntervalKey ? <ServiceRounds {...form} /> : null}
+      <Section title="Checklist" meta={`${marked} of ${kind.checklist.length}`}>
+        <Stack gap="lg">
+          {kind.checklist.map((item) => (
+            <ChecklistItem key={item.key} {...form} item={item} />
+          ))}
+        </Stack>
+      </Section>
+      {later.length > 0 && (
+        <Section title="Details">
+          <Stack gap="lg">{fields(later)}</Stack>
+        </Section>
+      )}
+      <Section title="Times and result">
+        <Stack gap="lg">
+          <ServiceTimes {...form} />
+          <ServiceResultField {...form} />
+        </Stack>
+      </Section>
+    </>
+  );
+}

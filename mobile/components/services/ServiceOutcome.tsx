@@ -1,0 +1,80 @@
+import { SERVICE_RESULT_LABELS } from '@patrol/core';
+import { useState, type ReactElement } from 'react';
+import { ChipsField, TextField, type TextFieldProps } from '@/components/forms';
+import { FieldAt } from '@/components/reports/FieldAt';
+import { optionsOf } from '@/components/reports/looks';
+import { Button } from '@/components/ui';
+import type { ServiceFormProps } from './serviceForm';
+
+const RESULTS = optionsOf(SERVICE_RESULT_LABELS);
+const CONTACTS = [
+  ['requestedBy', 'Asked for by'],
+  ['clientReference', "Client's reference"],
+  ['notified', 'Who was told'],
+] as const;
+
+interface ServiceTextProps extends Pick<TextFieldProps, 'label' | 'optional' | 'multiline'> {
+  form: ServiceFormProps;
+  name: 'resultReason' | (typeof CONTACTS)[number][0];
+}
+
+function ServiceText({ form, name, ...field }: ServiceTextProps): ReactElement {
+  return (
+    <FieldAt path={`service.${name}`}>
+      {(error) => (
+        <TextField
+          {...field}
+          lines={2}
+          value={form.service[name]}
+          onChange={(text) => form.change(() => ({ [name]: text }))}
+          error={error}
+        />
+      )}
+    </FieldAt>
+  );
+}
+
+export function ServiceResultField(form: ServiceFormProps): ReactElement {
+  const { result } = form.service;
+  return (
+    <>
+      <FieldAt path="service.result">
+        {(error) => (
+          <ChipsField
+            label="Result"
+            options={RESULTS}
+            value={result}
+            onChange={(chosen) => form.change(() => ({ result: chosen }))}
+            error={error}
+          />
+        )}
+      </FieldAt>
+      {result && result !== 'done' ? (
+        <ServiceText multiline form={form} name="resultReason" label="Reason" />
+      ) : null}
+    </>
+  );
+}
+
+/** Rarely needed, so folded away until asked for or filled in. */
+export function ServiceContacts(form: ServiceFormProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  if (!open && CONTACTS.some(([name]) => form.service[name])) setOpen(true);
+  if (!open) {
+    return (
+      <Button
+        variant="outlined"
+        icon="add"
+        label="Requester and reference"
+        onPress={() => setOpen(true)}
+      />
+    );
+  }
+  return (
+    <>
+      {CONTACTS.map(([name, label]) => (
+        <ServiceText key={name} optional form={form} name={name} label={label} />
+      ))}
+    </>
+  );
+}

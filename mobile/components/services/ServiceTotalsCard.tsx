@@ -1,0 +1,49 @@
+import { MINUTE, plural, serviceTotals, type Report, type ServiceCounts } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { Card, Divider, Row, Stack, Text } from '@/components/ui';
+
+/** Hours are billed, so they never turn into days. */
+function hoursAndMinutes(ms: number): string {
+  const minutes = Math.round(ms / MINUTE);
+  return `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')} min`;
+}
+
+function CountsRow({ label, counts }: { label: string; counts: ServiceCounts }): ReactElement {
+  const { delivered, durationMs, partlyDone, awaitingReview, notDone } = counts;
+  const remarks = [
+    partlyDone && `${partlyDone} partly done`,
+    awaitingReview && `${awaitingReview} awaiting review`,
+    notDone && `${notDone} more not done`,
+  ].filter(Boolean);
+  return (
+    <Stack gap="none" testID="service-total">
+      <Row align="start">
+        <Text variant="strong" grow>{`${delivered} × ${label}`}</Text>
+        <Text variant="strong">{hoursAndMinutes(durationMs)}</Text>
+      </Row>
+      {remarks.length > 0 && (
+        <Text variant="meta" tone="muted">
+          {remarks.join(' · ')}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+export function ServiceTotalsCard({ reports }: { reports: Report[] }): ReactElement {
+  const { byKind, all, leftOut } = serviceTotals(reports);
+  return (
+    <Card gap="md">
+      {byKind.map(({ label, ...counts }) => (
+        <CountsRow key={label} label={label} counts={counts} />
+      ))}
+      {byKind.length > 0 && <Divider />}
+      <CountsRow label="All services" counts={all} />
+      {leftOut > 0 && (
+        <Text variant="meta" tone="muted">
+          {`Not counted: ${plural(leftOut, 'report')} in Draft or Returned.`}
+        </Text>
+      )}
+    </Card>
+  );
+}
