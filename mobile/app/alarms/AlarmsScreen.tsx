@@ -1,6 +1,77 @@
+import { ALARM_EVENT_LABELS, ALARM_STATUSES, SECOND } from '@patrol/core';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components/ui';
+import { AlarmCard } from '@/components/alarms/AlarmCard';
+import { OffShiftNotice } from '@/components/alarms/AlarmNotices';
+import { Button, EmptyState, List, Screen, Section } from '@/components/ui';
+import { useAlarmNews } from '@/lib/hooks/useAlarmNews';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useClearedAlarms } from '@/lib/hooks/useClearedAlarms';
+import { useNow } from '@/lib/hooks/useNow';
+import { useOnScreen } from '@/lib/hooks/useOnScreen';
+import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
+import type { AlarmView } from '@/lib/services/work/liveAlarms';
+
+const NOT_SENT = 'Not sent';
+const HEADINGS = [NOT_SENT, ...ALARM_STATUSES.map((status) => ALARM_EVENT_LABELS[status])];
+const headingOf = ({ alarm, unsent }: AlarmView): string =>
+  unsent ? NOT_SENT : ALARM_EVENT_LABELS[alarm.status];
+
+function LiveSections({ live }: { live: AlarmView[] }): (ReactElement | null)[] {
+  const now = useNow(useOnScreen() ? SECOND : 60 * SECOND, useSession().clock.now);
+  return HEADINGS.map((heading) => {
+    const views = live.filter((view) => headingOf(view) === heading);
+    return views.length ? (
+      <Section key={heading} title={heading} meta={String(views.length)}>
+        {views.map((view) => (
+          <AlarmCard key={view.alarm.id} view={view} now={now} />
+        ))}
+      </Section>
+    ) : null;
+  });
+}
 
 export function AlarmsScreen(): ReactElement {
-  return <Screen title="Alarms" />;
+  const navigation = useAppNavigation();
+  const now = useSession().clock.now();
+  const { data, error, refetch } = useAlarmNews();
+  const { cleared, showMore } = useClearedAlarms();
+  const closed = cleared.filter(({ unsent }) => !unsent);
+  const dispatch = (): void => navigation.navigate('Dispatch');
+  return (
+    <Screen
+      title="Alarms"
+      scroll={false}
+      footer={
+        useIsSupervisor() && (
+          <Button large icon="campaign" label="Dispatch alarm" onPress={dispatch} />
+        )
+      }
+    >
+      <List
+        items={data && closed}
+        error={error}
+        onRetry={refetch}
+        keyOf={({ alarm }) => alarm.id}
+        renderItem={(view) => <AlarmCard view={view} now={now} />}
+        onEndReached={showMore}
+        header={
+          data && (
+            <>
+              <OffShiftNotice />
+              {data.live.length ? (
+                <LiveSections live={data.live} />
+              ) : (
+                <EmptyState
+                  compact={closed.length > 0}
+                  icon="notifications-none"
+                  title="No open alarms."
+                />
+              )}
+              {closed.length > 0 && <Section title={ALARM_EVENT_LABELS.cleared} />}
+            </>
+          )
+        }
+      />
+    </Screen>
+  );
 }

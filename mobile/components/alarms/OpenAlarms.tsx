@@ -1,3 +1,36 @@
-export function OpenAlarms(): null {
-  return null;
+import { SECOND } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { Button, EmptyState, ErrorState, Section } from '@/components/ui';
+import { useAlarmNews } from '@/lib/hooks/useAlarmNews';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useNow } from '@/lib/hooks/useNow';
+import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
+import type { AlarmView } from '@/lib/services/work/liveAlarms';
+import { AlarmCard } from './AlarmCard';
+
+function LiveCards({ live }: { live: AlarmView[] }): ReactElement[] {
+  const now = useNow(SECOND, useSession().clock.now);
+  return live.map((view) => <AlarmCard key={view.alarm.id} view={view} now={now} />);
+}
+
+export function OpenAlarms(): ReactElement {
+  const navigation = useAppNavigation();
+  const { data, error, refetch } = useAlarmNews();
+  return (
+    <Section title="Open alarms">
+      {error && <ErrorState error={error} onRetry={refetch} />}
+      {data?.live.length === 0 && (
+        <EmptyState compact icon="notifications-none" title="No open alarms." />
+      )}
+      {data?.live.length ? <LiveCards live={data.live} /> : null}
+      {useIsSupervisor() && (
+        <Button
+          variant="outlined"
+          icon="campaign"
+          label="Dispatch alarm"
+          onPress={() => navigation.navigate('Dispatch')}
+        />
+      )}
+    </Section>
+  );
 }

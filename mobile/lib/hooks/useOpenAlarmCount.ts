@@ -1,3 +1,3 @@
-export function useOpenAlarmCount(): number {
-  return 0;
-}
+import { useAlarmNews } from './useAlarmNews';
+
+export const useOpenAlarmCount = (): number => useAlarmNews().data?.live.length ?? 0;

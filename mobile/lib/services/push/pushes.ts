@@ -59,7 +59,7 @@ const concernPush = (view: AlarmView, { kind, since, note }: Concern): AlarmPush
   ring: 'untilAnswered',
 });
 
-const ADVICE = {
+export const UNSENT_ADVICE = {
   trying: 'The officer has not been told. Call them, or find a signal.',
   held: 'It has waited over 5 minutes. Send it now, or withdraw it.',
   refused: 'The server refused it. The officer has not been told.',
@@ -78,7 +78,7 @@ function unsentPushes(view: AlarmView, now: number): AlarmPush[] {
       alarmId: alarm.id,
       reason: 'not_sent',
       title: `${ORDER_LABELS[unsent.kind]} not sent: ${placeOf(view)}`,
-      body: ADVICE[state],
+      body: UNSENT_ADVICE[state],
       ring: 'once',
     },
   ];

@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { ALARM_TYPE_LABELS, ALARM_TYPES, dispatchInput } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { ResponderList, responderWarning } from '@/components/alarms/ResponderList';
+import { TYPE_ICONS } from '@/components/alarms/stages';
+import { Warnings } from '@/components/alarms/Warnings';
+import { Bound, ChipsField, PickerField, TextField } from '@/components/forms';
+import { Button, Screen } from '@/components/ui';
+import { useAction } from '@/lib/hooks/useAction';
+import { useAlarmNews } from '@/lib/hooks/useAlarmNews';
+import { usePropertyOptions } from '@/lib/hooks/usePropertyOptions';
+import { useDirectory } from '@/lib/hooks/useRecords';
+import { useResponders } from '@/lib/hooks/useResponders';
+import { dispatchAlarm } from '@/lib/services/work/alarms';
+import { officerOf } from '@/lib/services/work/liveAlarms';
+import type { ScreenProps } from '../navigation/routes';
+
+const TYPES = ALARM_TYPES.map((value) => ({
+  value,
+  label: ALARM_TYPE_LABELS[value],
+  icon: TYPE_ICONS[value],
+}));
+
+export function DispatchScreen({ route, navigation }: ScreenProps<'Dispatch'>): ReactElement {
+  const dispatch = useAction(dispatchAlarm);
+  const options = usePropertyOptions();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(dispatchInput),
+    defaultValues: { propertyId: route.params?.propertyId, note: '' },
+  });
+  const [propertyId, assignedTo] = useWatch({ control, name: ['propertyId', 'assignedTo'] });
+  const responders = useResponders(useDirectory('property')[propertyId] ?? null);
+  const existing = useAlarmNews().data?.live.find(({ alarm }) => alarm.propertyId === propertyId);
+  const warnings = [
+    existing ? `This property already has an open alarm, with ${officerOf(existing)}.` : null,
+    responderWarning(responders, assignedTo),
+  ];
+  const send = handleSubmit(async (input) =>
+    navigation.replace('Alarm', { id: await dispatch(input) }),
+  );
+  return (
+    <Screen
+      title="Dispatch alarm"
+      footer={
+        <>
+          {/* The new alarm would otherwise warn of itself for a moment. */}
+          {!formState.isSubmitting && <Warnings texts={warnings} />}
+          <Button large variant="danger" icon="campaign" label="Dispatch" onPress={send} />
+        </>
+      }
+    >
+      <Bound control={control} name="propertyId">
+        {(field) => (
+          <PickerField
+            {...field}
+            label="Property"
+            placeholder="Search properties"
+            emptyText="No properties yet. Add one in Admin."
+            options={options}
+          />
+        )}
+      </Bound>
+      <Bound control={control} name="type">
+        {(field) => <ChipsField {...field} label="Type" options={TYPES} />}
+      </Bound>
+      <Bound control={control} name="note">
+        {(field) => (
+          <TextField
+            {...field}
+            label="Note"
+            optional
+            placeholder="Zone, monitoring centre's reference"
+          />
+        )}
+      </Bound>
+      <Bound control={control} name="assignedTo">
+        {(field) => <ResponderList {...field} {...responders} />}
+      </Bound>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { ALARM_ACTION_INPUTS, ALARM_CONCERN_LABELS, alarmConcerns } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { ReasonField } from '@/components/alarms/ReasonField';
+import { ResponderList, responderWarning } from '@/components/alarms/ResponderList';
+import { Warnings } from '@/components/alarms/Warnings';
+import { WithAlarm } from '@/components/alarms/WithAlarm';
+import { Bound } from '@/components/forms';
+import { Button, Screen, Text } from '@/components/ui';
+import { useAction } from '@/lib/hooks/useAction';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useResponders } from '@/lib/hooks/useResponders';
+import { useSession } from '@/lib/hooks/useSession';
+import { actOnAlarm } from '@/lib/services/work/alarms';
+import { officerOf, placeOf, type AlarmView } from '@/lib/services/work/liveAlarms';
+import type { ScreenProps } from '../navigation/routes';
+
+const SCHEMA = ALARM_ACTION_INPUTS.reassign.pick({ assignedTo: true, reason: true });
+const REASONS = [
+  ALARM_CONCERN_LABELS.unacknowledged,
+  ALARM_CONCERN_LABELS.declined,
+  'Another officer is closer',
+];
+
+function ReassignForm({ view }: { view: AlarmView }): ReactElement {
+  const { alarm, property } = view;
+  const { clock } = useSession();
+  const navigation = useAppNavigation();
+  const act = useAction(actOnAlarm<'reassign'>);
+  const responders = useResponders(property);
+  const others = responders.ranked?.filter(({ user }) => user.id !== alarm.assignedTo);
+  const [concern] = alarmConcerns(alarm, clock.now());
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(SCHEMA),
+    defaultValues: { reason: concern ? ALARM_CONCERN_LABELS[concern.kind] : '' },
+  });
+  const assignedTo = useWatch({ control, name: 'assignedTo' });
+  const send = handleSubmit(async (input) => {
+    await act(alarm.id, 'reassign', input);
+    navigation.goBack();
+  });
+  return (
+    <Screen
+      title="Reassign"
+      subtitle={placeOf(view)}
+      footer={
+        <>
+          <Warnings texts={[responderWarning(responders, assignedTo)]} />
+          <Button large icon="swap-horiz" label="Reassign the alarm" onPress={send} />
+        </>
+      }
+    >
+      <Text tone="muted">{officerOf(view)} is stood down. The response clock keeps running.</Text>
+      <Bound control={control} name="assignedTo">
+        {(field) => <ResponderList {...field} {...responders} ranked={others} />}
+      </Bound>
+      <Bound control={control} name="reason">
+        {(field) => <ReasonField {...field} common={REASONS} />}
+      </Bound>
+    </Screen>
+  );
+}
+
+export const ReassignScreen = ({ route }: ScreenProps<'ReassignAlarm'>): ReactElement => (
+  <WithAlarm id={route.params.id}>{(view) => <ReassignForm view={view} />}</WithAlarm>
+);

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { EmptyState, ErrorState, Loading, Screen } from '@/components/ui';
+import { useAlarm } from '@/lib/hooks/useAlarm';
+import type { AlarmView } from '@/lib/services/work/liveAlarms';
+
+interface WithAlarmProps {
+  id: string;
+  children: (view: AlarmView) => ReactElement;
+}
+
+/** Stands in for an alarm's screen until the phone holds the alarm. */
+export function WithAlarm({ id, children }: WithAlarmProps): ReactElement {
+  const { data, error, refetch } = useAlarm(id);
+  if (data) return children(data);
+  return (
+    <Screen title="Alarm">
+      {error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : data === undefined ? (
+        <Loading />
+      ) : (
+        <EmptyState
+          icon="notifications-none"
+          title="This alarm is not on this phone"
+          message="A new alarm appears here with the next sync."
+        />
+      )}
+    </Screen>
+  );
+}
