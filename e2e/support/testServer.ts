@@ -1,8 +1,14 @@
+import { readFileSync } from 'node:fs';
 import { createUser } from '../../backend/accounts/users';
 import { openServer, type PatrolServer, type ServerOptions } from '../../backend/server';
 import { SUPERVISOR } from './api';
 
-export type TestServerOptions = Partial<Omit<ServerOptions, 'now'>>;
+export interface TestServerOptions extends Partial<Omit<ServerOptions, 'now'>> {
+  /** Holds how many milliseconds the clock is ahead, so that another process can move it. */
+  clockFile?: string;
+  /** Runs before the server listens, to add hooks. */
+  prepare?(app: PatrolServer['app']): void;
+}
 
 export interface TestServer {
   url: string;
@@ -14,6 +20,7 @@ export interface TestServer {
 
 /** The real server in this process, on a free loopback port, with SUPERVISOR as its first user. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const { clockFile } = options;
   let aheadMs = 0;
   const server = await openServer({
     dataDir: null,
@@ -21,8 +28,9 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     timeZone: 'UTC',
     logger: { level: 'error' },
     ...options,
-    now: () => Date.now() + aheadMs,
+    now: () => Date.now() + aheadMs + (clockFile ? Number(readFileSync(clockFile, 'utf8')) : 0),
   });
+  options.prepare?.(server.app);
   const { password, ...person } = SUPERVISOR;
   const account = await server.deps.db.selectFrom('accounts').select('email').executeTakeFirst();
   if (!account) await createUser(server.deps, { ...person, role: 'supervisor' }, password);

@@ -23,6 +23,7 @@ import type { Account } from '../account';
 import type { DeviceFix } from '../ports';
 import type { Tx } from '../store/database';
 import { dropEntries, unsentEntries } from '../store/outbox';
+import { unsentEntries } from '../store/outbox';
 import { findRecords, getRecord, requireRecord } from '../store/records';
 import { enqueue } from '../sync/enqueue';
 import {
@@ -64,6 +65,11 @@ async function runningPatrol(tx: Tx, account: Account, id: string): Promise<Assi
   const patrol = await ownPatrol(tx, account, id);
   if (patrol.completedAt) throw new Refusal('invalid_transition', 'This patrol is finished.');
   if (patrol.startedAt) return patrol;
+  // Its present officer may have started it, and the server would then refuse every scan.
+  const edits = await unsentEntries(tx, [id]);
+  if (edits.some(({ op }) => op.type === 'patch' && 'officerId' in op.fields)) {
+    throw new Refusal('conflict', 'Moving this patrol to you has not reached the server yet.');
+  }
 
   const { shiftId, at, clockOffsetMs } = await momentOnShift(tx, account);
   const checkpoints = await findRecords(tx, 'checkpoint', { propertyId: patrol.propertyId });
