@@ -11,6 +11,14 @@ export async function handleBodies(api: Api): Promise<void> {
     zlibOptions: { level: 3 },
   });
 
+  // The rest of an oversized body is thrown away uninflated. Hanging up instead would often
+  // reset the connection before the sender had read why.
+  api.addHook('onError', async (request, reply, error) => {
+    if (error.statusCode !== 413) return;
+    request.raw.unpipe().resume();
+    reply.removeHeader('connection');
+  });
+
   // Clients label an empty body with all sorts of types.
   const parseJson = api.getDefaultJsonParser('error', 'error');
   api.removeAllContentTypeParsers();

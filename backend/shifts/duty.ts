@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { leaveBehind, Refusal, type Flag, type Instant, type Shift, type User } from '@patrol/core';
 import type { Ledger } from '../records/ledger';
 import type { Reader } from '../records/reader';
+import type { RecordQuery } from '../records/rows';
 import { notYours } from '../records/rule';
 
 export const inStartOrder = (a: Shift, b: Shift): number =>
@@ -9,15 +10,15 @@ export const inStartOrder = (a: Shift, b: Shift): number =>
 
 /** A user's shifts in order, with at least those that start nearest before and after a moment. */
 export async function shiftsAround(reader: Reader, userId: string, at: Instant): Promise<Shift[]> {
-  for (const [side, order] of [
-    ['<=', 'desc'],
-    ['>', 'asc'],
-  ] as const) {
-    // More than one, as two phones can start a shift in the same millisecond.
-    await reader.load('shift', `${userId} ${side} ${at}`, (all) =>
-      all.where('owner_id', '=', userId).where('at', side, at).orderBy('at', order).limit(3),
+  const load = (name: string, narrow: (own: RecordQuery) => RecordQuery): Promise<void> =>
+    reader.load('shift', `${userId} ${name} ${at}`, (all) =>
+      narrow(all.where('owner_id', '=', userId)),
     );
-  }
+  await load('before', (own) =>
+    own.where('at', '<', at).orderBy('at', 'desc').orderBy('id', 'desc').limit(1),
+  );
+  await load('at', (own) => own.where('at', '=', at));
+  await load('after', (own) => own.where('at', '>', at).orderBy('at').orderBy('id').limit(1));
   return reader.known('shift', (shift) => shift.userId === userId).sort(inStartOrder);
 }
 

@@ -13,6 +13,7 @@ import {
   type User,
 } from '@patrol/core';
 import { authenticate } from '../accounts/tokens';
+import { groupCommit, type GroupCommit } from '../db/groupCommit';
 import type { Deps } from '../deps';
 import type { Api } from '../http/api';
 import { Reader } from '../records/reader';
@@ -63,6 +64,7 @@ function heldPull(
 
 async function push(
   deps: Deps,
+  together: GroupCommit,
   user: User,
   { changes, points }: z.output<typeof pushInput>,
 ): Promise<Pick<PushReply, 'results' | 'points'>> {
@@ -74,13 +76,13 @@ async function push(
   }
   if (!points.length) return { results: [], points: { received: 0, rejected: [] } };
   // Points take no stamps, so they need not wait for the write lock.
-  const saved = await deps.db
-    .transaction()
-    .execute((trx) => savePoints(new Reader(trx), user, points, deps.now()));
+  const saved = await together((trx) => savePoints(new Reader(trx), user, points, deps.now()));
   return { results: [], points: saved };
 }
 
 export function registerSyncRoutes(api: Api, deps: Deps): void {
+  const together = groupCommit(deps.db);
+
   api.get(
     '/sync',
     {
@@ -105,7 +107,7 @@ export function registerSyncRoutes(api: Api, deps: Deps): void {
       schema: { summary: 'Send changes and points, and with `since` pull too', body: pushInput },
     },
     async ({ user, body }, reply) => {
-      const pushed = await push(deps, user, body);
+      const pushed = await push(deps, together, user, body);
       const page = body.since ? await pull(deps, user, Date.parse(body.since)) : null;
       const { epoch } = page ?? (await readHead(deps.db));
       const fields = { ...pushed, epoch, now: toInstant(deps.now()) };

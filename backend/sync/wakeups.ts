@@ -14,7 +14,7 @@ const SUPERVISORS = 'supervisors';
 const MOST_IDS_IN_A_NOTICE = 150;
 
 /** Waking everyone is spread over turns of the event loop, so that an alarm can pass between. */
-const WAKES_PER_TURN = 20;
+const WAKES_PER_TURN = 2;
 
 /** One held pull. A ring that comes while it is reading is remembered. */
 export class Watch {

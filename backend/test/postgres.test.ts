@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { HOUR } from '@patrol/core';
+import { transact } from '../records/transact';
+import { Caller } from './support/caller';
+import { Company } from './support/company';
+import { freshDatabase, runSql, TEST_DATABASE_URL } from './support/database';
+import { holdPull } from './support/heldPull';
+import { startServer } from './support/server';
+
+/** Two servers that share nothing but the database, which they migrate at the same moment. */
+async function twoServers() {
+  const { url: databaseUrl, drop } = await freshDatabase(TEST_DATABASE_URL!);
+  onTestFinished(async () => void (await drop()));
+  const [first, second] = await Promise.all([
+    startServer({ databaseUrl }),
+    startServer({ databaseUrl }),
+  ]);
+  const company = await Company.on(first);
+  const throughSecond = ({ token }: Caller) => new Caller(second.url, token);
+  const query = (statement: string) => runSql(databaseUrl, statement);
+  return { company, second, throughSecond, query };
+}
+
+const SESSIONS = 'from pg_stat_activity where datname = current_database()';
+
+describe.skipIf(!TEST_DATABASE_URL)('two servers on PostgreSQL', () => {
+  test('a writer that is slow to commit is not overtaken, so a reader misses neither', async () => {
+    const { company, second, throughSecond, query } = await twoServers();
+    const reader = throughSecond(company.supervisor);
+    await reader.pull();
+    second.clock.ms += HOUR;
+
+    let stamped = false;
+    let commit!: () => void;
+    const allowed = new Promise<void>((resolve) => (commit = resolve));
+    const slow = transact(company.server.deps, async (ledger) => {
+      ledger.put('client', { ...company.client, id: randomUUID(), name: 'Slow' });
+      stamped = true;
+      await allowed;
+    });
+    await expect.poll(() => stamped).toBe(true);
+    const quick = reader.ok('POST', '/clients', { name: 'Quick' });
+    await expect
+      .poll(async () => (await query(`select 1 ${SESSIONS} and wait_event_type = 'Lock'`)).rowCount)
+      .toBe(1);
+    expect(await reader.pull()).toEqual([]);
+    commit();
+    await Promise.all([slow, quick]);
+    expect((await reader.pull()).map(({ record }) => record.name)).toEqual(['Slow', 'Quick']);
+  });
+
+  test('a change sent to both at once is applied once', async () => {
+    const { company, throughSecond } = await twoServers();
+    const changes = Array.from({ length: 10 }, () => company.report({ status: 'submitted' }));
+    const senders = [company.officer, throughSecond(company.officer)];
+    const [one, other] = await Promise.all(senders.map((sender) => sender.push(...changes)));
+    expect(one).toEqual(other);
+    expect(one?.at(-1)?.record.number).toBe(10);
+  });
+
+  test('an alarm dispatched through one wakes a phone on the other', async () => {
+    const { company, second, throughSecond } = await twoServers();
+    const { reply } = await holdPull(second, throughSecond(company.officer));
+    const { id } = await company.dispatch();
+    expect((await reply).body.changes).toContainEqual(expect.objectContaining({ id }));
+  });
+
+  test('it does so too when the listening connection was cut meanwhile', async () => {
+    const { company, second, throughSecond, query } = await twoServers();
+    const { reply } = await holdPull(second, throughSecond(company.officer));
+    const cut = await query(
+      `select pg_terminate_backend(pid) ${SESSIONS} and query like 'listen%'`,
+    );
+    expect(cut.rowCount).toBe(2);
+    const { id } = await company.dispatch();
+    expect((await reply).body.changes).toContainEqual(expect.objectContaining({ id }));
+  });
+});

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import type { Kind } from '@patrol/core';
+import type { Caller } from './caller';
+import { jpeg, type Company } from './company';
+
+/** One record of every kind. Those that have an owner are the first officer's. */
+export async function oneOfEach(company: Company): Promise<Record<Kind, { id: string }>> {
+  const { officer, client, property } = company;
+  const shift = await company.startShift();
+  const assignment = await company.assign();
+  const scan = await officer.apply(company.scan(assignment, 0));
+  const alarm = await company.dispatch();
+  const report = await officer.apply(company.report());
+  const fields = { id: randomUUID(), reportId: report.id, takenAt: company.at() };
+  const { body: photo } = await officer.upload(fields, await jpeg());
+  const checkpoint = company.checkpoints[0]!;
+  return {
+    user: officer.user,
+    client,
+    property,
+    checkpoint,
+    shift,
+    assignment,
+    scan,
+    alarm,
+    report,
+    photo,
+  };
+}
+
+const KIND_AT: Record<string, Kind> = {
+  users: 'user',
+  clients: 'client',
+  properties: 'property',
+  checkpoints: 'checkpoint',
+  shifts: 'shift',
+  assignments: 'assignment',
+  alarms: 'alarm',
+  reports: 'report',
+  photos: 'photo',
+};
+
+export const kindAt = (route: string): Kind | undefined => KIND_AT[route.split('/')[1] ?? ''];
+
+/** The method and path with which to call a route, such as `GET /photos/{id}`, on these records. */
+export function aim(route: string, records: Record<Kind, { id: string }>): [string, string] {
+  const [method = '', path = ''] = route.split(' ');
+  const kind = kindAt(route);
+  return [method, kind ? path.replace('{id}', records[kind].id) : path];
+}
+
+export async function documentedRoutes(caller: Caller): Promise<string[]> {
+  const { paths } = await caller.ok('GET', '/openapi.json');
+  return Object.entries<object>(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path}`),
+  );
+}

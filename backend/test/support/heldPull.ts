@@ -1,0 +1,21 @@
+import { expect, vi } from 'vitest';
+import { Watch } from '../../sync/wakeups';
+import type { Caller, Reply } from './caller';
+import type { TestServer } from './server';
+
+/** Starts a pull from now on, and resolves once the server has found nothing and holds it. */
+export async function holdPull(
+  server: TestServer,
+  caller: Caller,
+  signal?: AbortSignal,
+): Promise<{ reply: Promise<Reply>; released: Promise<unknown> }> {
+  const { cursor } = await caller.ok('GET', '/sync');
+  const watching = vi.spyOn(server.deps.wakeups, 'watching');
+  const waiting = vi.spyOn(Watch.prototype, 'next');
+  const reply = caller.send('GET', `/sync?since=${cursor}&wait=55`, { signal });
+  await expect.poll(() => waiting.mock.calls.length, { interval: 5 }).toBeGreaterThan(0);
+  const released = watching.mock.results[0]?.value;
+  watching.mockRestore();
+  waiting.mockRestore();
+  return { reply, released };
+}
