@@ -23,7 +23,6 @@ import type { Account } from '../account';
 import type { DeviceFix } from '../ports';
 import type { Tx } from '../store/database';
 import { dropEntries, unsentEntries } from '../store/outbox';
-import { unsentEntries } from '../store/outbox';
 import { findRecords, getRecord, requireRecord } from '../store/records';
 import { enqueue } from '../sync/enqueue';
 import {
