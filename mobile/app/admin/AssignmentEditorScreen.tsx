@@ -140,7 +140,7 @@ export function AssignmentEditorScreen({ route }: ScreenProps<'AssignmentEditor'
   if (!id) return <NewPatrols propertyId={propertyId} />;
   return (
     <RecordGate kind="assignment" id={id} title="Edit patrol">
-      {(patrol) => <PatrolEdit patrol={patrol} />}
+      {(patrol) => <PatrolChange patrol={patrol} />}
     </RecordGate>
   );
 }
