@@ -23,7 +23,7 @@ import { createSetup, editSetup } from '@/lib/services/work/setup';
 import { endOwnShift, endShift, startShift } from '@/lib/services/work/shifts';
 import { recordFixes } from '@/lib/services/work/track';
 import { ORIGIN } from '../support/api';
-import type { Dice } from './dice';
+import type { Dice } from '../support/dice';
 import { wordsIn, type Witness } from './witness';
 
 /** What a user does, through the same services as the screens. A killed app never returns. */

@@ -6,7 +6,7 @@ import { Phone, type PhonePorts, type Session } from '@/lib/services/phone';
 import { WATCHES } from '@/lib/services/watches';
 import { runWatches, type RunningWatches } from '@/lib/services/watches/watch';
 import { memoryVault, sqliteConnection, uploadCall } from '../support/nodePhone';
-import type { Dice } from './dice';
+import type { Dice } from '../support/dice';
 import type { Network } from './network';
 import { letPhonesRun, type Time } from './time';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import type { ChangeResult } from '@patrol/core';
 import axios, { AxiosError, type AxiosInstance } from 'axios';
 import type { Call } from '../support/http';
-import type { Dice } from './dice';
+import type { Dice } from '../support/dice';
 import type { Answer, Servers } from './servers';
 import { letPhonesRun, type Time } from './time';
 

@@ -22,7 +22,7 @@ import { createUser } from '../../backend/accounts/users';
 import * as actions from './actions';
 import * as audit from './audit';
 import { Device } from './device';
-import { Dice } from './dice';
+import { Dice } from '../support/dice';
 import { Network, SERVER } from './network';
 import type { Backup, Servers } from './servers';
 import { letPhonesRun, Time } from './time';
@@ -219,7 +219,8 @@ export class Night {
     await this.pass(1);
     void device.session!.sync.syncNow();
     await this.quiet();
-    return device.session!;
+    // A sign-in from before a restore is found to be revoked only now.
+    return device.session ?? this.become(device, userId);
   }
 
   /** Does what the app asks of its user. Gives what still waits afterwards. */

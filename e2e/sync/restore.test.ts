@@ -1,0 +1,60 @@
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { actOnAlarm, dispatchAlarm } from '@/lib/services/work/alarms';
+import { checkIn, finishPatrol } from '@/lib/services/work/patrols';
+import * as reports from '@/lib/services/work/reports';
+import { startShift } from '@/lib/services/work/shifts';
+import { recordFixes } from '@/lib/services/work/track';
+import { patrolCommand, scratchFolder } from '../command/patrol';
+import { Api } from '../support/api';
+import { fixAt, heldOn, pendingOn, phoneOf, shot } from './rig';
+
+const patrol = patrolCommand();
+
+test('after an older backup is restored, the phones bring back their later work', async () => {
+  const { api, data, server } = await patrol.serveNew();
+  const officer = await api.addUser();
+  const { property, checkpoints } = await api.addSite();
+  const round = await api.assignPatrol(property, officer);
+  const [field, desk] = [await phoneOf(api.url, officer), await phoneOf(api.url, api.user)];
+  const syncBoth = async () => {
+    for (const { session } of [field, desk, field, desk]) await session.sync.syncNow();
+  };
+  const shift = await startShift(field.session);
+  await syncBoth();
+  const backup = join(scratchFolder(), 'backup');
+  expect(await patrol.run(['backup', backup, '--data', data])).toMatchObject({ code: 0 });
+
+  const { session } = field;
+  await recordFixes(session, [fixAt(session, property)]);
+  for (const stop of checkpoints) await checkIn(session, round.id, stop.id, fixAt(session, stop));
+  const reportId = await finishPatrol(session, round.id);
+  const photoId = await reports.addReportPhoto(session, reportId, await shot());
+  await reports.submitReport(session, reportId);
+  const dispatch = { propertyId: property.id, assignedTo: officer.id, type: 'fire' } as const;
+  const alarmId = await dispatchAlarm(desk.session, dispatch);
+  await syncBoth();
+  await actOnAlarm(session, alarmId, 'status', { status: 'acknowledged' });
+  const [submitted] = await heldOn(desk.session, 'report');
+  await reports.reviewReport(desk.session, submitted!, { status: 'approved', reviewComment: null });
+  await syncBoth();
+
+  await server.stop();
+  const restore = ['restore', backup, '--data', data, '--replace'];
+  expect(await patrol.run(restore)).toMatchObject({ code: 0 });
+  await patrol.serve(['--data', data, '--port', new URL(api.url).port]);
+  const restored = await Api.signIn(api.url, api.user);
+  expect(await restored.all('scan')).toEqual([]);
+  await expect.poll(async () => (await syncBoth(), field.session.standing)).toBe('expired');
+  await field.signIn();
+  await desk.signIn();
+  await syncBoth();
+
+  expect(await restored.all('assignment')).toMatchObject([{ status: 'completed' }]);
+  expect(await restored.all('scan')).toHaveLength(checkpoints.length);
+  expect(await restored.all('report')).toMatchObject([{ status: 'approved', version: 1 }]);
+  expect(await restored.all('alarm')).toMatchObject([{ status: 'acknowledged' }]);
+  expect(await restored.get(`/shifts/${shift.id}/points`)).toHaveLength(1);
+  expect((await restored.send(`/photos/${photoId}`)).status).toBe(200);
+  for (const phone of [field, desk]) expect((await pendingOn(phone.session)).total).toBe(0);
+});

@@ -1,0 +1,63 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Kind, LatLng } from '@patrol/core';
+import { onTestFinished } from 'vitest';
+import type { Session } from '@/lib/services/phone';
+import { readPending } from '@/lib/services/store/pending';
+import { findRecords, type RecordFilter } from '@/lib/services/store/records';
+import { systemClock } from '@/lib/services/systemClock';
+import { Api, SUPERVISOR, type Credentials } from '../support/api';
+import { noisyJpeg } from '../support/jpeg';
+import { openNodePhone } from '../support/nodePhone';
+import { startStandIn } from '../support/standIn';
+
+export async function scratchDir() {
+  const dir = await mkdtemp(join(tmpdir(), 'patrol-phone-'));
+  onTestFinished(() => rm(dir, { recursive: true, force: true }));
+  return dir;
+}
+
+/** The real engine, signed in and up to date. It sends only when the test says so. */
+export async function phoneOf(url: string, user: Credentials, clock = systemClock) {
+  let device = await openNodePhone(await scratchDir(), { clock });
+  onTestFinished(() => device.close());
+  await (await device.signIn(url, user)).sync.pull();
+  return {
+    get session() {
+      return device.phone.session!;
+    },
+    restart: async () => void (device = await device.restart()),
+    signIn: (who = user) => device.signIn(url, who),
+  };
+}
+
+/** A server, one site and an officer. `pass` moves the server's and the phones' clocks together. */
+export async function startCompany() {
+  const server = await startStandIn();
+  onTestFinished(() => server.stop());
+  const api = await Api.signIn(server.url, SUPERVISOR);
+  const clock = { ...systemClock, now: () => server.deps.now() };
+  const officer = await api.addUser();
+  return {
+    ...{ server, api, officer, ...(await api.addSite()) },
+    phone: (user: Credentials = officer) => phoneOf(server.url, user, clock),
+    pass: (ms: number) => server.advanceClock(ms),
+  };
+}
+
+export const pendingOn = (session: Session) => session.store.read(readPending);
+
+export const heldOn = <K extends Kind>(session: Session, kind: K, filter?: RecordFilter) =>
+  session.store.read((tx) => findRecords(tx, kind, filter));
+
+export const fixAt = (session: Session, { lat, lng }: LatLng) => ({
+  ...{ lat, lng, accuracyM: 5, mocked: false },
+  timestamp: session.clock.device.now(),
+});
+
+export async function shot() {
+  const uri = join(await scratchDir(), 'shot.jpg');
+  await writeFile(uri, await noisyJpeg());
+  return { uri, fix: null };
+}
