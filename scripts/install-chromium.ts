@@ -1,5 +1,6 @@
 // Installs a browser for the tests unless there is one.
-import { findChromium, findOnPath } from './lib/chromium';
+import { findChromium } from './lib/chromium';
+import { findOnPath } from './lib/path';
 import { run, runTool } from './lib/run';
 
 if (!findChromium()) {

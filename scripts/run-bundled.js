@@ -15,4 +15,5 @@ buildSync({
   alias: { '@patrol/core': './core/src/index.ts' },
   tsconfig: 'tsconfig.json',
 });
-process.exitCode = spawnSync(process.execPath, [outfile, ...args], { stdio: 'inherit' }).status ?? 1;
+process.exitCode =
+  spawnSync(process.execPath, [outfile, ...args], { stdio: 'inherit' }).status ?? 1;

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { MINUTE } from '@patrol/core';
 import { expect, test } from 'vitest';
-import { findOnPath } from '../../scripts/lib/chromium';
+import { findOnPath } from '../../scripts/lib/path';
 import { patrolCommand } from './patrol';
 import { Uploads } from './uploads';
 
