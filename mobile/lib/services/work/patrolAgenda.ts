@@ -1,4 +1,5 @@
 import {
+  ALARM_STATUSES,
   belongsToDay,
   countedScans,
   DAY,
@@ -11,7 +12,9 @@ import {
 import { endOfDay, startOfDay } from 'date-fns';
 import type { Account } from '../account';
 import type { Tx } from '../store/database';
-import { findRecords, type Held } from '../store/records';
+import { note } from '../store/notes';
+import { countRecords, findRecords, getRecord, type Held } from '../store/records';
+import { activeShift } from './shifts';
 
 export interface ListedPatrol {
   patrol: Held<'assignment'>;
@@ -57,15 +60,16 @@ export async function readPatrolsOfDay(
   });
 }
 
-/** The run to go back to when the app starts: the latest of this shift, unless an alarm is open. */
-export async function patrolToResume(tx: Tx, account: Account): Promise<string | null> {
-  const { user, clock } = account;
-  const [shift] = await findRecords(tx, 'shift', { ownerId: user.id, status: 'active' });
-  const status = ['dispatched', 'acknowledged', 'en_route', 'on_scene'];
-  if (!shift || (await findRecords(tx, 'alarm', { ownerId: user.id, status })).length) return null;
-  const [latest] = (await readPatrolsOfDay(tx, account, clock.now(), user.id))
-    .map(({ patrol }) => patrol)
-    .filter((patrol) => patrol.shiftId === shift.id && isUnderWay(patrol, clock.now()))
-    .sort((a, b) => Date.parse(b.startedAt ?? '') - Date.parse(a.startedAt ?? ''));
-  return latest?.id ?? null;
+const openedRunNote = note<string>('openedRun');
+
+export const rememberRun = ({ store }: Account, id: string): Promise<void> =>
+  store.write((tx) => openedRunNote.write(tx, id));
+
+/** The run last opened on this phone, if it is still being walked and no alarm comes first. */
+export async function patrolToResume(tx: Tx, { user, clock }: Account): Promise<string | null> {
+  const id = await openedRunNote.read(tx);
+  const patrol = id && (await getRecord(tx, 'assignment', id));
+  if (!patrol || !isUnderWay(patrol, clock.now()) || !(await activeShift(tx, user.id))) return null;
+  const status = ALARM_STATUSES.filter((step) => step !== 'cleared');
+  return (await countRecords(tx, 'alarm', { ownerId: user.id, status })) ? null : id;
 }
