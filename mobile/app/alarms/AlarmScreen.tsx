@@ -8,16 +8,26 @@ import { stageOf } from '@/components/alarms/stages';
 import { SteadyButton } from '@/components/alarms/SteadyButton';
 import { SupervisorActions, UnsentActions } from '@/components/alarms/SupervisorActions';
 import { WithAlarm } from '@/components/alarms/WithAlarm';
-import { Detail, RunningCard, Screen, Section } from '@/components/ui';
+import { Button, Detail, RunningCard, Screen, Section } from '@/components/ui';
 import { useAction } from '@/lib/hooks/useAction';
 import { useAlarmNews } from '@/lib/hooks/useAlarmNews';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useNow } from '@/lib/hooks/useNow';
+import { useRecords } from '@/lib/hooks/useRecords';
 import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
 import { confirmStandDown } from '@/lib/services/push/news';
 import { alarmTitle } from '@/lib/services/push/pushes';
 import { placeOf, type AlarmView } from '@/lib/services/work/liveAlarms';
 import { dayAndTime } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';
+
+function OfficersReport({ alarmId }: { alarmId: string }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const id = useRecords('report', { parentId: alarmId }).data?.[0]?.id;
+  if (!id) return null;
+  const open = (): void => navigation.navigate('Report', { id });
+  return <Button variant="outlined" icon="description" label="Open report" onPress={open} />;
+}
 
 function AlarmDetail({ view }: { view: AlarmView }): ReactElement {
   const { user, clock } = useSession();
@@ -63,6 +73,7 @@ function AlarmDetail({ view }: { view: AlarmView }): ReactElement {
       <Section title="Timeline">
         <AlarmTimeline alarm={alarm} />
       </Section>
+      {!open && !own && <OfficersReport alarmId={id} />}
       {open && !own && <OffShiftNotice />}
       {attendance && supervision}
     </Screen>

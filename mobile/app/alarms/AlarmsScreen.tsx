@@ -1,7 +1,7 @@
 import { ALARM_EVENT_LABELS, ALARM_STATUSES, SECOND } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { AlarmCard } from '@/components/alarms/AlarmCard';
-import { OffShiftNotice } from '@/components/alarms/AlarmNotices';
+import { NoLinkNotice, OffShiftNotice } from '@/components/alarms/AlarmNotices';
 import { Button, EmptyState, List, Screen, Section } from '@/components/ui';
 import { useAlarmNews } from '@/lib/hooks/useAlarmNews';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
@@ -57,6 +57,7 @@ export function AlarmsScreen(): ReactElement {
         header={
           data && (
             <>
+              <NoLinkNotice />
               <OffShiftNotice />
               {data.live.length ? (
                 <LiveSections live={data.live} />

@@ -7,6 +7,7 @@ import { size, space } from '@/constants/theme';
 import { useAlarmNews } from '@/lib/hooks/useAlarmNews';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useNow } from '@/lib/hooks/useNow';
+import { useOnScreen } from '@/lib/hooks/useOnScreen';
 import { useSession } from '@/lib/hooks/useSession';
 import { makeStyles } from '@/lib/hooks/useTheme';
 import type { AlarmPush } from '@/lib/services/push/gateway';
@@ -75,7 +76,8 @@ function Banner({ news }: { news: AlarmNews }): ReactElement | null {
 /** The user's own alarm, or one that needs them, on every screen but that alarm's own. */
 export function AlarmBanner(): ReactElement | null {
   const { data } = useAlarmNews();
-  return data && (data.live.length || data.calledOff.length) ? <Banner news={data} /> : null;
+  const due = useOnScreen() && data && data.live.length + data.calledOff.length > 0;
+  return due ? <Banner news={data} /> : null;
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -14,7 +14,7 @@ import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
 import { useSyncStatus } from '@/lib/hooks/useSyncStatus';
 import { UNSENT_ADVICE } from '@/lib/services/push/pushes';
 import { ORDER_LABELS, orderState, type AlarmView } from '@/lib/services/work/liveAlarms';
-import { ageOf } from '@/lib/utils/dates';
+import { ageOf, dayAndTime } from '@/lib/utils/dates';
 
 export function OffShiftNotice(): ReactElement | null {
   const supervisor = useIsSupervisor();
@@ -23,6 +23,20 @@ export function OffShiftNotice(): ReactElement | null {
     <Notice
       icon="notifications-paused"
       message="You are off shift, so a locked phone cannot ring if an alarm needs you. Keep the app open, or start a shift."
+    />
+  ) : null;
+}
+
+export function NoLinkNotice(): ReactElement | null {
+  const { clock } = useSession();
+  const failing = useSyncStatus(({ error }) => error !== null);
+  const heardAt = useSyncStatus(({ lastSuccessAt }) => lastSuccessAt);
+  const since = heardAt === null ? '' : ` Last contact: ${dayAndTime(heardAt, clock.now())}.`;
+  return failing ? (
+    <Notice
+      tone="warning"
+      icon="cloud-off"
+      message={`No connection, so this may be out of date.${since}`}
     />
   ) : null;
 }
@@ -73,6 +87,7 @@ export function AlarmNotices({ view, now }: { view: AlarmView; now: number }): R
       {declined ? (
         <Notice title="You said that you can't attend" message={declined.note ?? undefined} />
       ) : null}
+      {!own && alarm.status !== 'cleared' && <NoLinkNotice />}
       {own && offline && alarm.syncState === 'local' && (
         <Notice
           tone="warning"
