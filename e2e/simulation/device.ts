@@ -8,7 +8,7 @@ import { runWatches, type RunningWatches } from '@/lib/services/watches/watch';
 import { memoryVault, sqliteConnection, uploadCall } from '../support/nodePhone';
 import type { Dice } from '../support/dice';
 import type { Network } from './network';
-import { letPhonesRun, type Time } from './time';
+import { letPhonesRun, type Time } from '../support/time';
 
 export interface Surroundings {
   time: Time;

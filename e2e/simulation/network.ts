@@ -4,7 +4,7 @@ import axios, { AxiosError, type AxiosInstance } from 'axios';
 import type { Call } from '../support/http';
 import type { Dice } from '../support/dice';
 import type { Answer, Servers } from './servers';
-import { letPhonesRun, type Time } from './time';
+import { letPhonesRun, type Time } from '../support/time';
 
 export const SERVER = 'http://localhost';
 

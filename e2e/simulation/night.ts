@@ -25,7 +25,7 @@ import { Device } from './device';
 import { Dice } from '../support/dice';
 import { Network, SERVER } from './network';
 import type { Backup, Servers } from './servers';
-import { letPhonesRun, Time } from './time';
+import { letPhonesRun, Time } from '../support/time';
 import { Witness } from './witness';
 
 const PASSWORD = 'only for the simulation';
