@@ -46,7 +46,7 @@ export const changeAlarm: ChangeRule = async (ledger, user, change) => {
 
   const input = parseOrRefuse(dispatchInput, { ...current, ...change.record });
   if (!current) {
-    await requireActiveUser(ledger, input.assignedTo);
+    if (!change.replay) await requireActiveUser(ledger, input.assignedTo);
     ledger.put('alarm', await dispatched(ledger, user, change.id, input));
     return;
   }
@@ -82,7 +82,8 @@ async function handOver(
   if (await ledger.get('alarm', id)) {
     throw new Refusal('conflict', 'Another alarm already has the id given for the new one.');
   }
-  await requireActiveUser(ledger, action.assignedTo);
+  await ledger.parent('user', action.assignedTo);
+  if (!action.replay) await requireActiveUser(ledger, action.assignedTo);
   const at = action.at < ledger.instant ? action.at : ledger.instant;
   const successor = successorAlarm(id, alarm, action.assignedTo, user, at);
   ledger.put('alarm', { ...successor, sentAt: ledger.instant });
