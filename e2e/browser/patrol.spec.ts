@@ -9,6 +9,7 @@ const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first();
+const confirmation = (page: Page) => page.getByRole('status', { name: 'Checked in' });
 const patrolCard = (page: Page) => button(page, /^Test Warehouse/);
 
 async function arrange(api: Api, site: Parameters<Api['addSite']>[0] = {}, onShift = true) {
@@ -198,12 +199,12 @@ test('a double tap makes one scan where circles overlap, and does not finish the
         (document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement).click();
       tap();
       tap();
-      while (!document.body.textContent!.includes('Checked in at')) {
+      while (!document.querySelector('[aria-label="Checked in"]')) {
         await new Promise(requestAnimationFrame);
       }
       tap();
     });
-    await expect(button(page, 'Checked in')).toBeHidden();
+    await expect(confirmation(page)).toBeHidden();
     await expect(shown(page, `${index + 1} of 2 checked in`)).toBeVisible();
   }
   await expect(button(page, 'Finish patrol')).toBeEnabled();
@@ -300,6 +301,7 @@ test('a recorded walk with poor fixes checks in along its route and never 80 m o
   await patrolCard(page).click();
   await expect(button(page, 'Check in')).toBeVisible();
 
+  let scanned = 0;
   for (const fix of track) {
     await moveTo(page, place(fix));
     if (isAccurate(fix.accuracyM)) {
@@ -307,8 +309,9 @@ test('a recorded walk with poor fixes checks in along its route and never 80 m o
     }
     while (await button(page, 'Check in').isEnabled()) {
       await button(page, 'Check in').click();
-      await expect(button(page, 'Checked in')).toBeVisible();
-      await expect(button(page, 'Check in')).toBeVisible();
+      scanned += 1;
+      await expect(shown(page, `${scanned} of 5 checked in`)).toBeVisible();
+      await expect(page.locator('[aria-label="Check in"][aria-busy="false"]')).toBeVisible();
     }
   }
   await expect.poll(() => api.all('scan')).toHaveLength(4);

@@ -39,7 +39,9 @@ export function PatrolBoardScreen({ navigation }: ScreenProps<'PatrolBoard'>): R
     patrols?.filter(({ standing }) => wanted === 'all' || standing.phase === wanted);
   const options = (['all', ...FILTERS] as const).map((value) => ({
     value,
-    label: `${value === 'all' ? 'All' : PHASE_LOOKS[value].name} ${inPhase(value)?.length ?? 0}`,
+    label: [value === 'all' ? 'All' : PHASE_LOOKS[value].name, inPhase(value)?.length]
+      .join(' ')
+      .trim(),
   }));
   const officerOf = ({ patrol }: StandingPatrol): string =>
     users[patrol.officerId]?.displayName ?? '';

@@ -55,6 +55,9 @@ function Run({ data }: { data: PatrolData }): ReactElement {
     list.current?.scrollToOffset({ offset: 0 });
   });
 
+  const accessNotes = property?.accessNotes ? (
+    <Notice icon="vpn-key" title="Access notes" message={property.accessNotes} />
+  ) : null;
   const header = (
     <Stack>
       <RunNotices {...data} />
@@ -63,6 +66,8 @@ function Run({ data }: { data: PatrolData }): ReactElement {
         stops={stops}
         offerFinish={Boolean(picked) || stops.some((s) => s.state !== 'scanned' && !s.skipped)}
       />
+      {/* Until the first check-in, getting in is the next thing to do. */}
+      {!last && accessNotes}
       <RunMap stops={stops} onPress={pressStop} />
       {last && (
         <ListRow
@@ -73,9 +78,7 @@ function Run({ data }: { data: PatrolData }): ReactElement {
         />
       )}
       <TargetCard patrol={patrol} stops={stops} />
-      {property?.accessNotes ? (
-        <Notice icon="vpn-key" title="Access notes" message={property.accessNotes} />
-      ) : null}
+      {last && accessNotes}
       <Card filled>
         <GpsRow />
         <UploadRow />

@@ -1,10 +1,13 @@
 import { distanceM, outOfRangeMessage, type Assignment } from '@patrol/core';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Button, Text } from '@/components/ui';
+import { AccessibilityInfo } from 'react-native';
+import { Button, Icon, Row, Text } from '@/components/ui';
+import { radius, size } from '@/constants/theme';
 import { useActiveShift } from '@/lib/hooks/useActiveShift';
 import { useGuidance, type Guidance } from '@/lib/hooks/useGuidance';
 import { useFinishPatrol, useScanStop } from '@/lib/hooks/usePatrolActions';
 import { useStartShift } from '@/lib/hooks/useStartShift';
+import { makeStyles } from '@/lib/hooks/useTheme';
 import { stopName, type Stop } from '@/lib/utils/patrolStops';
 import { DemoWalk } from './DemoWalk';
 
@@ -25,6 +28,24 @@ const Line = ({ children }: { children: string | null }): ReactElement => (
   </Text>
 );
 
+function Confirmation({ stop }: { stop: Stop }): ReactElement {
+  return (
+    <>
+      <Line>{stopName(stop)}</Line>
+      <Row
+        accessible
+        role="status"
+        aria-label="Checked in"
+        justify="center"
+        style={useStyles().done}
+      >
+        <Icon name="check-circle" size={28} />
+        <Text variant="header">Checked in</Text>
+      </Row>
+    </>
+  );
+}
+
 /** The one large button: Check in, then Finish patrol. */
 export function RunFooter({ patrol, stops }: { patrol: Assignment; stops: Stop[] }): ReactElement {
   const guidance = useGuidance();
@@ -36,6 +57,7 @@ export function RunFooter({ patrol, stops }: { patrol: Assignment; stops: Stop[]
   const [tap, setTap] = useState<{ stop: Stop; saved: boolean } | null>(null);
   useEffect(() => {
     if (!tap?.saved) return;
+    AccessibilityInfo.announceForAccessibility(`Checked in at ${tap.stop.label}`);
     const timer = setTimeout(() => setTap(null), REST_MS);
     return () => clearTimeout(timer);
   }, [tap]);
@@ -59,23 +81,7 @@ export function RunFooter({ patrol, stops }: { patrol: Assignment; stops: Stop[]
       </>
     );
   }
-  if (tap?.saved) {
-    return (
-      <>
-        <Text variant="label" align="center" numberOfLines={3} role="status" aria-live="polite">
-          Checked in at {stopName(tap.stop)}
-        </Text>
-        <Button
-          key="saved"
-          large
-          disabled
-          icon="check-circle"
-          label="Checked in"
-          onPress={checkIn}
-        />
-      </>
-    );
-  }
+  if (tap?.saved) return <Confirmation stop={tap.stop} />;
   if (!target && !tap && patrol.startedAt) {
     return <Button key="finish" large icon="flag" label="Finish patrol" onPress={finish} />;
   }
@@ -93,3 +99,7 @@ export function RunFooter({ patrol, stops }: { patrol: Assignment; stops: Stop[]
     </>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  done: { minHeight: size.largeTarget, borderRadius: radius.button, backgroundColor: colors.tint },
+}));

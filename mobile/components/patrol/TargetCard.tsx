@@ -1,6 +1,7 @@
 import { approach, compassPoint, describeDistance, type Assignment } from '@patrol/core';
 import type { ReactElement } from 'react';
-import { Badge, Button, Card, Icon, Notice, Row, Stack, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Icon, Notice, Row, Stack, Text } from '@/components/ui';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useGuidance } from '@/lib/hooks/useGuidance';
 import { useReportIncident } from '@/lib/hooks/usePatrolActions';
@@ -45,20 +46,22 @@ export function TargetCard({
   return (
     <Card testID="next-checkpoint">
       <Row gap="md">
-        <Badge label={target.position} tone="solid" />
         <Stack gap="none" grow>
           <Text variant="overline" tone="muted">
-            Next
+            Next · no. {target.position}
           </Text>
           <Text variant="heading">{target.label}</Text>
         </Stack>
         <Direction target={target} />
       </Row>
       {target.instruction ? <Text>{target.instruction}</Text> : null}
-      <Row wrap justify="between" gap="none">
-        {!target.skipped && <Button variant="plain" label="Can't check in here" onPress={cannot} />}
+      <Row style={styles.level}>
+        {!target.skipped && (
+          <Button grow variant="outlined" label="Can't check in here" onPress={cannot} />
+        )}
         <Button
-          variant="plain"
+          grow
+          variant="outlined"
           label="Report an incident"
           onPress={() => reportIncident(patrol.propertyId, target.id)}
         />
@@ -66,3 +69,5 @@ export function TargetCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ level: { alignItems: 'stretch' } });

@@ -12,7 +12,7 @@ const scanPin = ({ id, lat, lng, counted, scannedAt }: Scan, place: string): Map
   ...{ id, lat, lng },
   title: `${counted ? 'Check-in' : 'Uncounted check-in'} at ${place}, ${timeOfDay(scannedAt)}`,
   shape: 'scan',
-  tone: counted ? 'next' : 'alert',
+  tone: counted ? 'normal' : 'alert',
 });
 
 /** Where the officer stood at each check-in, and the track that their phone recorded between. */

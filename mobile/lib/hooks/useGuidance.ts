@@ -13,7 +13,7 @@ import type { DeviceFix } from '@/lib/services/ports';
 import { useIsSimulated } from '@/lib/stores/demoPlace';
 import type { Stop } from '@/lib/utils/patrolStops';
 import { useActiveShift } from './useActiveShift';
-import { useInForeground } from './useInForeground';
+import { useDeviceAccess } from './useDeviceAccess';
 import { useLivePosition } from './useLivePosition';
 import { useNow } from './useNow';
 import { useSession } from './useSession';
@@ -26,9 +26,11 @@ export interface Guidance extends Offer<Stop> {
   latest: DeviceFix | null;
   /** Why there is no `fix`. */
   problem: string | null;
-  /** The phone gives no positions at all. */
+  /** Walking into the open will not help: a setting is in the way, or the phone fails. */
   unavailable: boolean;
 }
+
+const NOT_PRECISE = 'Precise location is off. Turn it on in settings to check in.';
 
 /** On the edge of a circle the position drifts in and out; that is no news each time. */
 const NUDGE_AGAIN_MS = MINUTE;
@@ -44,15 +46,17 @@ function useNudgeInRange(stopId: string | undefined): void {
 
 export function useLiveGuidance(stops: Stop[], pickedId: string | null): Guidance {
   const { device } = useSession().clock;
+  const access = useDeviceAccess()?.location;
   // Each of these can mean that location has just been allowed.
-  const occasion = [useActiveShift().data?.id, useInForeground(), useIsSimulated()].join();
+  const occasion = [useActiveShift().data?.id, access?.permission, useIsSimulated()].join();
   const { fix: latest, error } = useLivePosition(occasion);
   const now = useNow(SECOND, () => device.now());
   const [kept, keep] = useState<DeviceFix | null>(null);
   const fix = usableFix(kept, latest, now);
   if (fix !== kept) keep(fix);
-  const problem = fix ? null : (error ?? FIX_FAULT_MESSAGES[fixFault(latest, now) ?? 'none']);
-  const unavailable = !fix && error !== null;
+  const blocker = error ?? (latest && access?.precise === false ? NOT_PRECISE : null);
+  const problem = fix ? null : (blocker ?? FIX_FAULT_MESSAGES[fixFault(latest, now) ?? 'none']);
+  const unavailable = !fix && blocker !== null;
 
   const guidance = useMemo(() => {
     const open = stops.filter(({ state }) => state !== 'scanned');
