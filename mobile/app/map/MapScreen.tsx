@@ -88,7 +88,7 @@ export function MapScreen(): ReactElement {
     properties,
     officers,
     now: duty.now,
-    fitKey: `${query} ${Boolean(duty.officers)}`,
+    fitKey: `${query} ${active.length > 0} ${Boolean(duty.officers)}`,
   };
   const list = (
     <List

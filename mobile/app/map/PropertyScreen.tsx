@@ -15,6 +15,7 @@ import {
   Row,
   Screen,
   Section,
+  Text,
 } from '@/components/ui';
 import { useLivePosition } from '@/lib/hooks/useLivePosition';
 import { useRecord, useRecords } from '@/lib/hooks/useRecords';
@@ -46,7 +47,7 @@ export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): 
   const { name, address, lat, lng, accessNotes, active } = property;
   const checkpoints = held?.filter((checkpoint) => checkpoint.active).sort(inRouteOrder);
   const pins: MapPin[] = [
-    { id, lat, lng, title: name, shape: 'property', tone: 'next' },
+    { id, lat, lng, title: name, shape: 'property', tone: 'done' },
     ...(checkpoints ?? []).map((stop, index): MapPin => ({
       ...stop,
       label: String(index + 1),
@@ -57,7 +58,7 @@ export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): 
   ];
   return (
     <Screen
-      title={name}
+      title="Property"
       scroll={false}
       action={
         supervises && (
@@ -111,8 +112,11 @@ export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): 
         }
         header={
           <>
+            <Text role="heading" variant="title">
+              {name}
+            </Text>
             {!active && <Notice tone="warning" message="This property has been retired." />}
-            <SiteMap pins={pins} position={fix} height={240} />
+            <SiteMap pins={pins} position={fix} height={240} fitKey={pins.length} />
             <Card gap="md">
               <Detail label="Address" value={address} />
               {client && <Detail label="Client" value={client.name} />}

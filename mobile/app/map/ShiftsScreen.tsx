@@ -49,7 +49,11 @@ export function ShiftsScreen({ navigation }: ScreenProps<'Shifts'>): ReactElemen
         renderItem={({ id, userId, startedAt, endedAt }) => (
           <ListRow
             title={supervises ? (users[userId]?.displayName ?? 'Officer') : dayOf(startedAt, now)}
-            detail={endedAt ? describeWindow(startedAt, endedAt, now) : dayAndTime(startedAt, now)}
+            detail={
+              endedAt
+                ? describeWindow(startedAt, endedAt, now)
+                : `Started ${dayAndTime(startedAt, now)}`
+            }
             trailing={
               endedAt ? (
                 <Pill tone="muted" label={describeSpan(spanMs(startedAt, endedAt))} />

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Button, Card, Row, Section, StatusRow, Text } from '@/components/ui';
-import { useCameraAccess } from '@/lib/hooks/useCameraAccess';
 import { useDeviceAccess } from '@/lib/hooks/useDeviceAccess';
 import { tracksWhileLocked } from '@/lib/services/device/location';
 import {
@@ -29,7 +28,6 @@ function describeLocation(access: LocationAccess): string {
 
 export function Permissions(): ReactElement {
   const access = useDeviceAccess();
-  const camera = useCameraAccess();
   return (
     <Section title="Permissions">
       {access && (
@@ -50,9 +48,12 @@ export function Permissions(): ReactElement {
             value={WORDS[access.notifications]}
             tone={access.notifications === 'denied' ? 'danger' : 'text'}
           />
-          {camera.denied && (
-            <StatusRow icon="photo-camera" label="Camera" value={WORDS.denied} tone="danger" />
-          )}
+          <StatusRow
+            icon="photo-camera"
+            label="Camera"
+            value={WORDS[access.camera]}
+            tone={access.camera === 'denied' ? 'danger' : 'text'}
+          />
         </Card>
       )}
       {canOpenSettings ? (

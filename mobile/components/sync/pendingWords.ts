@@ -22,6 +22,6 @@ export function describeRefused({ setAside, refusedPoints }: Pending): string | 
   return parts.length ? `${parts.join(' and ')} refused` : null;
 }
 
-/** Where and when it was recorded. */
+/** When and where it was recorded. */
 export const describeOrigin = ({ place, entry }: UnsentItem, now: number): string =>
-  [place, dayAndTime(entry.madeAt, now)].filter(Boolean).join(' · ');
+  [dayAndTime(entry.madeAt, now), place].filter(Boolean).join(' · ');

@@ -1,17 +1,15 @@
-import {
-  describeDistance,
-  describeSpan,
-  distanceM,
-  FAR_FROM_PROPERTY_M,
-  type Property,
-} from '@patrol/core';
+import { describeDistance, describeSpan, distanceM, type Property } from '@patrol/core';
 import type { ReactElement } from 'react';
-import { ListRow, Pill, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { ListRow, Pill, Stack, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import type { OfficerOnDuty } from '@/lib/hooks/useOfficersOnDuty';
 import { ageOf } from '@/lib/utils/dates';
 import { FixPills } from './FixPills';
 import { describeAccuracy } from './fixWords';
+
+const LANDMARK_WITHIN_M = 3000;
 
 interface OfficerRowProps {
   officer: OfficerOnDuty;
@@ -28,7 +26,7 @@ function describePlace(
   const [nearest] = properties
     .map((property) => ({ name: property.name, metres: distanceM({ lat, lng }, property) }))
     .sort((a, b) => a.metres - b.metres);
-  if (!nearest || nearest.metres > 10 * FAR_FROM_PROPERTY_M) return null;
+  if (!nearest || nearest.metres > LANDMARK_WITHIN_M) return null;
   return `${describeDistance(nearest.metres)} from ${nearest.name}`;
 }
 
@@ -51,14 +49,18 @@ export function OfficerRow({ officer, properties, now }: OfficerRowProps): React
       <Text variant="meta" tone="muted">
         {lastContactAt ? `Last contact ${ageOf(lastContactAt, now)}` : 'No contact yet'}
       </Text>
-      {silentMs !== null && (
-        <Pill
-          tone="danger"
-          icon="location-disabled"
-          label={`No position for ${describeSpan(silentMs)}`}
-        />
-      )}
-      {recordedAt ? <FixPills {...officer} /> : null}
+      <Stack gap="xs" style={styles.pills}>
+        {silentMs !== null && (
+          <Pill
+            tone="danger"
+            icon="location-disabled"
+            label={`No position for ${describeSpan(silentMs)}`}
+          />
+        )}
+        {recordedAt ? <FixPills {...officer} /> : null}
+      </Stack>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ pills: { marginTop: space.xs } });

@@ -42,6 +42,7 @@ export function OverviewMap({
       title,
       lat,
       lng,
+      label: initialsOf(title),
       shape: 'property',
       tone: 'normal',
     })),

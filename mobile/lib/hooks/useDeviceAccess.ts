@@ -1,5 +1,6 @@
 import { SECOND } from '@patrol/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { readCameraAccess } from '@/lib/services/device/camera';
 import { readLocationAccess, requestLocationAccess } from '@/lib/services/device/location';
 import {
   readNotificationAccess,
@@ -16,6 +17,7 @@ const RECHECK_MS = 5 * SECOND;
 export interface DeviceAccess {
   location: LocationAccess;
   notifications: Access;
+  camera: Access;
 }
 
 /** What the system allows, read again on each return to the app. */
@@ -26,6 +28,8 @@ export function useDeviceAccess(): DeviceAccess | undefined {
     queryFn: async () => ({
       location: await readLocationAccess(),
       notifications: await readNotificationAccess(),
+      // Some browsers cannot say before they have asked.
+      camera: await readCameraAccess().catch((): Access => 'undetermined'),
     }),
     enabled: conditions.every(Boolean),
     refetchInterval: RECHECK_MS,
