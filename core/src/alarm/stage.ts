@@ -19,6 +19,6 @@ export function alarmStage(alarm: Alarm): { stage: AlarmStage; since: Instant } 
   }
   if (status !== 'dispatched') return { stage: status, since: statusTimes[status] ?? createdAt };
   if (!sentAt) return { stage: 'not_sent', since: createdAt };
-  const receipt = findEvent(alarm, 'received');
+  const receipt = findEvent(alarm, 'received') ?? findEvent(alarm, 'declined');
   return receipt ? { stage: 'received', since: receipt.at } : { stage: 'sent', since: sentAt };
 }

@@ -63,7 +63,7 @@ function AlarmDetail({ view }: { view: AlarmView }): ReactElement {
         since={alarm.firstDispatchedAt}
         until={live ? null : alarm.statusTimes.cleared}
         now={clock.now}
-        detail={`${alarm.reassignedFrom ? 'First dispatched' : 'Dispatched'} ${dayAndTime(alarm.firstDispatchedAt, now)}`}
+        detail={`${alarm.reassignedFrom ? 'First dispatched' : 'Dispatched'}: ${dayAndTime(alarm.firstDispatchedAt, now)}`}
       />
       {!live && alarm.outcome && !alarm.reassignedTo && (
         <Detail inline label="Outcome" value={ALARM_OUTCOME_LABELS[alarm.outcome]} />

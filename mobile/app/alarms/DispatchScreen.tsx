@@ -33,6 +33,8 @@ export function DispatchScreen({ route, navigation }: ScreenProps<'Dispatch'>): 
   const responders = useResponders(useDirectory('property')[propertyId] ?? null);
   const existing = useAlarmNews().data?.live.find(({ alarm }) => alarm.propertyId === propertyId);
   const warnings = [
+    // The field that is missing may have scrolled out of sight.
+    Object.values(formState.errors)[0]?.message ?? null,
     existing ? `This property already has an open alarm, with ${officerOf(existing)}.` : null,
     responderWarning(responders, assignedTo),
   ];

@@ -31,7 +31,7 @@ function ReassignForm({ view }: { view: AlarmView }): ReactElement {
   const responders = useResponders(property);
   const others = responders.ranked?.filter(({ user }) => user.id !== alarm.assignedTo);
   const [concern] = alarmConcerns(alarm, clock.now());
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(SCHEMA),
     defaultValues: { reason: concern ? ALARM_CONCERN_LABELS[concern.kind] : '' },
   });
@@ -46,12 +46,18 @@ function ReassignForm({ view }: { view: AlarmView }): ReactElement {
       subtitle={placeOf(view)}
       footer={
         <>
-          <Warnings texts={[responderWarning(responders, assignedTo)]} />
+          <Warnings
+            texts={[
+              formState.errors.assignedTo?.message ?? responderWarning(responders, assignedTo),
+            ]}
+          />
           <Button large icon="swap-horiz" label="Reassign the alarm" onPress={send} />
         </>
       }
     >
-      <Text tone="muted">{officerOf(view)} is stood down. The response clock keeps running.</Text>
+      <Text tone="muted">
+        {officerOf(view)} will be stood down. The response clock keeps running.
+      </Text>
       <Bound control={control} name="assignedTo">
         {(field) => <ResponderList {...field} {...responders} ranked={others} />}
       </Bound>

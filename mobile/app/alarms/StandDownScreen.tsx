@@ -48,7 +48,7 @@ export function StandDownScreen({ route, navigation }: ScreenProps<'StandDown'>)
           }
         >
           <Text tone="muted">
-            {officerOf(view)} is told not to attend, and the alarm is closed.
+            {officerOf(view)} will be told not to attend, and the alarm is closed.
           </Text>
           <Bound control={control} name="outcome">
             {(field) => <OutcomeField {...field} />}

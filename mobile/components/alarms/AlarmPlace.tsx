@@ -46,7 +46,7 @@ function OfficerStatus({ view, now }: { view: AlarmView; now: number }): ReactEl
           variant="meta"
           tone={responder.onShift && !responder.outOfContact ? 'muted' : 'danger'}
         >
-          {[describeContact(responder, now), describeWhereabouts(responder, now)]
+          {[describeContact(responder, now), describeWhereabouts(responder, now).join(', ')]
             .filter(Boolean)
             .join(' · ')}
         </Text>
@@ -63,7 +63,7 @@ export function AlarmPlace({ view, now }: { view: AlarmView; now: number }): Rea
   return (
     <Card gap="md">
       <Detail label="Property">
-        <Text variant="title">{placeOf(view)}</Text>
+        <Text variant="header">{placeOf(view)}</Text>
         {property && <Text selectable>{property.address}</Text>}
       </Detail>
       {!own && open && <OfficerStatus view={view} now={now} />}

@@ -12,7 +12,7 @@ export function AlarmTimeline({ alarm }: { alarm: Alarm }): ReactElement {
       label,
       state: 'done',
       time,
-      detail: [elapsed ? `${byName} · after ${elapsed}` : byName, place, note, ...cautions]
+      detail: [elapsed ? `After ${elapsed} · ${byName}` : byName, place, note, ...cautions]
         .filter(Boolean)
         .join('\n'),
     }),

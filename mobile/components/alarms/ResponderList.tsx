@@ -14,13 +14,14 @@ export function describeContact(responder: Responder, now: number): string {
   const { onShift, outOfContact, lastContactAt } = responder;
   if (!onShift) return 'Off shift';
   if (!lastContactAt) return outOfContact ? 'On shift · no contact' : 'On shift';
-  return `On shift · last contact ${ageOf(lastContactAt, now)}`;
+  return `On shift · contact ${ageOf(lastContactAt, now)}`;
 }
 
-export function describeWhereabouts({ distanceM, fixAt }: Responder, now: number): string | null {
-  if (distanceM === null || !fixAt) return null;
-  const age = spanMs(fixAt, now) > TRAIL_GAP_MS ? `, ${ageOf(fixAt, now)}` : '';
-  return describeDistance(distanceM) + age;
+/** The distance, then the age of its fix if that is old. */
+export function describeWhereabouts({ distanceM, fixAt }: Responder, now: number): string[] {
+  if (distanceM === null || !fixAt) return [];
+  const age = spanMs(fixAt, now) > TRAIL_GAP_MS ? [ageOf(fixAt, now)] : [];
+  return [describeDistance(distanceM), ...age];
 }
 
 /** Why sending this officer may not work. */
@@ -69,12 +70,24 @@ export function ResponderList({
       <View role="radiogroup" aria-label="Officer">
         {shown.map((responder) => {
           const { user, outOfContact } = responder;
-          const [job, whereabouts] = [describeJob(responder), describeWhereabouts(responder, now)];
+          const job = describeJob(responder);
+          const [distance, age] = describeWhereabouts(responder, now);
           return (
             <ListRow
               key={user.id}
               title={user.id === me.id ? `${user.displayName} (you)` : user.displayName}
-              trailing={whereabouts ? <Text variant="label">{whereabouts}</Text> : null}
+              trailing={
+                <>
+                  <Text variant="label" align="right">
+                    {distance}
+                  </Text>
+                  {age ? (
+                    <Text variant="caption" tone="muted" align="right">
+                      {age}
+                    </Text>
+                  ) : null}
+                </>
+              }
               choice={{ role: 'radio', checked: user.id === value }}
               onPress={() => onChange(user.id)}
             >

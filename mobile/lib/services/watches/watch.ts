@@ -36,9 +36,14 @@ export function runWatches(
 ): RunningWatches {
   let stopped = false;
   // A check that is under way at sign-out must not ring for the next user.
+  const post = async ({ id }: Notice, send: () => Promise<void>): Promise<void> => {
+    if (stopped) return;
+    await send();
+    if (stopped) await notifier.cancel(id);
+  };
   const guarded: Notifier = {
-    show: async (notice) => (stopped ? undefined : notifier.show(notice)),
-    schedule: async (notice) => (stopped ? undefined : notifier.schedule(notice)),
+    show: (notice) => post(notice, () => notifier.show(notice)),
+    schedule: (notice) => post(notice, () => notifier.schedule(notice)),
     cancel: (id) => notifier.cancel(id),
   };
   const watches = makers.map((make) => {
