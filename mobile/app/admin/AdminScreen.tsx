@@ -20,7 +20,11 @@ const MENU = {
 } as const satisfies Record<string, { to: string; title: string; icon: IconName }[]>;
 
 export function AdminScreen({ navigation }: ScreenProps<'Admin'>): ReactElement {
-  const isNew = useRecords('client', { limit: 1 }).data?.length === 0;
+  const { data: clients, isPending } = useRecords('client', { limit: 1 });
+  // Shown sooner, the menu would jump from under a finger when the first step appears above it.
+  if (isPending) return <Screen title="Admin" />;
+
+  const isNew = clients?.length === 0;
   const addClient = (): void => navigation.navigate('ClientEditor');
   return (
     <Screen

@@ -90,13 +90,12 @@ function PatrolChange({ patrol }: { patrol: Held<'assignment'> }): ReactElement 
     subtitle: useRecord('property', propertyId).data?.name,
   };
   const initial = { propertyId, officerId, dueFrom, dueTo, withdrawn, ...NO_REPEAT };
-  const { form, changesIn, leave } = useEditorForm(assignmentForm, initial);
+  const { form, saveChanges, leave } = useEditorForm(assignmentForm, initial);
   const [window] = windowsOf(form.watch());
 
-  const save = form.handleSubmit(async (values) => {
-    await edit('assignment', id, changesIn(values));
-    leave();
-  });
+  const save = form.handleSubmit((values) =>
+    saveChanges(values, (changes) => edit('assignment', id, changes)),
+  );
 
   async function withdraw(): Promise<void> {
     const sure = await confirm({

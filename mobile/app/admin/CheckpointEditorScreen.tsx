@@ -29,13 +29,15 @@ function CheckpointForm({ property, checkpoint, initial }: CheckpointFormProps):
   const append = useAction(appendCheckpoint);
   const edit = useAction(editSetup<'checkpoint'>);
   const route = useCheckpointList(property.id).data?.route ?? [];
-  const { form, changesIn, leave } = useEditorForm(checkpointForm, initial);
+  const { form, saveChanges, leave } = useEditorForm(checkpointForm, initial);
   const radiusM = radiusField.safeParse(useWatch({ control: form.control, name: 'radiusM' })).data;
   const place = route.findIndex(({ id }) => id === checkpoint?.id) + 1 || route.length + 1;
 
   // No toast: it would cover the map on which the next checkpoint is placed.
   const save = form.handleSubmit(async (values) => {
-    await (checkpoint ? edit('checkpoint', checkpoint.id, changesIn(values)) : append(values));
+    if (checkpoint)
+      return saveChanges(values, (changes) => edit('checkpoint', checkpoint.id, changes));
+    await append(values);
     leave();
   });
 

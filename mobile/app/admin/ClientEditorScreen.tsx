@@ -18,16 +18,13 @@ function ClientForm({ client }: { client?: Held<'client'> }): ReactElement {
   const navigation = useAppNavigation();
   const create = useAction(createSetup<'client'>);
   const edit = useAction(editSetup<'client'>, 'Client saved');
-  const { form, changesIn, leave } = useEditorForm(
+  const { form, saveChanges, leave } = useEditorForm(
     clientInput,
     client ?? { name: '', contactNote: '' },
   );
 
   const save = form.handleSubmit(async (values) => {
-    if (client) {
-      await edit('client', client.id, changesIn(values));
-      return leave();
-    }
+    if (client) return saveChanges(values, (changes) => edit('client', client.id, changes));
     const addedId = await create('client', values);
     leave(() => navigation.popTo('Clients', { addedId }));
   });

@@ -48,7 +48,7 @@ function PropertyForm({
   const clients = (useClientList().data ?? [])
     .filter(({ id, active }) => active || id === clientId)
     .map(({ id, name }) => ({ value: id, label: name }));
-  const { form, changesIn, leave } = useEditorForm(
+  const { form, saveChanges, leave } = useEditorForm(
     propertyInput,
     property ?? {
       ...{ clientId, name: '', address: '', accessNotes: '', regularOfficerIds: [] },
@@ -57,10 +57,7 @@ function PropertyForm({
   );
 
   const save = form.handleSubmit(async (values) => {
-    if (property) {
-      await edit('property', property.id, changesIn(values));
-      return leave();
-    }
+    if (property) return saveChanges(values, (changes) => edit('property', property.id, changes));
     const id = await create('property', values);
     leave(() => navigation.replace('Checkpoints', { id }));
   });

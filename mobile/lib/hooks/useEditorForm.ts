@@ -5,15 +5,20 @@ import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } fro
 import type { z } from 'zod';
 import { confirm } from '@/lib/stores/dialog';
 
+type SaveChanges<Output> = (changes: Partial<Output>) => Promise<void>;
+
 export interface EditorForm<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
-  /** Of valid values, those that the user changed since the form opened. */
-  changesIn: (values: Output) => Partial<Output>;
+  /** Saves those of the values that the user changed since the form opened, and goes back. */
+  saveChanges: (values: Output, save: SaveChanges<Output>) => Promise<void>;
   /** Navigates away from saved work without the question. */
   leave: (navigate?: () => void) => void;
 }
 
-/** A form that fills a screen, and asks before unsaved typing is left behind. */
+/**
+ * A form that fills a screen, and asks before unsaved typing is left behind. `initial` may go on
+ * following the record: the fields keep what they opened with.
+ */
 export function useEditorForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   initial: DefaultValues<NoInfer<Input>>,
@@ -38,17 +43,25 @@ export function useEditorForm<Input extends FieldValues, Output extends FieldVal
     if (mayLeave) navigation.dispatch(data.action);
   });
 
-  return {
-    form,
-    changesIn: (values) =>
-      Object.fromEntries(
-        Object.entries(values).filter(
-          ([key, value]) => JSON.stringify(value) !== JSON.stringify(opened[key]),
-        ),
-      ) as Partial<Output>,
-    leave: (navigate = navigation.goBack) => {
-      saved.current = true;
-      navigate();
-    },
-  };
+  function leave(navigate: () => void = navigation.goBack): void {
+    saved.current = true;
+    navigate();
+  }
+
+  async function saveChanges(values: Output, save: SaveChanges<Output>): Promise<void> {
+    const differs = (key: string, value: unknown): boolean =>
+      JSON.stringify(value) !== JSON.stringify(opened[key]);
+    const changes = Object.entries(values).filter(([key, value]) => differs(key, value));
+    const overtaken = changes.some(([key]) => differs(key, (initial as FieldValues)[key]));
+    const question = {
+      title: 'Replace the newer change?',
+      message: 'Someone else changed the same field while you were editing.',
+      confirmLabel: 'Replace',
+    };
+    if (overtaken && !(await confirm(question))) return;
+    await save(Object.fromEntries(changes) as Partial<Output>);
+    leave();
+  }
+
+  return { form, saveChanges, leave };
 }

@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+import { answer, button, field, openAdmin, row, text } from '../support/admin';
+import { expect, signIn, tab, test } from '../support/fixtures';
+
+async function takePassword(page: Page) {
+  const password = await page.getByTestId('generated-password').innerText();
+  await answer(page, 'Done');
+  await expect(page.getByText(password)).toHaveCount(0);
+  return password;
+}
+
+test('a user is invited, disabled without losing unsent work, enabled and reset', async ({
+  api,
+  phoneOf,
+}) => {
+  const email = 'new.officer@example.com';
+  const desk = await phoneOf(api.user);
+  await openAdmin(desk, 'Users');
+  await button(desk, 'Invite user').click();
+  await field(desk, 'Name').fill('New Officer');
+  await field(desk, 'E-mail').fill(' New.Officer@Example.com ');
+  await button(desk, 'Invite').click();
+  const password = await takePassword(desk);
+  await expect(row(desk, 'New Officer')).toContainText(email);
+
+  const phone = await phoneOf({ email, password });
+  await expect(text(phone, 'No patrols assigned today.')).toBeVisible();
+  await phone.context().setOffline(true);
+  await button(phone, 'Start shift').click();
+  await expect(button(phone, 'End shift')).toBeVisible();
+
+  await row(desk, 'New Officer').click();
+  await button(desk, 'Disable account').click();
+  await answer(desk, 'Disable');
+  await expect(button(desk, 'Enable account')).toBeVisible();
+  await button(desk, 'Back').click();
+  await expect(row(desk, 'New Officer')).toContainText('Disabled');
+  await phone.context().setOffline(false);
+  await expect(text(phone, 'Account disabled, contact your supervisor')).toBeVisible();
+  expect(await api.all('shift')).toEqual([]);
+
+  await row(desk, 'New Officer').click();
+  await button(desk, 'Enable account').click();
+  await expect(button(desk, 'Disable account')).toBeVisible();
+  await signIn(phone, { email, password });
+  await expect.poll(() => api.all('shift')).toHaveLength(1);
+
+  await button(desk, 'Reset password').click();
+  await answer(desk, 'Reset');
+  const renewed = await takePassword(desk);
+  await signIn(phone, { email, password });
+  await expect(text(phone, 'Wrong e-mail or password')).toBeVisible();
+  await signIn(phone, { email, password: renewed });
+  await expect(tab(phone, 'Home')).toBeVisible();
+});
+
+test("the server's refusals and a missing connection are shown, with the form kept", async ({
+  api,
+  phoneOf,
+}) => {
+  const page = await phoneOf(api.user);
+  await openAdmin(page, 'Users', 'Test Supervisor');
+  await expect(button(page, 'Reset password')).toBeHidden();
+  await button(page, 'Disable account').click();
+  await answer(page, 'Disable');
+  await expect(text(page, 'This is the last active supervisor. Add another first.')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Invite user').click();
+  await field(page, 'Name').fill('Namesake');
+  await field(page, 'E-mail').fill(api.user.email);
+  await button(page, 'Invite').click();
+  await expect(text(page, 'An account with this e-mail address already exists.')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await field(page, 'E-mail').fill('namesake@example.com');
+  await button(page, 'Invite').click();
+  await expect(text(page, 'No connection to the server. Please try again.')).toBeVisible();
+  await expect(field(page, 'Name')).toHaveValue('Namesake');
+});

@@ -1,0 +1,38 @@
+import { inRouteOrder } from '@patrol/core';
+import { SUPERVISOR } from '../../../e2e/support/api';
+import { startServerProcess, type ServerProcess } from '../../../e2e/support/serverProcess';
+import { eventually, killApp, startApp } from '../support/app';
+import { load } from '../support/phone';
+
+let server: ServerProcess;
+beforeAll(async () => void (server = await startServerProcess()));
+afterAll(async () => {
+  killApp();
+  await server.stop();
+});
+
+const setup = () => load<typeof import('@/lib/services/work/setup')>('@/lib/services/work/setup');
+
+test('checkpoints that share a place number can still be reordered', async () => {
+  const checkpoints = ['A', 'B', 'C'].map((label) => ({ label, order: 1 }));
+  await server.api.addSite({ checkpoints });
+  const route = async () =>
+    (await server.api.all('checkpoint')).sort(inRouteOrder).map(({ id }) => id);
+  const [first, second, third] = await route();
+
+  await setup().moveCheckpoint(await startApp(server.url, SUPERVISOR), third!, -1);
+  await eventually(async () => expect(await route()).toEqual([first, third, second]));
+});
+
+test('if one patrol of a series is refused, none is assigned', async () => {
+  const { property } = await server.api.addSite();
+  const session = await startApp(server.url, SUPERVISOR);
+  const [dueFrom, dueTo] = ['2037-01-06T22:00:00.000Z', '2037-01-07T06:00:00.000Z'];
+  const plan = { propertyId: property.id, officerId: session.user.id, dueFrom, dueTo };
+
+  const series = setup().assignPatrols(session, [plan, { ...plan, dueTo: dueFrom }]);
+  await expect(series).rejects.toThrow('The window must end after it starts.');
+  await setup().assignPatrols(session, [plan]);
+  await session.sync.syncNow();
+  expect(await server.api.all('assignment')).toHaveLength(1);
+});
