@@ -1,5 +1,5 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { get, type FieldErrors } from 'react-hook-form';
+import { get, type FieldError, type FieldErrors } from 'react-hook-form';
 import { View } from 'react-native';
 
 interface FormPlaces {
@@ -11,7 +11,7 @@ interface FormPlaces {
 export const FormPlacesContext = createContext<FormPlaces>({ errors: {}, views: new Map() });
 
 export const messageAt = (errors: FieldErrors, path: string): string | undefined =>
-  get(errors, path)?.message;
+  (get(errors, path) as FieldError | undefined)?.message;
 
 interface FieldAtProps {
   path: string;

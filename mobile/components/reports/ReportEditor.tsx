@@ -1,4 +1,10 @@
-import { presentReport, reportTitle, serviceOf, type ServiceDetails } from '@patrol/core';
+import {
+  presentReport,
+  reportTitle,
+  serviceOf,
+  submissionIssues,
+  type ServiceDetails,
+} from '@patrol/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -41,7 +47,7 @@ const DELETE_QUESTION = {
 export function ReportEditor({ dossier }: { dossier: HeldDossier }): ReactElement {
   const { clock } = useSession();
   const navigation = useAppNavigation();
-  const { form, save, saveError, checkForSubmission } = useReportForm(dossier.report);
+  const { form, save, saving, saveError, checkForSubmission } = useReportForm(dossier.report);
   const { errors } = form.formState;
   const { scrollRef, contentRef, views, reveal } = useFirstIssue(errors);
   const submit = useAction(submitReport, 'Report submitted');
@@ -66,6 +72,10 @@ export function ReportEditor({ dossier }: { dossier: HeldDossier }): ReactElemen
     />
   );
 
+  function showWhatIsLeft(): void {
+    reveal(submissionIssues({ ...report, ...form.getValues() }).map(({ path }) => path));
+  }
+
   async function trySubmit(): Promise<void> {
     Keyboard.dismiss();
     if (!(await checkForSubmission())) {
@@ -89,7 +99,7 @@ export function ReportEditor({ dossier }: { dossier: HeldDossier }): ReactElemen
   return (
     <Screen
       title={reportTitle(report)}
-      subtitle={saveError ? 'Not saved' : 'Saved on this phone as you go'}
+      subtitle={saveError ? 'Not saved' : saving ? 'Saving…' : 'Saved on this phone'}
       scrollRef={scrollRef}
       action={
         report.status === 'draft' && (
@@ -107,7 +117,7 @@ export function ReportEditor({ dossier }: { dossier: HeldDossier }): ReactElemen
             />
           ) : null}
           {serviceForm ? (
-            <NextServiceStep {...serviceForm} submission={submission} />
+            <NextServiceStep {...serviceForm} submission={submission} onFinished={showWhatIsLeft} />
           ) : (
             <Button large {...submission} />
           )}

@@ -8,7 +8,8 @@ interface FirstIssue {
   /** For the view that holds all of the page's content. */
   contentRef: RefObject<View | null>;
   views: Map<string, View>;
-  reveal: () => void;
+  /** Without `paths`, the fields that show an issue. */
+  reveal: (paths?: string[]) => void;
 }
 
 /** Scrolls to the topmost field that has an issue, once the issues have been drawn. */
@@ -16,13 +17,14 @@ export function useFirstIssue(errors: FieldErrors): FirstIssue {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [views] = useState(() => new Map<string, View>());
-  const [wanted, setWanted] = useState(false);
+  const [wanted, setWanted] = useState<{ paths?: string[] } | null>(null);
 
   useEffect(() => {
     const content = contentRef.current;
-    const faulty = [...views].filter(([path]) => messageAt(errors, path));
-    if (!wanted || !content || !faulty.length) return;
-    setWanted(false);
+    if (!wanted || !content) return;
+    const { paths } = wanted;
+    const faulty = [...views].filter(([path]) => paths?.includes(path) ?? messageAt(errors, path));
+    if (faulty.length || paths) setWanted(null);
     let top = Infinity;
     for (const [, view] of faulty) {
       view.measureLayout(content, (_x, y) => {
@@ -32,5 +34,5 @@ export function useFirstIssue(errors: FieldErrors): FirstIssue {
     }
   }, [wanted, errors, views]);
 
-  return { scrollRef, contentRef, views, reveal: () => setWanted(true) };
+  return { scrollRef, contentRef, views, reveal: (paths) => setWanted({ paths }) };
 }

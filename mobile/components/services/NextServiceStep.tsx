@@ -23,13 +23,16 @@ export function NextServiceStep({
   service,
   save,
   submission,
-}: ServiceFormProps & { submission: Action }): ReactElement {
+  onFinished,
+}: ServiceFormProps & { submission: Action; onFinished: () => void }): ReactElement {
   const record = useAction(stampService);
   async function stamp(moment: ServiceMoment): Promise<void> {
     const pause = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
     await record(report.id, moment, positionNow);
     signal('success');
-    await Promise.all([save(), pause]);
+    await save();
+    if (moment === 'end') onFinished();
+    await pause;
   }
 
   const running = service.start !== null && service.end === null;

@@ -1,6 +1,6 @@
 import { SERVICE_RESULT_LABELS } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
-import { ChipsField, TextField, type TextFieldProps } from '@/components/forms';
+import { ChipsField, TextField } from '@/components/forms';
 import { FieldAt } from '@/components/reports/FieldAt';
 import { optionsOf } from '@/components/reports/looks';
 import { Button } from '@/components/ui';
@@ -13,7 +13,10 @@ const CONTACTS = [
   ['notified', 'Who was told'],
 ] as const;
 
-interface ServiceTextProps extends Pick<TextFieldProps, 'label' | 'optional' | 'multiline'> {
+interface ServiceTextProps {
+  label: string;
+  optional?: boolean;
+  multiline?: boolean;
   form: ServiceFormProps;
   name: 'resultReason' | (typeof CONTACTS)[number][0];
 }

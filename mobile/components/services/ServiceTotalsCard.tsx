@@ -1,5 +1,6 @@
 import { MINUTE, plural, serviceTotals, type Report, type ServiceCounts } from '@patrol/core';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card, Divider, Row, Stack, Text } from '@/components/ui';
 
 /** Hours are billed, so they never turn into days. */
@@ -18,8 +19,13 @@ function CountsRow({ label, counts }: { label: string; counts: ServiceCounts }):
   return (
     <Stack gap="none" testID="service-total">
       <Row align="start">
-        <Text variant="strong" grow>{`${delivered} × ${label}`}</Text>
-        <Text variant="strong">{hoursAndMinutes(durationMs)}</Text>
+        <Text variant="strong" grow>
+          {label}
+        </Text>
+        <Text variant="strong">{delivered}</Text>
+        <Text variant="strong" align="right" style={styles.hours}>
+          {hoursAndMinutes(durationMs)}
+        </Text>
       </Row>
       {remarks.length > 0 && (
         <Text variant="meta" tone="muted">
@@ -47,3 +53,5 @@ export function ServiceTotalsCard({ reports }: { reports: Report[] }): ReactElem
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ hours: { minWidth: 108 } });

@@ -14,16 +14,22 @@ export interface ReportForm {
   form: UseFormReturn<ReportContent>;
   /** Resolves once the form and the stored report agree. */
   save: () => Promise<void>;
+  /** True from a change until the phone has stored it. */
+  saving: boolean;
   saveError: string | null;
   /** Saves, and from now on shows all that is missing. True if nothing is. */
   checkForSubmission: () => Promise<boolean>;
 }
+
+/** Only the word waits this long, so that it does not flicker between keys. The write never waits. */
+const SAY_SAVED_AFTER_MS = 500;
 
 /** A form that is the stored report: each change is saved at once, and each outside change shows. */
 export function useReportForm(report: Report): ReportForm {
   const session = useSession();
   const submitting = useRef(false);
   const [saveError, setSaveError] = useState<string | null>(null);
+  const [saving, setSaving] = useState(false);
   const [initial] = useState(() => contentOf(report));
   const form = useForm<ReportContent>({
     defaultValues: initial,
@@ -50,24 +56,39 @@ export function useReportForm(report: Report): ReportForm {
       for (const name of Object.keys(next) as (keyof ReportContent)[]) {
         if (!sameData(next[name], shown[name])) form.setValue(name, next[name]);
       }
-      await form.trigger();
     });
   });
 
   useEffect(() => {
     // A failure is shown as `saveError`, and the next change tries again.
     const keepUp = (): void => void save().catch(() => undefined);
+    let changes = 0;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function saveChange(): void {
+      const change = ++changes;
+      clearTimeout(timer);
+      setSaving(true);
+      void form.trigger();
+      save().then(
+        () => {
+          if (change === changes) timer = setTimeout(() => setSaving(false), SAY_SAVED_AFTER_MS);
+        },
+        () => setSaving(false),
+      );
+    }
     const stops = [
-      form.watch(keepUp).unsubscribe,
+      form.watch(saveChange).unsubscribe,
       session.store.subscribe((topics) => topics.has('report') && keepUp()),
     ];
     keepUp();
+    void form.trigger();
     return () => stops.forEach((stop) => stop());
   }, [form, save, session]);
 
   return {
     form,
     save,
+    saving,
     saveError,
     async checkForSubmission() {
       submitting.current = true;

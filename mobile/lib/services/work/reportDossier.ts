@@ -63,7 +63,9 @@ export async function readDossier(tx: Tx, id: string, now: number): Promise<Held
     clientName: (await getRecord(tx, 'client', clientId))?.name ?? '',
     property: { id: property.id, name, address, lat, lng },
     assignment,
-    checkpoints: await findRecords(tx, 'checkpoint', { id: checkpointIds }),
+    checkpoints: checkpointIds.length
+      ? await findRecords(tx, 'checkpoint', { id: checkpointIds })
+      : [],
     scans,
     alarm,
     interruptions: await interruptionsOf(tx, report, assignment),

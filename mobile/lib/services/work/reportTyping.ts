@@ -2,7 +2,6 @@ import { isEditable, type Report } from '@patrol/core';
 import { reportContent } from '../../schemas/reportForm';
 import { mergeChanges, sameData, valueAt, withValueAt } from '../../utils/merge';
 import type { Account } from '../account';
-import type { Tx } from '../store/database';
 import { getRecord, type Held } from '../store/records';
 import { saveReport, unfitContent, type ReportContent } from './reports';
 
@@ -25,10 +24,8 @@ const takesEdits = (report: Held<'report'> | null): report is Held<'report'> =>
   report !== null && isEditable(report) && report.syncState !== 'conflict';
 
 /** The report's content, with whatever was typed that it could not take. */
-async function readContent(tx: Tx, report: Report): Promise<ReportContent> {
-  const unfit = await unfitContent(report.id).read(tx);
-  return unfit ? copyFields(unfit, contentOf(report), faultyPaths(unfit)) : contentOf(report);
-}
+const withUnfit = (report: Report, unfit: ReportContent | null): ReportContent =>
+  unfit ? copyFields(unfit, contentOf(report), faultyPaths(unfit)) : contentOf(report);
 
 /**
  * Saves what the author changed from `base` to `typed`, over the report as it stands now, and gives
@@ -40,22 +37,24 @@ export function saveTyping(
   base: ReportContent,
   typed: ReportContent,
 ): Promise<ReportContent> {
+  const unfitNote = unfitContent(id);
   if (sameData(base, typed)) {
     return account.store.read(async (tx) => {
       const report = await getRecord(tx, 'report', id);
-      return takesEdits(report) ? readContent(tx, report) : typed;
+      return takesEdits(report) ? withUnfit(report, await unfitNote.read(tx)) : typed;
     });
   }
   return account.store.write(async (tx) => {
     const report = await getRecord(tx, 'report', id);
     if (!takesEdits(report)) {
       // The last keystrokes before a conflict showed still count as the author's text.
-      await unfitContent(id).write(tx, typed);
+      await unfitNote.write(tx, typed);
       return typed;
     }
-    const content = mergeChanges(base, typed, await readContent(tx, report));
+    const unfit = await unfitNote.read(tx);
+    const content = mergeChanges(base, typed, withUnfit(report, unfit));
     const faulty = faultyPaths(content);
-    await unfitContent(id).write(tx, faulty.length ? content : null);
+    if (unfit || faulty.length) await unfitNote.write(tx, faulty.length ? content : null);
     await saveReport(tx, account, { ...report, ...copyFields(report, content, faulty) });
     return content;
   });
