@@ -13,7 +13,7 @@ export function useLooseEnds(): () => Promise<Leaving> {
   const { store, user, clock } = useSession();
   return () =>
     store.read(async (tx) => ({
-      ...(await readLooseEnds(tx, user.id, clock.now())),
+      ...(await readLooseEnds(tx, user, clock.now())),
       onShift: (await activeShift(tx, user.id)) !== null,
       pending: await readPending(tx),
     }));

@@ -8,7 +8,8 @@ import {
   type Report,
 } from '@patrol/core';
 import type { Tx } from './store/database';
-import { isSetAside, needsConfirming, unsentEntries, type Entry } from './store/outbox';
+import { isSetAside, needsConfirming, type Entry } from './store/outbox';
+import { unsentWork } from './store/pending';
 import { getRecord } from './store/records';
 import { canDiscard, canRetry } from './sync/setAside';
 
@@ -98,7 +99,7 @@ export async function readUnsentWork(tx: Tx, now: number): Promise<UnsentWork> {
     }
     return items;
   };
-  const entries = await unsentEntries(tx);
+  const entries = await unsentWork(tx);
   const waiting = entries.filter((entry) => !isSetAside(entry));
   return {
     refused: await describe(entries.filter(isSetAside)),

@@ -1,4 +1,5 @@
-import { MINUTE, offsetM } from '@patrol/core';
+import { randomUUID } from 'node:crypto';
+import { MINUTE, newService, offsetM, toInstant } from '@patrol/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ORIGIN } from '../../../e2e/support/api';
 import { eventually, session, startApp } from '../support/app';
@@ -122,4 +123,74 @@ test("Profile, the map and the officer's own trail work with no connection", asy
   fireEvent.press(await screen.findByText('On shift'));
   await screen.findByText('Poor accuracy');
   await screen.findByText('This trail may be incomplete');
+});
+
+test('End shift asks for the finish of a running service, and the badge counts its report', async () => {
+  const { property } = await server.api.addSite({ checkpoints: 0 });
+  await atHome();
+  phone.setNetwork('none');
+  await press('Start shift');
+  const account = await session();
+  const { createReport } = load<typeof import('@/lib/services/work/reports')>(
+    '@/lib/services/work/reports',
+  );
+  const services = load<typeof import('@/lib/services/work/services')>(
+    '@/lib/services/work/services',
+  );
+  const id = await createReport(account, {
+    type: 'service',
+    propertyId: property.id,
+    service: newService('escort'),
+  });
+  await services.stampService(account, id, 'start', async () => null);
+  await eventually(() => expect(screen.getByTestId('pending-reports')).toHaveTextContent('1'));
+  await screen.findAllByText(/Escort/);
+
+  await press('End shift');
+  await screen.findByText('End your shift?');
+  await press('End shift');
+  await screen.findByText('Escort is still running');
+  expect(await ownShift()).not.toBeNull();
+  await press('Finish now');
+  await screen.findByText('Off shift');
+  expect(await account.store.read((tx) => services.runningServices(tx, account.user.id))).toEqual(
+    [],
+  );
+});
+
+test('a supervisor opens an officer from the Map, and can discard an edit that lost a conflict', async () => {
+  const client = await server.api.addClient();
+  const officer = await server.api.as(await server.api.addUser('Mapped Officer'));
+  const shift = await officer.startShift();
+  const point = (seconds: number) => ({
+    ...{ id: randomUUID(), shiftId: shift.id, userId: shift.userId, accuracyM: 9 },
+    ...{ ...offsetM(ORIGIN, seconds, 0), recordedAt: toInstant(Date.now() - seconds * 1000) },
+  });
+  await officer.post('/sync', { points: [600, 570, 60, 30].map(point) });
+  const arrange = () => void (phone.state.build.hasGoogleMapsKey = true);
+  const desk = await startApp(server.url, server.api.user, { rendered: true, arrange });
+
+  fireEvent.press(screen.getByLabelText('Map'));
+  fireEvent.press(await screen.findByText('Mapped Officer'));
+  await screen.findByText('1 gap');
+  expect(screen.getAllByTestId('map-line')).toHaveLength(2);
+  await press('Back');
+
+  phone.setNetwork('none');
+  const { editSetup } = load<typeof import('@/lib/services/work/setup')>(
+    '@/lib/services/work/setup',
+  );
+  await editSetup(desk, 'client', client.id, { name: 'Mine' });
+  await server.api.patch(`/clients/${client.id}`, { name: 'Theirs' });
+  phone.setNetwork('wifi');
+  fireEvent.press(screen.getByLabelText('Home'));
+  fireEvent.press(await screen.findByText('1 record refused'));
+  await screen.findByText('Change to a client');
+  await press('Discard');
+  await screen.findByText('Discard this?');
+  await press('Discard');
+  await gone('Change to a client');
+  expect(await server.api.all('client')).toContainEqual(
+    expect.objectContaining({ name: 'Theirs' }),
+  );
 });

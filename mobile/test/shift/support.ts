@@ -18,6 +18,8 @@ export function serverInStep(): ServerProcess {
   Object.defineProperty(world, 'clockOffsetMs', { get: () => offsetMs, set: publish });
 
   beforeAll(async () => void Object.assign(server, await startServerProcess({ clockFile })));
+  // Compiling the app on a cold cache must not use up the first test's time.
+  beforeAll(() => void load('@/index'));
   afterAll(async () => {
     killApp();
     await server.stop();

@@ -21,8 +21,12 @@ function reportOf({ kind, id, op }: Entry): string | null {
   return kind === 'report' && op.type !== 'review' ? id : null;
 }
 
+/** The push token is the phone's own business: nobody recorded it, or would miss it. */
+export const unsentWork = async (tx: Tx): Promise<Entry[]> =>
+  (await unsentEntries(tx)).filter(({ kind }) => kind !== 'user');
+
 export async function readPending(tx: Tx): Promise<Pending> {
-  const entries = await unsentEntries(tx);
+  const entries = await unsentWork(tx);
   const [counts] = await tx.all<{ points: number; refused: number }>(
     `SELECT count(*) AS points, total(state = 'refused') AS refused
      FROM points WHERE account = ? AND state <> 'done'`,
