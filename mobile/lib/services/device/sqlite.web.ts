@@ -33,5 +33,9 @@ export const openConnection: () => Promise<SqlConnection> = once(async () => {
     );
   }
   await claimDatabase();
-  return openSqliteFile();
+  const file = await openSqliteFile();
+  // A browser's files have no shared memory, so the write-ahead log works only for a sole owner.
+  // Without it, each commit makes, flushes and deletes a journal.
+  await file.exec('PRAGMA locking_mode = EXCLUSIVE');
+  return file;
 });
