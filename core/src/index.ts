@@ -31,6 +31,7 @@ export * from './report/serviceRows';
 export * from './report/submission';
 export * from './report/title';
 export * from './service/details';
+export { STILL_TO_COME } from './service/issues';
 export * from './service/kinds';
 export * from './service/kindShape';
 export * from './service/rounds';

@@ -290,8 +290,8 @@ test('a submission that the server refuses says why, and can be sent again', asy
   await cards(page)
     .filter({ hasText: /Draft.*Refused/ })
     .click();
-  await expect(page.getByRole('alert')).toContainText(
-    /refused this report.*Describe what happened/,
+  await expect(page.getByRole('alert').filter({ hasText: 'refused this report' })).toContainText(
+    'Describe what happened.',
   );
 
   await page.unroute('**/sync');

@@ -69,6 +69,7 @@ export function ReportEditor({ dossier }: { dossier: HeldDossier }): ReactElemen
     <ReportSections
       dossier={dossier}
       sections={sections.filter(({ heading }) => headings.includes(heading))}
+      onEditScan={(id) => navigation.navigate('PatrolScan', { id })}
     />
   );
 

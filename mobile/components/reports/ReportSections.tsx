@@ -12,6 +12,7 @@ interface SectionsProps {
   dossier: ReportDossier;
   sections: ReportSection[];
   onOpenIncident?: (id: string) => void;
+  onEditScan?: (id: string) => void;
 }
 
 function CheckedItem({
@@ -63,6 +64,7 @@ function SectionBody({
   section,
   dossier,
   onOpenIncident,
+  onEditScan,
 }: Omit<SectionsProps, 'sections'> & { section: ReportSection }): ReactElement | null {
   switch (section.type) {
     case 'facts':
@@ -70,7 +72,7 @@ function SectionBody({
     case 'text':
       return <Text selectable>{section.text}</Text>;
     case 'checkpoints':
-      return <PatrolRecord dossier={dossier} />;
+      return <PatrolRecord dossier={dossier} onEditScan={onEditScan} />;
     case 'timeline':
       return dossier.alarm && <AlarmTimeline alarm={dossier.alarm} />;
     case 'checklist':

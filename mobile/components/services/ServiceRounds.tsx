@@ -11,6 +11,7 @@ import { removeRound } from '@/lib/services/work/services';
 import { confirm } from '@/lib/stores/dialog';
 import { fullDateTime } from '@/lib/utils/dates';
 import type { ServiceFormProps } from './serviceForm';
+import { TimeDialog } from './TimeDialog';
 
 /** A night's watch has dozens of rounds, which would push the rest of the form out of reach. */
 const LATEST = 3;
@@ -27,7 +28,9 @@ function ReminderWarning(): ReactElement | null {
   );
 }
 
-export function ServiceRounds({ report, service, property }: ServiceFormProps): ReactElement {
+export function ServiceRounds(form: ServiceFormProps): ReactElement {
+  const { report, service, property } = form;
+  const [typing, setTyping] = useState(false);
   const remove = useAction(removeRound);
   const [showAll, setShowAll] = useState(false);
   const rounds = roundsLog(service)?.rounds ?? [];
@@ -37,7 +40,7 @@ export function ServiceRounds({ report, service, property }: ServiceFormProps): 
   }));
 
   async function askToRemove(label: string, at: string): Promise<void> {
-    const message = 'Only for a round tapped by mistake. It cannot be added again.';
+    const message = 'Only for a round entered by mistake. Its time and position will be lost.';
     const question = { title: `Remove ${label}?`, message, confirmLabel: 'Remove', danger: true };
     if (await confirm(question)) await remove(report.id, at);
   }
@@ -70,6 +73,15 @@ export function ServiceRounds({ report, service, property }: ServiceFormProps): 
               ) : null}
             </Row>
           ))}
+          {service.start && (
+            <Button
+              variant="plain"
+              icon="edit-calendar"
+              label="Type the time of a round"
+              onPress={() => setTyping(true)}
+            />
+          )}
+          {typing && <TimeDialog {...form} moment="round" onClose={() => setTyping(false)} />}
         </Section>
       )}
     </FieldAt>

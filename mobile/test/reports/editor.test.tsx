@@ -105,3 +105,23 @@ test('a denied camera disables the photo button and says why', async () => {
   expect(await findButton('Add photo')).toBeDisabled();
   expect(await findButton('Open settings')).toBeEnabled();
 });
+
+test('in a conflict over a draft, the author can put their own text over the other', async () => {
+  const otherDevice = await startIncident();
+  const id = await eventually(async () => (await otherDevice.all('report'))[0]!.id);
+  await screen.findByText('Uploaded');
+  phone.setNetwork('none');
+  fireEvent.changeText(await narrative(), 'Written in the yard.');
+  await screen.findByText('Waiting to upload');
+  await otherDevice.save('report', { id, narrative: 'Written at the desk.' });
+  phone.setNetwork('wifi');
+
+  expect(await screen.findByTestId('On the server')).toHaveTextContent('Written at the desk.');
+  await press('Replace it with mine');
+  await press('Replace');
+  expect(await narrative()).toHaveDisplayValue('Written in the yard.');
+  await (await session()).sync.syncNow();
+  await eventually(async () =>
+    expect(await otherDevice.all('report')).toMatchObject([{ narrative: 'Written in the yard.' }]),
+  );
+});

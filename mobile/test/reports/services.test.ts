@@ -1,4 +1,4 @@
-import { MINUTE, newService, type Property } from '@patrol/core';
+import { MINUTE, newService, toInstant, type Property } from '@patrol/core';
 import type { Session } from '@/lib/services/phone';
 import { startServerProcess } from '../../../e2e/support/serverProcess';
 import { eventually, killApp, openApp, session, startApp } from '../support/app';
@@ -113,4 +113,15 @@ test('a problem has one incident, and none once that draft is deleted', async ()
   expect(await openLinkedIncident(account, id, 'windows')).toBe(incidentId);
   await deleteReport(account, incidentId);
   expect((await stored(id)).service!.checklist.windows).toEqual(problem);
+});
+
+test('a round written up later is marked as typed, and must lie within the watch', async () => {
+  const id = await begin('fire_watch');
+  const type = (moment: 'start' | 'round', minutesAgo: number) =>
+    work().typeServiceTime(account, id, moment, toInstant(Date.now() - minutesAgo * MINUTE));
+  await type('start', 60);
+  await expect(type('round', 90)).rejects.toThrow('between the start and the end');
+  await expect(type('round', -10)).rejects.toThrow('still to come');
+  await type('round', 45);
+  expect((await stored(id)).service!.rounds).toMatchObject([{ typed: true, lat: null }]);
 });

@@ -1,6 +1,5 @@
 import {
   findServiceKind,
-  instantField,
   isServiceRunning,
   MINUTE,
   Refusal,
@@ -8,6 +7,7 @@ import {
   serviceOf,
   serviceStampInput,
   spanMs,
+  STILL_TO_COME,
   submissionIssues,
   type Instant,
   type Report,
@@ -83,29 +83,37 @@ export async function stampService(
   }));
 }
 
+function typedStamp(time: Instant | null): ServiceStamp {
+  const stamp = serviceStampInput.safeParse({ at: time, typed: true }).data;
+  if (!stamp) throw new Refusal('invalid', 'Choose a date and a time.');
+  return stamp;
+}
+
+function refuseIssueAt(path: string, report: Report, service: ServiceDetails, now: number): void {
+  const issue = submissionIssues({ ...report, service }, now).find((found) => found.path === path);
+  if (issue) throw new Refusal('invalid', issue.message);
+}
+
 /** Refuses a time that cannot be true, and then leaves the one before it in place. */
 export const typeServiceTime = (
   account: Account,
   id: string,
-  edge: ServiceEdge,
+  moment: ServiceMoment,
   time: Instant | null,
 ): Promise<void> =>
   editService(account, id, (service, report) => {
-    const parsed = instantField.safeParse(time);
-    if (!parsed.success) throw new Refusal('invalid', 'Choose a date and a time.');
+    const stamp = typedStamp(time);
+    const now = account.clock.now();
+    if (moment === 'round') {
+      if (Date.parse(stamp.at) > now) throw new Refusal('invalid', STILL_TO_COME);
+      refuseIssueAt('service.rounds', report, { ...service, rounds: [stamp] }, now);
+      return { rounds: [...service.rounds.filter(({ at }) => at !== stamp.at), stamp] };
+    }
     // A typed time has no seconds, so a finish in the minute of the start is not before it.
-    const earliest = edge === 'end' ? service.start?.at : undefined;
-    const at =
-      earliest && earliest > parsed.data && spanMs(parsed.data, earliest) < MINUTE
-        ? earliest
-        : parsed.data;
-    const change = { [edge]: serviceStampInput.parse({ at, typed: true }) };
-    const issue = submissionIssues(
-      { ...report, service: { ...service, ...change } },
-      account.clock.now(),
-    ).find(({ path }) => path === `service.${edge}`);
-    if (issue) throw new Refusal('invalid', issue.message);
-    return change;
+    const started = moment === 'end' && service.start?.at;
+    if (started && started > stamp.at && spanMs(stamp.at, started) < MINUTE) stamp.at = started;
+    refuseIssueAt(`service.${moment}`, report, { ...service, [moment]: stamp }, now);
+    return { [moment]: stamp };
   });
 
 export const clearServiceTime = (account: Account, id: string, edge: ServiceEdge): Promise<void> =>
