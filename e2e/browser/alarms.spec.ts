@@ -43,7 +43,7 @@ async function fillDispatch(desk: Page, officer: RegExp) {
   await button(desk, 'Dispatch alarm').click();
   await button(desk, 'Property').click();
   await desk.getByLabel('Search', { exact: true }).fill('wareh');
-  await radio(desk, /Test Warehouse/).click();
+  await radio(desk, /^Test Warehouse/).click();
   await radio(desk, 'Intrusion').click();
   await radio(desk, officer).click();
 }
@@ -75,7 +75,7 @@ test('7. Alarm flow: a dispatch rings, Cleared needs an outcome, and all 5 times
     await expect(shown(page, text)).toBeVisible();
   }
   await button(page, 'Start shift and acknowledge').click();
-  await button(page, 'En route').dblclick({ delay: 100 });
+  await button(page, 'En route').dblclick();
   await expect(button(page, 'On scene')).toBeEnabled();
   await moveTo(page, offsetM(property, 500, 0));
   await button(page, 'On scene').click();
@@ -88,6 +88,9 @@ test('7. Alarm flow: a dispatch rings, Cleared needs an outcome, and all 5 times
   await expect(shown(page, 'Choose an outcome.')).toBeVisible();
   expect((await api.all('alarm'))[0]!.status).toBe('on_scene');
 
+  await button(page, 'Back').click();
+  await button(page, 'Cleared').click();
+  await expect(narrative).toHaveValue('Rear door shut, no sign of entry.');
   await page.reload();
   await expect(narrative).toHaveValue('Rear door shut, no sign of entry.');
   await radio(page, 'Police called').click();
@@ -210,6 +213,7 @@ test('a dispatch made offline shows as not sent, and withdrawn it rings nobody',
   await expect(tab(desk, 'Home')).toBeVisible();
 
   await desk.context().setOffline(false);
+  await expect(desk.getByRole('tab', { name: 'Alarms, 1 open' })).toBeVisible();
   await expect(shown(desk, /not sent/)).toBeHidden();
   const open = (await api.all('alarm')).filter(({ status }) => status !== 'cleared');
   expect(open.map(({ id }) => id)).toEqual([earlier.id]);

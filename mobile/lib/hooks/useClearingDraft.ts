@@ -1,10 +1,10 @@
 import type { ClearingDraft } from '@patrol/core';
+import { useId } from 'react';
 import { clearingNote } from '@/lib/services/work/alarms';
 import { useStoreQuery } from './useStoreQuery';
 
-/** Undefined until it has been read afresh, since a form takes its first values only once. */
+/** Undefined while loading. No caller gets a cached one, since a form takes its first values once. */
 export function useClearingDraft(id: string): ClearingDraft | null | undefined {
   const { topic, read } = clearingNote(id);
-  const { data, isFetchedAfterMount, isStale } = useStoreQuery(['clearing', id], [topic], read);
-  return isFetchedAfterMount || !isStale ? data : undefined;
+  return useStoreQuery(['clearing', id, useId()], [topic], read).data;
 }

@@ -184,7 +184,7 @@ test('the local gateway rings for a push that is ahead of its alarm, however oft
   const notifier = { show: jest.fn(), schedule: jest.fn(), cancel: jest.fn() };
   const watch = ringThrough(gateway)(signedIn, notifier);
   const push = { id: 'alarm/1', alarmId: '1', title: DISPATCH, body: '' };
-  for (const _time of [1, 2]) {
+  for (let time = 0; time < 2; time++) {
     await gateway.fire({ ...push, reason: 'dispatched', ring: 'untilAnswered' });
     await watch.check();
   }
