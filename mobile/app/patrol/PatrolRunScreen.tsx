@@ -14,7 +14,6 @@ import { Card, EmptyState, List, ListRow, Notice, Screen, Section, Stack } from 
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { GuidanceContext, useLiveGuidance } from '@/lib/hooks/useGuidance';
 import { usePatrol, type PatrolData } from '@/lib/hooks/usePatrol';
-import { useResumable } from '@/lib/hooks/useResumePatrol';
 import { useSession } from '@/lib/hooks/useSession';
 import { routeStops, stopName, type Stop } from '@/lib/utils/patrolStops';
 import type { ScreenProps } from '../navigation/routes';
@@ -45,7 +44,6 @@ function Run({ data }: { data: PatrolData }): ReactElement {
   const [pick, setPick] = useState<Stop | null>(null);
   const picked = stops.find(({ id, state }) => id === pick?.id && state === pick.state);
   const last = lastScanned(stops);
-  useResumable(patrol);
 
   const pressStop = useLatest((id: string): void => {
     const stop = stops.find((candidate) => candidate.id === id);

@@ -33,13 +33,19 @@ export function useStartPatrol(patrol: Assignment): () => Promise<void> {
   };
 }
 
-/** False if the officer thought better of it. */
+/**
+ * False if the officer thought better of it. It resolves on the commit, without waiting for the
+ * route to be read again, so that the confirmation is as quick with 200 checkpoints as with 3.
+ */
 export function useScanStop(patrol: Assignment): (stop: Stop, fix: DeviceFix) => Promise<boolean> {
   const mayStart = useMayStart();
-  const scan = useAction(checkIn);
+  const session = useSession();
   return async (stop, fix) => {
     if (!(await mayStart(patrol))) return false;
-    await scan(patrol.id, stop.id, fix);
+    await checkIn(session, patrol.id, stop.id, fix).catch((error: unknown) => {
+      signal('failure');
+      throw error;
+    });
     signal('success');
     return true;
   };

@@ -1,7 +1,6 @@
-import type { Assignment } from '@patrol/core';
 import { useEffect } from 'react';
 import type { Session } from '@/lib/services/phone';
-import { patrolToResume, rememberRun } from '@/lib/services/work/patrolAgenda';
+import { patrolToResume } from '@/lib/services/work/patrolAgenda';
 import { useAppNavigation } from './useAppNavigation';
 import { useSession } from './useSession';
 
@@ -20,12 +19,4 @@ export function useResumePatrol(): void {
       .then((id) => id && navigation.isFocused() && navigation.navigate('PatrolRun', { id }))
       .catch((error: unknown) => console.error(error));
   }, [session, navigation]);
-}
-
-/** Marks a run as the one to come back to. A patrol that is only being looked at is not. */
-export function useResumable({ id, startedAt }: Assignment): void {
-  const session = useSession();
-  useEffect(() => {
-    if (startedAt) rememberRun(session, id).catch((error: unknown) => console.error(error));
-  }, [session, id, startedAt]);
 }

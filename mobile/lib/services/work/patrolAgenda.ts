@@ -60,14 +60,11 @@ export async function readPatrolsOfDay(
   });
 }
 
-const openedRunNote = note<string>('openedRun');
+export const lastRunNote = note<string>('lastRun');
 
-export const rememberRun = ({ store }: Account, id: string): Promise<void> =>
-  store.write((tx) => openedRunNote.write(tx, id));
-
-/** The run last opened on this phone, if it is still being walked and no alarm comes first. */
+/** The run last worked on with this phone, if it is still being walked and no alarm comes first. */
 export async function patrolToResume(tx: Tx, { user, clock }: Account): Promise<string | null> {
-  const id = await openedRunNote.read(tx);
+  const id = await lastRunNote.read(tx);
   const patrol = id && (await getRecord(tx, 'assignment', id));
   if (!patrol || !isUnderWay(patrol, clock.now()) || !(await activeShift(tx, user.id))) return null;
   const status = ALARM_STATUSES.filter((step) => step !== 'cleared');

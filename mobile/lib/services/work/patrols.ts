@@ -25,6 +25,7 @@ import type { Tx } from '../store/database';
 import { dropEntries, unsentEntries } from '../store/outbox';
 import { findRecords, getRecord, requireRecord } from '../store/records';
 import { enqueue } from '../sync/enqueue';
+import { lastRunNote } from './patrolAgenda';
 import {
   keepShot,
   queuePhoto,
@@ -63,6 +64,7 @@ async function ownPatrol(tx: Tx, { user }: Account, id: string): Promise<Assignm
 async function runningPatrol(tx: Tx, account: Account, id: string): Promise<Assignment> {
   const patrol = await ownPatrol(tx, account, id);
   if (patrol.completedAt) throw new Refusal('invalid_transition', 'This patrol is finished.');
+  await lastRunNote.write(tx, id);
   if (patrol.startedAt) return patrol;
   // Its present officer may have started it, and the server would then refuse every scan.
   const edits = await unsentEntries(tx, [id]);
