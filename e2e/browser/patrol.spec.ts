@@ -125,6 +125,7 @@ test('5. Patrol completion: a Draft report, and the supervisor sees scans, note 
   await page.reload();
   await expect(note).toHaveValue('Lamp out, 門 <ok>');
   await button(page, 'Done').click();
+  await patrolCard(page).filter({ hasText: 'Resume' }).click();
 
   await checkInAt(page, first!);
   await checkInAt(page, third!);

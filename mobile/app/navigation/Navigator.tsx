@@ -15,6 +15,7 @@ import { adminScreens } from '../admin/routes';
 import { alarmScreens } from '../alarms/routes';
 import { mapScreens } from '../map/routes';
 import { patrolScreens } from '../patrol/routes';
+import { useResumePatrol } from '../patrol/useResumePatrol';
 import { profileScreens } from '../profile/routes';
 import { reportScreens } from '../reports/routes';
 import { SignInScreen } from '../signIn/SignInScreen';
@@ -60,6 +61,7 @@ export function Navigator({ session }: { session: Session | null }): ReactElemen
   const container = useNavigationContainerRef<Routes>();
   const [ready, setReady] = useState(false);
   useNoticeNavigation(ready && session ? container : null);
+  useResumePatrol(ready ? container : null, session);
 
   const { background, text, ink: primary, hairline: border, danger: notification } = colors;
   const palette = { background, card: background, text, primary, border, notification };

@@ -4,7 +4,6 @@ import { Button, EmptyState, ErrorState, Section } from '@/components/ui';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useOpenPatrol } from '@/lib/hooks/useOpenPatrol';
 import { usePatrolsOfDay, type StandingPatrol } from '@/lib/hooks/usePatrolsOfDay';
-import { useResumePatrol } from '@/lib/hooks/useResumePatrol';
 import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
 import { PatrolCard } from './PatrolCard';
 
@@ -16,7 +15,6 @@ export function TodaysPatrols(): ReactElement {
   const { patrols, now, error, refetch } = usePatrolsOfDay({ officerId: useSession().user.id });
   const open = useOpenPatrol();
   const [showAll, setShowAll] = useState(false);
-  useResumePatrol();
 
   const urgency = ({ patrol, standing }: StandingPatrol): number =>
     isUnderWay(patrol, now) ? 0 : standing.phase === 'due' ? 1 : 2;

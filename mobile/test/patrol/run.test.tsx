@@ -144,8 +144,10 @@ test('a tapped notification wins over reopening the run', async () => {
   phone.tapNotice('overdue');
   await showApp();
   await eventually(() => button('Resume patrol'));
+  await press('Back');
+  await see('Running, 0 of 2');
   expect(screen.queryByLabelText('Check in')).toBeNull();
-  await press('Resume patrol');
+  await press(/Resume/);
   await eventually(() => button('Check in'));
 });
 
