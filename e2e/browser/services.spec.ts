@@ -97,7 +97,7 @@ test('each kind of service goes offline, through a kill, to a PDF with every ans
     await newReport(page, kind.label);
     await button(page, 'Start now').click();
     for (const { label } of kind.checklist) await chip(page, label, 'OK').click();
-    const checks = kind.checklist.map(({ label }) => `${label} OK`);
+    const checks = kind.checklist.map(({ label }) => `OK ${label}`);
     printed.set(kind.key, [...checks, ...(await answerEverything(page, kind))]);
     await field(page, 'Narrative').fill(`About ${kind.key}.`);
     if (kind.roundIntervalKey) await button(page, 'Round done').click();
