@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { HOUR, isAccurate, MINUTE, offsetM, toInstant, type LatLng } from '@patrol/core';
 import type { Page } from '@playwright/test';
 import { ORIGIN, type Api } from '../support/api';
@@ -287,6 +288,29 @@ test("the board sorts a day's patrols by status, and keeps a former officer's wa
   await expect(patrolCard(desk)).toContainText('Missed');
 });
 
+test("a patrol's track is drawn beside its scans, with a silence left as a gap", async ({
+  api,
+  phoneOf,
+}) => {
+  const { officer, patrol } = await arrange(api, {}, false);
+  const theirs = await api.as(officer);
+  const { id: shiftId } = await theirs.startShift();
+  const minutesAgo = (minutes: number) => toInstant(Date.now() - minutes * MINUTE);
+  await theirs.save('assignment', { id: patrol.id, shiftId, startedAt: minutesAgo(30) });
+  const points = [29, 28.5, 10, 9.5].map((minutes, index) => ({
+    ...{ id: randomUUID(), shiftId, userId: officer.id, accuracyM: 5 },
+    ...offsetM(ORIGIN, index * 40, 0),
+    recordedAt: minutesAgo(minutes),
+  }));
+  await theirs.post('/sync', { points });
+
+  const desk = await phoneOf(api.user);
+  await button(desk, 'All patrols').click();
+  await patrolCard(desk).click();
+  await expect(shown(desk, 'with 1 gap left open')).toBeVisible();
+  await expect(desk.locator('.site-map-trail')).toHaveAttribute('d', /^M[^M]+M[^M]+$/);
+});
+
 test('a recorded walk with poor fixes checks in along its route and never 80 m off it', async ({
   api,
   phoneOf,
@@ -302,14 +326,16 @@ test('a recorded walk with poor fixes checks in along its route and never 80 m o
   await patrolCard(page).click();
   await expect(button(page, 'Check in')).toBeVisible();
 
+  // In one step, since the next fix can arrive between looking and tapping.
+  const tapIfEnabled = (element: HTMLElement) =>
+    element.ariaDisabled !== 'true' && (element.click(), true);
   let scanned = 0;
   for (const fix of track) {
     await moveTo(page, place(fix));
     if (isAccurate(fix.accuracyM)) {
       await expect(shown(page, `Good, ±${Math.round(fix.accuracyM!)} m`)).toBeAttached();
     }
-    while (await button(page, 'Check in').isEnabled()) {
-      await button(page, 'Check in').click();
+    while (await button(page, 'Check in').evaluate(tapIfEnabled)) {
       scanned += 1;
       await expect(shown(page, `${scanned} of 5 checked in`)).toBeVisible();
       await expect(page.locator('[aria-label="Check in"][aria-busy="false"]')).toBeVisible();
