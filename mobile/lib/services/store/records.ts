@@ -13,6 +13,8 @@ export interface RecordFilter {
   ownerId?: string;
   propertyId?: string | string[];
   parentId?: string | string[];
+  /** Has no index: give a parent too. */
+  checkpointId?: string;
   status?: string | string[];
   syncState?: SyncState | SyncState[];
   /** Of a report or an alarm. It has no index, so narrow by another key or a limit too. */
@@ -28,6 +30,7 @@ const COLUMNS = {
   ownerId: 'owner_id',
   propertyId: 'property_id',
   parentId: 'parent_id',
+  checkpointId: "json_extract(body, '$.checkpointId')",
   status: 'status',
   syncState: 'sync_state',
 } as const;

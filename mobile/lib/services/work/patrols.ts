@@ -98,7 +98,7 @@ export const checkIn = (
     if (fault) throw new Refusal('invalid', FIX_FAULT_MESSAGES[fault]);
     const { shiftId, at, clockOffsetMs } = await momentOnShift(tx, account);
     const patrol = await runningPatrol(tx, account, assignmentId);
-    const scans = await findRecords(tx, 'scan', { parentId: assignmentId });
+    const scans = await findRecords(tx, 'scan', { parentId: assignmentId, checkpointId });
     const earlier = countedScans(account.user.id, scans).get(checkpointId);
     if (earlier) return earlier;
 
