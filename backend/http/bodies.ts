@@ -8,6 +8,8 @@ export async function handleBodies(api: Api): Promise<void> {
   await api.register(compress, {
     encodings: ['gzip'],
     requestEncodings: ['gzip', 'identity'],
+    // A reply that fits in one packet arrives no sooner for being smaller.
+    threshold: 1400,
     zlibOptions: { level: 3 },
   });
 
