@@ -6,7 +6,7 @@ import {
   type RecordOf,
   type User,
 } from '@patrol/core';
-import { inChunks } from '../db/chunks';
+import { prepared } from '../db/prepared';
 import type { Db, GrantScope } from '../db/tables';
 import { patrolOf } from '../patrols/runs';
 
@@ -16,16 +16,28 @@ export interface Viewer {
   holds(scope: GrantScope, propertyId: string): boolean;
 }
 
+const heldAt = prepared((db, userId: string, propertyId: string) =>
+  db
+    .selectFrom('grants')
+    .select(['scope', 'property_id'])
+    .where('property_id', '=', propertyId)
+    .where('user_id', '=', userId)
+    .where('held', '=', 1),
+);
+
+const heldAnywhere = prepared((db, userId: string) =>
+  db
+    .selectFrom('grants')
+    .select(['scope', 'property_id'])
+    .where('user_id', '=', userId)
+    .where('held', '=', 1),
+);
+
 export async function viewerAt(db: Db, user: User, propertyIds: string[]): Promise<Viewer> {
-  const asked = user.role === 'supervisor' ? [] : [...new Set(propertyIds)];
-  const grants = await inChunks(asked, (chunk) =>
-    db
-      .selectFrom('grants')
-      .select(['scope', 'property_id'])
-      .where('property_id', 'in', chunk)
-      .where('user_id', '=', user.id)
-      .where('held', '=', 1),
-  );
+  const [first, second] = user.role === 'supervisor' ? [] : new Set(propertyIds);
+  const grants = !first
+    ? []
+    : await (second ? heldAnywhere(db, user.id) : heldAt(db, user.id, first));
   const held = new Set(grants.map((grant) => grant.scope + grant.property_id));
   return { user, holds: (scope, propertyId) => held.has(scope + propertyId) };
 }

@@ -51,6 +51,8 @@ function verdictFrom(entry: Entry, error: unknown): ChangeResult {
 export class Exchange {
   /** Up to when this phone is known to hold all that the server had for it, by the device's clock. */
   caughtUpAt = -Infinity;
+  /** What the last reply left in the database, which the next seldom changes. */
+  private saved: { epoch: string; offsetMs: number } | null = null;
 
   constructor(
     private readonly account: Account,
@@ -165,7 +167,7 @@ export class Exchange {
   }
 
   /** Stores a reply in one transaction. False if it came from a new epoch and was not used. */
-  private store(
+  private async store(
     reply: { epoch: string; now: string },
     sentAt: number,
     apply: (tx: Tx) => Promise<void>,
@@ -173,14 +175,16 @@ export class Exchange {
     const { clock, store } = this.account;
     this.refuseIfStopped();
     clock.observe(reply.now, sentAt);
-    return store.write(async (tx) => {
-      if (clock.offsetMs !== ((await clockOffsetNote.read(tx)) ?? 0)) {
-        await clockOffsetNote.write(tx, clock.offsetMs);
-      }
-      const current = await keepsEpoch(tx, this.account, reply.epoch);
-      if (current) await apply(tx);
-      return current;
+    const heard = { epoch: reply.epoch, offsetMs: clock.offsetMs };
+    const current = await store.write(async (tx) => {
+      if (heard.offsetMs !== this.saved?.offsetMs) await clockOffsetNote.write(tx, heard.offsetMs);
+      const kept =
+        heard.epoch === this.saved?.epoch || (await keepsEpoch(tx, this.account, heard.epoch));
+      if (kept) await apply(tx);
+      return kept;
     });
+    this.saved = heard;
+    return current;
   }
 
   /** A reply that outlives its sign-in could undo what the next sign-in has learnt. */
