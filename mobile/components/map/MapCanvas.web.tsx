@@ -117,7 +117,12 @@ function Layers({
     [map, colors, anchorLng, onPress],
   );
   useEffect(() => () => pinLayer.show([]), [pinLayer]);
-  useEffect(() => pinLayer.show(pins), [pinLayer, pins]);
+  useEffect(() => {
+    const show = (): void => pinLayer.show(pins);
+    show();
+    map.on('moveend', show);
+    return () => void map.off('moveend', show);
+  }, [map, pinLayer, pins]);
 
   useEffect(() => {
     if (!trails?.length) return;

@@ -1,9 +1,10 @@
 import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { Animated, PanResponder, Pressable, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { CROWD_ZOOM_STEPS, gatherProperties, isCrowd } from './crowds';
 import { MapControls } from './MapControls';
 import { PlanGrid, PlanLegend, PlanPin, PlanPosition, PlanRing, PlanTrail } from './PlanLayers';
-import { fitted, panned, unproject, zoomed, type PlanView, type Size } from './planView';
+import { fitted, panned, project, unproject, zoomed, type PlanView, type Size } from './planView';
 import type { CanvasProps, Frame } from './types';
 import { useLatest } from './useLatest';
 
@@ -13,7 +14,7 @@ const DRAG_SLOP = 6;
 
 /** A to-scale drawing of the site, for Android builds with no map key. */
 export function SitePlan({
-  pins,
+  pins: allPins,
   position,
   trails,
   frame,
@@ -28,7 +29,12 @@ export function SitePlan({
     () => (moved?.frame === frame ? { ...moved.view, ...size } : fitted(frame, size)),
     [moved, frame, size],
   );
-  const pressPin = useLatest(onPressPin);
+  const pins = gatherProperties(allPins, { ...size, project: (pin) => project(view, pin) });
+  const pressPin = useLatest((id: string): void => {
+    const center = isCrowd(id) && pins.find((pin) => pin.id === id);
+    if (center) setMoved({ frame, view: zoomed({ ...view, center }, CROWD_ZOOM_STEPS) });
+    else onPressPin?.(id);
+  });
 
   // A drag slides the drawing as one layer; it is projected again only on release.
   const [drag] = useState(() => new Animated.ValueXY());

@@ -1,6 +1,7 @@
 import type { LatLng } from '@patrol/core';
 import L from 'leaflet';
 import { size, type Palette } from '@/constants/theme';
+import { CROWD_ZOOM_STEPS, gatherProperties, isCrowd } from './crowds';
 import { lngNear } from './geometry';
 import { pinLook, pinName, pinSignature } from './pins';
 import type { MapPin } from './types';
@@ -50,8 +51,10 @@ function drawPin(map: L.Map, pin: MapPin, { colors, anchorLng, onPress }: PinCon
     keyboard: Boolean(onPress),
     zIndexOffset: look.layer * 1000,
   }).addTo(map);
-  marker.on('click', () => onPress?.(pin.id));
-  marker.on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && onPress?.(pin.id));
+  const press = (): unknown =>
+    isCrowd(pin.id) ? map.setView(at, map.getZoom() + CROWD_ZOOM_STEPS) : onPress?.(pin.id);
+  marker.on('click', press);
+  marker.on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && press());
   const element = marker.getElement();
   element?.setAttribute('role', onPress ? 'button' : 'img');
   element?.setAttribute('aria-label', pinName(pin));
@@ -72,7 +75,11 @@ function drawPin(map: L.Map, pin: MapPin, { colors, anchorLng, onPress }: PinCon
 export function createPinLayer(map: L.Map, context: PinContext): PinLayer {
   const drawn = new Map<string, DrawnPin>();
 
-  function show(pins: readonly MapPin[]): void {
+  function show(all: readonly MapPin[]): void {
+    const { x: width, y: height } = map.getSize();
+    const project = (pin: MapPin): L.Point =>
+      map.latLngToContainerPoint(toLeaflet(pin, context.anchorLng));
+    const pins = gatherProperties(all, { width, height, project });
     const wanted = new Map(pins.map((pin) => [pin.id, pinSignature(pin)]));
     for (const [id, { signature, marker, ring }] of drawn) {
       if (wanted.get(id) === signature) continue;
