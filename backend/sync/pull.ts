@@ -6,7 +6,8 @@ import { readFeed } from './feed';
 import { firstRows } from './firstPage';
 import { toEntries } from './page';
 
-const PAGE_RECORDS = 5000;
+/** A phone stores a page in one turn, for which a check-in may have to wait. */
+const PAGE_RECORDS = 1500;
 
 /** Small, so that Home is usable before the history arrives. */
 const FIRST_STRETCH_RECORDS = 500;
