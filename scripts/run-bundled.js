@@ -1,13 +1,16 @@
 // Runs a TypeScript entry that mixes app and server code. The app's package is CommonJS to Node and
 // core is not, so loading them file by file would give two copies of core.
 import { spawnSync } from 'node:child_process';
+import { dirname } from 'node:path';
 import { buildSync } from 'esbuild';
 
 const [entry, ...args] = process.argv.slice(2);
-const outfile = `node_modules/.cache/patrol/${entry}.mjs`;
+const outdir = `node_modules/.cache/patrol/${dirname(entry)}`;
 buildSync({
-  entryPoints: [entry],
-  outfile,
+  entryPoints: { main: entry },
+  outdir,
+  outExtension: { '.js': '.mjs' },
+  splitting: true,
   bundle: true,
   platform: 'node',
   format: 'esm',
@@ -16,4 +19,4 @@ buildSync({
   tsconfig: 'tsconfig.json',
 });
 process.exitCode =
-  spawnSync(process.execPath, [outfile, ...args], { stdio: 'inherit' }).status ?? 1;
+  spawnSync(process.execPath, [`${outdir}/main.mjs`, ...args], { stdio: 'inherit' }).status ?? 1;
