@@ -19,15 +19,6 @@ export interface Surroundings {
 
 const never = new Promise<never>(() => {});
 
-/** Preparing the same few statements again and again would take a fifth of a run. */
-function withStatementCache(db: Database.Database): Database.Database {
-  const statements = new Map<string, Database.Statement>();
-  const prepare = db.prepare.bind(db);
-  return Object.assign(db, {
-    prepare: (sql: string) => statements.get(sql) ?? statements.set(sql, prepare(sql)).get(sql),
-  });
-}
-
 /** One phone: storage that lasts, and an app that can be killed at any await. */
 export class Device {
   online = true;
@@ -39,7 +30,8 @@ export class Device {
   /** Everyone who has tried to sign in here. */
   readonly users = new Set<string>();
   readonly notices: (Notice & { userId: string | undefined })[] = [];
-  readonly db = withStatementCache(new Database(':memory:'));
+  readonly db = new Database(':memory:');
+  private readonly connection = sqliteConnection(this.db);
   private readonly vault = memoryVault();
   private readonly files = new Set<string>();
   private life: { alive: boolean; awaitsLeft: number } = { alive: false, awaitsLeft: 0 };
@@ -114,7 +106,7 @@ export class Device {
       this.online ? send() : Promise.reject(new AxiosError('Offline', 'ERR_NETWORK'));
 
     return {
-      connection: mortalPort(sqliteConnection(this.db)),
+      connection: mortalPort(this.connection),
       vault: mortalPort(this.vault),
       http: network.client((send) => mortal(() => ifOnline(send))),
       photos: mortalPort<PhonePorts['photos']>({

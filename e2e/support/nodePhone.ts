@@ -10,12 +10,16 @@ import { systemClock } from '@/lib/services/systemClock';
 import type { Credentials } from './api';
 import { multipart, type Call } from './http';
 
-/** expo-sqlite's part, played by the same SQLite. Like it, this prepares each statement anew. */
-export const sqliteConnection = (db: Database.Database): SqlConnection => ({
-  exec: async (sql) => void db.exec(sql),
-  run: async (sql, params) => void db.prepare(sql).run(params),
-  all: async <Row>(sql: string, params: unknown[]) => db.prepare(sql).all(params) as Row[],
-});
+/** The device adapter's part, played by the same SQLite. Like it, this keeps its statements. */
+export function sqliteConnection(db: Database.Database): SqlConnection {
+  const kept = new Map<string, Database.Statement>();
+  const prepared = (sql: string) => kept.get(sql) ?? kept.set(sql, db.prepare(sql)).get(sql)!;
+  return {
+    exec: async (sql) => void db.exec(sql),
+    run: async (sql, params) => void prepared(sql).run(params),
+    all: async <Row>(sql: string, params: unknown[]) => prepared(sql).all(params) as Row[],
+  };
+}
 
 export function memoryVault(): TokenVault {
   let token: string | null = null;

@@ -19,7 +19,7 @@ export const openDatabaseAsync = (name: string) =>
 
     function call<Result>(method: string, work: () => Result): Promise<Result> {
       return native(() => {
-        const rejected = `Call to function 'NativeDatabase.${method}' has been rejected.\n→ Caused by:`;
+        const rejected = `Call to function '${method}' has been rejected.\n→ Caused by:`;
         if (!database.open) throw new Error(`${rejected} java.lang.NullPointerException`);
         try {
           return work();
@@ -29,8 +29,7 @@ export const openDatabaseAsync = (name: string) =>
       });
     }
 
-    function rows(sql: string, params: unknown[]): unknown[] {
-      const statement = database.prepare(sql);
+    function rows(statement: BetterSqlite.Statement, params: unknown[]): unknown[] {
       // Copied into the test's realm, so that rows are plain objects to `expect`.
       if (statement.reader)
         return Array.from(statement.all(bind(params)), (row) => ({ ...(row as object) }));
@@ -39,11 +38,19 @@ export const openDatabaseAsync = (name: string) =>
     }
 
     return {
-      execAsync: (sql: string) => call('execAsync', () => void database.exec(sql)),
-      runAsync: (sql: string, params: unknown[]) =>
-        call('prepareAsync', () => void rows(sql, params)),
-      getAllAsync: (sql: string, params: unknown[]) =>
-        call('prepareAsync', () => rows(sql, params)),
+      execAsync: (sql: string) => call('NativeDatabase.execAsync', () => void database.exec(sql)),
+      prepareAsync: (sql: string) =>
+        call('NativeDatabase.prepareAsync', () => {
+          const statement = database.prepare(sql);
+          return {
+            executeAsync: (params: unknown[]) =>
+              call('NativeStatement.runAsync', () => {
+                const found = rows(statement, params);
+                return { getAllAsync: () => native(() => found) };
+              }),
+            finalizeAsync: () => native(() => {}),
+          };
+        }),
       closeAsync: () => native(() => void database.close()),
     };
   });

@@ -2,8 +2,8 @@ import type { SqlConnection, SqlValue } from '../ports';
 import { once } from '../../utils/once';
 import { openSqliteFile, type SqliteFile } from './sqliteFile';
 
-/** Android lost the handle before the statement ran, so running it again cannot double it. */
-const HANDLE_LOST = /NativeDatabase\.(prepare|exec)Async[\s\S]*NullPointerException/;
+/** Android lost the handle. Outside a transaction nothing is written, so a retry doubles nothing. */
+const HANDLE_LOST = /Native(Database|Statement)\.\w+Async[\s\S]*NullPointerException/;
 const BEGINS = /^\s*BEGIN\b/i;
 const COMMITS = /(^|;)\s*COMMIT\s*;?\s*$/i;
 const ROLLS_BACK = /^\s*ROLLBACK\s*;?\s*$/i;
