@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { routeHolders, updateGrants } from '../access/grants';
 import { onlyRow, prepared } from '../db/prepared';
@@ -49,6 +50,9 @@ export async function transact<Result>(
     await wakeups.tellOtherProcesses(trx, audience);
     return { result, audience };
   });
-  if (audience) wakeups.wake(audience);
+  if (!audience) return result;
+  wakeups.wake(audience);
+  // The officer's held pull is answered before the writer is.
+  await nextTurn();
   return result;
 }
