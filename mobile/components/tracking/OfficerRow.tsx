@@ -1,5 +1,5 @@
 import { describeDistance, describeSpan, distanceM, type Property } from '@patrol/core';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListRow, Pill, Stack, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
@@ -19,21 +19,21 @@ interface OfficerRowProps {
 
 /** Without a basemap, the nearest property is what tells a supervisor where someone is. */
 function describePlace(
-  { lat, lng }: OfficerOnDuty,
+  lat: number | null,
+  lng: number | null,
   properties: readonly Property[],
 ): string | null {
   if (lat === null || lng === null) return null;
-  const [nearest] = properties
-    .map((property) => ({ name: property.name, metres: distanceM({ lat, lng }, property) }))
-    .sort((a, b) => a.metres - b.metres);
-  if (!nearest || nearest.metres > LANDMARK_WITHIN_M) return null;
-  return `${describeDistance(nearest.metres)} from ${nearest.name}`;
+  const metres = properties.map((property) => distanceM({ lat, lng }, property));
+  const least = Math.min(LANDMARK_WITHIN_M, ...metres);
+  const nearest = properties[metres.indexOf(least)];
+  return nearest ? `${describeDistance(least)} from ${nearest.name}` : null;
 }
 
 export function OfficerRow({ officer, properties, now }: OfficerRowProps): ReactElement {
   const navigation = useAppNavigation();
-  const { name, recordedAt, accuracyM, lastContactAt, silentMs } = officer;
-  const place = describePlace(officer, properties);
+  const { name, lat, lng, recordedAt, accuracyM, lastContactAt, silentMs } = officer;
+  const place = useMemo(() => describePlace(lat, lng, properties), [lat, lng, properties]);
   return (
     <ListRow
       icon="person-pin-circle"

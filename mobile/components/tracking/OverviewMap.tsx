@@ -1,5 +1,5 @@
 import { spanMs, TRAIL_GAP_MS, type Property } from '@patrol/core';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { SiteMap, type MapPin, type SiteMapProps } from '@/components/map';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useDeviceAccess } from '@/lib/hooks/useDeviceAccess';
@@ -19,6 +19,13 @@ const initialsOf = (name: string): string =>
     .join('')
     .toUpperCase();
 
+const propertyPin = ({ id, name: title, lat, lng }: Property): MapPin => ({
+  ...{ id, title, lat, lng },
+  label: initialsOf(title),
+  shape: 'property',
+  tone: 'normal',
+});
+
 function officerPin(officer: OfficerOnDuty, now: number): MapPin[] {
   const { shiftId: id, name: title, lat, lng, recordedAt, silentMs } = officer;
   if (lat === null || lng === null || recordedAt === null) return [];
@@ -36,18 +43,8 @@ export function OverviewMap({
 }: OverviewMapProps): ReactElement {
   const navigation = useAppNavigation();
   const { fix } = useLivePosition(useDeviceAccess()?.location);
-  const pins = [
-    ...properties.map(({ id, name: title, lat, lng }): MapPin => ({
-      id,
-      title,
-      lat,
-      lng,
-      label: initialsOf(title),
-      shape: 'property',
-      tone: 'normal',
-    })),
-    ...officers.flatMap((officer) => officerPin(officer, now)),
-  ];
+  const propertyPins = useMemo(() => properties.map(propertyPin), [properties]);
+  const pins = [...propertyPins, ...officers.flatMap((officer) => officerPin(officer, now))];
   const open = (id: string): void =>
     navigation.navigate(
       officers.some(({ shiftId }) => shiftId === id) ? 'ShiftTrail' : 'Property',
