@@ -15,6 +15,8 @@ export interface Tx {
   run(sql: string, ...params: SqlValue[]): Promise<void>;
   all<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]>;
   touch(topic: Topic): void;
+  /** True while a write waits for this turn to end. Long work should then stop where it can. */
+  holdsUpWrite(): boolean;
 }
 
 /** One account's share of the database. Never start a turn from inside another: it would wait forever. */
@@ -24,12 +26,16 @@ export interface Store {
   subscribe(listener: Listener): () => void;
 }
 
+type Turn = 'read' | 'write';
+
 /**
  * Screens and the background task share one connection, on which an overlapping transaction would
- * roll back another's work, so every read and write waits for its turn here.
+ * roll back another's work, so every read and write waits for its turn here. Writes go first, in
+ * their own order: what has not been written is lost in a kill, and a read is only late.
  */
 export class Database {
-  private last: Promise<unknown> = Promise.resolve();
+  private readonly waiting: Record<Turn, (() => void)[]> = { write: [], read: [] };
+  private taken = false;
 
   private constructor(private readonly connection: SqlConnection) {}
 
@@ -37,6 +43,8 @@ export class Database {
     await connection.exec(
       'PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;',
     );
+    // A short log is soon written over, which flushes faster than a file that is still growing.
+    await connection.exec('PRAGMA wal_autocheckpoint = 200');
     const [row] = await connection.all<{ user_version: number }>('PRAGMA user_version', []);
     const version = row?.user_version ?? 0;
     if (version > MIGRATIONS.length) {
@@ -59,12 +67,15 @@ export class Database {
       run: (sql, ...params) => this.connection.run(sql, params),
       all: (sql, ...params) => this.connection.all(sql, params),
       touch: (topic) => void topics.add(topic),
+      holdsUpWrite: () => this.waiting.write.length > 0,
     });
     return {
-      read: (work) => this.inTurn(() => work(txWith(new Set()))),
+      read: (work) => this.inTurn('read', () => work(txWith(new Set()))),
       write: async (work) => {
         const topics = new Set<Topic>();
-        const result = await this.inTurn(() => this.transaction(() => work(txWith(topics))));
+        const result = await this.inTurn('write', () =>
+          this.transaction(() => work(txWith(topics))),
+        );
         if (topics.size) listeners.forEach((listener) => listener(topics));
         return result;
       },
@@ -75,10 +86,16 @@ export class Database {
     };
   }
 
-  private inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const turn = this.last.then(work, work);
-    this.last = turn;
-    return turn;
+  private async inTurn<T>(turn: Turn, work: () => Promise<T>): Promise<T> {
+    if (this.taken) await new Promise<void>((begin) => this.waiting[turn].push(begin));
+    this.taken = true;
+    try {
+      return await work();
+    } finally {
+      const next = this.waiting.write.shift() ?? this.waiting.read.shift();
+      this.taken = next !== undefined;
+      next?.();
+    }
   }
 
   private async transaction<T>(work: () => Promise<T>): Promise<T> {
@@ -97,6 +114,9 @@ export class Database {
 
 /** For `column IN ${LIST}`: one bound JSON array, however many values it has. */
 export const LIST = '(SELECT value FROM json_each(?))';
+
+/** SQLite plans a statement again at every run if its limit is a bare parameter. */
+export const LIMIT = 'LIMIT ? + 0';
 
 const ROWS_PER_STATEMENT = 500;
 

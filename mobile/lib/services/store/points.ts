@@ -1,5 +1,5 @@
 import type { Instant, LocationPoint } from '@patrol/core';
-import { LIST, runForRows, type Tx } from './database';
+import { LIMIT, LIST, runForRows, type Tx } from './database';
 
 export async function addPoints(tx: Tx, points: LocationPoint[]): Promise<void> {
   if (!points.length) return;
@@ -53,7 +53,7 @@ export async function queuedPoints(
   const select = (direction: string, count: number): Promise<QueuedPoint[]> =>
     tx.all(
       `SELECT id, body FROM points WHERE account = ? AND state <> 'done' AND state = 'waiting'
-       AND not_before <= ? AND shift_id NOT IN ${LIST} ORDER BY recorded_at ${direction} LIMIT ?`,
+       AND not_before <= ? AND shift_id NOT IN ${LIST} ORDER BY recorded_at ${direction} ${LIMIT}`,
       tx.account,
       now,
       JSON.stringify(exceptShifts),

@@ -1,6 +1,6 @@
 import { Refusal, type Instant, type Kind, type RecordOf } from '@patrol/core';
 import type { SqlValue } from '../ports';
-import { LIST, type Tx } from './database';
+import { LIMIT, LIST, type Tx } from './database';
 
 export type SyncState = 'synced' | 'local' | 'conflict' | 'refused';
 
@@ -64,7 +64,7 @@ export async function findRecords<K extends Kind>(
   const [source, ...params] = matching(tx, kind, filter);
   const order = filter.order ? `ORDER BY at ${filter.order === 'newest' ? 'DESC' : 'ASC'}` : '';
   const rows = await tx.all<{ body: string; syncState: SyncState }>(
-    `SELECT body, sync_state AS syncState ${source} ${order} LIMIT ?`,
+    `SELECT body, sync_state AS syncState ${source} ${order} ${LIMIT}`,
     ...params,
     filter.limit ?? -1,
   );
