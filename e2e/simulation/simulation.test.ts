@@ -29,7 +29,7 @@ async function runWithBug(plant: (night: Night) => void) {
 }
 
 test('a server that forgets which changes it has applied is caught', async () => {
-  const forgetful = () => vi.spyOn(Receipts.prototype, 'find').mockReturnValue(undefined);
+  const forgetful = () => vi.spyOn(Receipts.prototype, 'add').mockReturnValue(undefined);
   await expect(runWithBug(forgetful)).rejects.toThrow('a repeat got another result');
 });
 
