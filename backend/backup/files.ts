@@ -1,7 +1,8 @@
 import { constants, existsSync, readdirSync } from 'node:fs';
-import { copyFile, mkdir, open } from 'node:fs/promises';
+import { copyFile, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
+import { flushFile } from '../flush';
 
 export interface PhotoCount {
   copied: number;
@@ -11,18 +12,6 @@ export interface PhotoCount {
 
 export const isOccupied = (folder: string): boolean =>
   existsSync(folder) && readdirSync(folder).length > 0;
-
-async function flush(path: string, mode: 'r' | 'r+'): Promise<void> {
-  const handle = await open(path, mode);
-  await handle.sync().finally(() => handle.close());
-}
-
-const flushFile = (file: string): Promise<void> => flush(file, 'r+');
-
-/** Windows cannot open a folder to flush it. */
-export async function flushFolder(folder: string): Promise<void> {
-  if (process.platform !== 'win32') await flush(folder, 'r');
-}
 
 export function readDatabase<Result>(
   file: string,

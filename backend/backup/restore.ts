@@ -6,15 +6,9 @@ import { toInstant } from '@patrol/core';
 import { renewEpoch } from '../accounts/tokens';
 import { CommandError } from '../cli/failure';
 import { dataPaths } from '../dataPaths';
+import { flushFolder } from '../flush';
 import { openStorage } from '../storage';
-import {
-  copyDatabase,
-  copyPhotos,
-  flushFolder,
-  listPhotos,
-  readDatabase,
-  type PhotoCount,
-} from './files';
+import { copyDatabase, copyPhotos, listPhotos, readDatabase, type PhotoCount } from './files';
 
 /** What a data folder holds now, the database and its log last. */
 function contentsOf(dataDir: string): string[] {

@@ -1,14 +1,8 @@
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { CommandError } from '../cli/failure';
 import { dataPaths } from '../dataPaths';
-import {
-  copyDatabase,
-  copyPhotos,
-  flushFolder,
-  isOccupied,
-  listPhotos,
-  type PhotoCount,
-} from './files';
+import { flushFolder } from '../flush';
+import { copyDatabase, copyPhotos, isOccupied, listPhotos, type PhotoCount } from './files';
 
 /**
  * Takes a snapshot of the database, then the photos that it lists. A running server may delete one

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY } from '@patrol/core';
+import { flushFolder } from '../flush';
 
 /** Photo files, each named by its id. Several processes may share the folder. */
 export class PhotoStore {
@@ -43,18 +44,11 @@ export class PhotoStore {
       await writeFile(staged, bytes, { mode: 0o600, flush: true });
       return await decide(async (id) => {
         await rename(staged, this.pathOf(id));
-        await this.flushFolder();
+        await flushFolder(this.dir);
       });
     } finally {
       await rm(staged, { force: true });
     }
-  }
-
-  private async flushFolder(): Promise<void> {
-    // Windows cannot open a folder to flush it, and journals the rename itself.
-    if (process.platform === 'win32') return;
-    const folder = await open(this.dir, 'r');
-    await folder.sync().finally(() => folder.close());
   }
 
   private async clearAbandonedUploads(): Promise<void> {
