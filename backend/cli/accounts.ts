@@ -2,6 +2,7 @@ import { text } from 'node:stream/consumers';
 import { inviteInput, newPasswordField, parseOrRefuse } from '@patrol/core';
 import { renewEpoch } from '../accounts/tokens';
 import { createUser } from '../accounts/users';
+import { CommandError } from './failure';
 import { open, requireDatabase } from './open';
 import { readDatabaseUrl, type DataSettings } from './settings';
 
@@ -19,8 +20,14 @@ interface NewSupervisor extends DataSettings {
   passwordStdin?: boolean;
 }
 
-const readPassword = async (): Promise<string> =>
-  parseOrRefuse(newPasswordField, (await text(process.stdin)).replace(/\r?\n$/, ''));
+async function readPassword(): Promise<string> {
+  const password = (await text(process.stdin)).replace(/^[\r\n]+|[\r\n]+$/g, '');
+  // Nobody could type such a password at sign-in.
+  if (/[\p{Cc}\ufffd]/u.test(password)) {
+    throw new CommandError('Give the password as one line of UTF-8 text, with no tab in it.');
+  }
+  return parseOrRefuse(newPasswordField, password);
+}
 
 export async function addSupervisor(settings: NewSupervisor): Promise<void> {
   const { email, name, data } = settings;

@@ -113,11 +113,14 @@ test('add-supervisor works beside a running server, and refuses bad input', asyn
   });
 
   const chosen = { email: 'third@example.com', password: 'a long pass phrase' };
-  expect((await add(chosen.email, `${chosen.password}\n`)).stdout).not.toContain(chosen.password);
+  expect((await add(chosen.email, `${chosen.password}\r\n\r\n`)).stdout).not.toContain(
+    chosen.password,
+  );
   const third = await Api.signIn(server.url, chosen);
 
   expect((await add('THIRD@example.com')).stderr).toContain('already exists');
   expect((await add('fourth@example.com', 'short')).stderr).toContain('at least 10');
+  expect((await add('fourth@example.com', 'two lines\nof text')).stderr).toContain('one line');
   expect(await third.all('user')).toHaveLength(3);
 });
 
