@@ -7,7 +7,7 @@ import type { Deps } from '../deps';
 import type { Ledger } from '../records/ledger';
 import { parseBody } from '../records/rows';
 
-export const TOKEN_IDLE_MS = 30 * DAY;
+const TOKEN_IDLE_MS = 30 * DAY;
 
 export interface Session {
   user: User;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   inviteInput,
   newPasswordField,
+  parseEdit,
   parseOrRefuse,
   Refusal,
   userInput,
@@ -120,7 +121,7 @@ export async function editAccount(
   fields: { baseUpdatedAt?: string | null },
 ): Promise<User> {
   const current = await ledger.found('user', id);
-  const next = { ...current, ...parseOrRefuse(accountFields, { ...current, ...fields }) };
+  const next = { ...current, ...parseEdit(accountFields, current, fields) };
   if (!ledger.alters('user', next)) return current;
   if ((fields.baseUpdatedAt ?? current.updatedAt) !== current.updatedAt) {
     throw changedMeanwhile('user');

@@ -2,9 +2,10 @@ import {
   applyAlarmAction,
   dispatchInput,
   draftAlarmReport,
+  joinFlags,
   newAlarm,
   owesReport,
-  parseOrRefuse,
+  parseEdit,
   Refusal,
   successorAlarm,
   type Alarm,
@@ -17,12 +18,11 @@ import type { Ledger } from '../records/ledger';
 import {
   editedBy,
   eventFlags,
-  joinFlags,
   requireSupervisor,
   saveAdminEdit,
   type ChangeRule,
 } from '../records/rule';
-import { generateDraft } from '../reports/generated';
+import { approvalFlags, generateDraft } from '../reports/generated';
 import { dutyFlags } from '../shifts/duty';
 
 async function dispatched(
@@ -44,7 +44,7 @@ export const changeAlarm: ChangeRule = async (ledger, user, change) => {
   const current = await editedBy(ledger, 'alarm', change);
   if (current && !change.baseUpdatedAt) return;
 
-  const input = parseOrRefuse(dispatchInput, { ...current, ...change.record });
+  const input = parseEdit(dispatchInput, current, change.record);
   if (!current) {
     if (!change.replay) await requireActiveUser(ledger, input.assignedTo);
     ledger.put('alarm', await dispatched(ledger, user, change.id, input));
@@ -105,6 +105,7 @@ export async function actOnAlarm(
     isStep ? await dutyFlags(ledger, user.id, action.at, action.shiftId) : [],
     isStep && !context.property.active ? ['property_retired'] : [],
     eventFlags(action, action.at, ledger.now),
+    await approvalFlags(ledger, id, alarm.assignedTo),
   );
   const next = ledger.put('alarm', applyAlarmAction(alarm, action, { ...context, flags }));
   if (action.name === 'reassign') await handOver(ledger, user, alarm, action);

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import compress from '@fastify/compress';
 import type { z } from 'zod';
 import { parseOrRefuse, Refusal } from '@patrol/core';
@@ -24,8 +25,10 @@ export async function handleBodies(api: Api): Promise<void> {
   // Clients label an empty body with all sorts of types.
   const parseJson = api.getDefaultJsonParser('error', 'error');
   api.removeAllContentTypeParsers();
-  api.addContentTypeParser('*', { parseAs: 'buffer' }, (request, body, done) => {
+  api.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (request, body, done) => {
     if (!body.length) return done(null, {});
+    // Decoding it anyway would store a name or a narrative with letters missing.
+    if (!isUtf8(body)) return done(new Refusal('invalid', 'Send the JSON as UTF-8.'));
     parseJson(request, body.toString(), (error, value) =>
       done(error && new Refusal('invalid', 'The body is not valid JSON.'), value),
     );

@@ -1,16 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   draftPatrolReport,
+  joinFlags,
+  judgeScan,
   mergeRun,
   plural,
   Refusal,
   type Assignment,
   type Flag,
+  type Instant,
   type Run,
+  type Scan,
 } from '@patrol/core';
 import type { Ledger } from '../records/ledger';
-import { eventFlags, joinFlags } from '../records/rule';
-import { generateDraft } from '../reports/generated';
+import { eventFlags } from '../records/rule';
+import { approvalFlags, generateDraft } from '../reports/generated';
 import { dutyFlags } from '../shifts/duty';
 import { activeRoute } from '../sites/rules';
 import { runOf, settled, withRun } from './runs';
@@ -29,31 +33,43 @@ export async function overtakenFlags(
 }
 
 /**
- * The checkpoints that a run needs. The phone's list is trusted for what may have changed since the
- * patrol was assigned, but it cannot leave out a checkpoint that was there all along.
+ * The checkpoints that a run needs. The phone's list, or else the time of the start, is trusted for
+ * what may have changed since the patrol was assigned, but it cannot leave out a checkpoint that was
+ * there all along.
  */
 async function freezeRoute(
   ledger: Ledger,
   patrol: Assignment,
-  phoneIds: string[] | null,
+  startedAt: Instant,
+  listed: string[] | null,
 ): Promise<{ checkpointIds: string[]; flags: Flag[] }> {
   const route = await activeRoute(ledger, patrol.propertyId);
   const routeIds = route.map(({ id }) => id);
-  if (!phoneIds) return { checkpointIds: routeIds, flags: [] };
+  const atStart = route.filter(({ createdAt }) => createdAt <= startedAt).map(({ id }) => id);
+  const phoneIds = listed ?? atStart;
 
   const here = new Set((await ledger.checkpointsAt(patrol.propertyId)).map(({ id }) => id));
   const required = route.filter(({ createdAt }) => createdAt <= patrol.createdAt);
-  const checkpointIds = [
-    ...new Set([...phoneIds.filter((id) => here.has(id)), ...required.map(({ id }) => id)]),
-  ];
-  const same = [phoneIds, checkpointIds].every((ids) => isDeepStrictEqual(ids, routeIds));
+  const needed = new Set([
+    ...phoneIds.filter((id) => here.has(id)),
+    ...required.map(({ id }) => id),
+  ]);
+  const inOrder = listed ? [...needed] : routeIds.filter((id) => needed.has(id));
+  const checkpointIds = inOrder.length ? inOrder : routeIds;
+  const same = [listed ?? routeIds, checkpointIds].every((ids) => isDeepStrictEqual(ids, routeIds));
   return { checkpointIds, flags: same ? [] : ['route_changed'] };
 }
+
+/** Also if only the circle that the phone knew let it pass, since its officer was asked no reason. */
+const passed = (scan: Scan): boolean =>
+  scan.counted || (scan.checkedAgainst !== null && judgeScan(scan, scan.checkedAgainst).counted);
 
 async function requireReason(ledger: Ledger, walked: Assignment, route: string[]): Promise<void> {
   const scans = await ledger.children('scan', walked.id);
   const scanned = new Set(
-    scans.filter(({ userId }) => userId === walked.officerId).map((scan) => scan.checkpointId),
+    scans
+      .filter((scan) => scan.userId === walked.officerId && passed(scan))
+      .map((scan) => scan.checkpointId),
   );
   const missing = route.filter((id) => !scanned.has(id)).length;
   if (missing) {
@@ -95,7 +111,7 @@ export async function recordRun(
     );
   }
   if (!walked.startedAt) {
-    const route = await freezeRoute(ledger, patrol, run.checkpointIds);
+    const route = await freezeRoute(ledger, patrol, run.startedAt, run.checkpointIds);
     next.checkpointIds = route.checkpointIds;
     flags.push(route.flags);
   }
@@ -109,6 +125,12 @@ export async function recordRun(
     const route = (next.checkpointIds ?? []).filter((id) => shown?.includes(id) ?? true);
     if (!run.finishReason) await requireReason(ledger, next, route);
     await generateDraft(ledger, draftPatrolReport(next));
+  }
+
+  // A scan that comes after the approval says so itself.
+  const { startedAt, completedAt, skips } = walked;
+  if (!isDeepStrictEqual(run, { ...run, startedAt, completedAt, skips })) {
+    flags.push(await approvalFlags(ledger, patrol.id, walked.officerId));
   }
 
   const merged = withRun(patrol, { ...next, flags: joinFlags(...flags) });

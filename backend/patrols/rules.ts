@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   assignmentInput,
   newAssignment,
+  parseEdit,
   parseOrRefuse,
   Refusal,
   runInput,
@@ -60,7 +61,7 @@ async function changePlan(
   current: Assignment | null,
 ): Promise<void> {
   const fields = change.record ?? { withdrawn: true };
-  const plan = parseOrRefuse(assignmentInput, { ...current, ...fields });
+  const plan = parseEdit(assignmentInput, current, fields);
   if (current) {
     if (isDeepStrictEqual({ ...current, ...plan }, current)) return;
     const takenAway =

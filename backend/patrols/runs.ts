@@ -1,4 +1,5 @@
 import {
+  joinFlags,
   patrolStanding,
   tallyScans,
   unstartedRun,
@@ -7,7 +8,6 @@ import {
   type Run,
 } from '@patrol/core';
 import type { Ledger } from '../records/ledger';
-import { joinFlags } from '../records/rule';
 
 export function runOf(source: Run): Run {
   const { shiftId, startedAt, checkpointIds, skips } = source;

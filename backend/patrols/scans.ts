@@ -1,6 +1,8 @@
 import {
   isEditable,
+  joinFlags,
   judgeScan,
+  parseEdit,
   parseOrRefuse,
   Refusal,
   scanInput,
@@ -13,7 +15,7 @@ import {
 } from '@patrol/core';
 import type { Ledger } from '../records/ledger';
 import { unknownParent } from '../records/reader';
-import { eventFlags, joinFlags, notYours, type ChangeRule } from '../records/rule';
+import { eventFlags, notYours, type ChangeRule } from '../records/rule';
 import { reportOn } from '../reports/generated';
 import { dutyFlags } from '../shifts/duty';
 import { overtakenFlags, recordRun } from './facts';
@@ -61,7 +63,7 @@ async function checkIn(ledger: Ledger, user: User, id: string, input: ScanInput)
 
 /** Changes a scan's note or photos, which are part of the patrol's report. */
 export async function annotateScan(ledger: Ledger, scan: Scan, fields: object): Promise<void> {
-  const next = { ...scan, ...parseOrRefuse(annotationInput, { ...scan, ...fields }) };
+  const next = { ...scan, ...parseEdit(annotationInput, scan, fields) };
   if (!ledger.alters('scan', next)) return;
   const report = await reportOn(ledger, scan.assignmentId, scan.userId);
   if (report && !isEditable(report)) {
@@ -73,12 +75,19 @@ export async function annotateScan(ledger: Ledger, scan: Scan, fields: object): 
   ledger.put('scan', next);
 }
 
+/** A whole scan that is sent again may predate a note or a photo, so it takes neither away. */
+function additionsOf(copy: object, current: Scan): object {
+  const { note, photoIds } = parseOrRefuse(annotationInput, copy);
+  return { note: note ?? current.note, photoIds: [...current.photoIds, ...photoIds] };
+}
+
 export const changeScan: ChangeRule = async (ledger, user, { id, record, baseUpdatedAt }) => {
   if (!record) throw new Refusal('forbidden', 'A scan cannot be deleted.');
   const current = await ledger.get('scan', id);
   if (current) {
     if (current.userId !== user.id) throw notYours('scan');
-    return annotateScan(ledger, current, record);
+    const staleCopy = 'scannedAt' in record && baseUpdatedAt !== current.updatedAt;
+    return annotateScan(ledger, current, staleCopy ? additionsOf(record, current) : record);
   }
   if (baseUpdatedAt !== null && !('assignmentId' in record)) throw unknownParent('scan');
   return checkIn(ledger, user, id, parseOrRefuse(scanInput, record));

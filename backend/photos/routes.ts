@@ -19,6 +19,9 @@ import { storePhoto } from './rules';
 const FORM_LIMITS = { fileSize: LIMITS.photoBytes, files: 1, fields: 20, fieldSize: 1000 };
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 
+/** What a form holds for a field that has no value. */
+const BLANKS = ['', 'null'];
+
 const tooLarge = (): Refusal =>
   new Refusal('too_large', `A photo can be at most ${LIMITS.photoBytes / 2 ** 20} MB.`);
 
@@ -33,7 +36,7 @@ async function readForm(
   try {
     for await (const part of request.parts()) {
       if (part.type === 'file') bytes = await part.toBuffer();
-      else if (part.value === '') continue;
+      else if (BLANKS.includes(String(part.value))) continue;
       else if (['lat', 'lng'].includes(part.fieldname)) {
         fields[part.fieldname] = parseDecimal(String(part.value));
       } else fields[part.fieldname] = part.value;

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { keysOf, toInstant, type Instant, type Kind, type RecordOf } from '@patrol/core';
 import type { Db, HistoryRow, RecordRow, Tables } from '../db/tables';
 import { fromNewRow, inserter } from '../db/prepared';
+import { historyOf } from './history';
 import { Reader, type Entry } from './reader';
 import { NOBODY, parseBody, toRow } from './rows';
 
@@ -133,13 +134,3 @@ export class Ledger extends Reader {
     this.shelf(kind).set(id, after);
   }
 }
-
-/** Oldest first. */
-export const historyOf = (db: Db, kind: Kind, id: string): Promise<HistoryRow[]> =>
-  db
-    .selectFrom('history')
-    .selectAll()
-    .where('kind', '=', kind)
-    .where('id', '=', id)
-    .orderBy('stamp')
-    .execute();

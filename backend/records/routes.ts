@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import {
   assignmentInput,
+  changeIdField,
   checkpointInput,
   clientInput,
   idField,
-  instantField,
   propertyInput,
   recordReply,
+  timestampField,
   type AnyRecord,
   type Change,
   type Kind,
@@ -23,10 +24,13 @@ import { nounOf } from './reader';
 import { transact } from './transact';
 
 // Only the envelope is checked at the door. The fields are judged by the same rules as in a sync.
-const createEnvelope = z.looseObject({ id: idField.optional(), changeId: idField.optional() });
+const createEnvelope = z.looseObject({
+  id: idField.optional(),
+  changeId: changeIdField.optional(),
+});
 export const editEnvelope = z.looseObject({
-  changeId: idField.optional(),
-  baseUpdatedAt: instantField.nullish(),
+  changeId: changeIdField.optional(),
+  baseUpdatedAt: timestampField.nullish(),
 });
 
 export const editBody = (fields: z.ZodRawShape): z.ZodType =>
@@ -37,12 +41,13 @@ async function applyAlone(
   ledger: Ledger,
   user: User,
   changeId: string | undefined,
-  change: Omit<Change, 'changeId'>,
+  change: Omit<Change, 'changeId' | 'id'> & { id?: string },
 ): Promise<AnyRecord | null> {
   const receipts = await Receipts.load(ledger.db, user, changeId ? [changeId] : []);
-  await applyChange(ledger, user, { ...change, changeId: changeId ?? change.id }, receipts);
+  const id = change.id ?? (changeId && receipts.recordIdOf(changeId)) ?? randomUUID();
+  await applyChange(ledger, user, { ...change, id, changeId: changeId ?? id }, receipts);
   if (changeId) await receipts.save();
-  return showRecord(ledger.db, user, change.kind, await ledger.get(change.kind, change.id));
+  return showRecord(ledger.db, user, change.kind, await ledger.get(change.kind, id));
 }
 
 export function registerCreateRoute(
@@ -63,8 +68,7 @@ export function registerCreateRoute(
       schema: { summary: `Create the ${nounOf(kind)}`, body: createEnvelope },
     },
     ({ user, body }) => {
-      const id = body.id ?? body.changeId ?? randomUUID();
-      const change = { kind, id, baseUpdatedAt: null, record: body };
+      const change = { kind, id: body.id, baseUpdatedAt: null, record: body };
       return transact(deps, (ledger) => applyAlone(ledger, user, body.changeId, change));
     },
   );

@@ -1,6 +1,7 @@
 import {
-  CLOCK_TOLERANCE_MS,
   deviceFlags,
+  isInFuture,
+  joinFlags,
   Refusal,
   type Change,
   type Flag,
@@ -59,13 +60,9 @@ export function saveAdminEdit<K extends Kind>(
   ledger.put<K>(change.kind, next);
 }
 
-export const joinFlags = (...lists: Flag[][]): Flag[] => [...new Set(lists.flat())];
-
-export const isInFuture = (at: number, now: number): boolean => at > now + CLOCK_TOLERANCE_MS;
-
 /** What the phone said about itself, and what the event's date gives away. */
 export const eventFlags = (
   event: Parameters<typeof deviceFlags>[0],
   at: Instant,
   now: number,
-): Flag[] => joinFlags(deviceFlags(event), isInFuture(Date.parse(at), now) ? ['wrong_clock'] : []);
+): Flag[] => joinFlags(deviceFlags(event), isInFuture(at, now) ? ['wrong_clock'] : []);

@@ -5,14 +5,18 @@ import {
   workSpan,
   type Alarm,
   type Assignment,
+  type Kind,
   type Photo,
+  type RecordOf,
   type Report,
   type ReportDossier,
   type Scan,
   type User,
 } from '@patrol/core';
+import { onlyRow } from '../db/prepared';
 import type { Deps } from '../deps';
 import { patrolOf } from '../patrols/runs';
+import { uneditedSince } from '../records/history';
 import { Reader } from '../records/reader';
 import { requireOwnerOrSupervisor } from '../records/rule';
 
@@ -68,7 +72,10 @@ async function photosOf(
   ];
 }
 
-/** A report with all that it rests on, for its author or a supervisor. */
+/**
+ * A report with all that it rests on, for its author or a supervisor. Once it is approved, what the
+ * office edits afterwards (names, pins, labels, the due window) is given as it was at the approval.
+ */
 export async function loadDossier(
   { db }: Pick<Deps, 'db'>,
   user: User,
@@ -76,12 +83,22 @@ export async function loadDossier(
 ): Promise<ReportDossier> {
   const reader = new Reader(db);
   const report = await readableReport(reader, user, reportId);
-  const { id, clientId, name, address, lat, lng } = await reader.found(
-    'property',
-    report.propertyId,
-  );
-  const stored = report.assignmentId ? await reader.get('assignment', report.assignmentId) : null;
-  const assignment = stored && patrolOf(stored, report.authorId);
+  const approvedAt = report.status === 'approved' ? report.reviewedAt : null;
+  const asApproved = async <K extends Kind>(kind: K, all: RecordOf[K][]): Promise<RecordOf[K][]> =>
+    approvedAt ? uneditedSince(db, kind, all, approvedAt) : all;
+  const read = async <K extends Kind>(kind: K, id: string): Promise<RecordOf[K]> =>
+    onlyRow(await asApproved(kind, [await reader.found(kind, id)]));
+
+  async function walkedPatrol(id: string): Promise<Assignment | null> {
+    const { dueFrom, dueTo } = await read('assignment', id);
+    return patrolOf({ ...(await reader.found('assignment', id)), dueFrom, dueTo }, report.authorId);
+  }
+  async function attendedAlarm(id: string): Promise<Alarm> {
+    return { ...(await reader.found('alarm', id)), type: (await read('alarm', id)).type };
+  }
+
+  const { id, clientId, name, address, lat, lng } = await read('property', report.propertyId);
+  const assignment = report.assignmentId ? await walkedPatrol(report.assignmentId) : null;
   const scans = (assignment ? await reader.children('scan', assignment.id) : [])
     .filter(({ userId }) => userId === report.authorId)
     .sort((a, b) => Date.parse(a.scannedAt) - Date.parse(b.scannedAt));
@@ -92,14 +109,16 @@ export async function loadDossier(
 
   return {
     report,
-    authorName: (await reader.found('user', report.authorId)).displayName,
-    clientName: (await reader.found('client', clientId)).name,
+    authorName: (await read('user', report.authorId)).displayName,
+    clientName: (await read('client', clientId)).name,
     property: { id, name, address, lat, lng },
     assignment,
-    checkpoints: checkpoints.filter(({ propertyId }) => propertyId === id),
+    checkpoints: (await asApproved('checkpoint', checkpoints))
+      .filter(({ propertyId }) => propertyId === id)
+      .map(({ id, label, order, active, createdAt }) => ({ id, label, order, active, createdAt })),
     scans,
     interruptions: await interruptionsOf(reader, report, assignment),
-    alarm: report.alarmId ? await reader.get('alarm', report.alarmId) : null,
+    alarm: report.alarmId ? await attendedAlarm(report.alarmId) : null,
     photos: await photosOf(reader, report, assignment, scans),
   };
 }

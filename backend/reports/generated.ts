@@ -1,4 +1,4 @@
-import { findEvent, generatedReportId, keysOf, type Report } from '@patrol/core';
+import { findEvent, generatedReportId, keysOf, type Flag, type Report } from '@patrol/core';
 import type { Ledger } from '../records/ledger';
 import type { Reader } from '../records/reader';
 
@@ -12,6 +12,16 @@ export async function reportOn(
 ): Promise<Report | undefined> {
   const reports = await reader.children('report', subjectId);
   return reports.find((report) => report.authorId === authorId);
+}
+
+/** Facts are never refused, so one that alters what an approved report shows is marked. */
+export async function approvalFlags(
+  reader: Reader,
+  subjectId: string,
+  authorId: string,
+): Promise<Flag[]> {
+  const report = await reportOn(reader, subjectId, authorId);
+  return report?.status === 'approved' ? ['after_approval'] : [];
 }
 
 /** Stores the draft that finished work calls for, unless its author has made or deleted one. */

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import {
   idField,
-  instantField,
   REPORT_STATUSES,
   REPORT_TYPES,
+  timestampField,
   type Property,
   type Report,
   type User,
@@ -19,8 +19,8 @@ export const reportFilter = z.object({
   propertyId: idField.optional(),
   clientId: idField.optional(),
   authorId: idField.optional(),
-  from: instantField.optional(),
-  to: instantField.optional(),
+  from: timestampField.optional(),
+  to: timestampField.optional(),
   cursor: z
     .string()
     .regex(/^[\dTZ:.-]{24}_[\da-f-]{36}$/, 'Give the `next` of the page before.')

@@ -10,7 +10,8 @@ import {
 } from '@patrol/core';
 import type { Deps } from '../deps';
 import { idParams, type Api } from '../http/api';
-import { historyOf, type Ledger } from '../records/ledger';
+import { historyOf } from '../records/history';
+import type { Ledger } from '../records/ledger';
 import { Reader } from '../records/reader';
 import { parseBody } from '../records/rows';
 import { transact } from '../records/transact';

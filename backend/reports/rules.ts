@@ -1,11 +1,14 @@
 import {
   deviceFlags,
   isEditable,
+  isInFuture,
+  joinFlags,
   newReport,
-  parseOrRefuse,
+  parseEdit,
   Refusal,
   REPORT_STATUS_LABELS,
   reportInput,
+  serviceOf,
   submissionIssues,
   type Change,
   type Flag,
@@ -92,10 +95,16 @@ function submit(ledger: Ledger, user: User, report: Report): void {
   ledger.archive('report', submitted, user.displayName);
 }
 
-const flagsOf = (report: Report, now: number): Flag[] =>
-  report.timeTyped
-    ? [...deviceFlags(report), 'typed_time']
-    : eventFlags(report, report.occurredAt, now);
+function flagsOf(report: Report, now: number): Flag[] {
+  const { timeTyped, occurredAt } = report;
+  const service = serviceOf(report);
+  const stamps = service ? [service.start, service.end, ...service.rounds] : [];
+  const times = [...(timeTyped ? [occurredAt] : []), ...stamps.flatMap((stamp) => stamp?.at ?? [])];
+  return joinFlags(
+    timeTyped ? [...deviceFlags(report), 'typed_time'] : eventFlags(report, occurredAt, now),
+    times.some((at) => isInFuture(at, now)) ? ['future_time'] : [],
+  );
+}
 
 async function write(
   ledger: Ledger,
@@ -103,13 +112,16 @@ async function write(
   change: Change,
   current: Report | null,
 ): Promise<void> {
-  const input = parseOrRefuse(reportInput, { authorId: user.id, ...current, ...change.record });
+  const input = parseEdit(reportInput, current ?? { authorId: user.id }, change.record);
   if (input.authorId !== user.id) throw notYours('report');
   const status = current?.status ?? 'draft';
   const next = { ...(current ?? newReport(change.id, input)), ...input, status };
   const submits = input.status === 'submitted' && isEditable(next);
   const decides = input.status !== status && ['approved', 'returned'].includes(input.status);
-  if (!submits && !decides && !ledger.alters('report', next)) return;
+  // An old copy may well carry an earlier status. On the present version that is a try to unlock.
+  const unlocks =
+    !isEditable(next) && input.status !== status && change.baseUpdatedAt === current?.updatedAt;
+  if (!submits && !decides && !unlocks && !ledger.alters('report', next)) return;
 
   // Only an old copy of a Returned report can honestly carry a decision that is not the present one.
   const stale = current !== null && (await restsOnOlderVersion(ledger, change, current));

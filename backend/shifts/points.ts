@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import {
   isAccurate,
+  isInFuture,
   pointInput,
   toInstant,
   type Instant,
@@ -14,7 +15,6 @@ import type { Db, FixColumns, PointRow } from '../db/tables';
 import { fromNewRow, inserter } from '../db/prepared';
 import type { Deps } from '../deps';
 import type { Reader } from '../records/reader';
-import { isInFuture } from '../records/rule';
 import { textField } from '../sync/unparsed';
 import { covers, wasCutShortBefore } from './duty';
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantField, pointInput, shiftInput } from '@patrol/core';
+import { pointInput, shiftInput, timestampField } from '@patrol/core';
 import type { Deps } from '../deps';
 import { idParams, type Api } from '../http/api';
 import { Reader } from '../records/reader';
@@ -17,7 +17,7 @@ export function registerShiftRoutes(api: Api, deps: Deps): void {
       schema: {
         summary: "A shift's track, oldest first",
         params: idParams,
-        querystring: z.object({ from: instantField.optional(), to: instantField.optional() }),
+        querystring: z.object({ from: timestampField.optional(), to: timestampField.optional() }),
       },
     },
     async ({ user, params, query }) => {

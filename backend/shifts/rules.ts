@@ -1,4 +1,6 @@
 import {
+  isInFuture,
+  joinFlags,
   parseOrRefuse,
   Refusal,
   shiftInput,
@@ -9,14 +11,7 @@ import {
 } from '@patrol/core';
 import type { Ledger } from '../records/ledger';
 import { unknownParent } from '../records/reader';
-import {
-  eventFlags,
-  isInFuture,
-  joinFlags,
-  notYours,
-  requireOwnerOrSupervisor,
-  type ChangeRule,
-} from '../records/rule';
+import { eventFlags, notYours, requireOwnerOrSupervisor, type ChangeRule } from '../records/rule';
 import { ended, inStartOrder, leaveAlarmsBehind, shiftsAround } from './duty';
 
 type Fields = Record<string, unknown>;

@@ -3,7 +3,7 @@ import {
   clientInput,
   inRouteOrder,
   LIMITS,
-  parseOrRefuse,
+  parseEdit,
   propertyInput,
   Refusal,
   type Checkpoint,
@@ -23,7 +23,7 @@ export const changeClient: ChangeRule = async (ledger, user, change) => {
   requireSupervisor(user);
   const current = await editedBy(ledger, 'client', change);
   if (!current && !change.record) return;
-  const input = parseOrRefuse(clientInput, { ...current, ...(change.record ?? RETIRED) });
+  const input = parseEdit(clientInput, current, change.record ?? RETIRED);
   const createdAt = current?.createdAt ?? ledger.instant;
   const next = { id: change.id, ...input, createdAt, updatedAt: '' };
   saveAdminEdit(ledger, user, { ...change, kind: 'client' }, current, next);
@@ -33,7 +33,7 @@ export const changeProperty: ChangeRule = async (ledger, user, change) => {
   requireSupervisor(user);
   const current = await editedBy(ledger, 'property', change);
   if (!current && !change.record) return;
-  const input = parseOrRefuse(propertyInput, { ...current, ...(change.record ?? RETIRED) });
+  const input = parseEdit(propertyInput, current, change.record ?? RETIRED);
   await ledger.parent('client', input.clientId);
   await ledger.preload('user', input.regularOfficerIds);
   for (const id of input.regularOfficerIds) await ledger.parent('user', id);
@@ -45,7 +45,7 @@ export const changeCheckpoint: ChangeRule = async (ledger, user, change) => {
   requireSupervisor(user);
   const current = await editedBy(ledger, 'checkpoint', change);
   if (!current && !change.record) return;
-  const input = parseOrRefuse(checkpointInput, { ...current, ...(change.record ?? RETIRED) });
+  const input = parseEdit(checkpointInput, current, change.record ?? RETIRED);
   if (current && current.propertyId !== input.propertyId) {
     throw new Refusal('invalid', 'A checkpoint stays at its property. Retire it and add another.');
   }

@@ -38,6 +38,10 @@ export class Receipts {
     return row?.updated_at;
   }
 
+  recordIdOf(changeId: string): string | undefined {
+    return this.rows.get(changeId)?.id;
+  }
+
   add({ changeId, kind, id }: ChangeName, updatedAt: Instant): void {
     const row = { user_id: this.userId, change_id: changeId, kind, id, updated_at: updatedAt };
     this.rows.set(changeId, row);

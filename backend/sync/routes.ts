@@ -19,7 +19,7 @@ import type { Api } from '../http/api';
 import { Reader } from '../records/reader';
 import { transact } from '../records/transact';
 import { savePoints } from '../shifts/points';
-import { applyChanges } from './changes';
+import { applyBatch } from './batch';
 import { pageJson, pull, readHead, type Page } from './pull';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
@@ -70,7 +70,7 @@ async function push(
 ): Promise<Pick<PushReply, 'results' | 'points'>> {
   if (changes.length) {
     return transact(deps, async (ledger) => ({
-      results: await applyChanges(ledger, user, changes),
+      results: await applyBatch(ledger, user, changes),
       points: await savePoints(ledger, user, points, ledger.now),
     }));
   }

@@ -139,7 +139,7 @@ describe('the report of a patrol', () => {
     expect(dossier).toMatchObject({
       authorName: 'Test officer',
       clientName: company.client.name,
-      checkpoints: company.checkpoints,
+      checkpoints: company.checkpoints.map(({ id, label }) => ({ id, label })),
       scans: [{ counted: true }],
       interruptions: [{ id: alarm.id }],
       alarm: null,

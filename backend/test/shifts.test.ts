@@ -126,3 +126,14 @@ test('a large clock offset and a time in the future are flagged, and times are l
   const ahead = await company.startShift(company.colleague, { startedAt: company.at(3 * MINUTE) });
   expect(ahead.flags).toEqual(['wrong_clock']);
 });
+
+test('a phone whose clock was set forward starts its shift now, so the work that follows is kept', async () => {
+  const company = await startCompany();
+  const start = { startedAt: company.at(2 * HOUR), clockOffsetMs: 0 };
+  expect(await company.startShift(company.officer, start)).toMatchObject({
+    startedAt: company.at(),
+    clockOffsetMs: -2 * HOUR,
+    flags: ['wrong_clock'],
+  });
+  expect(await company.officer.outcome(company.scan(await company.assign(), 0))).toBe('applied');
+});

@@ -1,4 +1,4 @@
-import { MINUTE } from './time';
+import { MINUTE, type Instant } from './time';
 
 /** Doubts about a record. It is kept whole, and everyone who reads it sees these. */
 export const FLAG_LABELS = {
@@ -16,10 +16,17 @@ export const FLAG_LABELS = {
   far_from_property: 'Far from the property',
   no_position: 'No position recorded',
   typed_time: 'Time typed in',
+  future_time: 'Gives a time that was still to come',
+  after_approval: 'Added to after the report was approved',
 } as const;
 export type Flag = keyof typeof FLAG_LABELS;
 
+export const joinFlags = (...lists: Flag[][]): Flag[] => [...new Set(lists.flat())];
+
 export const CLOCK_TOLERANCE_MS = 2 * MINUTE;
+
+export const isInFuture = (at: Instant | number, now: number): boolean =>
+  +new Date(at) > now + CLOCK_TOLERANCE_MS;
 
 /** The flags that follow from what the phone said about itself. */
 export function deviceFlags(event: {

@@ -5,6 +5,7 @@ export * from './fix';
 export * from './flags';
 export * from './geo';
 export * from './limits';
+export * from './parse';
 export * from './patrol/agenda';
 export * from './patrol/checkIn';
 export * from './patrol/run';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { idField, instantField, replayField } from './records/fields';
+import { changeIdField, idField, replayField, timestampField } from './records/fields';
 import { KINDS, type AnyRecord } from './records/kinds';
 import type { User } from './records/user';
 
@@ -13,11 +13,11 @@ const jsonObject = <Shape>(): z.ZodType<Shape> =>
     .meta({ type: 'object' }) as z.ZodType<Shape>;
 
 export const changeInput = z.object({
-  changeId: idField,
+  changeId: changeIdField,
   kind: z.enum(KINDS),
   id: idField,
   /** Null creates. Left out, the change applies to whichever version the server has. */
-  baseUpdatedAt: instantField.nullish(),
+  baseUpdatedAt: timestampField.nullish(),
   /** The whole record, or just the fields that changed. Null deletes. */
   record: jsonObject<Record<string, unknown>>().nullable(),
   replay: replayField,
@@ -34,7 +34,7 @@ export const pushInput = z.object({
     .array(z.unknown())
     .max(LIMITS.pointsPerRequest, `Send at most ${LIMITS.pointsPerRequest} points a request.`)
     .default([]),
-  since: z.iso.datetime({ offset: true }).optional(),
+  since: timestampField.optional(),
 });
 
 export const recordReply = jsonObject<AnyRecord>().refine(

@@ -1,5 +1,3 @@
-import type { z } from 'zod';
-
 /** Every reason for which a request or a change is refused, with its HTTP status. */
 export const REFUSAL_STATUS = {
   invalid: 400,
@@ -45,16 +43,4 @@ export class Refusal extends Error {
 export interface FieldIssue {
   path: string;
   message: string;
-}
-
-export function parseOrRefuse<Schema extends z.ZodType>(
-  schema: Schema,
-  input: unknown,
-): z.output<Schema> {
-  const parsed = schema.safeParse(input);
-  if (parsed.success) return parsed.data;
-  const sentences = parsed.error.issues
-    .slice(0, 3)
-    .map(({ path, message }) => (path.length ? `${path.join('.')}: ${message}` : message));
-  throw new Refusal('invalid', sentences.join(' '));
 }

@@ -89,7 +89,7 @@ export const samplePhoto = (photoId: string, fields: Partial<Photo> = {}): Photo
   ...fields,
 });
 
-export const sampleCheckpoint = (order: number): Checkpoint => ({
+const sampleCheckpoint = (order: number): Checkpoint => ({
   id: id(1000 + order),
   propertyId: PROPERTY.id,
   label: `Door ${order}`,

@@ -129,7 +129,9 @@ test.each([
   [51, 45, ['out_of_range']],
   [49, null, []],
   [0, 51, ['poor_accuracy']],
-  [0, 0, ['poor_accuracy']],
+  [0, -1, ['poor_accuracy']],
+  [29, 0, []],
+  [31, 0, ['out_of_range']],
 ])(
   'a scan %s m from a 30 m checkpoint with accuracy %s has flags %j',
   (metres, accuracyM, flags) => {

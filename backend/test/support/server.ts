@@ -8,7 +8,7 @@ import { Caller, signIn, type Member } from './caller';
 import { freshDatabase, TEST_DATABASE_URL } from './database';
 
 /** A clock that moves only when told to. */
-export class TestClock {
+class TestClock {
   ms = Date.parse('2027-03-01T22:00:00Z');
   readonly now = (): number => this.ms;
 

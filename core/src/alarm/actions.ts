@@ -1,4 +1,4 @@
-import { deviceFlags, type Flag } from '../flags';
+import { CLOCK_TOLERANCE_MS, deviceFlags, joinFlags, type Flag } from '../flags';
 import { distanceM, FAR_FROM_PROPERTY_M, roundMetres, type LatLng } from '../geo';
 import {
   ALARM_STATUSES,
@@ -8,7 +8,7 @@ import {
   type AlarmOutcome,
 } from '../records/alarm';
 import { Refusal } from '../refusal';
-import type { Instant } from '../time';
+import { spanMs, type Instant } from '../time';
 import { ALARM_EVENT_LABELS } from './labels';
 import { findEvent, officerProgress, statusAfter, type Actor } from './progress';
 
@@ -75,8 +75,11 @@ function takeStep(alarm: Alarm, step: Step, bare: AlarmEvent, property: LatLng |
   }
 
   const cleared = next === 'cleared' ? clearing(step) : null;
+  // A step dated before the one that led to it would shorten the response time.
+  const backdated = spanMs(step.at, findEvent(alarm, progress)?.at ?? step.at) > CLOCK_TOLERANCE_MS;
+  const flags = joinFlags(bare.flags, backdated ? ['wrong_clock'] : []);
   const event = {
-    ...withPlace(bare, step, property),
+    ...withPlace({ ...bare, flags }, step, property),
     ...(cleared && { ...cleared, policeReference: step.policeReference }),
   };
   const statusTimes = { [next]: step.at, ...alarm.statusTimes };
@@ -108,7 +111,7 @@ export function applyAlarmAction(
     by: actor.id,
     byName: actor.displayName,
     clockOffsetMs: action.clockOffsetMs,
-    flags: [...new Set([...deviceFlags(action), ...flags])],
+    flags: joinFlags(deviceFlags(action), flags),
     ...details,
   });
 
@@ -118,7 +121,7 @@ export function applyAlarmAction(
     throw new Refusal('forbidden', 'Only the officer that the alarm is assigned to can do this.');
   }
   if (!officersOwn && !supervisor) throw new Refusal('forbidden', 'Only a supervisor can do this.');
-  if (alarm.timeline.some(({ id }) => id === action.changeId)) return alarm;
+  if (alarm.timeline.some(({ id, by }) => id === action.changeId && by === actor.id)) return alarm;
 
   const open = alarm.status !== 'cleared' || action.replay === true;
   switch (action.name) {

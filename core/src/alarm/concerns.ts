@@ -8,8 +8,8 @@ import {
 import { MINUTE, toInstant, type Instant } from '../time';
 import { findEvent, officerProgress } from './progress';
 
-export const ACKNOWLEDGE_WITHIN_MS = 2 * MINUTE;
-export const ON_SCENE_WITHIN_MS = 20 * MINUTE;
+const ACKNOWLEDGE_WITHIN_MS = 2 * MINUTE;
+const ON_SCENE_WITHIN_MS = 20 * MINUTE;
 
 export interface Concern {
   kind: AlarmConcern;

@@ -7,7 +7,7 @@ import { MINUTE, spanMs, type Instant } from '../time';
 import { hasDroppedOut } from './concerns';
 
 /** A phone on shift calls the server at least once a minute. */
-export const OUT_OF_CONTACT_MS = 2 * MINUTE;
+const OUT_OF_CONTACT_MS = 2 * MINUTE;
 
 export interface Roster {
   users: User[];

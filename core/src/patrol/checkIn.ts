@@ -1,4 +1,4 @@
-import { isAccurate, knownAccuracy } from '../fix';
+import { WORST_ACCURACY_M } from '../fix';
 import { deviceFlags, type Flag } from '../flags';
 import { distanceM, roundMetres, type LatLng } from '../geo';
 import type { Scan, ScanInput } from '../records/patrol';
@@ -11,11 +11,11 @@ const MOST_SLACK_M = 20;
 
 /** How far from a checkpoint's centre a fix of this accuracy may be. */
 export const reachM = (circle: Circle, accuracyM: number | null): number =>
-  circle.radiusM + Math.min(knownAccuracy(accuracyM) ?? MOST_SLACK_M, MOST_SLACK_M);
+  circle.radiusM + Math.min(Math.max(accuracyM ?? MOST_SLACK_M, 0), MOST_SLACK_M);
 
 /**
- * What a scan proves about the circle it is held against. A program may leave the accuracy out;
- * one that it does give must be usable.
+ * What a scan proves about the circle it is held against. A program may leave the accuracy out, or
+ * claim a perfect one and get no slack. A negative one marks a fix as invalid.
  */
 export function judgeScan(
   scan: ScanInput,
@@ -24,7 +24,8 @@ export function judgeScan(
   const distance = distanceM(scan, circle);
   const faults: Flag[] = [];
   if (distance > reachM(circle, scan.accuracyM)) faults.push('out_of_range');
-  if (scan.accuracyM !== null && !isAccurate(scan.accuracyM)) faults.push('poor_accuracy');
+  const accuracyM = scan.accuracyM ?? 0;
+  if (accuracyM < 0 || accuracyM > WORST_ACCURACY_M) faults.push('poor_accuracy');
   return {
     distanceM: roundMetres(distance),
     counted: faults.length === 0,

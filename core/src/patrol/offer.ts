@@ -3,7 +3,7 @@ import { bearingDeg, distanceM } from '../geo';
 import { SECOND } from '../time';
 import { reachM, type Circle } from './checkIn';
 
-export const FIX_LIFETIME_MS = 30 * SECOND;
+const FIX_LIFETIME_MS = 30 * SECOND;
 
 export type FixFault = 'none' | 'stale' | 'unknown_accuracy' | 'poor_accuracy';
 

@@ -19,7 +19,10 @@ export const ABANDONED_AFTER_MS = 12 * HOUR;
 export function openUntil(patrol: Assignment): number | null {
   if (patrol.completedAt || (patrol.withdrawn && !patrol.startedAt)) return null;
   const due = Date.parse(patrol.dueTo);
-  return patrol.startedAt ? Math.max(due, Date.parse(patrol.startedAt)) + ABANDONED_AFTER_MS : due;
+  if (!patrol.startedAt) return due;
+  // Open work reveals access notes, so no choice of start may keep a patrol open for long.
+  const start = Math.min(Date.parse(patrol.startedAt), due + ABANDONED_AFTER_MS);
+  return Math.max(due, start) + ABANDONED_AFTER_MS;
 }
 
 /** A patrol's status follows from facts and their own times, never from when they arrived. */

@@ -3,6 +3,7 @@ import type { Flag } from '../flags';
 import { LIMITS } from '../limits';
 import type { Instant } from '../time';
 import {
+  changeIdField,
   chosenId,
   clockOffsetField,
   idField,
@@ -51,7 +52,7 @@ export type DispatchInput = z.output<typeof dispatchInput>;
 export const outcomeField = z.enum(ALARM_OUTCOMES, 'Choose an outcome.');
 const reason = requiredText('a reason', LIMITS.noteCharacters);
 const event = z.object({
-  changeId: idField.optional(),
+  changeId: changeIdField.optional(),
   at: instantField.optional(),
   clockOffsetMs: clockOffsetField,
   replay: replayField,
@@ -79,6 +80,8 @@ export const ALARM_ACTION_INPUTS = {
   reassign: event.extend({
     assignedTo: chosenId('an officer'),
     reason,
+    /** It is also the new alarm's id, unless that is given. */
+    changeId: idField.optional(),
     newAlarmId: idField.optional(),
   }),
 };

@@ -6,10 +6,36 @@ import { toInstant, type Instant } from '../time';
 export const idField = z.guid('Give a UUID.').toLowerCase();
 export const chosenId = (what: string): z.ZodGUID => z.guid(`Choose ${what}.`).toLowerCase();
 
-export const instantField = z.iso
-  .datetime({ offset: true, abort: true, error: 'Give a date and time, with its zone.' })
-  .refine((text) => text >= '1971' && text < '2200', 'Give a year from 1971 to 2199.')
-  .overwrite((text) => (/\.\d{3}Z$/.test(text) ? text : toInstant(Date.parse(text))));
+/** Any short name that its sender never uses twice. */
+export const changeIdField = z
+  .string('Give a changeId, such as a UUID.')
+  .regex(/^[ -~]{1,100}$/, 'Give a changeId of 1 to 100 ASCII characters, such as a UUID.')
+  .overwrite((text) => (z.regexes.guid.test(text) ? text.toLowerCase() : text));
+
+const TIME_NEEDED = 'Give a date and time with its zone, such as 2027-01-31T22:00:00Z.';
+
+/** ISO 8601 also allows 22:00, +0100 and +01, and a query string turns a bare plus into a space. */
+const writtenInFull = (text: string): string =>
+  text
+    .replace(/(T\d\d:\d\d)(?!:)/, '$1:00')
+    .replace(/ (?=[\d:]+$)/, '+')
+    .replace(/(T.+[+-]\d\d)(\d\d)?$/, (_all, start, minutes = '00') => `${start}:${minutes}`);
+
+const isInstant = (text: string): boolean => /\.\d{3}Z$/.test(text);
+
+/** Any moment at all, to compare with: a cursor, a version or the bound of a period. */
+export const timestampField = z
+  .string(TIME_NEEDED)
+  .max(40, { abort: true, error: TIME_NEEDED })
+  .overwrite((text) => (isInstant(text) ? text : writtenInFull(text)))
+  .check(z.iso.datetime({ offset: true, abort: true, error: TIME_NEEDED }))
+  .overwrite((text) => (isInstant(text) ? text : toInstant(Date.parse(text))));
+
+/** When something happened or is due. A date in 1970 comes from a clock that was never set. */
+export const instantField = timestampField.refine(
+  (text) => text >= '1971' && text < '2200',
+  'Give a year from 1971 to 2199.',
+);
 
 const between = (min: number, max: number, message: string): z.ZodNumber =>
   z.number(message).min(min, message).max(max, message);

@@ -4,6 +4,7 @@ import { LIMITS } from '../limits';
 import type { Instant } from '../time';
 import {
   boundedText,
+  changeIdField,
   chosenId,
   clockOffsetField,
   idField,
@@ -13,6 +14,7 @@ import {
   optionalText,
   orNull,
   photoIdsField,
+  timestampField,
   type Stored,
 } from './fields';
 import { serviceInput } from './service';
@@ -59,9 +61,9 @@ export interface Report extends Stored, ReportInput {
 export const reviewInput = z.object({
   status: z.enum(['approved', 'returned'], 'Approve or return the report.'),
   reviewComment: optionalText(),
-  changeId: idField.optional(),
+  changeId: changeIdField.optional(),
   /** Either of these names what the supervisor read. */
-  baseUpdatedAt: instantField.nullish(),
+  baseUpdatedAt: timestampField.nullish(),
   version: z.int().optional(),
 });
 export type ReviewInput = z.output<typeof reviewInput>;

@@ -22,10 +22,10 @@ export const serviceStampInput = z.object({
 });
 export type ServiceStamp = z.output<typeof serviceStampInput>;
 
-export const SERVICE_RESULTS = ['done', 'partly_done', 'not_done'] as const;
+const SERVICE_RESULTS = ['done', 'partly_done', 'not_done'] as const;
 export type ServiceResult = (typeof SERVICE_RESULTS)[number];
 
-export const CHECK_STATES = ['ok', 'problem', 'not_applicable'] as const;
+const CHECK_STATES = ['ok', 'problem', 'not_applicable'] as const;
 export type CheckState = (typeof CHECK_STATES)[number];
 
 const checkInput = z.object({

@@ -59,5 +59,8 @@ export interface Checkpoint extends Stored, CheckpointInput {
   createdAt: Instant;
 }
 
-export const inRouteOrder = (a: Checkpoint, b: Checkpoint): number =>
+/** What a report needs of a checkpoint, which is neither its place nor its instruction. */
+export type CheckpointListing = Pick<Checkpoint, 'id' | 'label' | 'order' | 'active' | 'createdAt'>;
+
+export const inRouteOrder = (a: CheckpointListing, b: CheckpointListing): number =>
   a.order - b.order || (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1);

@@ -5,7 +5,7 @@ import { optionalText, requiredText, type Stored } from './fields';
 export const ROLES = ['officer', 'supervisor'] as const;
 export type Role = (typeof ROLES)[number];
 
-export const emailField = z
+const emailField = z
   .string('Enter an e-mail address.')
   .trim()
   .toLowerCase()

@@ -2,7 +2,7 @@ import { openUntil } from '../patrol/standing';
 import type { Alarm } from '../records/alarm';
 import type { Assignment, Scan } from '../records/patrol';
 import type { Photo, Report } from '../records/report';
-import type { Checkpoint, Property } from '../records/site';
+import type { CheckpointListing, Property } from '../records/site';
 import { toInstant, type Instant } from '../time';
 
 /** A report with all that it rests on. It never holds access notes. */
@@ -13,7 +13,7 @@ export interface ReportDossier {
   property: Pick<Property, 'id' | 'name' | 'address' | 'lat' | 'lng'>;
   /** The patrol as the author walked it, with its checkpoints and the author's scans. */
   assignment: Assignment | null;
-  checkpoints: Checkpoint[];
+  checkpoints: CheckpointListing[];
   scans: Scan[];
   alarm: Alarm | null;
   /** The author's alarms that fell within the patrol or the service. */

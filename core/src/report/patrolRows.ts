@@ -2,17 +2,19 @@ import { deviceFlags } from '../flags';
 import { countedScans, tallyScans } from '../patrol/run';
 import { patrolStanding } from '../patrol/standing';
 import type { Assignment, Scan, Skip } from '../records/patrol';
-import { inRouteOrder, type Checkpoint } from '../records/site';
+import { inRouteOrder, type Checkpoint, type CheckpointListing } from '../records/site';
 import { describeSpan, spanMs, type Instant } from '../time';
 import { cautionIf, describePlace, fact, flagLabels, type Fact, type FormatTime } from './facts';
 
-export interface WalkedPatrol {
+export interface WalkedPatrol<Stop = Checkpoint> {
   assignment: Assignment;
-  checkpoints: Checkpoint[];
+  checkpoints: Stop[];
   scans: Scan[];
   /** When its report was approved, if it was. */
   approvedAt?: Instant | null;
 }
+
+type ReportedPatrol = WalkedPatrol<CheckpointListing>;
 
 const CHECKPOINT_STATE_LABELS = {
   scanned: 'Checked in',
@@ -55,7 +57,7 @@ const cameAfterApproval = ({ updatedAt }: Scan, approvedAt?: Instant | null): bo
 
 function scanVisit(
   scan: Scan,
-  { approvedAt }: WalkedPatrol,
+  { approvedAt }: ReportedPatrol,
   formatTime: FormatTime,
 ): CheckpointVisit {
   const state = scan.counted ? 'scanned' : 'uncounted';
@@ -89,13 +91,13 @@ const skipVisit = (skip: Skip, formatTime: FormatTime): CheckpointVisit => ({
 
 const STRONGEST_FIRST = Object.keys(CHECKPOINT_STATE_LABELS);
 
-const ownScans = ({ assignment, scans }: WalkedPatrol): Scan[] =>
+const ownScans = ({ assignment, scans }: ReportedPatrol): Scan[] =>
   scans.filter(
     ({ userId, assignmentId }) => userId === assignment.officerId && assignmentId === assignment.id,
   );
 
 /** The route in its set order, then anything recorded off it. */
-export function patrolRows(patrol: WalkedPatrol, formatTime: FormatTime): CheckpointRow[] {
+export function patrolRows(patrol: ReportedPatrol, formatTime: FormatTime): CheckpointRow[] {
   const { assignment, checkpoints } = patrol;
   const scans = ownScans(patrol);
   const route =
@@ -133,7 +135,7 @@ export function patrolRows(patrol: WalkedPatrol, formatTime: FormatTime): Checkp
   });
 }
 
-export function patrolFacts(patrol: WalkedPatrol, formatTime: FormatTime, now: number): Fact[] {
+export function patrolFacts(patrol: ReportedPatrol, formatTime: FormatTime, now: number): Fact[] {
   const { assignment, approvedAt } = patrol;
   const { startedAt, completedAt, dueFrom, dueTo, checkpointIds } = assignment;
   const scans = ownScans(patrol);
@@ -144,7 +146,7 @@ export function patrolFacts(patrol: WalkedPatrol, formatTime: FormatTime, now: n
     ...flagLabels([
       ...assignment.flags,
       ...deviceFlags(assignment),
-      ...counted.flatMap(deviceFlags),
+      ...counted.flatMap(({ flags }) => flags),
     ]),
     ...cautionIf(
       counted.some((scan) => cameAfterApproval(scan, approvedAt)),

@@ -1,6 +1,7 @@
 import { deviceFlags } from '../flags';
 import type { Report, ReportStatus } from '../records/report';
 import { serviceOf } from '../service/details';
+import type { Instant } from '../time';
 import { alarmFacts, alarmRows, interruptionFacts, type AlarmRow } from './alarmRows';
 import type { ReportDossier } from './dossier';
 import { fact, flagLabels, type Fact, type FormatTime } from './facts';
@@ -77,6 +78,12 @@ function approvalFacts(report: Report, formatTime: FormatTime): Fact[] {
   ];
 }
 
+/** To compare with other records' `updatedAt`, which can run ahead of the clock. */
+function approvalStamp({ status, reviewedAt, updatedAt }: Report): Instant | null {
+  if (status !== 'approved' || !reviewedAt) return null;
+  return updatedAt > reviewedAt ? updatedAt : reviewedAt;
+}
+
 /** Fit for a client's eyes: it leaves out review comments and the dispatcher's note. */
 export function presentReport(
   dossier: ReportDossier,
@@ -84,7 +91,7 @@ export function presentReport(
   now: number,
 ): ReportPresentation {
   const { report, property, assignment, alarm, interruptions } = dossier;
-  const approvedAt = report.status === 'approved' ? report.reviewedAt : null;
+  const approvedAt = approvalStamp(report);
   const service = serviceOf(report);
   const patrol = assignment && { ...dossier, assignment, approvedAt };
   const checklist = service ? checklistRows(service) : [];
@@ -121,6 +128,10 @@ export function presentReport(
       heading: 'Timeline',
       rows,
     });
+  } else if (report.type === 'alarm' && !report.alarmId) {
+    sections.push(
+      factSection('Alarm', fact('Dispatch', 'None. This is a note, not the record of an alarm.')),
+    );
   }
   sections.push(
     factSection('Interruptions', interruptionFacts(interruptions, formatTime)),

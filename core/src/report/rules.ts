@@ -19,10 +19,14 @@ export const REPORT_STATUS_LABELS: Record<ReportStatus, string> = {
   returned: 'Returned',
 };
 
-/** A patrol report with no patrol behind it is only a note, and is always called so. */
-export function reportTypeLabel(report: Pick<Report, 'type' | 'assignmentId'>): string {
+export type ReportSubject = Pick<Report, 'type' | 'assignmentId'> &
+  Partial<Pick<Report, 'alarmId'>>;
+
+/** A report with no patrol or alarm behind it is only a note, and is always called so. */
+export function reportTypeLabel(report: ReportSubject): string {
   if (report.type === 'patrol') return report.assignmentId ? 'Patrol report' : 'Patrol note';
-  return { incident: 'Incident', service: 'Service', alarm: 'Alarm report' }[report.type];
+  if (report.type === 'alarm') return report.alarmId ? 'Alarm report' : 'Alarm note';
+  return { incident: 'Incident', service: 'Service' }[report.type];
 }
 
 export const isEditable = ({ status }: Pick<Report, 'status'>): boolean =>

@@ -1,4 +1,4 @@
-import { CLOCK_TOLERANCE_MS } from '../flags';
+import { isInFuture } from '../flags';
 import type { ReportInput } from '../records/report';
 import type { FieldIssue } from '../refusal';
 import { serviceOf } from '../service/details';
@@ -16,12 +16,13 @@ export function needsNarrative(
 
 /**
  * What stands between a draft and its submission. The form and the server both ask here. Given
- * `now`, a typed time that is still to come is refused too.
+ * `now`, a typed time that is still to come is refused too. The server flags such a time instead,
+ * since the phone may have judged it by a wrong clock, hours before.
  */
 export function submissionIssues(report: ReportInput, now: number = Infinity): FieldIssue[] {
   const service = serviceOf(report);
   const issues = service ? serviceIssues(service, report.photoIds, now) : [];
-  if (!service && report.timeTyped && Date.parse(report.occurredAt) > now + CLOCK_TOLERANCE_MS) {
+  if (!service && report.timeTyped && isInFuture(report.occurredAt, now)) {
     issues.push({ path: 'occurredAt', message: STILL_TO_COME });
   }
   return needsNarrative(report) && !report.narrative.trim()

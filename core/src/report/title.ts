@@ -1,12 +1,12 @@
 import type { Report } from '../records/report';
 import { serviceOf } from '../service/details';
 import { findServiceKind } from '../service/kinds';
-import { reportTypeLabel } from './rules';
+import { reportTypeLabel, type ReportSubject } from './rules';
 
 const TITLE_CHARACTERS = 80;
 
 /** One line for lists and headings: "Lock-up", "Welfare check", "Patrol note". */
-export function reportTitle(report: Pick<Report, 'type' | 'assignmentId' | 'service'>): string {
+export function reportTitle(report: ReportSubject & Pick<Report, 'service'>): string {
   const service = serviceOf(report);
   const kind = service && findServiceKind(service.kind);
   if (!kind) return reportTypeLabel(report);

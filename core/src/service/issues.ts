@@ -1,4 +1,4 @@
-import { CLOCK_TOLERANCE_MS } from '../flags';
+import { isInFuture } from '../flags';
 import type { ServiceDetails } from '../records/service';
 import type { FieldIssue } from '../refusal';
 import { MINUTE, spanMs } from '../time';
@@ -20,7 +20,7 @@ function timeIssues(service: ServiceDetails, now: number): FieldIssue[] {
     ['end', end, 'finished'],
   ] as const) {
     if (!stamp) issues.push(issue(path, `Record when the service ${verb}.`));
-    else if (stamp.typed && Date.parse(stamp.at) > now + CLOCK_TOLERANCE_MS) {
+    else if (stamp.typed && isInFuture(stamp.at, now)) {
       issues.push(issue(path, STILL_TO_COME));
     }
   }

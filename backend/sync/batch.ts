@@ -1,0 +1,133 @@
+import {
+  changeInput,
+  idField,
+  parseOrRefuse,
+  Refusal,
+  type Change,
+  type ChangeResult,
+  type Instant,
+  type Kind,
+  type RefusalCode,
+  type User,
+} from '@patrol/core';
+import { showRecord } from '../access/views';
+import type { Ledger } from '../records/ledger';
+import { applyChange } from './changes';
+import { Receipts } from './receipts';
+import { textField } from './unparsed';
+
+/** The version that a change made, or why it made none. */
+type Outcome = Instant | Refusal;
+
+const REFERENCES: [field: string, kind: Kind][] = [
+  ['propertyId', 'property'],
+  ['checkpointId', 'checkpoint'],
+  ['assignmentId', 'assignment'],
+];
+
+/** Refusals that a later change of the same batch may lift. */
+const TOO_EARLY: RefusalCode[] = [
+  'unknown_parent',
+  'no_active_shift',
+  'no_checkpoints',
+  'reason_required',
+];
+
+/** Reads in a few queries what the rules would otherwise ask for one by one. */
+async function preload(ledger: Ledger, changes: Change[]): Promise<void> {
+  const wanted = new Map<Kind, string[]>();
+  const want = (kind: Kind, id: string): unknown =>
+    wanted.get(kind)?.push(id) ?? wanted.set(kind, [id]);
+  for (const { kind, id, record } of changes) {
+    want(kind, id);
+    for (const [field, parentKind] of REFERENCES) {
+      const parentId = record?.[field] ? idField.safeParse(record[field]).data : undefined;
+      if (parentId) want(parentKind, parentId);
+    }
+  }
+  for (const [kind, ids] of wanted) await ledger.preload(kind, ids);
+}
+
+function asRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  throw error;
+}
+
+function parseChange(item: unknown): Change | Refusal {
+  try {
+    return parseOrRefuse(changeInput, item);
+  } catch (error) {
+    return asRefusal(error);
+  }
+}
+
+/** In order, except that a change which came ahead of what it needs is tried again after it. */
+async function applyInTurn(
+  ledger: Ledger,
+  user: User,
+  changes: Change[],
+  receipts: Receipts,
+): Promise<Map<Change, Outcome>> {
+  // A sender cannot know the version that an earlier change in the same batch makes.
+  const successors = new Map<string, Instant>();
+  async function apply(change: Change): Promise<Instant> {
+    const version = `${change.kind} ${change.id} ${change.baseUpdatedAt}`;
+    const baseUpdatedAt = successors.get(version) ?? change.baseUpdatedAt;
+    const updatedAt = await applyChange(ledger, user, { ...change, baseUpdatedAt }, receipts);
+    if (change.record && baseUpdatedAt !== undefined) successors.set(version, updatedAt);
+    else successors.delete(version);
+    return updatedAt;
+  }
+
+  const outcomes = new Map<Change, Outcome>();
+  for (let turn = changes; turn.length;) {
+    let early: Change[] = [];
+    for (const change of turn) {
+      const outcome = await apply(change).catch(asRefusal);
+      outcomes.set(change, outcome);
+      // An overtaken change is not tried again, or it would undo the later one to its record.
+      if (!(outcome instanceof Refusal)) early = early.filter(({ id }) => id !== change.id);
+      else if (TOO_EARLY.includes(outcome.code)) early.push(change);
+    }
+    const advanced = turn.some((change) => !(outcomes.get(change) instanceof Refusal));
+    turn = advanced ? early : [];
+  }
+  return outcomes;
+}
+
+function verdictOn(outcome: Outcome | undefined): Omit<ChangeResult, 'changeId'> {
+  if (!(outcome instanceof Refusal)) return { status: 'applied', updatedAt: outcome };
+  const { code, message } = outcome;
+  return { status: code === 'conflict' ? 'conflict' : 'rejected', error: code, message };
+}
+
+/** Each change stands or falls alone, and gets its result in the order sent. */
+export async function applyBatch(
+  ledger: Ledger,
+  user: User,
+  unparsed: unknown[],
+): Promise<ChangeResult[]> {
+  const parsed = unparsed.map(parseChange);
+  const changes = parsed.filter((item): item is Change => !(item instanceof Refusal));
+  const receipts = await Receipts.load(
+    ledger.db,
+    user,
+    changes.map(({ changeId }) => changeId),
+  );
+  await preload(ledger, changes);
+  const outcomes = await applyInTurn(ledger, user, changes, receipts);
+  await receipts.save();
+
+  const results: ChangeResult[] = [];
+  for (const [index, item] of parsed.entries()) {
+    const changeId = textField(unparsed[index], 'changeId');
+    if (item instanceof Refusal) {
+      results.push({ changeId, ...verdictOn(item), record: null });
+    } else {
+      const stored = await ledger.get(item.kind, item.id);
+      const record = await showRecord(ledger.db, user, item.kind, stored);
+      results.push({ changeId, ...verdictOn(outcomes.get(item)), record });
+    }
+  }
+  return results;
+}
