@@ -16,7 +16,7 @@ import { useSession } from '@/lib/hooks/useSession';
 import { settleConflict, type ReportConflict } from '@/lib/services/work/reportConflicts';
 import { confirm } from '@/lib/stores/dialog';
 import { fullDateTime } from '@/lib/utils/dates';
-import { sameData } from '@/lib/utils/merge';
+import { sameData } from '@/lib/utils/sameData';
 import { ReportSections } from './ReportSections';
 
 interface ConflictViewProps {

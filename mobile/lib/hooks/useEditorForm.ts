@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { confirm } from '@/lib/stores/dialog';
+import { sameData } from '@/lib/utils/sameData';
 
 type SaveChanges<Output> = (changes: Partial<Output>) => Promise<void>;
 
@@ -49,8 +50,7 @@ export function useEditorForm<Input extends FieldValues, Output extends FieldVal
   }
 
   async function saveChanges(values: Output, save: SaveChanges<Output>): Promise<void> {
-    const differs = (key: string, value: unknown): boolean =>
-      JSON.stringify(value) !== JSON.stringify(opened[key]);
+    const differs = (key: string, value: unknown): boolean => !sameData(value, opened[key]);
     const changes = Object.entries(values).filter(([key, value]) => differs(key, value));
     const overtaken = changes.some(([key]) => differs(key, (initial as FieldValues)[key]));
     const question = {

@@ -1,4 +1,5 @@
 import { SECOND, silenceMs, SILENT_AFTER_MS, type OfficerPosition } from '@patrol/core';
+import { compareNames } from '@/lib/utils/compareNames';
 import { useNow } from './useNow';
 import { usePositions } from './usePositions';
 import { useDirectory, useRecords } from './useRecords';
@@ -32,6 +33,6 @@ export function useOfficersOnDuty(): OfficersOnDuty {
         silentMs: silence >= SILENT_AFTER_MS ? silence : null,
       };
     })
-    .sort((a, b) => Number(!a.silentMs) - Number(!b.silentMs) || a.name.localeCompare(b.name));
+    .sort((a, b) => Number(!a.silentMs) - Number(!b.silentMs) || compareNames(a.name, b.name));
   return { officers, error, now };
 }

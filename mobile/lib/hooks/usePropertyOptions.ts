@@ -1,6 +1,7 @@
 import { describeDistance, distanceM, type LatLng } from '@patrol/core';
 import { useMemo } from 'react';
 import type { Option } from '@/components/ui';
+import { compareNames } from '@/lib/utils/compareNames';
 import { useDirectory } from './useRecords';
 
 /** Active properties to choose from: nearest first when a position is given, else by name. */
@@ -12,7 +13,7 @@ export function usePropertyOptions(near: LatLng | null = null): Option[] {
       Object.values(properties)
         .filter(({ active }) => active)
         .map((property) => ({ property, metres: near ? distanceM(near, property) : 0 }))
-        .sort((a, b) => a.metres - b.metres || a.property.name.localeCompare(b.property.name))
+        .sort((a, b) => a.metres - b.metres || compareNames(a.property.name, b.property.name))
         .map(({ property, metres }) => ({
           value: property.id,
           label: property.name,

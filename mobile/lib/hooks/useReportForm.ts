@@ -6,7 +6,8 @@ import { reportForm } from '@/lib/schemas/reportForm';
 import type { ReportContent } from '@/lib/services/work/reports';
 import { contentOf, saveTyping } from '@/lib/services/work/reportTyping';
 import { errorMessage } from '@/lib/utils/errorMessage';
-import { mergeChanges, sameData } from '@/lib/utils/merge';
+import { mergeChanges } from '@/lib/utils/merge';
+import { sameData } from '@/lib/utils/sameData';
 import { singleFlight } from '@/lib/utils/singleFlight';
 import { useSession } from './useSession';
 

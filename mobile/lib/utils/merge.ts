@@ -1,10 +1,9 @@
+import { sameData } from './sameData';
+
 type Tree = Record<PropertyKey, unknown>;
 
 const isTree = (value: unknown): value is Tree =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
-
-export const sameData = (a: unknown, b: unknown): boolean =>
-  JSON.stringify(a) === JSON.stringify(b);
 
 /** `theirs` with all that `mine` changed since `base`. A list changes as a whole. */
 export function mergeChanges<T>(base: T | undefined, mine: T, theirs: T): T {

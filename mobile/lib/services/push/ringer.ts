@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '@patrol/core';
+import { sameData } from '../../utils/sameData';
 import type { Account } from '../account';
 import type { Notice } from '../device/types';
 import { note } from '../store/notes';
@@ -77,7 +78,7 @@ export class Ringer {
       last = { id: foremost.id, at: now };
     }
 
-    if (JSON.stringify({ heard, last }) !== JSON.stringify(before)) {
+    if (!sameData({ heard, last }, before)) {
       await store.write((tx) => ringingNote.write(tx, { heard, last }));
     }
     // Only now, so that a failure above loses no push.

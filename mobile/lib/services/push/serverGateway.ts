@@ -1,3 +1,4 @@
+import { sameData } from '../../utils/sameData';
 import type { Account } from '../account';
 import { actOnAlarm } from '../work/alarms';
 import { LocalGateway, type AlarmHandler, type AlarmPush, type PushGateway } from './gateway';
@@ -34,7 +35,7 @@ export class ServerGateway implements PushGateway {
     await ring(pushes);
 
     const told = toldAfter(user, news, clock.now());
-    if (JSON.stringify(told) === JSON.stringify(news.told)) return;
+    if (sameData(told, news.told)) return;
     for (const { alarm } of news.live) {
       const fresh = alarm.id in told && !(alarm.id in news.told) && alarm.status === 'dispatched';
       if (fresh) await actOnAlarm(this.account, alarm.id, 'received', {});

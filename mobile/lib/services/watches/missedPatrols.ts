@@ -1,5 +1,5 @@
 import { DAY, toInstant } from '@patrol/core';
-import { sameData } from '../../utils/merge';
+import { sameData } from '../../utils/sameData';
 import type { Notice } from '../device/types';
 import { note } from '../store/notes';
 import { findRecords, getRecord } from '../store/records';

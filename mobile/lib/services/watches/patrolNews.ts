@@ -1,5 +1,5 @@
 import { toInstant } from '@patrol/core';
-import { sameData } from '../../utils/merge';
+import { sameData } from '../../utils/sameData';
 import type { Notice } from '../device/types';
 import type { Tx } from '../store/database';
 import { note } from '../store/notes';

@@ -46,7 +46,7 @@ export const dispatchAlarm = (
   });
 
 /** The dispatch or reassignment of this alarm that the server has not confirmed, if any. */
-export const unconfirmedDispatch = async (tx: Tx, id: string): Promise<Entry | null> =>
+const unconfirmedDispatch = async (tx: Tx, id: string): Promise<Entry | null> =>
   (await unsentEntries(tx, [id])).find(({ askAfter }) => askAfter !== null) ?? null;
 
 /** Lets a dispatch that has waited too long, or was refused, leave after all. */

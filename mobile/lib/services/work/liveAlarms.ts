@@ -3,7 +3,7 @@ import type { Tx } from '../store/database';
 import { isSetAside, needsConfirming, unsentEntries, type Entry } from '../store/outbox';
 import { byId, findRecords, type Held } from '../store/records';
 
-const OPEN_STATUSES = ALARM_STATUSES.filter((status) => status !== 'cleared');
+export const OPEN_STATUSES = ALARM_STATUSES.filter((status) => status !== 'cleared');
 
 /** A supervisor's word that the server, and so the officer, does not have. */
 export interface UnsentOrder {

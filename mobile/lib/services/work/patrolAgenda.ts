@@ -1,5 +1,4 @@
 import {
-  ALARM_STATUSES,
   belongsToDay,
   countedScans,
   DAY,
@@ -14,6 +13,7 @@ import type { Account } from '../account';
 import type { Tx } from '../store/database';
 import { note } from '../store/notes';
 import { countRecords, findRecords, getRecord, type Held } from '../store/records';
+import { OPEN_STATUSES } from './liveAlarms';
 import { activeShift } from './shifts';
 
 export interface ListedPatrol {
@@ -67,6 +67,5 @@ export async function patrolToResume(tx: Tx, { user, clock }: Account): Promise<
   const id = await lastRunNote.read(tx);
   const patrol = id && (await getRecord(tx, 'assignment', id));
   if (!patrol || !isUnderWay(patrol, clock.now()) || !(await activeShift(tx, user.id))) return null;
-  const status = ALARM_STATUSES.filter((step) => step !== 'cleared');
-  return (await countRecords(tx, 'alarm', { ownerId: user.id, status })) ? null : id;
+  return (await countRecords(tx, 'alarm', { ownerId: user.id, status: OPEN_STATUSES })) ? null : id;
 }

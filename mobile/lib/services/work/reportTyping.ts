@@ -1,6 +1,7 @@
 import { isEditable, type Report } from '@patrol/core';
 import { reportContent } from '../../schemas/reportForm';
-import { mergeChanges, sameData, valueAt, withValueAt } from '../../utils/merge';
+import { mergeChanges, valueAt, withValueAt } from '../../utils/merge';
+import { sameData } from '../../utils/sameData';
 import type { Account } from '../account';
 import { getRecord, type Held } from '../store/records';
 import { saveReport, unfitContent, type ReportContent } from './reports';
@@ -38,14 +39,12 @@ export function saveTyping(
   typed: ReportContent,
 ): Promise<ReportContent> {
   const unfitNote = unfitContent(id);
-  if (sameData(base, typed)) {
-    return account.store.read(async (tx) => {
-      const report = await getRecord(tx, 'report', id);
-      return takesEdits(report) ? withUnfit(report, await unfitNote.read(tx)) : typed;
-    });
-  }
+  // A write's turn even with nothing to save, since the next keystroke waits for this result.
   return account.store.write(async (tx) => {
     const report = await getRecord(tx, 'report', id);
+    if (sameData(base, typed)) {
+      return takesEdits(report) ? withUnfit(report, await unfitNote.read(tx)) : typed;
+    }
     if (!takesEdits(report)) {
       // The last keystrokes before a conflict showed still count as the author's text.
       await unfitNote.write(tx, typed);

@@ -14,6 +14,7 @@ import {
   type AssignmentInput,
 } from '@patrol/core';
 import type { z } from 'zod';
+import { sameData } from '../../utils/sameData';
 import type { Account } from '../account';
 import { refresh } from '../store/copies';
 import type { Tx } from '../store/database';
@@ -50,7 +51,7 @@ async function parentsOf(tx: Tx, kind: SetupKind, record: AnyRecord): Promise<(s
   return [propertyId, ...unsent.map(({ id }) => id)];
 }
 
-export async function addSetup<K extends SetupKind>(
+async function addSetup<K extends SetupKind>(
   tx: Tx,
   account: Account,
   kind: K,
@@ -69,7 +70,7 @@ export async function addSetup<K extends SetupKind>(
 }
 
 /** Only fields that differ are sent, so an edit never writes back stale values of the others. */
-export async function changeSetup<K extends SetupKind>(
+async function changeSetup<K extends SetupKind>(
   tx: Tx,
   account: Account,
   kind: K,
@@ -79,8 +80,7 @@ export async function changeSetup<K extends SetupKind>(
   const current = await requireRecord(tx, kind, id);
   const wanted = parseOrRefuse(INPUTS[kind as SetupKind], { ...current, ...changes });
   const differences = Object.entries(wanted).filter(
-    ([key, value]) =>
-      JSON.stringify(value) !== JSON.stringify(current[key as keyof typeof current]),
+    ([key, value]) => !sameData(value, current[key as keyof typeof current]),
   );
   if (!differences.length) return;
   if (kind === 'assignment' && (current as Assignment).startedAt) {
