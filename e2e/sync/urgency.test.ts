@@ -114,3 +114,35 @@ test.for(['request', 'reply'] as const)(
     expect((await pendingOn(session)).total).toBe(0);
   },
 );
+
+test('a reassignment that the feed shows has arrived needs no confirming', async () => {
+  const { server, api, officer, property, phone, pass } = await startCompany();
+  const alarm = await api.dispatchAlarm(property, officer);
+  const { session } = await phone(api.user);
+  const details = { assignedTo: (await api.addUser()).id, reason: 'Nearer.' };
+  await actOnAlarm(session, alarm.id, 'reassign', details);
+  server.trouble = ({ method }) => method === 'POST' && { cut: 'reply' };
+  await session.sync.upload();
+  server.trouble = () => null;
+  await pass(6 * MINUTE);
+
+  await session.sync.pull();
+  await session.sync.upload();
+  expect((await pendingOn(session)).total).toBe(0);
+  expect(await api.all('alarm')).toHaveLength(2);
+});
+
+test('standing down an unsent dispatch to oneself keeps the steps already taken', async () => {
+  const { api, property, phone } = await startCompany();
+  const { session } = await phone(api.user);
+  await startShift(session);
+  const dispatch = { propertyId: property.id, assignedTo: api.user.id, type: 'fire' } as const;
+  const id = await dispatchAlarm(session, dispatch);
+  await actOnAlarm(session, id, 'status', { status: 'acknowledged' });
+  await actOnAlarm(session, id, 'stand-down', { outcome: 'other', reason: 'Phoned.' });
+  await session.sync.syncNow();
+
+  const timeline = [{ type: 'dispatched' }, { type: 'acknowledged' }, { type: 'stood_down' }];
+  expect(await api.all('alarm')).toMatchObject([{ id, status: 'cleared', timeline }]);
+  expect((await pendingOn(session)).total).toBe(0);
+});

@@ -7,7 +7,8 @@ import type { Account } from '../account';
 import { note } from '../store/notes';
 import { Exchange } from './exchange';
 import { Pace } from './pace';
-import { endDeferrals, nextDeferredAt, Uploader, type Sending } from './uploader';
+import { endDeferrals, Uploader, type Sending } from './uploader';
+import { WakeTimer } from './wakeTimer';
 
 export interface SyncStatus {
   uploading: boolean;
@@ -41,15 +42,18 @@ export class SyncEngine {
   private readonly exchange: Exchange;
   private readonly uploader: Uploader;
   private readonly paces: Record<'urgent' | 'bulk' | 'photo' | 'pull', Pace>;
+  private readonly timers: Record<'urgent' | 'bulk', WakeTimer>;
   private running = false;
   private pullsWanted = 0;
   private successSavedAt = 0;
-  private cancelWake = (): void => {};
   private endHold = (): void => {};
 
   private constructor(private readonly account: Account) {
     this.exchange = new Exchange(account, this.stopping.signal);
     this.uploader = new Uploader(account, this.exchange);
+    const timer = (): WakeTimer =>
+      new WakeTimer(account, this.stopping.signal, () => void this.upload());
+    this.timers = { urgent: timer(), bulk: timer() };
     this.paces = {
       urgent: new Pace(account, 'urgent', 8 * SECOND),
       bulk: new Pace(account, 'bulk', 2 * MINUTE),
@@ -81,7 +85,6 @@ export class SyncEngine {
   stop(): void {
     this.running = false;
     this.stopping.abort();
-    this.cancelWake();
     this.endHold();
   }
 
@@ -123,12 +126,13 @@ export class SyncEngine {
 
   private urgentRun: Promise<void> = Promise.resolve();
   private readonly urgentLoop = singleFlight(async () => {
+    do this.timers.urgent.mark();
     while (await this.attempt(this.paces.urgent, () => this.uploader.urgent()));
   });
 
   private drainUrgent(): Promise<void> {
     this.urgentRun = this.urgentLoop();
-    return this.urgentRun.then(this.scheduleWake);
+    return this.urgentRun.then(() => this.rest(this.timers.urgent, this.paces.urgent));
   }
 
   private readonly drainBulk = singleFlight(async () => {
@@ -137,12 +141,14 @@ export class SyncEngine {
     while (sent) {
       // Alarm work has a weak link to itself, and may unblock a report or the end of a shift.
       await this.urgentRun;
+      this.timers.bulk.mark();
       sent =
         (await this.attempt(bulk, () => this.uploader.bulk(this.pullsWanted > 0))) ||
         (!bulk.setback && (await this.attempt(photo, () => this.uploader.photo())));
     }
     this.publish({ uploading: false });
-    await this.scheduleWake();
+    // Photos wait for the bulk lane, so while that is held their own delay does not count.
+    await this.rest(this.timers.bulk, bulk.setback ? bulk : photo);
   });
 
   /** Makes a lane's next request if it has one and may. True if one was made and answered. */
@@ -209,22 +215,9 @@ export class SyncEngine {
     }
   }
 
-  private readonly scheduleWake = async (): Promise<void> => {
-    if (!this.running) return;
-    const { clock, store } = this.account;
-    await this.guard(async () => {
-      const deferredAt = await store.read((tx) => nextDeferredAt(tx, clock.now()));
-      const { urgent, bulk, photo } = this.paces;
-      // Photos wait for the bulk lane, so while that is held their own delay does not count.
-      const held = [urgent, bulk.setback ? bulk : photo].filter(({ setback }) => setback);
-      const waits = held.map(({ waitMs }) => waitMs);
-      if (deferredAt !== null) waits.push(deferredAt - clock.now());
-      this.cancelWake();
-      if (!waits.length || !this.running) return;
-      const delay = Math.max(Math.min(...waits, 5 * MINUTE), 100);
-      this.cancelWake = clock.device.after(delay, () => void this.upload());
-    });
-  };
+  private async rest(timer: WakeTimer, pace: Pace): Promise<void> {
+    if (this.running) await this.guard(() => timer.set(pace));
+  }
 
   /** The phone's own database can fail too, on a full disk. The user is told as for any sync error. */
   private guard(work: () => Promise<void>): Promise<void> {

@@ -16,7 +16,7 @@ import { note } from '../store/notes';
 import type { Entry } from '../store/outbox';
 import type { QueuedPoint } from '../store/points';
 import { keepsEpoch } from './epoch';
-import { applyPage, feedNote } from './feed';
+import { applyPage, feedNote, finishPage, type Page } from './feed';
 import { settleEntries, settlePoints } from './settle';
 
 export const clockOffsetNote = note<number>('clockOffset');
@@ -72,11 +72,11 @@ export class Exchange {
       holdMs: waitSeconds * SECOND,
       signal,
     });
-    const current = await this.store(reply, sentAt, (tx) =>
-      applyPage(tx, this.account, since, reply),
+    const stored = await this.store(reply, sentAt, (tx) =>
+      applyPage(tx, this.account, { ...reply, since }),
     );
-    if (current && !reply.more) this.caughtUpAt = waitSeconds ? clock.device.now() : sentAt;
-    return reply.more || !current;
+    if (stored && !reply.more) this.caughtUpAt = waitSeconds ? clock.device.now() : sentAt;
+    return reply.more || !stored;
   }
 
   /** Changes and points in one request. With `since` it pulls too. */
@@ -98,13 +98,14 @@ export class Exchange {
     if (!whole) throw new LinkFailure('foreign_reply');
 
     const { changes, cursor, more = true } = reply;
-    const current = await this.store(reply, sentAt, async (tx) => {
+    const stored = await this.store(reply, sentAt, async (tx) => {
       await settleEntries(tx, account, entries, reply.results);
       await settlePoints(tx, account, points, reply.points);
-      if (since && changes && cursor)
-        await applyPage(tx, account, since, { changes, cursor, more });
+      return since && changes && cursor
+        ? applyPage(tx, account, { since, changes, cursor, more })
+        : null;
     });
-    if (current && !more) this.caughtUpAt = sentAt;
+    if (stored && !more) this.caughtUpAt = sentAt;
   }
 
   /** An alarm action or a review, through its own route. */
@@ -166,25 +167,24 @@ export class Exchange {
     await this.account.store.write((tx) => settleEntries(tx, this.account, [entry], [result]));
   }
 
-  /** Stores a reply in one transaction. False if it came from a new epoch and was not used. */
+  /** Stores a reply. False if its page must be asked for again, as when it came from a new epoch. */
   private async store(
     reply: { epoch: string; now: string },
     sentAt: number,
-    apply: (tx: Tx) => Promise<void>,
+    apply: (tx: Tx) => Promise<Page | null>,
   ): Promise<boolean> {
     const { clock, store } = this.account;
     this.refuseIfStopped();
     clock.observe(reply.now, sentAt);
     const heard = { epoch: reply.epoch, offsetMs: clock.offsetMs };
-    const current = await store.write(async (tx) => {
+    const left = await store.write(async (tx) => {
       if (heard.offsetMs !== this.saved?.offsetMs) await clockOffsetNote.write(tx, heard.offsetMs);
       const kept =
         heard.epoch === this.saved?.epoch || (await keepsEpoch(tx, this.account, heard.epoch));
-      if (kept) await apply(tx);
-      return kept;
+      return kept && apply(tx);
     });
     this.saved = heard;
-    return current;
+    return left !== false && finishPage(this.account, left);
   }
 
   /** A reply that outlives its sign-in could undo what the next sign-in has learnt. */

@@ -30,52 +30,80 @@ async function purgeRemoved(tx: Tx, unsent: Entry[]): Promise<void> {
   await runOnRecords(tx, 'DELETE FROM records', unneeded);
 }
 
-/**
- * Stores one page of the feed, asked for with `since`. Pulls overlap, so a page counts only if it
- * starts at or before the cursor and ends after it.
- */
-export async function applyPage(
+async function storeChanges(
   tx: Tx,
   account: Account,
-  since: string | undefined,
-  page: Pick<PullReply, 'changes' | 'cursor' | 'more'>,
+  changes: Pulled[],
+  unsent: Entry[],
 ): Promise<void> {
+  const edited = new Set(unsent.map(refKey));
+  const present = changes.filter((c): c is Pulled & { record: AnyRecord } => c.record !== null);
+  const isEdited = (change: Pulled): boolean => edited.size > 0 && edited.has(refKey(change));
+  const beneath = present.filter(isEdited);
+  const plain = present.filter((change) => !isEdited(change));
+  const removed = changes.filter(({ record }) => !record);
+
+  await storePulled(tx, plain);
+  const arrivals = beneath.map(({ kind, id, record }) => ({ kind, id, arrived: record }));
+  await refresh(tx, account.user, arrivals);
+  await runOnRecords(tx, 'UPDATE records SET removed = 0', beneath);
+  await runOnRecords(tx, 'UPDATE records SET removed = 1', removed);
+  // A dispatch that the feed shows has arrived: there is nothing left to ask about.
+  const arrived = new Set(
+    beneath.flatMap(({ record }) => ('timeline' in record ? record.timeline.map((e) => e.id) : [])),
+  );
+  const confirmed = unsent.filter(
+    ({ askAfter, op, id, changeId }) => askAfter && arrived.has(op.type === 'put' ? id : changeId),
+  );
+  await updateEntries(tx, confirmed, { askAfter: null });
+}
+
+export interface Page extends Pick<PullReply, 'changes' | 'cursor' | 'more'> {
+  /** The cursor that it was asked for with. */
+  since: string | undefined;
+}
+
+/** A keystroke or an alarm step waits for no more of a page than this. */
+const RECORDS_AT_A_TIME = 500;
+
+/**
+ * Stores one page of the feed. Pulls overlap, so a page counts only if it starts at or before the
+ * cursor and ends after it. A long one makes way for other writes: it then leaves the cursor where
+ * it was, and gives what is left.
+ */
+export async function applyPage(tx: Tx, account: Account, page: Page): Promise<Page | null> {
   const position = await feedNote.read(tx);
-  if (position ? !since || since > position.cursor : since) return;
+  const { since } = page;
+  if (position ? !since || since > position.cursor || page.cursor < position.cursor : since) {
+    return null;
+  }
   const unsent = await unsentEntries(tx);
 
-  if (!position || page.cursor > position.cursor) {
-    const edited = new Set(unsent.map(refKey));
-    const changes = page.changes.filter(isKnownKind);
-    const present = changes.filter((c): c is Pulled & { record: AnyRecord } => c.record !== null);
-    const isEdited = (change: Pulled): boolean => edited.size > 0 && edited.has(refKey(change));
-    const beneath = present.filter(isEdited);
-    const plain = present.filter((change) => !isEdited(change));
-    const removed = changes.filter(({ record }) => !record);
-
-    await storePulled(tx, plain);
-    const arrivals = beneath.map(({ kind, id, record }) => ({ kind, id, arrived: record }));
-    await refresh(tx, account.user, arrivals);
-    await runOnRecords(tx, 'UPDATE records SET removed = 0', beneath);
-    await runOnRecords(tx, 'UPDATE records SET removed = 1', removed);
-    // A dispatch that the feed shows has arrived: there is nothing left to ask about.
-    const arrived = new Set(
-      beneath.flatMap(({ record }) =>
-        'timeline' in record ? record.timeline.map((e) => e.id) : [],
-      ),
-    );
-    const confirmed = unsent.filter(
-      ({ askAfter, op, id, changeId }) =>
-        askAfter && arrived.has(op.type === 'put' ? id : changeId),
-    );
-    await updateEntries(tx, confirmed, { askAfter: null });
-  } else if (page.cursor < position.cursor) return;
+  const changes = page.cursor === position?.cursor ? [] : page.changes.filter(isKnownKind);
+  for (let from = 0; from < changes.length; from += RECORDS_AT_A_TIME) {
+    // A first page is stored whole: asked for again, it would not take back what has gone since.
+    if (from > 0 && position && tx.holdsUpWrite()) {
+      return { ...page, since: position.cursor, changes: changes.slice(from) };
+    }
+    await storeChanges(tx, account, changes.slice(from, from + RECORDS_AT_A_TIME), unsent);
+  }
 
   const complete = (position?.complete ?? false) || !page.more;
   if (page.cursor !== position?.cursor || complete !== position.complete) {
     await feedNote.write(tx, { cursor: page.cursor, complete });
   }
   if (!page.more) await purgeRemoved(tx, unsent);
+  return null;
+}
+
+/** Stores what is left of a page. False if another came between, which may have undone its start. */
+export async function finishPage(account: Account, left: Page | null): Promise<boolean> {
+  if (!left) return true;
+  const next = await account.store.write(async (tx) => {
+    const undisturbed = (await feedNote.read(tx))?.cursor === left.since;
+    return undisturbed && applyPage(tx, account, left);
+  });
+  return next !== false && finishPage(account, next);
 }
 
 /** Makes the next pull a first sync, after which anything that it did not bring is purged. */
