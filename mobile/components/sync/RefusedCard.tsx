@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button, Card, Row, Text } from '@/components/ui';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useSession } from '@/lib/hooks/useSession';
-import { useDiscardRefused, useRetryRefused } from '@/lib/hooks/useUnsentWork';
+import { useDiscardRefused, useKeepAsPatrolNote, useRetryRefused } from '@/lib/hooks/useUnsentWork';
 import type { UnsentItem } from '@/lib/services/unsentWork';
 import { confirm } from '@/lib/stores/dialog';
 import { describeOrigin } from './pendingWords';
@@ -13,6 +13,7 @@ export function RefusedCard({ item }: { item: UnsentItem }): ReactElement {
   const navigation = useAppNavigation();
   const retry = useRetryRefused();
   const discard = useDiscardRefused();
+  const keepAsNote = useKeepAsPatrolNote();
 
   async function askToRetry(): Promise<void> {
     const overwrites = entry.state === 'conflict' && entry.op.type === 'patch';
@@ -34,6 +35,15 @@ export function RefusedCard({ item }: { item: UnsentItem }): ReactElement {
         {describeOrigin(item, clock.now())}
       </Text>
       <Text tone="danger">{entry.message ?? 'The server gave no reason.'}</Text>
+      {item.canKeepAsNote && (
+        <Button
+          variant="outlined"
+          label="Keep as a Patrol note"
+          onPress={async () =>
+            navigation.navigate('Report', { id: await keepAsNote(entry.changeId) })
+          }
+        />
+      )}
       <Row>
         {item.canDiscard && (
           <Button grow variant="outlined" label="Discard" onPress={askToDiscard} />

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { Session } from '@/lib/services/phone';
 import { discardSetAside, retrySetAside } from '@/lib/services/sync/setAside';
 import { readUnsentWork, type UnsentWork } from '@/lib/services/unsentWork';
+import { keepAsPatrolNote } from '@/lib/services/work/lockedRemarks';
 import { useAction } from './useAction';
 import { useSession } from './useSession';
 import { useStoreQuery } from './useStoreQuery';
@@ -14,12 +14,13 @@ export function useUnsentWork(): UseQueryResult<UnsentWork> {
 
 /** Sends one refused record again, or all of them, and says how it went. */
 export function useRetryRefused(): (changeId?: string) => Promise<void> {
-  const retry = useAction((session: Session, changeId?: string) =>
-    retrySetAside(session, changeId),
-  );
+  const retry = useAction(retrySetAside);
   const syncNow = useSyncNow();
   return (changeId) => retry(changeId).then(syncNow);
 }
 
 export const useDiscardRefused = (): ((changeId: string) => Promise<void>) =>
   useAction(discardSetAside, 'Discarded');
+
+export const useKeepAsPatrolNote = (): ((changeId: string) => Promise<string>) =>
+  useAction(keepAsPatrolNote, 'Kept as a draft');

@@ -12,6 +12,7 @@ import { isSetAside, needsConfirming, type Entry } from './store/outbox';
 import { unsentWork } from './store/pending';
 import { getRecord } from './store/records';
 import { canDiscard, canRetry } from './sync/setAside';
+import { isLockedRemark } from './work/lockedRemarks';
 
 /** An outbox entry in the words of the person who made it. */
 export interface UnsentItem {
@@ -21,6 +22,7 @@ export interface UnsentItem {
   place: string | null;
   canRetry: boolean;
   canDiscard: boolean;
+  canKeepAsNote: boolean;
   /** A dispatch that is too late to leave unasked. */
   needsConfirming: boolean;
 }
@@ -94,6 +96,7 @@ export async function readUnsentWork(tx: Tx, now: number): Promise<UnsentWork> {
         place: await placeOf(tx, entry),
         canRetry: canRetry(entry),
         canDiscard: canDiscard(entry),
+        canKeepAsNote: isLockedRemark(entry),
         needsConfirming: needsConfirming(entry, now),
       });
     }

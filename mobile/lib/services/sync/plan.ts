@@ -79,7 +79,9 @@ export const isBulk = ({ kind }: Entry): boolean => kind !== 'alarm' && kind !==
 
 /** The next photo whose report or scan is wholly on the server. One that failed goes last. */
 export function nextPhoto(queue: Entry[], now: number): Entry | undefined {
-  const unsent = new Set(queue.map(({ id }) => id));
+  // A refused note says nothing about the photos that its scan already lists.
+  const awaited = queue.filter((entry) => !isSetAside(entry) || entry.op.type !== 'fact');
+  const unsent = new Set(awaited.map(({ id }) => id));
   return queue
     .filter((entry) => entry.kind === 'photo' && !isSetAside(entry) && entry.notBefore <= now)
     .filter(({ parents }) => !parents.some((id) => unsent.has(id)))

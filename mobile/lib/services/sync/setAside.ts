@@ -8,7 +8,9 @@ import { dropEntries, isSetAside, unsentEntries, updateEntries, type Entry } fro
 export const DISPATCH_PATIENCE_MS = 5 * MINUTE;
 
 /** What an officer recorded in the field is never discarded; a supervisor's own instruction may be. */
-export function canDiscard({ kind, op }: Entry): boolean {
+export function canDiscard({ kind, op, error }: Entry): boolean {
+  // With its file gone there is nothing left to keep, and it would count as pending for ever.
+  if (error === 'photo_missing') return true;
   if (op.type === 'alarm') return op.action.name !== 'status' && op.action.name !== 'decline';
   if (op.type === 'put') return !['shift', 'scan', 'report', 'photo'].includes(kind);
   return op.type !== 'fact';
