@@ -30,6 +30,8 @@ export function LeaveDutyButton({ way }: { way: keyof typeof WAYS }): ReactEleme
   const endShift = useAction(endOwnShift, 'Shift ended');
   const look = useLooseEnds();
   const { drafts, returned, runningServices } = useUnfinishedReports();
+  // One in conflict takes no finish until it is settled, which must not keep anyone on shift.
+  const toFinish = runningServices.filter(({ syncState }) => syncState !== 'conflict');
   const [asking, setAsking] = useState<Leaving | 'services' | null>(null);
   const close = (): void => setAsking(null);
   const leave = (): Promise<void> =>
@@ -47,7 +49,7 @@ export function LeaveDutyButton({ way }: { way: keyof typeof WAYS }): ReactEleme
     <>
       <Button variant="outlined" icon={icon} label={label} onPress={ask} />
       {asking === 'services' ? (
-        <FinishServicesDialog services={runningServices} onDone={leave} onCancel={close} />
+        <FinishServicesDialog services={toFinish} onDone={leave} onCancel={close} />
       ) : (
         asking && (
           <Dialog
@@ -56,7 +58,7 @@ export function LeaveDutyButton({ way }: { way: keyof typeof WAYS }): ReactEleme
             message={asking.onShift ? onShift : undefined}
             confirmLabel={label}
             danger={asking.alarms.length > 0}
-            onConfirm={runningServices.length ? () => setAsking('services') : leave}
+            onConfirm={toFinish.length ? () => setAsking('services') : leave}
             onCancel={close}
           >
             <LooseEndsList

@@ -1,5 +1,4 @@
-import type { Report } from '@patrol/core';
-import { countRecords } from '@/lib/services/store/records';
+import { countRecords, type Held } from '@/lib/services/store/records';
 import { runningServices } from '@/lib/services/work/services';
 import { useSession } from './useSession';
 import { useStoreQuery } from './useStoreQuery';
@@ -8,7 +7,7 @@ export interface UnfinishedReports {
   /** Those of running services among them. */
   drafts: number;
   returned: number;
-  runningServices: Report[];
+  runningServices: Held<'report'>[];
 }
 
 const NONE: UnfinishedReports = { drafts: 0, returned: 0, runningServices: [] };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE, newService, offsetM, toInstant } from '@patrol/core';
+import { MINUTE, newService, offsetM, serviceInput, toInstant } from '@patrol/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ORIGIN } from '../../../e2e/support/api';
 import { eventually, session, startApp } from '../support/app';
@@ -11,6 +11,8 @@ const server = serverInStep();
 const press = async (name: string | RegExp) =>
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
 const linking = () => load<typeof import('react-native')>('react-native').Linking;
+const reports = () =>
+  load<typeof import('@/lib/services/work/reports')>('@/lib/services/work/reports');
 const ownShift = async () => {
   const { store, user } = await session();
   return store.read((tx) => shifts().activeShift(tx, user.id));
@@ -131,9 +133,7 @@ test('End shift asks for the finish of a running service, and the badge counts i
   phone.setNetwork('none');
   await press('Start shift');
   const account = await session();
-  const { createReport } = load<typeof import('@/lib/services/work/reports')>(
-    '@/lib/services/work/reports',
-  );
+  const { createReport } = reports();
   const services = load<typeof import('@/lib/services/work/services')>(
     '@/lib/services/work/services',
   );
@@ -156,6 +156,31 @@ test('End shift asks for the finish of a running service, and the badge counts i
   expect(await account.store.read((tx) => services.runningServices(tx, account.user.id))).toEqual(
     [],
   );
+});
+
+test('a running service that is in conflict does not keep the officer on shift', async () => {
+  const { property } = await server.api.addSite({ checkpoints: 0 });
+  const elsewhere = await server.api.as(await atHome());
+  await press('Start shift');
+  const account = await session();
+  const { createReport, editReport } = reports();
+  const service = { ...newService('escort'), start: { at: toInstant(Date.now()), typed: true } };
+  const id = await createReport(account, {
+    type: 'service',
+    propertyId: property.id,
+    service: serviceInput.parse(service),
+  });
+  await account.sync.syncNow();
+  phone.setNetwork('none');
+  await editReport(account, id, () => ({ narrative: 'Mine' }));
+  await elsewhere.save('report', { id, narrative: 'Theirs' });
+  phone.setNetwork('wifi');
+  await screen.findByText(/refused|conflict/i);
+
+  await press('End shift');
+  await screen.findByText('End your shift?');
+  await press('End shift');
+  await screen.findByText('Off shift');
 });
 
 test('a supervisor opens an officer from the Map, and can discard an edit that lost a conflict', async () => {

@@ -17,7 +17,7 @@ import {
 import type { Account } from '../account';
 import type { DeviceFix } from '../ports';
 import type { Tx } from '../store/database';
-import { findRecords, getRecord } from '../store/records';
+import { findRecords, getRecord, type Held } from '../store/records';
 import type { Shot } from './photos';
 import {
   addDraft,
@@ -54,7 +54,7 @@ function editService(
   });
 }
 
-export const runningServices = async (tx: Tx, userId: string): Promise<Report[]> =>
+export const runningServices = async (tx: Tx, userId: string): Promise<Held<'report'>[]> =>
   (await findRecords(tx, 'report', { ownerId: userId, status: 'draft', order: 'oldest' })).filter(
     isServiceRunning,
   );
