@@ -10,7 +10,7 @@ import {
 } from '@/lib/services/device/settings';
 import type { LocationAccess } from '@/lib/services/device/types';
 import { BROWSER_SETTINGS_HINT } from '@/lib/services/settingsPrompt';
-import { allowsLocation } from '@/lib/services/trackingHealth';
+import { allowsLocation } from '@/lib/services/device/allowsLocation';
 
 const WORDS = {
   undetermined: 'Not allowed yet',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Notice, type Action } from '@/components/ui';
 import { useAccessRequests } from '@/lib/hooks/useDeviceAccess';
 import { useRuntime } from '@/lib/hooks/useRuntime';
+import { allowsLocation } from '@/lib/services/device/allowsLocation';
 import {
   canOpenSettings,
   openAppSettings,
@@ -9,7 +10,6 @@ import {
 } from '@/lib/services/device/settings';
 import { promptForSettings } from '@/lib/services/settingsPrompt';
 import {
-  allowsLocation,
   trackingProblem,
   type TrackingFacts,
   type TrackingProblem,

@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
+import { allowsLocation } from '@/lib/services/device/allowsLocation';
 import { readLocationAccess, watchPosition } from '@/lib/services/device/location';
 import type { DeviceFix } from '@/lib/services/ports';
 import { errorMessage } from '@/lib/utils/errorMessage';
+import { useInForeground } from './useInForeground';
 import { useOnScreen } from './useOnScreen';
 
 export interface LivePosition {
@@ -13,23 +15,21 @@ export interface LivePosition {
 /** Follows the phone while the screen is in sight. It never asks for permission; `key` looks again. */
 export function useLivePosition(key?: unknown): LivePosition {
   const [position, setPosition] = useState<LivePosition>({ fix: null, error: null });
-  const onScreen = useOnScreen();
+  const inSight = [useOnScreen(), useInForeground()].every(Boolean);
   useEffect(() => {
-    if (!onScreen) return;
+    if (!inSight) return;
     let stop: (() => void) | null = () => {};
     const fail = (error: unknown): void =>
       setPosition(({ fix }) => ({ fix, error: errorMessage(error) }));
-    readLocationAccess().then(({ permission }) => {
+    readLocationAccess().then((access) => {
       if (!stop) return;
-      if (permission !== 'always' && permission !== 'whileUsing') {
-        return fail('Location is not allowed.');
-      }
+      if (!allowsLocation(access)) return fail('Location is not allowed.');
       stop = watchPosition((fix) => setPosition({ fix, error: null }), fail);
     }, fail);
     return () => {
       stop?.();
       stop = null;
     };
-  }, [onScreen, key]);
+  }, [inSight, key]);
   return position;
 }

@@ -1,5 +1,5 @@
+import { allowsLocation } from '@/lib/services/device/allowsLocation';
 import { promptForSettings } from '@/lib/services/settingsPrompt';
-import { allowsLocation } from '@/lib/services/trackingHealth';
 import { startShift } from '@/lib/services/work/shifts';
 import { useAction } from './useAction';
 import { useAccessRequests } from './useDeviceAccess';

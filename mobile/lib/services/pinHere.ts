@@ -1,5 +1,6 @@
 import { isAccurate, knownAccuracy, roundDegrees, SECOND, type LatLng } from '@patrol/core';
 import { confirm } from '@/lib/stores/dialog';
+import { allowsLocation } from './device/allowsLocation';
 import { currentFix, readLocationAccess, requestLocationAccess } from './device/location';
 
 const PATIENCE_MS = 10 * SECOND;
@@ -7,8 +8,7 @@ const PATIENCE_MS = 10 * SECOND;
 /** Where the supervisor stands, for a pin. Null if the fix is rough and they turn it down. */
 export async function pinHere(): Promise<LatLng | null> {
   const known = await readLocationAccess();
-  const { permission } = known.permission === 'whileUsing' ? known : await requestLocationAccess();
-  if (permission !== 'always' && permission !== 'whileUsing') {
+  if (!allowsLocation(known) && !allowsLocation(await requestLocationAccess())) {
     throw new Error('Location is not allowed. Tap the map or type the coordinates.');
   }
   const fix = await currentFix(PATIENCE_MS);

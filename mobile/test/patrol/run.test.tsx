@@ -1,6 +1,7 @@
 import { HOUR, offsetM, toInstant, type LatLng } from '@patrol/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { startServerProcess, type ServerProcess } from '../../../e2e/support/serverProcess';
+import { world } from '../fakes/state';
 import { eventually, killApp, session, showApp, startApp } from '../support/app';
 import { load, phone } from '../support/phone';
 
@@ -208,4 +209,15 @@ test("a deleted draft is made again from the patrol's record", async () => {
   await press(/^Test Warehouse/);
   await press('Make the report again');
   expect(await reports(1)).toMatchObject([{ id: draft!.id }]);
+});
+
+test('the run stops watching the position in a pocket, and watches again when unlocked', async () => {
+  const { first } = await openRun();
+  await standAt(offsetM(first, 0, 80), 'You are 80 m from this checkpoint');
+  const watches = () => world.process.events.listenerCount('position');
+  expect(watches()).toBe(1);
+  phone.lock();
+  await eventually(() => expect(watches()).toBe(0));
+  phone.open();
+  await standAt(offsetM(first, 0, 70), 'You are 70 m from this checkpoint');
 });

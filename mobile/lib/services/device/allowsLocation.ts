@@ -1,0 +1,4 @@
+import type { LocationAccess } from './types';
+
+export const allowsLocation = ({ permission }: LocationAccess): boolean =>
+  permission === 'always' || permission === 'whileUsing';
