@@ -54,6 +54,27 @@ test("the supervisor's Map sees an officer move, and can end the shift", async (
   await expect(button(page, 'Start shift')).toBeVisible();
 });
 
+test('a browser records a shift that began elsewhere only once it is told to', async ({
+  api,
+  phoneOf,
+}) => {
+  const shift = await api.startShift({ startedAt: toInstant(Date.now() - 30 * MINUTE) });
+  const track = () => api.get<LocationPoint[]>(`/shifts/${shift.id}/points`);
+  const desk = await phoneOf(api.user);
+  await expect(desk.getByText('this browser does not record your position')).toBeVisible();
+  await expect(desk.getByText('No position')).toHaveCount(0);
+  await tab(desk, 'Profile').click();
+  await button(desk, 'Sync now').click();
+  await expect(desk.getByText('Everything is synced')).toBeVisible();
+  expect(await track()).toEqual([]);
+
+  await tab(desk, 'Home').click();
+  await button(desk, 'Record here too').click();
+  await expect.poll(track).toHaveLength(1);
+  await desk.reload();
+  await expect(desk.getByText('A browser tracks only while this page is open.')).toBeVisible();
+});
+
 test('a trail shows its gaps and doubtful fixes, and silence stands out on the Map', async ({
   api,
   phoneOf,

@@ -1,6 +1,7 @@
 import { LONG_SHIFT_MS, spanMs, type Shift } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { describeAccuracy } from '@/components/tracking/fixWords';
+import { NotRecordingHere } from '@/components/tracking/NotRecordingHere';
 import { TrackingNotice } from '@/components/tracking/TrackingNotice';
 import { Icon, Notice, Row, RunningCard, Stack, Text } from '@/components/ui';
 import { useSession } from '@/lib/hooks/useSession';
@@ -33,7 +34,8 @@ function LastPosition({ facts }: { facts: TrackingFacts }): ReactElement {
 
 export function RunningShift({ shift }: { shift: Shift }): ReactElement {
   const { clock } = useSession();
-  const facts = useTrackingFacts(shift);
+  const tracking = useTrackingFacts(shift);
+  const facts = tracking !== 'elsewhere' && tracking;
   return (
     <Stack>
       <RunningCard
@@ -44,6 +46,7 @@ export function RunningShift({ shift }: { shift: Shift }): ReactElement {
         {facts && <LastPosition facts={facts} />}
       </RunningCard>
       {facts && <TrackingNotice facts={facts} />}
+      {tracking === 'elsewhere' && <NotRecordingHere shiftId={shift.id} />}
       {spanMs(shift.startedAt, clock.now()) >= LONG_SHIFT_MS && (
         <Notice
           icon="schedule"

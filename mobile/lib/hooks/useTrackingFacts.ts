@@ -2,7 +2,9 @@ import { SECOND, type Shift } from '@patrol/core';
 import { useEffect } from 'react';
 import { tracksWhileLocked } from '@/lib/services/device/location';
 import { canOpenBatterySettings } from '@/lib/services/device/settings';
+import { recordingSince } from '@/lib/services/shiftTracking';
 import { readRecentTrack, type TrackingFacts } from '@/lib/services/trackingHealth';
+import { carriedShiftNote } from '@/lib/services/work/shifts';
 import { useTrackingFault } from '@/lib/stores/tracking';
 import { useDeviceAccess } from './useDeviceAccess';
 import { useNow } from './useNow';
@@ -13,20 +15,29 @@ import { useStoreQuery } from './useStoreQuery';
 const PHONE_HINDRANCE = canOpenBatterySettings ? 'battery' : 'sky';
 const HINDRANCE = tracksWhileLocked ? PHONE_HINDRANCE : 'browser';
 
-/** How the recording of a running shift is doing. A change of access restarts it. */
-export function useTrackingFacts(shift: Shift): TrackingFacts | null {
+/**
+ * How the recording of a running shift is doing, or `elsewhere` if it is left to another device.
+ * A change of access restarts it.
+ */
+export function useTrackingFacts(shift: Shift): TrackingFacts | 'elsewhere' | null {
   const { clock } = useSession();
   const runtime = useRuntime();
   const now = useNow(5 * SECOND, clock.now);
   const access = useDeviceAccess()?.location;
   const fault = useTrackingFault((state) => state.fault);
-  const track = useStoreQuery(['recentTrack', shift.id], ['points'], (tx) =>
-    readRecentTrack(tx, shift.id, clock.now()),
+  const track = useStoreQuery(
+    ['recentTrack', shift.id],
+    ['points', carriedShiftNote.topic],
+    async (tx) => {
+      const since = await recordingSince(tx, shift);
+      return since ? { since, ...(await readRecentTrack(tx, shift.id, clock.now())) } : null;
+    },
   ).data;
 
   useEffect(() => {
     if (access) void runtime.restartTracking();
   }, [runtime, access]);
 
-  return access && track ? { ...track, shift, access, fault, now, hindrance: HINDRANCE } : null;
+  if (track === null) return 'elsewhere';
+  return access && track ? { ...track, access, fault, now, hindrance: HINDRANCE } : null;
 }

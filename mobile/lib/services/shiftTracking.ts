@@ -1,18 +1,32 @@
+import type { Instant, Shift } from '@patrol/core';
 import { useTrackingFault } from '../stores/tracking';
 import { errorMessage } from '../utils/errorMessage';
-import { readLocationAccess } from './device/location';
+import { allowsLocation } from './device/allowsLocation';
+import { readLocationAccess, tracksWhileLocked } from './device/location';
 import { startTracking, stopTracking } from './device/tracking';
 import type { Session } from './phone';
 import type { DeviceFix } from './ports';
-import { allowsLocation } from './trackingHealth';
-import { activeShift } from './work/shifts';
+import type { Tx } from './store/database';
+import { activeShift, carriedShiftNote } from './work/shifts';
 import { recordFixes } from './work/track';
+
+/**
+ * Since when this device is to record the shift, or null if it is not. A browser may stay on a desk
+ * while its user walks with a phone, so it records only a shift that it was given.
+ */
+export async function recordingSince(tx: Tx, shift: Shift): Promise<Instant | null> {
+  if (tracksWhileLocked) return shift.startedAt;
+  const carried = await carriedShiftNote.read(tx);
+  return carried?.id === shift.id ? carried.since : null;
+}
 
 /** The shift to record, if any. An expired sign-in keeps recording; a disabled account does not. */
 export async function trackedShiftId(session: Session | null): Promise<string | null> {
   if (!session || session.standing === 'disabled') return null;
-  const shift = await session.store.read((tx) => activeShift(tx, session.user.id));
-  return shift?.id ?? null;
+  return session.store.read(async (tx) => {
+    const shift = await activeShift(tx, session.user.id);
+    return shift && (await recordingSince(tx, shift)) ? shift.id : null;
+  });
 }
 
 /** Starts or stops the system's location task. Starting again revives it after a kill or reboot. */

@@ -4,11 +4,12 @@ import {
   spanMs,
   toInstant,
   TRAIL_GAP_MS,
+  type Instant,
   type LocationPoint,
-  type Shift,
   type TrailGap,
 } from '@patrol/core';
 import { timeOfDay } from '../utils/dates';
+import { allowsLocation } from './device/allowsLocation';
 import type { LocationAccess } from './device/types';
 import type { Tx } from './store/database';
 import { latestPoint, shiftPoints } from './store/points';
@@ -38,7 +39,8 @@ export async function readRecentTrack(tx: Tx, shiftId: string, now: number): Pro
 }
 
 export interface TrackingFacts extends RecentTrack {
-  shift: Shift;
+  /** When this device was to begin recording. */
+  since: Instant;
   access: LocationAccess;
   /** Why the system would not start tracking, or a fix could not be stored. */
   fault: string | null;
@@ -64,12 +66,9 @@ const HINDRANCES = {
   browser: { advice: 'Keep this page open and in front. Indoors, GPS can fail.', remedy: null },
 } as const;
 
-export const allowsLocation = ({ permission }: LocationAccess): boolean =>
-  permission === 'always' || permission === 'whileUsing';
-
 /** "No position for 6 min", once fixes are overdue. A registered task proves nothing; a fix does. */
-export function describeSilence({ last, shift, now }: TrackingFacts): string | null {
-  const silence = spanMs(last?.recordedAt ?? shift.startedAt, now);
+export function describeSilence({ last, since, now }: TrackingFacts): string | null {
+  const silence = spanMs(last?.recordedAt ?? since, now);
   return silence > TRAIL_GAP_MS ? `No position for ${describeSpan(silence)}` : null;
 }
 

@@ -1,6 +1,7 @@
 import { Refusal, toInstant, type Instant, type Shift } from '@patrol/core';
 import type { Account } from '../account';
 import type { Tx } from '../store/database';
+import { note } from '../store/notes';
 import { unsentEntries } from '../store/outbox';
 import { findRecords, requireRecord, type Held } from '../store/records';
 import { enqueue } from '../sync/enqueue';
@@ -24,6 +25,12 @@ export async function momentOnShift(tx: Tx, { user, clock }: Account): Promise<S
   return { shiftId: shift.id, at: at < shift.startedAt ? shift.startedAt : at, clockOffsetMs };
 }
 
+/** The shift that was started on this device, or that the user asked it to record. */
+export const carriedShiftNote = note<{ id: string; since: Instant }>('carriedShift');
+
+export const carryShift = ({ store, clock }: Account, id: string): Promise<void> =>
+  store.write((tx) => carriedShiftNote.write(tx, { id, since: clock.stamp().at }));
+
 /** Starting twice starts one. */
 export const startShift = (account: Account): Promise<Shift> =>
   account.store.write(async (tx) => {
@@ -42,6 +49,7 @@ export const startShift = (account: Account): Promise<Shift> =>
       updatedAt: '',
     };
     await enqueue(tx, account, { kind: 'shift', id: record.id, op: { type: 'put', record } });
+    await carriedShiftNote.write(tx, { id: record.id, since: at });
     return record;
   });
 
