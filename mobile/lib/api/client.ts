@@ -16,6 +16,12 @@ export interface ApiRequest<Reply> {
   signal?: AbortSignal;
 }
 
+export interface Transport {
+  http: AxiosInstance;
+  /** The system itself gzips a text body that is marked `Content-Encoding: gzip`. */
+  gzipsText?: boolean;
+}
+
 export interface Credentials {
   token(): Promise<string>;
   /** The server no longer accepts the token. */
@@ -26,14 +32,20 @@ const TIMEOUT_MS = 15 * SECOND;
 /** An upload gets the time that it would need at 32 kbit/s. */
 const SLOWEST_BYTES_PER_MS = 4;
 const WORTH_COMPRESSING = 600;
+/** What gzip leaves of a batch, at most. */
+const GZIPPED_SHARE = 1 / 4;
 
-function encode(body: object | string): {
+interface Body {
   data: string | ArrayBuffer;
   gzip: boolean;
+  /** Bytes on the wire, roughly. */
   size: number;
-} {
+}
+
+function encode(body: object | string, { gzipsText }: Transport): Body {
   const json = typeof body === 'string' ? body : JSON.stringify(body);
   if (json.length < WORTH_COMPRESSING) return { data: json, gzip: false, size: json.length };
+  if (gzipsText) return { data: json, gzip: true, size: json.length * GZIPPED_SHARE };
   // axios sends a view's whole buffer, so the bytes get one of their own.
   const data = gzipSync(strToU8(json), { level: 3 }).slice().buffer;
   return { data, gzip: true, size: data.byteLength };
@@ -41,7 +53,7 @@ function encode(body: object | string): {
 
 export class Api {
   constructor(
-    private readonly http: AxiosInstance,
+    private readonly transport: Transport,
     readonly server: string,
     private readonly credentials?: Credentials,
   ) {}
@@ -49,8 +61,11 @@ export class Api {
   /** Gives the validated reply, or throws `ServerRefusal` or `LinkFailure`. */
   async call<Reply>(request: ApiRequest<Reply>): Promise<Reply> {
     const token = await this.credentials?.token();
-    const body = request.body === undefined ? null : encode(request.body);
-    const response = await this.http
+    const body = request.body === undefined ? null : encode(request.body, this.transport);
+    const timeout =
+      TIMEOUT_MS + (request.holdMs ?? 0) + Math.round((body?.size ?? 0) / SLOWEST_BYTES_PER_MS);
+    const sentAt = performance.now();
+    const response = await this.transport.http
       .request<string>({
         method: request.method,
         url: this.server + request.path,
@@ -63,8 +78,7 @@ export class Api {
           ...(body?.gzip && { 'Content-Encoding': 'gzip' }),
         },
         // The timeout is native, so it also fires while Android holds JavaScript's timers.
-        timeout:
-          TIMEOUT_MS + (request.holdMs ?? 0) + Math.round((body?.size ?? 0) / SLOWEST_BYTES_PER_MS),
+        timeout,
         signal: request.signal,
         responseType: 'text',
         transformRequest: [],
@@ -73,7 +87,9 @@ export class Api {
       })
       .catch((error: unknown) => {
         if (!isAxiosError(error)) throw error;
-        throw new LinkFailure(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
+        // Android reports a call that ran out of time as a network error.
+        const late = error.code === 'ETIMEDOUT' || performance.now() - sentAt > timeout * 0.9;
+        throw new LinkFailure(late ? 'timeout' : 'unreachable');
       });
     return this.accept(response.status, response.data, request.reply);
   }

@@ -6,10 +6,9 @@ import {
   type SignInInput,
   type User,
 } from '@patrol/core';
-import type { AxiosInstance } from 'axios';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { Api } from '../api/client';
+import { Api, type Transport } from '../api/client';
 import { ServerRefusal } from '../api/errors';
 import { within } from '../utils/within';
 import type { Account } from './account';
@@ -23,9 +22,8 @@ import { clockOffsetNote } from './sync/exchange';
 import { pullAfresh } from './sync/feed';
 import { endOwnShift } from './work/shifts';
 
-export interface PhonePorts {
+export interface PhonePorts extends Transport {
   connection: SqlConnection;
-  http: AxiosInstance;
   vault: TokenVault;
   photos: PhotoFiles;
   clock: DeviceClock;
@@ -93,7 +91,7 @@ export class Phone {
 
   /** For calls that need no sign-in. */
   apiFor(server: string): Api {
-    return new Api(this.ports.http, server);
+    return new Api(this.ports, server);
   }
 
   async signIn(server: string, typed: SignInInput): Promise<Session> {
@@ -142,7 +140,7 @@ export class Phone {
   }
 
   private async resume(saved: SavedSession): Promise<Session> {
-    const { http, vault, photos, clock, newId, random } = this.ports;
+    const { vault, photos, clock, newId, random } = this.ports;
     const store = this.database.storeFor(saved.account);
     let token: string | null = null;
 
@@ -164,7 +162,7 @@ export class Phone {
     const account: Account = {
       user: saved.user,
       store,
-      api: new Api(http, saved.server, { token: readToken, onRevoked }),
+      api: new Api(this.ports, saved.server, { token: readToken, onRevoked }),
       clock: new ServerClock(clock, (await store.read(clockOffsetNote.read)) ?? 0),
       ...{ photos, newId, random },
     };

@@ -1,11 +1,11 @@
 import { SECOND } from '@patrol/core';
-import axios from 'axios';
 import { once } from '../utils/once';
 import { singleFlight } from '../utils/singleFlight';
 import { within } from '../utils/within';
 import { onForegroundChange } from './device/appState';
 import { onReconnect } from './device/connectivity';
 import { forgetRemoteImages } from './device/files';
+import { transport } from './device/http';
 import { newId } from './device/ids';
 import { cancelAllNotices, cancelNotice, scheduleNotice, showNotice } from './device/notifications';
 import { photoFiles } from './device/photoFiles';
@@ -17,6 +17,7 @@ import { storeFixes, switchTracking, trackedShiftId } from './shiftTracking';
 import { systemClock as clock } from './systemClock';
 import { WATCHES } from './watches';
 import { runWatches, type Notifier, type RunningWatches } from './watches/watch';
+import { carriedShiftNote } from './work/shifts';
 
 /** Android ends a background job at 15 s. */
 const TASK_NETWORK_BUDGET_MS = 10 * SECOND;
@@ -56,9 +57,10 @@ export class Runtime {
   async onFixes(fixes: DeviceFix[]): Promise<void> {
     const { session } = this.phone;
     if (!session || session.standing === 'disabled') return switchTracking(false);
+    // Android stops timers after 10 minutes of overlapping callbacks, so none takes over from another.
+    const overlaps = this.awaitingNetwork;
     if (fixes.length) await storeFixes(session, fixes);
-    // Android stops timers after 10 minutes of overlapping callbacks, so only one waits.
-    if (this.awaitingNetwork) return;
+    if (overlaps || this.awaitingNetwork) return;
     this.awaitingNetwork = true;
     const contact = Promise.all([this.watches?.check(), session.sync.poll()]).then(() =>
       Promise.all([this.watches?.check(), this.followShift()]),
@@ -85,7 +87,7 @@ export class Runtime {
     void this.followShift();
     if (!session) return;
     this.unsubscribe = session.store.subscribe((topics) => {
-      if (topics.has('shift')) void this.followShift();
+      if (topics.has('shift') || topics.has(carriedShiftNote.topic)) void this.followShift();
     });
     if (session.standing !== 'signedIn') return;
     session.sync.start();
@@ -95,7 +97,8 @@ export class Runtime {
   private async announce(session: Session | null, before: Session | null): Promise<void> {
     if (session?.standing === 'signedIn') return cancelNotice(SIGN_IN_NOTICE);
     await Promise.all([cancelAllNotices(), forgetRemoteImages()]);
-    if (session?.standing !== 'expired' || before?.standing !== 'signedIn') return;
+    const justExpired = session?.standing === 'expired' && before?.standing === 'signedIn';
+    if (!justExpired || this.phone.session !== session) return;
     await showNotice({
       id: SIGN_IN_NOTICE,
       title: 'Sign in to receive alarms',
@@ -110,5 +113,5 @@ export class Runtime {
 export const openRuntime = once(async (): Promise<Runtime> => {
   const connection = await openConnection();
   const ports = { vault: tokenVault, photos: photoFiles, clock, newId, random: Math.random };
-  return new Runtime(await Phone.open({ connection, http: axios.create(), ...ports }));
+  return new Runtime(await Phone.open({ connection, ...transport, ...ports }));
 });

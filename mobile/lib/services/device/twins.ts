@@ -3,6 +3,7 @@ type Twin<Phone, Web extends Phone> = Web;
 
 export type Twins = [
   Twin<typeof import('./files'), typeof import('./files.web')>,
+  Twin<typeof import('./http'), typeof import('./http.web')>,
   Twin<typeof import('./location'), typeof import('./location.web')>,
   Twin<typeof import('./notifications'), typeof import('./notifications.web')>,
   Twin<typeof import('./photoFiles'), typeof import('./photoFiles.web')>,
