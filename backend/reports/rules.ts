@@ -20,6 +20,7 @@ import type { Ledger } from '../records/ledger';
 import { unknownParent } from '../records/reader';
 import { changedMeanwhile, eventFlags, isStale, notYours, type ChangeRule } from '../records/rule';
 import { isUntouchedDraft, reportOn, subjectOf } from './generated';
+import { rebasedIfReplayed } from './replay';
 
 /** The author's phone makes a generated draft too, and sends it as new. */
 async function restsOnOlderVersion(
@@ -141,9 +142,10 @@ async function write(
   else ledger.put('report', next);
 }
 
-export const changeReport: ChangeRule = async (ledger, user, change) => {
-  const entry = await ledger.entry('report', change.id);
+export const changeReport: ChangeRule = async (ledger, user, sent) => {
+  const entry = await ledger.entry('report', sent.id);
   if (entry && entry.ownerId !== user.id) throw notYours('report');
+  const change = await rebasedIfReplayed(ledger, sent);
   const current = entry?.record ?? null;
   if (!change.record) return current ? removeDraft(ledger, change, current) : undefined;
   if (!current && change.baseUpdatedAt) {

@@ -177,6 +177,7 @@ export class Night {
     this.note(null, this.backup ? 'restore' : 'backup', '');
     if (!this.backup) return void (this.backup = await this.servers.backup());
     await this.servers.restore(this.backup);
+    this.time.ms += MINUTE;
     this.backup = null;
     this.witness.restored = true;
     this.network.forgetResults();

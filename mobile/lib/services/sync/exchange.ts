@@ -17,6 +17,7 @@ import type { Entry } from '../store/outbox';
 import type { QueuedPoint } from '../store/points';
 import { keepsEpoch } from './epoch';
 import { applyPage, feedNote, finishPage, type Page } from './feed';
+import { needsVersion } from './plan';
 import { settleEntries, settlePoints } from './settle';
 
 export const clockOffsetNote = note<number>('clockOffset');
@@ -29,14 +30,13 @@ const replayMark = ({ doneAt }: Entry): true | undefined => (doneAt === null ? u
 function toChange(entry: Entry): Change {
   const { changeId, kind, id, op, base, replay } = entry;
   const record = op.type === 'put' ? op.record : 'fields' in op ? op.fields : null;
-  const versionless = replay === 1 || op.type === 'fact';
   return {
     changeId,
     kind,
     id,
-    baseUpdatedAt: versionless ? undefined : base,
+    baseUpdatedAt: needsVersion(entry) ? base : undefined,
     record: record as Change['record'],
-    replay: replayMark(entry),
+    replay: (kind === 'report' && replay === 1) || replayMark(entry),
   };
 }
 

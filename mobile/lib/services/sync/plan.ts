@@ -5,8 +5,12 @@ export const hasOwnRoute = ({ op }: Entry): boolean => op.type === 'alarm' || op
 
 const creates = ({ op, base }: Entry): boolean => op.type === 'put' && base === null;
 
-/** A change that can conflict needs the version that the change before it made. */
-const needsVersion = ({ op, replay }: Entry): boolean => !replay && op.type !== 'fact';
+/**
+ * A change that can conflict needs the version that the change before it made. After a restore only
+ * reports keep theirs, since a save replaces all of the text.
+ */
+export const needsVersion = ({ kind, op, replay }: Entry): boolean =>
+  op.type !== 'fact' && (!replay || kind === 'report');
 
 const isAlarmStep = ({ op }: Entry): boolean => op.type === 'alarm' && op.action.name === 'status';
 

@@ -5,6 +5,7 @@ import type { Tx } from '../store/database';
 import { unsentEntries, updateEntries, type Entry } from '../store/outbox';
 import { markPoints, type QueuedPoint } from '../store/points';
 import { retryDelayMs } from './backoff';
+import { needsVersion } from './plan';
 
 const LONGEST_DEFERRAL_MS = 5 * MINUTE;
 const FEWEST_TRIES = 8;
@@ -70,7 +71,9 @@ export async function settleEntries(
     const result = verdicts.get(entry.changeId);
     if (!result) {
       const base = versions.get(refKey(entry));
-      if (base !== undefined) await updateEntries(tx, [entry], { base });
+      // A replayed entry may already rest on a later version than the one before it made.
+      const ahead = entry.replay && base && entry.base && entry.base > base;
+      if (base !== undefined && !ahead) await updateEntries(tx, [entry], { base });
       continue;
     }
     const deleted = result.status === 'applied' && entry.op.type === 'delete' && !result.record;
@@ -81,7 +84,8 @@ export async function settleEntries(
       continue;
     }
     applied.push(entry);
-    const version = entry.replay ? result.record?.updatedAt : result.updatedAt;
+    const version =
+      needsVersion(entry) || !entry.replay ? result.updatedAt : result.record?.updatedAt;
     versions.set(refKey(entry), deleted ? null : (version ?? entry.base));
     if (entry.kind === 'report' && entry.base) await dropSupersededSaves(tx, entry);
   }

@@ -4,7 +4,6 @@ import {
   dispatchInput,
   draftAlarmReport,
   newAlarm,
-  officerProgress,
   owesReport,
   parseOrRefuse,
   Refusal,
@@ -74,8 +73,8 @@ export const actOnAlarm = <Name extends AlarmActionName>(
     const action = { name, ...parsed } as DatedAlarmAction;
 
     const unconfirmed = await unconfirmedDispatch(tx, id);
-    // A supervisor who sent themselves may have taken steps, which need the dispatch before them.
-    const worked = unconfirmed?.op.type === 'put' && officerProgress(alarm) !== 'dispatched';
+    // A supervisor who sent themselves may have answered, which needs the dispatch before it.
+    const worked = unconfirmed?.op.type === 'put' && alarm.timeline.length > 1;
     if (action.name === 'stand-down' && unconfirmed && !worked) {
       await dropEntries(tx, [unconfirmed]);
       if (unconfirmed.op.type === 'put') {
