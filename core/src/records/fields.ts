@@ -85,7 +85,8 @@ export const clockOffsetField = orNull(z.int());
 
 /**
  * Set on what a server acknowledged before it was restored from a backup. A supervisor's instruction
- * then stands although later work has come back ahead of it, since other work rests on it.
+ * then stands although later work has come back ahead of it, since other work rests on it. A report's
+ * base may then be a version that the server has lost.
  */
 export const replayField = z.boolean().optional();
 

@@ -57,6 +57,11 @@ const recordRun = (
 async function ownPatrol(tx: Tx, { user }: Account, id: string): Promise<Assignment> {
   const patrol = await requireRecord(tx, 'assignment', id);
   if (patrol.officerId !== user.id) throw new Refusal('forbidden', 'This patrol is not yours.');
+  // Its present officer may have started it, and the server would then refuse every scan.
+  const edits = await unsentEntries(tx, [id]);
+  if (edits.some(({ op }) => op.type === 'patch' && 'officerId' in op.fields)) {
+    throw new Refusal('conflict', 'Moving this patrol to you has not reached the server yet.');
+  }
   return patrol;
 }
 
@@ -66,11 +71,6 @@ async function runningPatrol(tx: Tx, account: Account, id: string): Promise<Assi
   if (patrol.completedAt) throw new Refusal('invalid_transition', 'This patrol is finished.');
   await lastRunNote.write(tx, id);
   if (patrol.startedAt) return patrol;
-  // Its present officer may have started it, and the server would then refuse every scan.
-  const edits = await unsentEntries(tx, [id]);
-  if (edits.some(({ op }) => op.type === 'patch' && 'officerId' in op.fields)) {
-    throw new Refusal('conflict', 'Moving this patrol to you has not reached the server yet.');
-  }
 
   const { shiftId, at, clockOffsetMs } = await momentOnShift(tx, account);
   const checkpoints = await findRecords(tx, 'checkpoint', { propertyId: patrol.propertyId });
