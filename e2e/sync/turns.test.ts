@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { SECOND } from '@patrol/core';
 import { expect, test } from 'vitest';
 import type { Session } from '@/lib/services/phone';
 import { unsentEntries } from '@/lib/services/store/outbox';
 import { countRecords } from '@/lib/services/store/records';
 import { applyPage, feedNote, finishPage } from '@/lib/services/sync/feed';
 import { createReport, editReport } from '@/lib/services/work/reports';
-import { startCompany, phoneOf, pendingOn } from './rig';
+import { heldOn, pendingOn, phoneOf, startCompany } from './rig';
 
 const PAGE = 1500;
 
@@ -69,7 +70,7 @@ test('the rest of a page is given up if an older page came between, and is pulle
 
 /** A running engine whose clock moves 1 ms with each reading, and whose timers wait for `fire`. */
 async function underOwnClock() {
-  const { server, officer, property } = await startCompany();
+  const { server, api, officer, property } = await startCompany();
   const timers = new Set<{ ms: number; callback: () => void }>();
   const clock = {
     time: Date.now(),
@@ -89,7 +90,7 @@ async function underOwnClock() {
       timer.callback();
     }
   }
-  return { server, session, id, clock, timers, fire };
+  return { server, api, property, session, id, clock, timers, fire };
 }
 
 test('no timer runs while a retry is under way', async () => {
@@ -124,4 +125,19 @@ test('a draft is uploaded whichever step of a lane it falls due in', async () =>
       .poll(async () => (fire(), (await pendingOn(session)).total), { interval: 5 })
       .toBe(0);
   }
+});
+
+test("the location task's polls retry and listen with every timer stopped, as on Android", async () => {
+  const { server, api, property, session, clock } = await underOwnClock();
+  server.trouble = () => ({ status: 503 });
+  session.sync.start();
+  clock.time += 15 * SECOND;
+  await session.sync.poll();
+
+  server.trouble = () => null;
+  await api.dispatchAlarm(property, session.user);
+  clock.time += 15 * SECOND;
+  await session.sync.poll();
+  expect((await pendingOn(session)).total).toBe(0);
+  expect(await heldOn(session, 'alarm')).toHaveLength(1);
 });

@@ -1,4 +1,4 @@
-import { readLooseEnds, type LooseEnds } from '@/lib/services/looseEnds';
+import { readLooseEnds, type LooseEnds } from '@/lib/services/work/looseEnds';
 import { readPending, type Pending } from '@/lib/services/store/pending';
 import { activeShift } from '@/lib/services/work/shifts';
 import { useSession } from './useSession';

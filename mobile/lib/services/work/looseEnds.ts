@@ -9,9 +9,9 @@ import {
   type Assignment,
   type User,
 } from '@patrol/core';
-import type { Tx } from './store/database';
-import { findRecords } from './store/records';
-import { readLiveAlarms } from './work/liveAlarms';
+import type { Tx } from '../store/database';
+import { findRecords } from '../store/records';
+import { readLiveAlarms } from './liveAlarms';
 
 /** A patrol due later than this is taken to belong to the next shift. */
 const DUE_SOON_MS = HOUR;
