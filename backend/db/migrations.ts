@@ -34,6 +34,12 @@ function firstSchema(engine: Engine): string[] {
       where kind = 'report'`,
     `create index reports_by_status on records (status, at, id) where kind = 'report'`,
     `create index reports_by_type on records (type, at, id) where kind = 'report'`,
+    `create index reports_by_status_and_type on records (kind, status, type, at, id)
+      where kind = 'report'`,
+    `create index reports_by_property_and_type on records (property_id, kind, type, at, id, status)
+      where kind = 'report'`,
+    `create index reports_by_property_and_status on records (property_id, kind, status, at, id, type)
+      where kind = 'report'`,
 
     `create table accounts (
       user_id text primary key, email text not null unique, password_hash text not null)

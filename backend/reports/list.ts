@@ -5,11 +5,11 @@ import {
   REPORT_STATUSES,
   REPORT_TYPES,
   timestampField,
-  type Property,
   type Report,
   type User,
 } from '@patrol/core';
-import type { Db } from '../db/tables';
+import { prepared } from '../db/prepared';
+import type { Db, RecordRow } from '../db/tables';
 import { Reader } from '../records/reader';
 import { parseBody, recordsOf, type RecordQuery } from '../records/rows';
 
@@ -31,22 +31,35 @@ export const reportFilter = z.object({
 const reportsFrom = async (query: RecordQuery): Promise<Report[]> =>
   (await query.execute()).flatMap(({ body }) => (body ? parseBody<'report'>(body) : []));
 
-/** Asks property by property, since one query for them all would read every report of a big client. */
-async function acrossProperties(
+type Place = Pick<RecordRow, 'id' | 'at'>;
+
+const newestFirst = (a: Place, b: Place): number => (`${a.at}${a.id}` < `${b.at}${b.id}` ? 1 : -1);
+
+/**
+ * Asks property by property, since one query for them all may read every report that there is. It
+ * reads places in the list alone, as most are pushed off the page by a later property's.
+ */
+async function newestOfClient(
+  reader: Reader,
   query: RecordQuery,
-  properties: Property[],
-  from: string,
-  count: number,
+  { clientId, from, count }: { clientId: string; from: string; count: number },
 ): Promise<Report[]> {
-  let newest: Report[] = [];
-  for (const { id } of properties) {
-    const oldest = newest[count - 1]?.occurredAt ?? from;
-    const here = await reportsFrom(query.where('property_id', '=', id).where('at', '>=', oldest));
-    newest = [...newest, ...here]
-      .sort((a, b) => (a.occurredAt + a.id < b.occurredAt + b.id ? 1 : -1))
-      .slice(0, count);
+  const placesAt = prepared((_db, propertyId: string, oldest: string) =>
+    query
+      .clearSelect()
+      .select(['id', 'at'])
+      .where('property_id', '=', propertyId)
+      .where('at', '>=', oldest),
+  );
+  let newest: Place[] = [];
+  for (const { id } of await reader.children('property', clientId)) {
+    const here = await placesAt(reader.db, id, newest[count - 1]?.at ?? from);
+    if (here.length) newest = [...newest, ...here].sort(newestFirst).slice(0, count);
   }
-  return newest;
+  return reader.getAll(
+    'report',
+    newest.map(({ id }) => id),
+  );
 }
 
 /** A page of reports, newest first. An officer gets only their own. */
@@ -73,16 +86,18 @@ export async function listReports(
   query = query
     .orderBy('at', 'desc')
     .orderBy('id', 'desc')
-    .limit(limit + 1);
+    .limit(sql.lit(limit + 1));
 
-  const found = clientId
-    ? await acrossProperties(
-        query,
-        await new Reader(db).children('property', clientId),
-        from,
-        limit + 1,
-      )
-    : await reportsFrom(query.where('at', '>=', from));
+  // One author's reports are few enough to sift in one query.
+  const oneAuthor = authorId !== undefined || user.role !== 'supervisor';
+  if (clientId && oneAuthor) {
+    const properties = recordsOf(db, 'property').where('parent_id', '=', clientId);
+    query = query.where('property_id', 'in', properties.clearSelect().select('id'));
+  }
+  const found =
+    clientId && !oneAuthor
+      ? await newestOfClient(new Reader(db), query, { clientId, from, count: limit + 1 })
+      : await reportsFrom(query.where('at', '>=', from));
   const last = found[limit - 1];
   return {
     reports: found.slice(0, limit),

@@ -175,6 +175,8 @@ test('the list is newest first, filtered, and paged without gaps even at equal t
   expect([new Set(all).size, all[0], all[5]]).toEqual([6, drafts[0]?.id, service.id]);
   expect(await list(`clientId=${company.client.id}`)).toEqual(all);
   expect(await list(`clientId=${randomUUID()}`)).toEqual([]);
+  expect(await list(`clientId=${company.client.id}`, officer)).toEqual(all.slice(0, 5));
+  expect(await list(`clientId=${randomUUID()}`, officer)).toEqual([]);
   expect(await list(`propertyId=${other.id}`)).toHaveLength(2);
   expect(await list(`from=${company.at(-MINUTE)}&to=${company.at(-1)}`)).toHaveLength(3);
   for (const query of ['type=service', 'status=submitted', `authorId=${colleague.id}`]) {
