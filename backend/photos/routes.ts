@@ -22,6 +22,9 @@ const FORM_OVERHEAD_BYTES = 64 * 1024;
 /** What a form holds for a field that has no value. */
 const BLANKS = ['', 'null'];
 
+/** Programs write a longitude near Greenwich as 5e-05. */
+const readNumber = (text: string): number => (/e/i.test(text) ? Number(text) : parseDecimal(text));
+
 const tooLarge = (): Refusal =>
   new Refusal('too_large', `A photo can be at most ${LIMITS.photoBytes / 2 ** 20} MB.`);
 
@@ -38,7 +41,7 @@ async function readForm(
       if (part.type === 'file') bytes = await part.toBuffer();
       else if (BLANKS.includes(String(part.value))) continue;
       else if (['lat', 'lng'].includes(part.fieldname)) {
-        fields[part.fieldname] = parseDecimal(String(part.value));
+        fields[part.fieldname] = readNumber(String(part.value));
       } else fields[part.fieldname] = part.value;
     }
   } catch (error) {

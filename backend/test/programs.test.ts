@@ -22,9 +22,15 @@ describe('what other programs write', () => {
     expect(results).toMatchObject([{ status: 'applied' }, { status: 'applied' }]);
     const step = { status: 'acknowledged', changeId: null, at: null, outcome: null };
     await officer.ok('POST', `/alarms/${(await company.dispatch()).id}/status`, step);
-    const form = { id: randomUUID(), reportId: report.id, scanId: 'null', lat: 'null' };
+    const form = {
+      id: randomUUID(),
+      reportId: report.id,
+      scanId: 'null',
+      lat: 'null',
+      lng: '5e-05',
+    };
     const photo = await officer.upload({ ...form, takenAt: company.at() }, await jpeg());
-    expect(photo.body).toMatchObject({ scanId: null, lat: null });
+    expect(photo.body).toMatchObject({ scanId: null, lat: null, lng: 0.00005 });
   });
 
   test.each([

@@ -82,7 +82,7 @@ function takeStep(alarm: Alarm, step: Step, bare: AlarmEvent, property: LatLng |
     ...withPlace({ ...bare, flags }, step, property),
     ...(cleared && { ...cleared, policeReference: step.policeReference }),
   };
-  const statusTimes = { [next]: step.at, ...alarm.statusTimes };
+  const statusTimes = { ...alarm.statusTimes, [next]: alarm.statusTimes[next] ?? step.at };
   const closedAt = alarm.statusTimes.cleared;
   if (closedAt) {
     const late = append(alarm, { ...event, flags: [...event.flags, 'after_stand_down'] });
