@@ -34,6 +34,20 @@ describe('the API', () => {
     expect(broken.status).toBe(400);
   });
 
+  test('takes a request that is at every limit', async () => {
+    const company = await startCompany();
+    const { id: shiftId, userId } = await company.startShift();
+    const fix = { shiftId, userId, recordedAt: company.at(), ...SITE };
+    const json = JSON.stringify({
+      changes: Array.from({ length: 500 }, () => company.report()),
+      points: Array.from({ length: 5000 }, () => ({ id: randomUUID(), ...fix })),
+    });
+    const body = gzipSync(json.padEnd(LIMITS.jsonBytes));
+    const reply = await company.officer.send('POST', '/sync', { body, headers: GZIP });
+    expect(reply.body.points).toEqual({ received: 5000, rejected: [] });
+    expect(await company.officer.all('report')).toHaveLength(500);
+  });
+
   test('names the limit that a request is past, and stores none of it', async () => {
     const company = await startCompany();
     const { officer } = company;

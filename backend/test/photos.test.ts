@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { HOUR, LIMITS } from '@patrol/core';
 import { change } from './support/caller';
 import { jpeg, startCompany } from './support/company';
@@ -62,6 +62,17 @@ test('a file that is no whole image, or past a limit, is refused and not stored'
     expect(existsSync(company.server.deps.photos.pathOf(id))).toBe(false);
   }
   expect(await officer.all('photo')).toEqual([]);
+});
+
+test('a photo that finds the disk full is not acknowledged, and can be sent again', async () => {
+  const { company, officer, upload } = await withCamera();
+  const [id, { id: reportId }] = [randomUUID(), await officer.apply(company.report())];
+  const full = Object.assign(new Error('no space left on device'), { code: 'ENOSPC' });
+  vi.spyOn(company.server.deps.photos, 'receive').mockRejectedValueOnce(full);
+  const refused = { status: 507, body: { error: 'storage_full' } };
+  expect(await upload({ reportId }, id)).toMatchObject(refused);
+  expect(await officer.all('photo')).toEqual([]);
+  expect((await upload({ reportId }, id)).status).toBe(200);
 });
 
 test("a scan's unlisted photo joins its list, and a skip's photo waits for the skip", async () => {
