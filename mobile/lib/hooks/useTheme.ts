@@ -1,8 +1,14 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { darkTheme, lightTheme, type Palette, type Theme } from '@/constants/theme';
 
+// Not useColorScheme: on the web it reads the media query at every render, and a read just after
+// the system has switched makes Chromium drop the change event, which leaves the two palettes mixed.
+const useScheme = create(() => Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) => useScheme.setState(colorScheme, true));
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useScheme() === 'dark' ? darkTheme : lightTheme;
 }
 
 /** Builds a style sheet once for each palette and returns the hook that picks the current one. */
