@@ -153,6 +153,10 @@ test('an unacknowledged alarm escalates, and its stand-down stays in sight until
   const [desk, page] = await Promise.all([phoneOf(api.user), phoneOf(officer)]);
   await tab(page, 'Profile').click();
   await expect(banner(page)).toContainText('Tap to acknowledge');
+  await button(page, 'Sync now').click();
+  const toast = await page.getByTestId('toast').boundingBox();
+  const { y, height } = (await banner(page).boundingBox())!;
+  expect(toast!.y, 'a toast leaves the banner in sight').toBeGreaterThan(y + height);
 
   await expect(banner(desk)).toContainText('Not acknowledged');
   await banner(desk).click();
@@ -163,6 +167,8 @@ test('an unacknowledged alarm escalates, and its stand-down stays in sight until
   await button(desk, 'Stand the officer down').click();
   await expect(shown(desk, 'Enter a reason.')).toBeVisible();
   await radio(desk, 'Cancelled by the keyholder').click();
+  await button(desk, 'Back').click();
+  await button(desk, 'Stay').click();
   await button(desk, 'Stand the officer down').click();
 
   await expect(banner(page)).toContainText('Stand down: Test Warehouse');

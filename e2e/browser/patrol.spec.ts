@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR, isAccurate, MINUTE, offsetM, toInstant, type LatLng } from '@patrol/core';
+import { DAY, HOUR, isAccurate, MINUTE, offsetM, toInstant, type LatLng } from '@patrol/core';
 import type { Page } from '@playwright/test';
 import { ORIGIN, type Api } from '../support/api';
 import { expect, moveTo, tab, test } from '../support/fixtures';
@@ -171,7 +171,7 @@ test('a patrol is walked with no connection from the start of the shift, through
   await checkInAt(page, checkpoints[1]!);
   await checkInAt(page, checkpoints[2]!);
   await button(page, 'Finish patrol').click();
-  await expect(patrolCard(page)).toContainText('Completed');
+  await expect(patrolCard(page)).toContainText(/Completed.*Waiting to upload/);
   expect(await api.all('shift')).toEqual([]);
 
   await page.context().setOffline(true);
@@ -286,6 +286,22 @@ test("the board sorts a day's patrols by status, and keeps a former officer's wa
   for (let days = 0; days < 3; days += 1) await button(desk, 'Previous day').click();
   await desk.getByRole('radio', { name: 'Missed 1' }).click();
   await expect(patrolCard(desk)).toContainText('Missed');
+});
+
+test("after midnight a supervisor's Home still counts the evening's missed patrol", async ({
+  api,
+  phoneOf,
+  server,
+}) => {
+  await server.advanceClock(DAY - (Date.now() % DAY) + HOUR);
+  const at = (ms: number) => toInstant(server.deps.now() + ms);
+  const window = { dueFrom: at(-3 * HOUR), dueTo: at(-2 * HOUR) };
+  await api.assignPatrol((await api.addSite()).property, await api.addUser(), window);
+  await server.advanceClock(0);
+
+  const desk = await phoneOf(api.user);
+  await button(desk, 'Patrols missed: 1').click();
+  await expect(patrolCard(desk)).toContainText(/Yesterday.*Missed/);
 });
 
 test("a patrol's track is drawn beside its scans, with a silence left as a gap", async ({

@@ -80,7 +80,7 @@ test('9. Review: a returned report shows the comment, is edited and resubmitted'
   await answerDialog(desk, 'Return');
 
   const page = await phoneOf(officer);
-  await page.getByRole('button', { name: '1 returned report' }).click();
+  await page.getByRole('button', { name: '1 report returned to you' }).click();
   await expect(cards(page)).toContainText(/Which gate was it\?.*Returned/);
   await cards(page).click();
   await expect(page.getByRole('alert').getByText('Which gate was it?')).toBeVisible();

@@ -52,7 +52,7 @@ export const darkTheme: Theme = {
     onInkMuted: '#4D4D4D',
     text: '#EEEEEE',
     muted: '#A3A3A3',
-    border: '#454545',
+    border: '#5C5C5C',
     hairline: '#262626',
     tint: '#262626',
     danger: '#FF8A80',
@@ -77,10 +77,13 @@ export const size = {
   dialog: 420,
   column: 680,
   wideColumn: 1120,
+  desk: 1000,
+  sideTabs: 200,
 } as const;
 
 // Phones fall back to a system face for scripts that Poppins lacks; a browser has to be told to.
-const fallback = process.env.EXPO_OS === 'web' ? ', System' : '';
+const web = process.env.EXPO_OS === 'web';
+const fallback = web ? ', System' : '';
 
 export const fonts = {
   regular: `Poppins_400Regular${fallback}`,
@@ -88,24 +91,29 @@ export const fonts = {
   bold: `Poppins_700Bold${fallback}`,
 } as const;
 
+// It also needs that face's weight, without thickening Poppins a second time.
+const heavy = web ? ({ fontWeight: '600', fontSynthesis: 'none' } as const) : null;
+const semibold = { fontFamily: fonts.semibold, ...heavy };
+const bold = { fontFamily: fonts.bold, ...heavy };
+
 export const typeScale = {
-  timer: { fontFamily: fonts.bold, fontSize: 44, lineHeight: 56 },
-  display: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 38 },
-  title: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 28 },
-  header: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 26 },
-  heading: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 24 },
+  timer: { ...bold, fontSize: 44, lineHeight: 56 },
+  display: { ...bold, fontSize: 28, lineHeight: 38 },
+  title: { ...bold, fontSize: 20, lineHeight: 28 },
+  header: { ...bold, fontSize: 18, lineHeight: 26 },
+  heading: { ...semibold, fontSize: 16, lineHeight: 24 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
-  strong: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 22 },
-  label: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 19 },
+  strong: { ...semibold, fontSize: 15, lineHeight: 22 },
+  label: { ...semibold, fontSize: 13, lineHeight: 19 },
   meta: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 19 },
-  caption: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 18 },
+  caption: { ...semibold, fontSize: 12, lineHeight: 18 },
   overline: {
-    fontFamily: fonts.semibold,
+    ...semibold,
     fontSize: 12,
     lineHeight: 18,
     letterSpacing: 1,
     textTransform: 'uppercase',
   },
-  tab: { fontFamily: fonts.semibold, fontSize: 11, lineHeight: 16 },
+  tab: { ...semibold, fontSize: 11, lineHeight: 16 },
 } as const;
 export type TextVariant = keyof typeof typeScale;

@@ -31,7 +31,7 @@ export function belongsToDay(patrol: Assignment, { start, end }: DaySpan, now: n
 
 export function timeLeft(patrol: Assignment, now: number): string {
   if (!patrol.startedAt && now < Date.parse(patrol.dueFrom)) {
-    return `Due in ${describeSpan(spanMs(now, patrol.dueFrom))}`;
+    return `Starts in ${describeSpan(spanMs(now, patrol.dueFrom))}`;
   }
   return now < Date.parse(patrol.dueTo)
     ? `${describeSpan(spanMs(now, patrol.dueTo))} left`

@@ -8,13 +8,13 @@ const MENU = {
   Operations: [
     { to: 'PatrolBoard', title: 'Patrols', icon: 'directions-walk' },
     { to: 'AssignmentEditor', title: 'Assign patrol', icon: 'event' },
-    { to: 'Dispatch', title: 'Dispatch alarm', icon: 'notifications-active' },
-    { to: 'ReviewQueue', title: 'Report review', icon: 'fact-check' },
+    { to: 'Dispatch', title: 'Dispatch alarm', icon: 'campaign' },
+    { to: 'ReviewQueue', title: 'Report review', icon: 'rate-review' },
     { to: 'ClientServices', title: 'Services by client', icon: 'summarize' },
   ],
   'Set-up': [
     { to: 'Clients', title: 'Clients', icon: 'business-center' },
-    { to: 'Properties', title: 'Properties', icon: 'domain' },
+    { to: 'Properties', title: 'Properties', icon: 'apartment' },
     { to: 'Users', title: 'Users', icon: 'group' },
   ],
 } as const satisfies Record<string, { to: string; title: string; icon: IconName }[]>;

@@ -27,7 +27,7 @@ export function PropertiesScreen({ navigation, route }: ScreenProps<'Properties'
         }}
         empty={
           <EmptyState
-            icon="domain"
+            icon="apartment"
             title="No properties yet."
             message="Add each site that you look after for a client."
           />

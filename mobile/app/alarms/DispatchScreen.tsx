@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { ALARM_TYPE_LABELS, ALARM_TYPES, dispatchInput } from '@patrol/core';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { ResponderList, responderWarning } from '@/components/alarms/ResponderList';
 import { TYPE_ICONS } from '@/components/alarms/stages';
 import { Warnings } from '@/components/alarms/Warnings';
@@ -9,6 +8,7 @@ import { Bound, ChipsField, PickerField, TextField } from '@/components/forms';
 import { Button, Screen } from '@/components/ui';
 import { useAction } from '@/lib/hooks/useAction';
 import { useAlarmNews } from '@/lib/hooks/useAlarmNews';
+import { useEditorForm } from '@/lib/hooks/useEditorForm';
 import { usePropertyOptions } from '@/lib/hooks/usePropertyOptions';
 import { useDirectory } from '@/lib/hooks/useRecords';
 import { useResponders } from '@/lib/hooks/useResponders';
@@ -25,10 +25,11 @@ const TYPES = ALARM_TYPES.map((value) => ({
 export function DispatchScreen({ route, navigation }: ScreenProps<'Dispatch'>): ReactElement {
   const dispatch = useAction(dispatchAlarm);
   const options = usePropertyOptions();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(dispatchInput),
-    defaultValues: { propertyId: route.params?.propertyId, note: '' },
+  const { form, leave } = useEditorForm(dispatchInput, {
+    propertyId: route.params?.propertyId,
+    note: '',
   });
+  const { control, handleSubmit, formState } = form;
   const [propertyId, assignedTo] = useWatch({ control, name: ['propertyId', 'assignedTo'] });
   const responders = useResponders(useDirectory('property')[propertyId] ?? null);
   const existing = useAlarmNews().data?.live.find(({ alarm }) => alarm.propertyId === propertyId);
@@ -38,9 +39,10 @@ export function DispatchScreen({ route, navigation }: ScreenProps<'Dispatch'>): 
     existing ? `This property already has an open alarm, with ${officerOf(existing)}.` : null,
     responderWarning(responders, assignedTo),
   ];
-  const send = handleSubmit(async (input) =>
-    navigation.replace('Alarm', { id: await dispatch(input) }),
-  );
+  const send = handleSubmit(async (input) => {
+    const id = await dispatch(input);
+    leave(() => navigation.replace('Alarm', { id }));
+  });
   return (
     <Screen
       title="Dispatch alarm"
@@ -56,6 +58,7 @@ export function DispatchScreen({ route, navigation }: ScreenProps<'Dispatch'>): 
         {(field) => (
           <PickerField
             {...field}
+            searchFirst
             label="Property"
             placeholder="Search properties"
             emptyText="No properties yet. Add one in Admin."

@@ -1,15 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { ALARM_ACTION_INPUTS, ALARM_CONCERN_LABELS, alarmConcerns } from '@patrol/core';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { ReasonField } from '@/components/alarms/ReasonField';
+import { useWatch } from 'react-hook-form';
 import { ResponderList, responderWarning } from '@/components/alarms/ResponderList';
 import { Warnings } from '@/components/alarms/Warnings';
 import { WithAlarm } from '@/components/alarms/WithAlarm';
-import { Bound } from '@/components/forms';
+import { Bound, ReasonField } from '@/components/forms';
 import { Button, Screen, Text } from '@/components/ui';
 import { useAction } from '@/lib/hooks/useAction';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useEditorForm } from '@/lib/hooks/useEditorForm';
 import { useResponders } from '@/lib/hooks/useResponders';
 import { useSession } from '@/lib/hooks/useSession';
 import { actOnAlarm } from '@/lib/services/work/alarms';
@@ -26,19 +24,18 @@ const REASONS = [
 function ReassignForm({ view }: { view: AlarmView }): ReactElement {
   const { alarm, property } = view;
   const { clock } = useSession();
-  const navigation = useAppNavigation();
   const act = useAction(actOnAlarm<'reassign'>);
   const responders = useResponders(property);
   const others = responders.ranked?.filter(({ user }) => user.id !== alarm.assignedTo);
   const [concern] = alarmConcerns(alarm, clock.now());
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(SCHEMA),
-    defaultValues: { reason: concern ? ALARM_CONCERN_LABELS[concern.kind] : '' },
+  const { form, leave } = useEditorForm(SCHEMA, {
+    reason: concern ? ALARM_CONCERN_LABELS[concern.kind] : '',
   });
+  const { control, handleSubmit, formState } = form;
   const assignedTo = useWatch({ control, name: 'assignedTo' });
   const send = handleSubmit(async (input) => {
     await act(alarm.id, 'reassign', input);
-    navigation.goBack();
+    leave();
   });
   return (
     <Screen
@@ -62,7 +59,7 @@ function ReassignForm({ view }: { view: AlarmView }): ReactElement {
         {(field) => <ResponderList {...field} {...responders} ranked={others} />}
       </Bound>
       <Bound control={control} name="reason">
-        {(field) => <ReasonField {...field} common={REASONS} />}
+        {(field) => <ReasonField {...field} label="Reason" common={REASONS} />}
       </Bound>
     </Screen>
   );

@@ -1,13 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { ALARM_ACTION_INPUTS, Refusal } from '@patrol/core';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { OutcomeField } from '@/components/alarms/OutcomeField';
-import { ReasonField } from '@/components/alarms/ReasonField';
 import { WithAlarm } from '@/components/alarms/WithAlarm';
-import { Bound } from '@/components/forms';
+import { Bound, ReasonField } from '@/components/forms';
 import { Button, Screen, Text } from '@/components/ui';
 import { useAction } from '@/lib/hooks/useAction';
+import { useEditorForm } from '@/lib/hooks/useEditorForm';
 import { actOnAlarm } from '@/lib/services/work/alarms';
 import { officerOf, placeOf } from '@/lib/services/work/liveAlarms';
 import type { ScreenProps } from '../navigation/routes';
@@ -19,13 +17,11 @@ const REASONS = [
   'Sent by mistake',
 ];
 
-export function StandDownScreen({ route, navigation }: ScreenProps<'StandDown'>): ReactElement {
+export function StandDownScreen({ route }: ScreenProps<'StandDown'>): ReactElement {
   const { id } = route.params;
   const act = useAction(actOnAlarm<'stand-down'>);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(SCHEMA),
-    defaultValues: { reason: '' },
-  });
+  const { form, leave } = useEditorForm(SCHEMA, { reason: '' });
+  const { control, handleSubmit } = form;
   return (
     <WithAlarm id={id}>
       {(view) => (
@@ -42,7 +38,7 @@ export function StandDownScreen({ route, navigation }: ScreenProps<'StandDown'>)
                   throw new Refusal('invalid_transition', 'This alarm has already been cleared.');
                 }
                 await act(id, 'stand-down', input);
-                navigation.goBack();
+                leave();
               })}
             />
           }
@@ -54,7 +50,7 @@ export function StandDownScreen({ route, navigation }: ScreenProps<'StandDown'>)
             {(field) => <OutcomeField {...field} />}
           </Bound>
           <Bound control={control} name="reason">
-            {(field) => <ReasonField {...field} common={REASONS} />}
+            {(field) => <ReasonField {...field} label="Reason" common={REASONS} />}
           </Bound>
         </Screen>
       )}

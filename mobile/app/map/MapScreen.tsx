@@ -1,6 +1,6 @@
 import type { Property } from '@patrol/core';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { OfficerRow } from '@/components/tracking/OfficerRow';
 import { OverviewMap } from '@/components/tracking/OverviewMap';
 import {
@@ -14,8 +14,8 @@ import {
   searchItems,
   Section,
 } from '@/components/ui';
-import { size } from '@/constants/theme';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useAtDesk } from '@/lib/hooks/useAtDesk';
 import { useHomeState } from '@/lib/hooks/useHomeState';
 import { useOfficersOnDuty, type OfficerOnDuty } from '@/lib/hooks/useOfficersOnDuty';
 import { useDirectory, useRecords } from '@/lib/hooks/useRecords';
@@ -31,7 +31,7 @@ const SIDE_LIST_WIDTH = 380;
 export function MapScreen(): ReactElement {
   const navigation = useAppNavigation();
   const supervises = useIsSupervisor();
-  const atDesk = useWindowDimensions().width >= size.column + SIDE_LIST_WIDTH / 2;
+  const atDesk = useAtDesk();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed).trim();
   const { data: held, error, refetch } = useRecords('property');

@@ -82,7 +82,7 @@ export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): 
             />
             <Button
               grow
-              icon="notifications-active"
+              icon="campaign"
               label="Dispatch"
               onPress={() => navigation.navigate('Dispatch', { propertyId: id })}
             />

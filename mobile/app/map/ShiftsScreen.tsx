@@ -52,7 +52,7 @@ export function ShiftsScreen({ navigation }: ScreenProps<'Shifts'>): ReactElemen
             detail={
               endedAt
                 ? describeWindow(startedAt, endedAt, now)
-                : `Started ${dayAndTime(startedAt, now)}`
+                : `Started: ${dayAndTime(startedAt, now)}`
             }
             trailing={
               endedAt ? (

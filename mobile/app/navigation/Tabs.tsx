@@ -1,10 +1,15 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui';
-import { size, typeScale } from '@/constants/theme';
+import { radius, size, typeScale } from '@/constants/theme';
+import { useAtDesk } from '@/lib/hooks/useAtDesk';
 import { useOpenAlarmCount } from '@/lib/hooks/useOpenAlarmCount';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { makeStyles, useTheme } from '@/lib/hooks/useTheme';
 import { AlarmsScreen } from '../alarms/AlarmsScreen';
 import { HomeScreen } from '../home/HomeScreen';
 import { MapScreen } from '../map/MapScreen';
@@ -26,20 +31,35 @@ export function Tabs(): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const openAlarms = useOpenAlarmCount();
+  const styles = useStyles();
+  const atDesk = useAtDesk();
+  const layout: BottomTabNavigationOptions = atDesk
+    ? {
+        tabBarPosition: 'left',
+        tabBarLabelPosition: 'beside-icon',
+        tabBarLabelStyle: typeScale.strong,
+        tabBarActiveBackgroundColor: colors.tint,
+        tabBarStyle: { minWidth: size.sideTabs, borderRightColor: colors.hairline },
+      }
+    : {
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typeScale.tab,
+        tabBarStyle: { height: size.tabBar + bottom, borderTopColor: colors.hairline },
+      };
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
+        ...layout,
         headerShown: false,
         tabBarAccessibilityLabel: route.name,
         tabBarActiveTintColor: colors.text,
         tabBarInactiveTintColor: colors.muted,
-        tabBarLabelStyle: typeScale.tab,
-        tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
-        tabBarStyle: { height: size.tabBar + bottom, borderTopColor: colors.hairline },
         tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.onDanger },
         tabBarIcon: ({ focused }) => (
-          <Icon name={ICONS[route.name]} size={24} tone={focused ? 'text' : 'muted'} />
+          <View style={focused && !atDesk && styles.current}>
+            <Icon name={ICONS[route.name]} size={24} tone={focused ? 'text' : 'muted'} />
+          </View>
         ),
       })}
     >
@@ -59,3 +79,15 @@ export function Tabs(): ReactElement {
     </Tab.Navigator>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  // Black against grey alone is too faint a sign of the open tab.
+  current: {
+    width: 52,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.tint,
+  },
+}));

@@ -10,7 +10,6 @@ import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
 import { dayOf } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';
 
-const FILTERS: PatrolPhase[] = ['due', 'running', 'completed', 'ended_early', 'late', 'missed'];
 /** What needs a supervisor's eye comes first. */
 const ORDER: PatrolPhase[] = [
   'late',
@@ -26,23 +25,24 @@ const inBoardOrder = (a: StandingPatrol, b: StandingPatrol): number =>
   ORDER.indexOf(a.standing.phase) - ORDER.indexOf(b.standing.phase) ||
   Date.parse(a.patrol.dueFrom) - Date.parse(b.patrol.dueFrom);
 
-export function PatrolBoardScreen({ navigation }: ScreenProps<'PatrolBoard'>): ReactElement {
+export function PatrolBoardScreen({ navigation, route }: ScreenProps<'PatrolBoard'>): ReactElement {
   const { clock } = useSession();
   const [daysAhead, setDaysAhead] = useState(0);
-  const [phase, setPhase] = useState<PatrolPhase | 'all'>('all');
+  const [phase, setPhase] = useState<PatrolPhase | 'all'>(route.params?.phase ?? 'all');
   const day = +addDays(clock.now(), daysAhead);
   const { patrols, now, error, refetch } = usePatrolsOfDay({ day });
   const users = useDirectory('user');
-  const properties = useDirectory('property');
 
   const inPhase = (wanted: typeof phase): StandingPatrol[] | undefined =>
     patrols?.filter(({ standing }) => wanted === 'all' || standing.phase === wanted);
-  const options = (['all', ...FILTERS] as const).map((value) => ({
-    value,
-    label: [value === 'all' ? 'All' : PHASE_LOOKS[value].name, inPhase(value)?.length]
-      .join(' ')
-      .trim(),
-  }));
+  const options = (['all', ...ORDER] as const)
+    .filter((value) => value === 'all' || value === phase || inPhase(value)?.length)
+    .map((value) => ({
+      value,
+      label: [value === 'all' ? 'All' : PHASE_LOOKS[value].name, inPhase(value)?.length]
+        .join(' ')
+        .trim(),
+    }));
   const officerOf = ({ patrol }: StandingPatrol): string =>
     users[patrol.officerId]?.displayName ?? '';
   const assign = (): void => navigation.navigate('AssignmentEditor', {});
@@ -65,7 +65,7 @@ export function PatrolBoardScreen({ navigation }: ScreenProps<'PatrolBoard'>): R
         onRetry={refetch}
         search={{
           label: 'Search by property or officer',
-          textOf: (item) => `${properties[item.patrol.propertyId]?.name} ${officerOf(item)}`,
+          textOf: (item) => `${item.propertyName} ${officerOf(item)}`,
         }}
         header={
           <>
@@ -86,7 +86,7 @@ export function PatrolBoardScreen({ navigation }: ScreenProps<'PatrolBoard'>): R
                 onPress={() => setDaysAhead(daysAhead + 1)}
               />
             </Row>
-            <Chips scroll label="Status" options={options} value={phase} onChange={setPhase} />
+            <Chips label="Status" options={options} value={phase} onChange={setPhase} />
           </>
         }
         empty={

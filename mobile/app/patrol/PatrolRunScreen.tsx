@@ -89,7 +89,7 @@ function Run({ data }: { data: PatrolData }): ReactElement {
     <Guided stops={stops} pickedId={picked?.id ?? null}>
       <Screen
         title={property?.name ?? 'Patrol'}
-        subtitle={property?.address}
+        subtitle={last ? undefined : property?.address}
         scroll={false}
         footer={<RunFooter patrol={patrol} stops={stops} />}
       >

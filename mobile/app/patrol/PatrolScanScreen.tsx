@@ -62,7 +62,7 @@ function Remarks({
       {checkpoint && (
         <Button
           variant="outlined"
-          icon="report"
+          icon="report-problem"
           label="Report an incident"
           onPress={() => reportIncident(checkpoint.propertyId, checkpoint.id)}
         />

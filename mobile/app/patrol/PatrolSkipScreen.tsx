@@ -1,9 +1,9 @@
 import { LIMITS, type Assignment } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
-import { Field, TextField } from '@/components/forms';
+import { Field, ReasonField } from '@/components/forms';
 import { PatrolAbsent } from '@/components/patrol/PatrolAbsent';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
-import { Button, Chips, Screen, Text } from '@/components/ui';
+import { Button, Screen, Text } from '@/components/ui';
 import { useAction } from '@/lib/hooks/useAction';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useMayStart } from '@/lib/hooks/usePatrolActions';
@@ -23,7 +23,6 @@ import {
 import type { ScreenProps } from '../navigation/routes';
 
 const REASONS = ['Gate or door locked', 'No GPS signal', 'Way blocked', 'Unsafe to enter'];
-const OPTIONS = REASONS.map((reason) => ({ value: reason, label: reason }));
 const POSITION_PATIENCE_MS = 1000;
 
 interface SkipFormProps {
@@ -45,10 +44,6 @@ function SkipForm({ patrol, place, draft }: SkipFormProps): ReactElement {
   const [tried, setTried] = useState(false);
 
   const text = reason.value.trim();
-  const chosen = REASONS.find((common) => text.startsWith(common));
-  // A chip replaces only another chip's words, never the officer's own.
-  const choose = (common: string): void =>
-    reason.onChange(chosen ? text.replace(chosen, common) : text ? `${common}. ${text}` : common);
 
   async function save(): Promise<void> {
     setTried(true);
@@ -67,12 +62,10 @@ function SkipForm({ patrol, place, draft }: SkipFormProps): ReactElement {
       <Text tone="muted">
         Your supervisor sees the reason. It is not a check-in, and you can still check in later.
       </Text>
-      <Chips label="Common reasons" options={OPTIONS} value={chosen ?? ''} onChange={choose} />
-      <TextField
+      <ReasonField
         {...reason}
         label="Reason"
-        multiline
-        lines={3}
+        common={REASONS}
         counter={LIMITS.noteCharacters}
         error={tried && !text ? 'Choose or type a reason.' : reason.error}
       />

@@ -1,3 +1,4 @@
+import type { PatrolPhase } from '@patrol/core';
 import type { Screens } from '../navigation/routes';
 import { PatrolBoardScreen } from './PatrolBoardScreen';
 import { PatrolDetailScreen } from './PatrolDetailScreen';
@@ -10,7 +11,7 @@ export type PatrolRoutes = {
   /** The id is the scan's. */
   PatrolScan: { id: string };
   PatrolSkip: { id: string; checkpointId: string };
-  PatrolBoard: undefined;
+  PatrolBoard: { phase?: PatrolPhase } | undefined;
   PatrolDetail: { id: string };
 };
 

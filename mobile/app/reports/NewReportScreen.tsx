@@ -1,17 +1,16 @@
 import { newService, reportTitle, SERVICE_KINDS, type ReportInput } from '@patrol/core';
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { TYPE_ICONS } from '@/components/reports/looks';
 import {
   Card,
   Divider,
   EmptyState,
+  Grid,
   Icon,
   List,
   ListRow,
   Row,
   Screen,
-  Section,
   Stack,
   Text,
   type IconName,
@@ -27,13 +26,30 @@ type Subject = Pick<ReportInput, 'type' | 'service'>;
 function TypeChoice({ onChoose }: { onChoose: (subject: Subject) => void }): ReactElement {
   return (
     <Screen title="New report" subtitle="Choose the type">
-      <Stack gap="xs">
+      <Stack gap="sm">
         <ListRow
           icon={TYPE_ICONS.incident}
           title="Incident"
           detail="Something that happened or was found"
           onPress={() => onChoose({ type: 'incident', service: null })}
         />
+        <Divider />
+        <ListRow icon={TYPE_ICONS.service} title="Service" detail="Choose its kind" />
+        <Grid>
+          {SERVICE_KINDS.map(({ key, label, icon }) => (
+            <Card
+              key={key}
+              grow
+              accessibilityLabel={label}
+              onPress={() => onChoose({ type: 'service', service: newService(key) })}
+            >
+              <Row grow>
+                <Icon name={icon as IconName} size={20} />
+                <Text variant="label">{label}</Text>
+              </Row>
+            </Card>
+          ))}
+        </Grid>
         <Divider />
         <ListRow
           icon={TYPE_ICONS.patrol}
@@ -42,23 +58,6 @@ function TypeChoice({ onChoose }: { onChoose: (subject: Subject) => void }): Rea
           onPress={() => onChoose({ type: 'patrol', service: null })}
         />
       </Stack>
-      <Section title="Service">
-        <Row wrap style={styles.grid}>
-          {SERVICE_KINDS.map(({ key, label, icon }) => (
-            <View key={key} style={styles.tile}>
-              <Card
-                grow
-                gap="xs"
-                accessibilityLabel={label}
-                onPress={() => onChoose({ type: 'service', service: newService(key) })}
-              >
-                <Icon name={icon as IconName} size={24} />
-                <Text variant="strong">{label}</Text>
-              </Card>
-            </View>
-          ))}
-        </Row>
-      </Section>
     </Screen>
   );
 }
@@ -103,8 +102,3 @@ export function NewReportScreen({ navigation }: ScreenProps<'NewReport'>): React
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { alignItems: 'stretch' },
-  tile: { flexBasis: '45%', flexGrow: 1 },
-});

@@ -17,7 +17,9 @@ export function ClientProperties({ client }: { client: Client }): ReactElement {
       title="Properties"
       action={client.active ? { label: 'Add property', icon: 'add', onPress: add } : undefined}
     >
-      {properties?.length === 0 && <EmptyState compact icon="domain" title="No properties yet." />}
+      {properties?.length === 0 && (
+        <EmptyState compact icon="apartment" title="No properties yet." />
+      )}
       {properties?.slice(0, SHOWN).map((property) => (
         <PropertyRow key={property.id} property={property} detail={property.address} />
       ))}

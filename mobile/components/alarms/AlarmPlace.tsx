@@ -30,7 +30,12 @@ function Approach({ property }: { property: Property }): ReactElement {
   return (
     <>
       <StatusRow icon="near-me" label="Distance" value={distance ?? error ?? 'Finding you…'} />
-      <SiteMap pins={[pinOf(property, true)]} position={fix} height={MAP_HEIGHT} />
+      <SiteMap
+        pins={[pinOf(property, true)]}
+        position={fix}
+        fitKey={String(fix !== null)}
+        height={MAP_HEIGHT}
+      />
     </>
   );
 }

@@ -15,7 +15,11 @@ type PickerFieldProps<V extends string> = FieldProps &
     placeholder?: string;
     /** What the list says when there is nothing to choose from. */
     emptyText?: string;
+    /** Opens ready for typing if the list is long, for when the user already knows the name. */
+    searchFirst?: boolean;
   };
+
+const FITS_A_SCREEN = 8;
 
 export function PickerField<V extends string>(props: PickerFieldProps<V>): ReactElement {
   const {
@@ -52,7 +56,11 @@ export function PickerField<V extends string>(props: PickerFieldProps<V>): React
           divided
           items={options}
           keyOf={(option) => option.value}
-          search={{ label: 'Search', textOf: (option) => `${option.label} ${option.detail ?? ''}` }}
+          search={{
+            label: 'Search',
+            autoFocus: props.searchFirst && options.length > FITS_A_SCREEN,
+            textOf: (option) => `${option.label} ${option.detail ?? ''}`,
+          }}
           empty={<EmptyState icon="list" title={emptyText} />}
           renderItem={(option) => (
             <ListRow

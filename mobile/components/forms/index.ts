@@ -4,5 +4,6 @@ export { DateTimeField } from './DateTimeField';
 export { Field, FieldError } from './Field';
 export { NumberField } from './NumberField';
 export { PickerField } from './PickerField';
+export { ReasonField } from './ReasonField';
 export { SwitchField } from './SwitchField';
 export { TextField } from './TextField';

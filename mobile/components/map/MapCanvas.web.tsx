@@ -21,6 +21,7 @@ import { useLatest } from './useLatest';
 import { useMapTiles } from './useMapTiles';
 
 const MAX_ZOOM = 21;
+const SCALE_BAR_ROOM = 36;
 
 function openMap(element: HTMLElement, fill: boolean | undefined): L.Map {
   const map = L.map(element, {
@@ -51,7 +52,11 @@ function fit(map: L.Map, { center, latSpan, lngSpan }: Frame): void {
       [center.lat - latSpan / 2, center.lng - lngSpan / 2],
       [center.lat + latSpan / 2, center.lng + lngSpan / 2],
     ],
-    { paddingTopLeft: [edge, edge], paddingBottomRight: [controls, edge], animate: false },
+    {
+      paddingTopLeft: [edge, edge],
+      paddingBottomRight: [controls, SCALE_BAR_ROOM],
+      animate: false,
+    },
   );
 }
 

@@ -1,8 +1,8 @@
 import { isUnderWay, timeLeft } from '@patrol/core';
 import type { ReactElement } from 'react';
+import { UploadPill } from '@/components/sync/UploadPill';
 import { Card, Icon, Pill, ProgressBar, Row, Stack, Text } from '@/components/ui';
 import type { StandingPatrol } from '@/lib/hooks/usePatrolsOfDay';
-import { useRecord } from '@/lib/hooks/useRecords';
 import { describeWindow } from '@/lib/utils/dates';
 import { PHASE_LOOKS } from './looks';
 
@@ -14,8 +14,7 @@ interface PatrolCardProps extends StandingPatrol {
 }
 
 export function PatrolCard(props: PatrolCardProps): ReactElement {
-  const { patrol, tally, standing, interrupted, now, officerName, onPress } = props;
-  const property = useRecord('property', patrol.propertyId).data;
+  const { patrol, propertyName, tally, standing, interrupted, now, officerName, onPress } = props;
   const { icon, tone } = PHASE_LOOKS[standing.phase];
   const underWay = isUnderWay(patrol, now);
   const pressing = standing.phase === 'due' || (underWay && !tally.allScannedAt);
@@ -23,21 +22,25 @@ export function PatrolCard(props: PatrolCardProps): ReactElement {
     <Card stripe onPress={onPress}>
       <Row>
         <Stack gap="none" grow>
-          <Text variant="strong">{property?.name ?? 'Patrol'}</Text>
+          <Text variant="strong">{propertyName}</Text>
           {officerName ? <Text variant="meta">{officerName}</Text> : null}
           <Text variant="meta" tone="muted">
             {describeWindow(patrol.dueFrom, patrol.dueTo, now)}
           </Text>
         </Stack>
-        {underWay && officerName === undefined ? <Text variant="strong">Resume</Text> : null}
         <Icon name="chevron-right" tone="muted" />
       </Row>
       {underWay && (
-        <ProgressBar
-          value={tally.scanned}
-          max={patrol.checkpointIds?.length ?? 0}
-          label="Checkpoints checked in"
-        />
+        <Row gap="md">
+          <Stack grow>
+            <ProgressBar
+              value={tally.scanned}
+              max={patrol.checkpointIds?.length ?? 0}
+              label="Checkpoints checked in"
+            />
+          </Stack>
+          {officerName === undefined && <Text variant="strong">Resume</Text>}
+        </Row>
       )}
       <Row wrap>
         <Pill label={standing.label} icon={icon} tone={tone} />
@@ -45,6 +48,7 @@ export function PatrolCard(props: PatrolCardProps): ReactElement {
         {interrupted && <Pill label="Interrupted by an alarm" icon="notifications-active" />}
         {standing.startedEarly && <Pill label="Started early" icon="fast-forward" tone="muted" />}
         {patrol.flags.length > 0 && <Pill label="Flagged" icon="warning-amber" />}
+        {patrol.syncState !== 'synced' && <UploadPill state={patrol.syncState} />}
         {pressing && (
           <Text variant="meta" tone="muted">
             {timeLeft(patrol, now)}

@@ -1,6 +1,5 @@
 import { approach, compassPoint, describeDistance, type Assignment } from '@patrol/core';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button, Card, Icon, Notice, Row, Stack, Text } from '@/components/ui';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useGuidance } from '@/lib/hooks/useGuidance';
@@ -55,7 +54,7 @@ export function TargetCard({
         <Direction target={target} />
       </Row>
       {target.instruction ? <Text>{target.instruction}</Text> : null}
-      <Row style={styles.level}>
+      <Row>
         {!target.skipped && (
           <Button grow variant="outlined" label="Can't check in here" onPress={cannot} />
         )}
@@ -69,5 +68,3 @@ export function TargetCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ level: { alignItems: 'stretch' } });

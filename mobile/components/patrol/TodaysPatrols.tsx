@@ -1,7 +1,6 @@
 import { isUnderWay } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { Button, EmptyState, ErrorState, Section } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useOpenPatrol } from '@/lib/hooks/useOpenPatrol';
 import { usePatrolsOfDay, type StandingPatrol } from '@/lib/hooks/usePatrolsOfDay';
 import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
@@ -11,7 +10,6 @@ import { PatrolCard } from './PatrolCard';
 const SHOWN_AT_FIRST = 6;
 
 export function TodaysPatrols(): ReactElement {
-  const navigation = useAppNavigation();
   const { patrols, now, error, refetch } = usePatrolsOfDay({ officerId: useSession().user.id });
   const open = useOpenPatrol();
   const [showAll, setShowAll] = useState(false);
@@ -22,10 +20,9 @@ export function TodaysPatrols(): ReactElement {
     .filter(({ standing }) => standing.phase !== 'withdrawn')
     .sort((a, b) => urgency(a) - urgency(b) || a.patrol.dueFrom.localeCompare(b.patrol.dueFrom));
   const shown = showAll ? listed : listed.slice(0, SHOWN_AT_FIRST);
-  const board = { label: 'All patrols', onPress: () => navigation.navigate('PatrolBoard') };
 
   return (
-    <Section title="Today's patrols" action={useIsSupervisor() ? board : undefined}>
+    <Section title={useIsSupervisor() ? 'Your own patrols' : "Today's patrols"}>
       {error && <ErrorState error={error} onRetry={refetch} />}
       {patrols && !listed.length && (
         <EmptyState compact icon="route" title="No patrols assigned today." />

@@ -17,7 +17,7 @@ export function RecordPhoto({ id, photo, label, onRemove }: RecordPhotoProps): R
   const { uri, failed } = usePhotoUri(id, stored);
   const [open, setOpen] = useState(false);
   const source = uri ? { uri } : null;
-  const unstored = uri ? 'Not sent' : 'Awaited';
+  const unstored = uri ? 'On phone' : 'Awaited';
   return (
     <>
       <PhotoTile

@@ -1,17 +1,34 @@
 import type { Fact } from '@patrol/core';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Cautions } from '@/components/patrol/Cautions';
-import { Detail, Stack, Text } from '@/components/ui';
+import { Detail, Row, Stack, Text } from '@/components/ui';
+import { useAtDesk } from '@/lib/hooks/useAtDesk';
 
 export function FactRow({ fact }: { fact: Fact }): ReactElement {
-  return (
-    <Detail label={fact.label} value={fact.value}>
+  const remarks = (
+    <>
       {fact.detail ? (
         <Text variant="meta" tone="muted">
           {fact.detail}
         </Text>
       ) : null}
       <Cautions cautions={fact.cautions} />
+    </>
+  );
+  return useAtDesk() ? (
+    <Row align="start" gap="lg">
+      <Text tone="muted" style={styles.label}>
+        {fact.label}
+      </Text>
+      <Stack gap="none" grow>
+        <Text selectable>{fact.value}</Text>
+        {remarks}
+      </Stack>
+    </Row>
+  ) : (
+    <Detail label={fact.label} value={fact.value}>
+      {remarks}
     </Detail>
   );
 }
@@ -25,3 +42,5 @@ export function FactRows({ facts }: { facts: Fact[] }): ReactElement {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ label: { width: '30%' } });

@@ -17,7 +17,11 @@ export function OpenReports(): ReactElement | null {
         <RunningService key={report.id} report={report} />
       ))}
       {returned > 0 && (
-        <ListRow icon="undo" title={plural(returned, 'returned report')} onPress={showReports} />
+        <ListRow
+          icon="undo"
+          title={`${plural(returned, 'report')} returned to you`}
+          onPress={showReports}
+        />
       )}
       {drafts > 0 && (
         <ListRow icon="edit" title={plural(drafts, 'unsubmitted draft')} onPress={showReports} />

@@ -91,6 +91,7 @@ export function ChecklistItem(props: ItemProps): ReactElement {
       <FieldAt path={`service.checklist.${item.key}`}>
         {(error) => (
           <ChipsField
+            fill
             label={item.label}
             options={STATES}
             value={check?.state}

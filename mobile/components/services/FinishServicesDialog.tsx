@@ -54,7 +54,7 @@ function FinishOne({ report, onFinished, onCancel }: FinishOneProps): ReactEleme
     <Dialog
       visible
       title={`${reportTitle(report)} is still running`}
-      message={[property?.name, `Started ${since}`].filter(Boolean).join(' · ')}
+      message={[property?.name, `Started: ${since}`].filter(Boolean).join('\n')}
       confirmLabel={when === 'now' ? 'Finish now' : 'Set finish'}
       onConfirm={finish}
       onCancel={onCancel}

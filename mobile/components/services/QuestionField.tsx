@@ -27,7 +27,9 @@ export function QuestionField({
       case 'choice':
         return <ChipsField {...common} options={question.options} onChange={answer} />;
       case 'yes_no':
-        return <ChipsField {...common} options={YES_NO} onChange={(v) => answer(v === 'true')} />;
+        return (
+          <ChipsField {...common} fill options={YES_NO} onChange={(v) => answer(v === 'true')} />
+        );
     }
   }
   return <FieldAt path={`service.answers.${key}`}>{field}</FieldAt>;

@@ -10,7 +10,7 @@ export function RunningService({ report }: { report: Report }): ReactElement {
   const property = useRecord('property', report.propertyId).data;
   return (
     <Stack gap="sm">
-      <ServiceTimer report={report} detail={property?.name} />
+      <ServiceTimer compact report={report} detail={property?.name} />
       <Button
         variant="outlined"
         icon="arrow-forward"

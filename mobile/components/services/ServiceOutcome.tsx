@@ -44,6 +44,7 @@ export function ServiceResultField(form: ServiceFormProps): ReactElement {
       <FieldAt path="service.result">
         {(error) => (
           <ChipsField
+            fill
             label="Result"
             options={RESULTS}
             value={result}

@@ -9,10 +9,11 @@ import { timeOfDay } from '@/lib/utils/dates';
 interface ServiceTimerProps {
   report: Report;
   detail?: string;
+  compact?: boolean;
 }
 
 /** How long a service has run, and when its next round is due. */
-export function ServiceTimer({ report, detail }: ServiceTimerProps): ReactElement | null {
+export function ServiceTimer({ report, detail, compact }: ServiceTimerProps): ReactElement | null {
   const { clock } = useSession();
   const now = useNow(5 * SECOND, clock.now);
   const { service } = report;
@@ -26,9 +27,10 @@ export function ServiceTimer({ report, detail }: ServiceTimerProps): ReactElemen
       since={service.start.at}
       now={clock.now}
       detail={detail}
+      compact={compact}
     >
       {due ? (
-        <Text variant="strong" tone="onInk" align="center">
+        <Text variant="strong" tone="onInk" align={compact ? undefined : 'center'}>
           {`Round ${log.rounds.length + 1} `}
           {due > now
             ? `due at ${timeOfDay(due)}, in ${describeSpan(due - now)}`

@@ -1,7 +1,7 @@
 import { MINUTE, plural, serviceTotals, type Report, type ServiceCounts } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Divider, Row, Stack, Text } from '@/components/ui';
+import { Badge, Card, Divider, Row, Stack, Text } from '@/components/ui';
 
 /** Hours are billed, so they never turn into days. */
 function hoursAndMinutes(ms: number): string {
@@ -18,11 +18,11 @@ function CountsRow({ label, counts }: { label: string; counts: ServiceCounts }):
   ].filter(Boolean);
   return (
     <Stack gap="none" testID="service-total">
-      <Row align="start">
+      <Row gap="md">
         <Text variant="strong" grow>
           {label}
         </Text>
-        <Text variant="strong">{delivered}</Text>
+        <Badge label={delivered} />
         <Text variant="strong" align="right" style={styles.hours}>
           {hoursAndMinutes(durationMs)}
         </Text>

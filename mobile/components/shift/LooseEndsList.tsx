@@ -45,7 +45,7 @@ export function LooseEndsList(props: LooseEndsListProps): ReactElement {
           detail={`${patrol.startedAt ? 'Not finished' : 'Not started'}, due by ${timeOfDay(patrol.dueTo)}`}
         />
       ))}
-      {drafts > 0 && <ListRow icon="edit-note" title={plural(drafts, 'unsubmitted draft')} />}
+      {drafts > 0 && <ListRow icon="edit" title={plural(drafts, 'unsubmitted draft')} />}
       {returned > 0 && (
         <ListRow icon="undo" title={`${plural(returned, 'report')} returned to you`} />
       )}

@@ -17,14 +17,14 @@ function LastPosition({ facts }: { facts: TrackingFacts }): ReactElement {
     : 'Waiting for a position';
   return (
     <Stack gap="none">
-      <Row justify="center">
+      <Row>
         <Icon name={last && !silence ? 'gps-fixed' : 'gps-not-fixed'} size={16} tone="onInk" />
         <Text variant="label" tone="onInk">
           {silence ?? words}
         </Text>
       </Row>
       {hindrance === 'browser' && (
-        <Text variant="caption" tone="onInkMuted" align="center">
+        <Text variant="caption" tone="onInkMuted">
           A browser tracks only while this page is open.
         </Text>
       )}
@@ -39,6 +39,7 @@ export function RunningShift({ shift }: { shift: Shift }): ReactElement {
   return (
     <Stack>
       <RunningCard
+        compact
         label={`On shift since ${timeOfDay(shift.startedAt)}`}
         since={shift.startedAt}
         now={clock.now}

@@ -63,7 +63,7 @@ export function Button({
         large && styles.large,
         disabled && variant !== 'plain' && styles.disabled,
         pressed && styles.pressed,
-        grow ? { flex: Number(grow) } : null,
+        grow ? { flex: Number(grow), alignSelf: 'stretch' } : null,
       ]}
     >
       {working ? (
@@ -75,6 +75,8 @@ export function Button({
         variant={large ? 'header' : 'strong'}
         tone={tone}
         align="center"
+        // It is large already, and a footer of two lines would crowd out the screen.
+        maxFontSizeMultiplier={large ? 1.3 : 2}
         style={variant === 'plain' && !icon && styles.link}
       >
         {label}

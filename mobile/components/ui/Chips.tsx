@@ -12,11 +12,13 @@ export type ChipsProps<V extends string> = Choice<V> & {
   options: readonly Option<V>[];
   /** One line that scrolls sideways, for a filter. */
   scroll?: boolean;
+  /** Shares out the line, which gives a short word such as OK a target fit for a glove. */
+  fill?: boolean;
   disabled?: boolean;
 };
 
 export function Chips<V extends string>(props: ChipsProps<V>): ReactElement {
-  const { label, options, multiple, scroll, disabled } = props;
+  const { label, options, multiple, scroll, fill, disabled } = props;
   const styles = useStyles();
   const group = (
     <View
@@ -37,6 +39,7 @@ export function Chips<V extends string>(props: ChipsProps<V>): ReactElement {
             onPress={() => choose(props, option.value)}
             style={({ pressed }) => [
               styles.chip,
+              fill && styles.fill,
               chosen && styles.chosen,
               (pressed || disabled) && styles.dimmed,
             ]}
@@ -84,6 +87,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.border,
     borderRadius: radius.pill,
   },
+  fill: { flexGrow: 1 },
   chosen: { backgroundColor: colors.ink, borderColor: colors.ink },
   dimmed: { opacity: 0.6 },
 }));

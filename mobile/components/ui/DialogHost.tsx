@@ -1,12 +1,11 @@
 import { useEffect, useId, useState, type ReactElement } from 'react';
-import { TextField } from '@/components/forms/TextField';
+import { ReasonField } from '@/components/forms/ReasonField';
 import {
   registerDialogHost,
   useDialogStore,
   type AskTextOptions,
   type DialogRequest,
 } from '@/lib/stores/dialog';
-import { Chips } from './Chips';
 import { Dialog } from './Dialog';
 
 /** Shows the questions asked through `confirm` and `askText`. Mount it once, at the root. */
@@ -49,11 +48,6 @@ function TextQuestion({ options, answer }: TextQuestionProps): ReactElement {
   const [text, setText] = useState(initial);
   const [tried, setTried] = useState(false);
   const trimmed = text.trim();
-  // A chip adds to words of the user's own, and replaces only another chip's.
-  const choose = (choice: string): void =>
-    setText(
-      !trimmed || choices?.includes(trimmed) ? choice : `${choice}. ${trimmed}`.slice(0, maxLength),
-    );
   return (
     <Dialog
       {...dialog}
@@ -61,22 +55,14 @@ function TextQuestion({ options, answer }: TextQuestionProps): ReactElement {
       onConfirm={() => (trimmed ? answer(trimmed) : setTried(true))}
       onCancel={() => answer(null)}
     >
-      {choices && (
-        <Chips
-          label="Quick answers"
-          options={choices.map((choice) => ({ value: choice, label: choice }))}
-          value={trimmed}
-          onChange={choose}
-        />
-      )}
-      <TextField
+      <ReasonField
+        common={choices ?? []}
         label={label}
         placeholder={placeholder}
         value={text}
         onChange={setText}
         maxLength={maxLength}
-        multiline
-        lines={3}
+        lines={choices ? 2 : 3}
         autoFocus={!choices}
         error={tried && !trimmed ? (requiredMessage ?? 'Fill this in to continue') : undefined}
       />

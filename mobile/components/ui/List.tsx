@@ -11,7 +11,7 @@ interface ListProps<T> {
   keyOf: (item: T) => string;
   renderItem: (item: T, index: number) => ReactElement;
   empty?: ReactNode;
-  search?: { label: string; textOf: (item: T) => string };
+  search?: { label: string; textOf: (item: T) => string; autoFocus?: boolean };
   /** These scroll with the rows. */
   header?: ReactNode;
   footer?: ReactNode;
@@ -64,7 +64,14 @@ export function List<T>({
         header || searchable ? (
           <Stack gap="lg" style={styles.header}>
             {header}
-            {searchable && <SearchBox label={search.label} value={query} onChange={setQuery} />}
+            {searchable && (
+              <SearchBox
+                label={search.label}
+                autoFocus={search.autoFocus}
+                value={query}
+                onChange={setQuery}
+              />
+            )}
           </Stack>
         ) : null
       }

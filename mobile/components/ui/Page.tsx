@@ -5,6 +5,7 @@ import { size, space } from '@/constants/theme';
 import { makeStyles } from '@/lib/hooks/useTheme';
 import { FormScroll } from './FormScroll';
 import { Text } from './Text';
+import { PageToast } from './ToastHost';
 
 export interface PageProps {
   /** Without a title there is no header. */
@@ -85,16 +86,19 @@ export function Page({
           </View>
         )}
         {banner}
-        {scroll ? (
-          <FormScroll scrollRef={scrollRef} contentStyle={content}>
-            {children}
-          </FormScroll>
-        ) : (
-          <View style={[content, styles.fill]}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {scroll ? (
+            <FormScroll scrollRef={scrollRef} contentStyle={content}>
+              {children}
+            </FormScroll>
+          ) : (
+            <View style={[content, styles.fill]}>{children}</View>
+          )}
+          <PageToast />
+        </View>
         {footer ? (
           <View style={styles.footerRule}>
-            <View style={[column, styles.footer]}>{footer}</View>
+            <View style={[styles.column, styles.footer]}>{footer}</View>
           </View>
         ) : null}
       </View>

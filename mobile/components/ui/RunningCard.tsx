@@ -13,6 +13,8 @@ interface RunningCardProps extends Pick<ElapsedProps, 'since' | 'until' | 'now'>
   detail?: string;
   /** A live alarm. */
   danger?: boolean;
+  /** Label and timer on one line, where other work needs the room. */
+  compact?: boolean;
   /** Text in here takes the tone `onInk`. */
   children?: ReactNode;
 }
@@ -22,27 +24,35 @@ export function RunningCard({
   icon,
   detail,
   danger,
+  compact,
   children,
   ...clock
 }: RunningCardProps): ReactElement {
   const styles = useStyles();
   const quiet = danger ? 'onDanger' : 'onInkMuted';
+  const words = detail ? (
+    <Text variant="meta" tone={quiet} align={compact ? undefined : 'center'}>
+      {detail}
+    </Text>
+  ) : null;
+  const Layout = compact ? Row : Stack;
   return (
-    <View style={[styles.card, danger && styles.danger]}>
-      <Stack gap="none" align="center">
+    <View style={[styles.card, compact && styles.compact, danger && styles.danger]}>
+      <Layout gap="none" align="center" justify="between" wrap={compact}>
         <Row>
           {icon && <Icon name={icon} size={16} tone={quiet} />}
           <Text variant="overline" tone={quiet} align="center">
             {label}
           </Text>
         </Row>
-        <Elapsed {...clock} variant="timer" tone={danger ? 'onDanger' : 'onInk'} />
-        {detail ? (
-          <Text variant="meta" tone={quiet} align="center">
-            {detail}
-          </Text>
-        ) : null}
-      </Stack>
+        <Elapsed
+          {...clock}
+          variant={compact ? 'title' : 'timer'}
+          tone={danger ? 'onDanger' : 'onInk'}
+        />
+        {compact ? null : words}
+      </Layout>
+      {compact ? words : null}
       {children}
     </View>
   );
@@ -55,5 +65,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.dialog,
     backgroundColor: colors.ink,
   },
+  compact: { paddingVertical: space.md, gap: space.xs },
   danger: { backgroundColor: colors.danger },
 }));

@@ -10,7 +10,6 @@ export const ScreenBannerContext = createContext<ReactNode>(null);
 interface ScreenProps extends PageProps {
   /** Replaces going back in the stack. */
   onBack?: () => void;
-  hideBanner?: boolean;
 }
 
 function useStackBack(): (() => void) | undefined {
@@ -22,7 +21,7 @@ function useStackBack(): (() => void) | undefined {
   return type === 'stack' && routes[0]?.key !== route.key ? () => navigation.goBack() : undefined;
 }
 
-export function Screen({ onBack, hideBanner, ...page }: ScreenProps): ReactElement {
+export function Screen({ onBack, ...page }: ScreenProps): ReactElement {
   const banner = useContext(ScreenBannerContext);
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const stackBack = useStackBack();
@@ -31,7 +30,7 @@ export function Screen({ onBack, hideBanner, ...page }: ScreenProps): ReactEleme
     <Page
       {...page}
       leading={back && <IconButton icon="arrow-back" label="Back" onPress={back} />}
-      banner={hideBanner ? null : banner}
+      banner={banner}
       aboveTabBar={Boolean(tabBarHeight)}
     />
   );

@@ -7,9 +7,10 @@ interface SearchBoxProps {
   label: string;
   value: string;
   onChange: (text: string) => void;
+  autoFocus?: boolean;
 }
 
-export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactElement {
+export function SearchBox({ label, value, onChange, autoFocus }: SearchBoxProps): ReactElement {
   return (
     <Input
       role="searchbox"
@@ -17,6 +18,7 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactElem
       placeholder={label}
       value={value}
       onChangeText={onChange}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

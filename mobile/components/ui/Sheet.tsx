@@ -3,7 +3,6 @@ import { Modal } from 'react-native';
 import { DialogHost } from './DialogHost';
 import { IconButton } from './IconButton';
 import { Page, type PageProps } from './Page';
-import { SheetToast } from './ToastHost';
 
 interface SheetProps extends PageProps {
   visible: boolean;
@@ -11,7 +10,7 @@ interface SheetProps extends PageProps {
   onClose: () => void;
 }
 
-/** A full-screen modal. It covers the app's own dialogs and toasts, so it hosts them itself. */
+/** A full-screen modal. It covers the app's own dialogs, so it hosts them itself. */
 export function Sheet({ visible, onClose, ...page }: SheetProps): ReactElement | null {
   if (!visible) return null;
   return (
@@ -29,7 +28,6 @@ export function Sheet({ visible, onClose, ...page }: SheetProps): ReactElement |
         aboveTabBar={false}
       />
       <DialogHost />
-      <SheetToast />
     </Modal>
   );
 }

@@ -1,33 +1,29 @@
-import { useEffect, useId, useMemo, type ReactElement } from 'react';
+import { useEffect, useId, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
-import { radius, size, space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
+import { useOnScreen } from '@/lib/hooks/useOnScreen';
 import { makeStyles } from '@/lib/hooks/useTheme';
 import { Icon } from './Icon';
-import { Stack } from './Stack';
 import { Text } from './Text';
 
 const ICONS = { success: 'check-circle', error: 'error', info: 'info' } as const;
 
 interface MessageProps {
   kind: keyof typeof ICONS;
-  isVisible: boolean;
   text1?: string;
   text2?: string;
 }
 
-function Message({ kind, isVisible, text1, text2 }: MessageProps): ReactElement | null {
+function Message({ kind, text1, text2 }: MessageProps): ReactElement {
   const styles = useStyles();
-  // The library only slides a toast away, where a screen reader would still find it.
-  if (!isVisible) return null;
   const tone = kind === 'error' ? 'onDanger' : 'onInk';
   return (
     <View role="alert" aria-live="polite" style={[styles.toast, kind === 'error' && styles.error]}>
       <Icon name={ICONS[kind]} tone={tone} />
-      <Stack gap="none" grow>
-        <Text variant="strong" tone={tone}>
+      <View style={styles.words}>
+        <Text variant={kind === 'error' ? 'strong' : 'label'} tone={tone}>
           {text1}
         </Text>
         {text2 ? (
@@ -35,26 +31,24 @@ function Message({ kind, isVisible, text1, text2 }: MessageProps): ReactElement 
             {text2}
           </Text>
         ) : null}
-      </Stack>
+      </View>
     </View>
   );
 }
 
-// A sheet covers the root's toast, so the top sheet draws it instead. A second Toast inside the
-// sheet would lose the message of a save that also closes the sheet.
-const useToastRelay = create<{ message: MessageProps | null; sheets: string[] }>(() => ({
+// The library times the message and the top page draws it, since only that page knows where its
+// footer and the keyboard begin. So a message also outlives the screen or sheet that raised it.
+const useToastRelay = create<{ message: MessageProps | null; pages: string[] }>(() => ({
   message: null,
-  sheets: [],
+  pages: [],
 }));
 
-function Relay({ kind, isVisible, text1, text2 }: MessageProps): ReactElement | null {
-  const message = useMemo(
-    () => ({ kind, isVisible, text1, text2 }),
+function Relay({ kind, isVisible, text1, text2 }: MessageProps & { isVisible: boolean }): null {
+  useEffect(
+    () => useToastRelay.setState({ message: isVisible ? { kind, text1, text2 } : null }),
     [kind, isVisible, text1, text2],
   );
-  const covered = useToastRelay(({ sheets }) => sheets.length > 0);
-  useEffect(() => useToastRelay.setState({ message }), [message]);
-  return covered ? null : <Message {...message} />;
+  return null;
 }
 
 const config: ToastConfig = {
@@ -63,50 +57,58 @@ const config: ToastConfig = {
   info: (toast) => <Relay kind="info" {...toast} />,
 };
 
-function useToastTop(): number {
-  return useSafeAreaInsets().top + size.header + space.sm;
-}
-
-/** Toasts sit beneath the header, clear of Back and the footer, and let taps through. */
 export function ToastHost(): ReactElement {
-  return <Toast config={config} topOffset={useToastTop()} swipeable={false} />;
+  return <Toast config={config} swipeable={false} />;
 }
 
-export function SheetToast(): ReactElement {
+/** Floats above the footer, clear of Back, the alarm banner and the next action. Taps go through. */
+export function PageToast(): ReactElement | null {
   const styles = useStyles();
   const id = useId();
-  const top = useToastTop();
+  const onScreen = useOnScreen();
   useEffect(() => {
-    useToastRelay.setState(({ sheets }) => ({ sheets: [...sheets, id] }));
+    if (!onScreen) return;
+    useToastRelay.setState(({ pages }) => ({ pages: [...pages, id] }));
     return () =>
-      useToastRelay.setState(({ sheets }) => ({ sheets: sheets.filter((open) => open !== id) }));
-  }, [id]);
-  const shown = useToastRelay(({ message, sheets }) => (sheets.at(-1) === id ? message : null));
-  return <View style={[styles.overSheet, { top }]}>{shown && <Message {...shown} />}</View>;
+      useToastRelay.setState(({ pages }) => ({ pages: pages.filter((open) => open !== id) }));
+  }, [id, onScreen]);
+  const shown = useToastRelay(({ message, pages }) => (pages.at(-1) === id ? message : null));
+  return (
+    shown && (
+      <View testID="toast" style={styles.place}>
+        <Message {...shown} />
+      </View>
+    )
+  );
 }
 
 const useStyles = makeStyles((colors) => ({
   toast: {
     pointerEvents: 'none',
-    width: '92%',
     maxWidth: size.dialog,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    borderRadius: radius.card,
+    gap: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+    // Round and no wider than its words, so that it is not taken for the button beneath.
+    borderRadius: space.xl,
     // Keeps it apart from a running card of the same colour beneath.
     borderWidth: 2,
     borderColor: colors.background,
     backgroundColor: colors.ink,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
-  overSheet: {
+  place: {
     pointerEvents: 'none',
     position: 'absolute',
-    left: 0,
-    right: 0,
-    alignItems: 'center',
+    bottom: space.sm,
+    left: space.lg,
+    right: space.lg,
+    flexDirection: 'row',
+    justifyContent: 'center',
   },
+  words: { flexShrink: 1 },
   error: { backgroundColor: colors.danger },
 }));

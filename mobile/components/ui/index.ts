@@ -7,6 +7,7 @@ export { DialogHost } from './DialogHost';
 export { Elapsed } from './Elapsed';
 export { Detail, ProgressBar, StatusRow } from './Facts';
 export { fontAssets } from './fontAssets';
+export { Grid } from './Grid';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { List } from './List';

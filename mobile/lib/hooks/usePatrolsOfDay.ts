@@ -27,7 +27,7 @@ export function usePatrolsOfDay({
   const now = useNow(15 * SECOND, session.clock.now);
   const { data, error, refetch } = useStoreQuery(
     ['patrolsOfDay', day && +startOfDay(day), officerId],
-    ['assignment', 'scan', 'alarm'],
+    ['assignment', 'scan', 'alarm', 'property'],
     (tx) => readPatrolsOfDay(tx, session, day ?? session.clock.now(), officerId),
   );
   // Time alone brings a patrol into today, with no record changing.

@@ -2,26 +2,38 @@ import {
   belongsToDay,
   countedScans,
   DAY,
+  HOUR,
   interrupts,
   isUnderWay,
   tallyScans,
   toInstant,
+  type DaySpan,
   type ScanTally,
 } from '@patrol/core';
-import { endOfDay, startOfDay } from 'date-fns';
+import { endOfDay, isSameDay, startOfDay } from 'date-fns';
 import type { Account } from '../account';
 import type { Tx } from '../store/database';
 import { note } from '../store/notes';
-import { countRecords, findRecords, getRecord, type Held } from '../store/records';
+import { byId, countRecords, findRecords, getRecord, type Held } from '../store/records';
 import { OPEN_STATUSES } from './liveAlarms';
 import { activeShift } from './shifts';
 
 export interface ListedPatrol {
   patrol: Held<'assignment'>;
+  propertyName: string;
   /** For the user's own patrols this counts scans that are still on the phone. */
   tally: ScanTally;
   /** An alarm has called the user away since their last check-in. */
   interrupted: boolean;
+}
+
+/** Midnight must not take the evening's missed patrols out of a night supervisor's sight. */
+export function supervisedDay(day: number, now: number): DaySpan {
+  const start = +startOfDay(day);
+  return {
+    start: isSameDay(day, now) ? Math.min(start, now - 12 * HOUR) : start,
+    end: +endOfDay(day),
+  };
 }
 
 /** The patrols of the calendar day that holds `day`, everyone's unless an officer is named. */
@@ -32,7 +44,9 @@ export async function readPatrolsOfDay(
   officerId?: string,
 ): Promise<ListedPatrol[]> {
   const now = clock.now();
-  const span = { start: +startOfDay(day), end: +endOfDay(day) };
+  const span = officerId
+    ? { start: +startOfDay(day), end: +endOfDay(day) }
+    : supervisedDay(day, now);
   // Patrols are indexed by the end of their window. One that ended yesterday may still be running,
   // and looking back must not read every week that has passed since.
   const from = toInstant(span.start - DAY);
@@ -45,15 +59,20 @@ export async function readPatrolsOfDay(
   );
   const scans = await findRecords(tx, 'scan', { parentId: own.map(({ id }) => id) });
   const alarms = own.length ? await findRecords(tx, 'alarm', { ownerId: user.id, from }) : [];
+  const id = [...new Set(patrols.map(({ propertyId }) => propertyId))];
+  const properties = byId(await findRecords(tx, 'property', { id }));
 
   return patrols.map((patrol) => {
-    if (!own.includes(patrol)) return { patrol, tally: patrol.tally, interrupted: false };
+    const propertyName = properties[patrol.propertyId]?.name ?? 'Patrol';
+    if (!own.includes(patrol))
+      return { patrol, propertyName, tally: patrol.tally, interrupted: false };
     const mine = scans.filter(({ assignmentId }) => assignmentId === patrol.id);
     const scanTimes = [...countedScans(user.id, mine).values()].map(({ scannedAt }) => scannedAt);
     const lastAt = [patrol.startedAt, ...scanTimes].sort().at(-1) ?? from;
     const calledAway = alarms.some((alarm) => interrupts(alarm, lastAt, null));
     return {
       patrol,
+      propertyName,
       tally: tallyScans(patrol, mine),
       interrupted: calledAway && isUnderWay(patrol, now),
     };
