@@ -13,12 +13,11 @@ import { ServerRefusal } from '../api/errors';
 import { within } from '../utils/within';
 import type { Account } from './account';
 import type { DeviceClock, PhotoFiles, SqlConnection, TokenVault } from './ports';
-import { ServerClock } from './serverClock';
+import { clockOffsetNote, ServerClock } from './serverClock';
 import { Database, type Store, type Tx } from './store/database';
 import { note } from './store/notes';
 import { SyncEngine } from './sync/engine';
 import { keepsEpoch } from './sync/epoch';
-import { clockOffsetNote } from './sync/exchange';
 import { pullAfresh } from './sync/feed';
 import { endOwnShift } from './work/shifts';
 

@@ -1,5 +1,8 @@
 import { MINUTE, SECOND, toInstant, type Instant } from '@patrol/core';
 import type { DeviceClock } from './ports';
+import { note } from './store/notes';
+
+export const clockOffsetNote = note<number>('clockOffset');
 
 const SLACK_MS = SECOND;
 const QUICK_REPLY_MS = 5 * SECOND;

@@ -11,16 +11,14 @@ import {
 } from '@patrol/core';
 import { LinkFailure, ServerRefusal } from '../../api/errors';
 import type { Account } from '../account';
+import { clockOffsetNote } from '../serverClock';
 import type { Tx } from '../store/database';
-import { note } from '../store/notes';
 import type { Entry } from '../store/outbox';
 import type { QueuedPoint } from '../store/points';
 import { keepsEpoch } from './epoch';
 import { applyPage, feedNote, finishPage, type Page } from './feed';
 import { needsVersion } from './plan';
 import { settleEntries, settlePoints } from './settle';
-
-export const clockOffsetNote = note<number>('clockOffset');
 
 const PHOTO_TIMEOUT_MS = 3 * MINUTE;
 

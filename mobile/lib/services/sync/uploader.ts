@@ -115,26 +115,3 @@ export class Uploader {
     });
   }
 }
-
-/** When the next entry or point that was told to wait may go. */
-export async function nextDeferredAt(tx: Tx, now: number): Promise<number | null> {
-  const [row] = await tx.all<{ at: number | null }>(
-    `SELECT min(not_before) AS at FROM (
-       SELECT not_before FROM outbox WHERE account = ? AND state <> 'done' UNION ALL
-       SELECT not_before FROM points WHERE account = ? AND state <> 'done'
-     ) WHERE not_before > ?`,
-    tx.account,
-    tx.account,
-    now,
-  );
-  return row?.at ?? null;
-}
-
-export async function endDeferrals(tx: Tx): Promise<void> {
-  for (const table of ['outbox', 'points']) {
-    await tx.run(
-      `UPDATE ${table} SET not_before = 0 WHERE account = ? AND state <> 'done' AND not_before > 0`,
-      tx.account,
-    );
-  }
-}
