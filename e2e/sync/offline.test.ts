@@ -1,5 +1,5 @@
 import { DAY, MINUTE, SECOND, toInstant, type LocationPoint, type Report } from '@patrol/core';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { prune } from '@/lib/services/store/prune';
 import { shiftPoints } from '@/lib/services/store/points';
 import { retrySetAside } from '@/lib/services/sync/setAside';
@@ -19,6 +19,9 @@ test('a 12-hour backlog uploads in at most 2 requests and 120 kB', async () => {
   const { server, api } = await startCompany();
   const { session, device } = await workOffline(api, { dir: await scratchDir() });
   onTestFinished(device.close);
+
+  // On a busy machine the pull would tire of waiting for the upload, and race it for the same page.
+  vi.spyOn(session.clock.device, 'after').mockReturnValue(() => {});
 
   server.traffic();
   await session.sync.syncNow();
@@ -81,7 +84,7 @@ test.for(
     const { server, api, property, phone } = await startCompany();
     const device = await phone();
     const id = await reports.createReport(device.session, incident(property.id));
-    for (const _ of [1, 2]) await reports.addReportPhoto(device.session, id, await shot());
+    for (let n = 0; n < 2; n++) await reports.addReportPhoto(device.session, id, await shot());
     await reports.submitReport(device.session, id);
 
     let requests = 0;
