@@ -145,6 +145,7 @@ export const OFFICER_ACTIONS: [number, string, Action][] = [
   [1, 'remove photo', async (user) => {
     const { id, photoIds } = await user.ownDraft();
     user.witness.photosTaken.delete(photoIds?.[0] ?? '');
+    user.witness.deletedPhotos.add(photoIds?.[0] ?? '');
     await reports.editReport(user.session, id, () => ({ photoIds: photoIds?.slice(1) }));
   }],
   [4, 'submit report', async (user) => {
@@ -154,8 +155,9 @@ export const OFFICER_ACTIONS: [number, string, Action][] = [
     user.witness.submitted.add(id);
   }],
   [1, 'delete draft', async (user) => {
-    const { id, narrative } = await user.choose('report', { ownerId: user.id, status: 'draft' });
+    const { id, narrative, photoIds } = await user.choose('report', { ownerId: user.id, status: 'draft' });
     wordsIn(narrative).forEach((word) => user.witness.deletedWords.add(word));
+    photoIds?.forEach((photoId) => user.witness.deletedPhotos.add(photoId));
     user.witness.deletedReports.add(id);
     await reports.deleteReport(user.session, id);
   }],

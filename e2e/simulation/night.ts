@@ -16,6 +16,7 @@ import { isSetAside, needsConfirming, unsentEntries } from '@/lib/services/store
 import { readPending } from '@/lib/services/store/pending';
 import { canDiscard, discardSetAside } from '@/lib/services/sync/setAside';
 import { confirmDispatch } from '@/lib/services/work/alarms';
+import { isLockedRemark, keepAsPatrolNote } from '@/lib/services/work/lockedRemarks';
 import { settleConflict } from '@/lib/services/work/reportConflicts';
 import { startShift } from '@/lib/services/work/shifts';
 import { createUser } from '../../backend/accounts/users';
@@ -232,6 +233,7 @@ export class Night {
       if (isSetAside(entry) && kind === 'assignment' && op.type === 'put') {
         await actions.reopenSite(session, (op.record as Assignment).propertyId);
       } else if (isSetAside(entry) && canDiscard(entry)) await discardSetAside(session, changeId);
+      else if (entry === queue.find(isLockedRemark)) await keepAsPatrolNote(session, changeId);
       else if (needsConfirming(entry, session.clock.now())) await confirmDispatch(session, id);
       else if (kind === 'report' && op.type === 'put' && state === 'conflict') {
         assert(!this.witness.usedOnePhone(session.user.id), `report ${id} conflicts with itself`);

@@ -12,6 +12,7 @@ export class Witness {
   readonly words = new Set<string>();
   /** Words and reports that their author chose to delete. */
   readonly deletedWords = new Set<string>();
+  readonly deletedPhotos = new Set<string>();
   readonly deletedReports = new Set<string>();
   readonly submitted = new Set<string>();
   /** Taps on Submit, whether or not the app lived to confirm them. */

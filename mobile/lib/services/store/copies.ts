@@ -13,6 +13,8 @@ export interface RecordRef {
 /** A record to show anew, with the server's copy if one has just come. Null: the server has none. */
 export interface Refresh extends RecordRef {
   arrived?: AnyRecord | null;
+  /** The version that deleted it. The row stays, empty, so that a late page cannot bring it back. */
+  deletedAt?: string;
 }
 
 export const refKey = ({ kind, id }: RecordRef): string => `${kind}/${id}`;
@@ -25,7 +27,8 @@ const upsert = (values: string): string =>
      owner_id = excluded.owner_id, property_id = excluded.property_id,
      parent_id = excluded.parent_id, at = excluded.at, status = excluded.status`;
 
-function keyColumns(kind: Kind, record: AnyRecord): SqlValue[] {
+function keyColumns(kind: Kind, record: AnyRecord | null): SqlValue[] {
+  if (!record) return [null, null, null, null, null];
   const { ownerId, propertyId, parentId, at, status } = keysOf(kind, record);
   return [ownerId, propertyId, parentId, at, status];
 }
@@ -93,10 +96,10 @@ function syncStateOf(entries: Entry[]): SyncState {
 export async function refresh(tx: Tx, actor: Actor, targets: Refresh[]): Promise<void> {
   if (!targets.length) return;
   const copies = await serverCopies(tx, targets);
-  for (const { arrived, ...ref } of targets) {
+  for (const { arrived, deletedAt = '', ...ref } of targets) {
     const known = copies.get(refKey(ref))?.updatedAt ?? '';
     if (arrived === null || (arrived && arrived.updatedAt >= known)) {
-      copies.set(refKey(ref), { record: arrived, updatedAt: arrived?.updatedAt ?? '' });
+      copies.set(refKey(ref), { record: arrived, updatedAt: arrived?.updatedAt ?? deletedAt });
     }
   }
   const unsent = new Map<string, Entry[]>(targets.map((target) => [refKey(target), []]));
@@ -113,7 +116,7 @@ export async function refresh(tx: Tx, actor: Actor, targets: Refresh[]): Promise
     const shown = overlay(server, entries, { actor, property });
     const keyed = shown ?? server;
     tx.touch(kind);
-    if (!keyed) gone.push({ kind, id });
+    if (!keyed && !updatedAt) gone.push({ kind, id });
     else {
       const beneath = entries.length && server ? JSON.stringify(server) : null;
       const stored = [shown && JSON.stringify(shown), beneath, syncStateOf(entries), updatedAt];

@@ -19,7 +19,7 @@ export const MIGRATIONS = [
     account INTEGER NOT NULL,
     kind TEXT NOT NULL,
     id TEXT NOT NULL,
-    body TEXT,                -- what screens show; NULL while a deletion waits
+    body TEXT,                -- what screens show; NULL for a deleted draft
     beneath TEXT,             -- the server's copy, while unsent work lies on top of it
     sync_state TEXT NOT NULL,
     updated_at TEXT NOT NULL, -- of the server's copy

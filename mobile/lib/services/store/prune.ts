@@ -16,7 +16,7 @@ export async function prune(tx: Tx, user: Actor, now: number): Promise<string[]>
   const drop = (condition: string, ...params: string[]): Promise<void> =>
     tx.run(
       `DELETE FROM records WHERE account = ? AND sync_state = 'synced'
-       AND at < ? AND updated_at < ? AND ${condition}
+       AND ifnull(at, '') < ? AND updated_at < ? AND ${condition}
        AND id NOT IN (SELECT thread FROM outbox WHERE account = records.account AND state <> 'done')`,
       tx.account,
       horizon,
@@ -28,6 +28,7 @@ export async function prune(tx: Tx, user: Actor, now: number): Promise<string[]>
     user.role,
     user.id,
   );
+  await drop(`kind = 'report' AND body IS NULL`);
   await drop(`kind = 'shift' AND status = 'ended'`);
   await drop(`kind = 'alarm' AND status = 'cleared' AND ${UNREPORTED}`);
   await drop(`kind = 'assignment' AND ${UNREPORTED}`);

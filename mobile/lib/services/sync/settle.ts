@@ -78,7 +78,7 @@ export async function settleEntries(
     }
     const deleted = result.status === 'applied' && entry.op.type === 'delete' && !result.record;
     const arrived = deleted ? null : (result.record ?? undefined);
-    targets.push({ kind: entry.kind, id: entry.id, arrived });
+    targets.push({ kind: entry.kind, id: entry.id, arrived, deletedAt: result.updatedAt });
     if (result.status !== 'applied') {
       await settleFailure(tx, account, entry, result);
       continue;
