@@ -232,6 +232,7 @@ export class Night {
       const { kind, id, op, state, changeId } = entry;
       if (isSetAside(entry) && kind === 'assignment' && op.type === 'put') {
         await actions.reopenSite(session, (op.record as Assignment).propertyId);
+        break;
       } else if (isSetAside(entry) && canDiscard(entry)) await discardSetAside(session, changeId);
       else if (entry === queue.find(isLockedRemark)) await keepAsPatrolNote(session, changeId);
       else if (needsConfirming(entry, session.clock.now())) await confirmDispatch(session, id);
