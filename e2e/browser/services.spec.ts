@@ -26,6 +26,9 @@ import {
   takePhoto,
 } from '../support/reportSteps';
 
+/** A start or finish moves the form as its timer comes or goes, and a tap meanwhile can miss. */
+const settled = (page: Page, next: string) => expect(button(page, next)).toBeEnabled();
+
 test('a routine lock-up takes 10 taps from Home and one for each item, offline', async ({
   api,
   phoneOf,
@@ -45,10 +48,12 @@ test('a routine lock-up takes 10 taps from Home and one for each item, offline',
   await tap(page.getByRole('button', { name: 'Test Road' }).first());
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
   await tap(button(page, 'Start now'));
+  await settled(page, 'Finish now');
   for (const { label } of checklist) await tap(chip(page, label, 'OK'));
   await tap(chip(page, 'Building empty', 'Yes'));
   await tap(chip(page, 'Alarm set', 'Fully set'));
   await tap(button(page, 'Finish now'));
+  await settled(page, 'Submit');
   await expect(chip(page, 'Result', 'Done')).toBeInViewport();
   await tap(chip(page, 'Result', 'Done'));
   await tap(button(page, 'Submit'));
@@ -96,6 +101,7 @@ test('each kind of service goes offline, through a kill, to a PDF with every ans
   for (const kind of SERVICE_KINDS) {
     await newReport(page, kind.label);
     await button(page, 'Start now').click();
+    await settled(page, 'Finish now');
     for (const { label } of kind.checklist) await chip(page, label, 'OK').click();
     const checks = kind.checklist.map(({ label }) => `OK ${label}`);
     printed.set(kind.key, [...checks, ...(await answerEverything(page, kind))]);
@@ -110,6 +116,7 @@ test('each kind of service goes offline, through a kill, to a PDF with every ans
     await button(page, `Continue ${kind.titleKey ? `Typed ${kind.titleKey}` : kind.label}`).click();
     await button(page, 'Finish now').click();
     if (kind.roundIntervalKey) await answerDialog(page, 'Finish now');
+    await settled(page, 'Submit');
     await chip(page, 'Result', 'Done').click();
     await button(page, 'Submit').click();
     await expect(field(page, 'Narrative')).toBeHidden();
@@ -138,6 +145,7 @@ test('a service names what it lacks, refuses an end before the start, and raises
   const page = await phoneOf(await api.addUser());
   await newReport(page, 'Lock-up');
   await button(page, 'Start now').click();
+  await settled(page, 'Finish now');
   await button(page, 'Type the time of the finish').click();
   const finished = page.getByLabel('Finished', { exact: true });
   await finished.fill(toInstant(Date.now() - HOUR).slice(0, 16));
