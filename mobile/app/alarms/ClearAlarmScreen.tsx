@@ -79,7 +79,9 @@ function ClearingForm({
   }
 
   const clearable = alarm.assignedTo === session.user.id && officerProgress(alarm) === 'on_scene';
-  if (!clearable && !formState.isSubmitting && !formState.isSubmitted) {
+  // Read on every render: the form keeps up to date only the parts of its state that were read.
+  const { isSubmitting, isSubmitted } = formState;
+  if (!clearable && !isSubmitting && !isSubmitted) {
     return (
       <Screen title={TITLE}>
         <EmptyState
