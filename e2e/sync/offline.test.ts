@@ -129,6 +129,19 @@ test('after a 5xx the wait doubles, survives a restart, and Sync now overrides i
   expect(device.session.sync.status.getState().error).toBeNull();
 });
 
+test('a 409 that names no change acknowledges nothing', async () => {
+  const { server, api, property, phone } = await startCompany();
+  const { session } = await phone();
+  const id = await reports.createReport(session, incident(property.id));
+  server.trouble = () => ({ status: 409 });
+  await session.sync.syncNow();
+  expect((await pendingOn(session)).reportIds).toEqual([id]);
+
+  server.trouble = () => null;
+  await session.sync.syncNow();
+  expect(await api.all('report')).toMatchObject([{ id }]);
+});
+
 test('an edit during a slow upload follows it, and conflicts with nothing', async () => {
   const { server, api, property, phone } = await startCompany();
   const { session } = await phone();
