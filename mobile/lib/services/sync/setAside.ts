@@ -9,8 +9,9 @@ export const DISPATCH_PATIENCE_MS = 5 * MINUTE;
 
 /** What an officer recorded in the field is never discarded; a supervisor's own instruction may be. */
 export function canDiscard({ kind, op, error }: Entry): boolean {
-  // With its file gone there is nothing left to keep, and it would count as pending for ever.
-  if (error === 'photo_missing') return true;
+  // With its file gone, or its draft deleted on another device, it would count as pending for ever.
+  const orphan = op.type === 'put' && 'reportId' in op.record && op.record.reportId;
+  if (error === 'photo_missing' || (orphan && error === 'unknown_parent')) return true;
   if (op.type === 'alarm') return op.action.name !== 'status' && op.action.name !== 'decline';
   if (op.type === 'put') return !['shift', 'scan', 'report', 'photo'].includes(kind);
   return op.type !== 'fact';

@@ -16,7 +16,10 @@ const FEWEST_TRIES = 8;
  */
 function mayYetSucceed(entry: Entry, { error }: ChangeResult, now: number): boolean {
   const hopeless = entry.tries >= FEWEST_TRIES && now - (entry.failedAt ?? now) > DAY;
-  return (error === 'unknown_parent' || (entry.replay === 1 && !entry.askAfter)) && !hopeless;
+  // The server had given this phone the patrol, so it can only have lost the move in a restore.
+  const walked = entry.kind === 'scan' || (entry.kind === 'assignment' && entry.op.type === 'fact');
+  const early = error === 'unknown_parent' || (error === 'forbidden' && walked);
+  return (early || (entry.replay === 1 && !entry.askAfter)) && !hopeless;
 }
 
 async function settleFailure(

@@ -59,11 +59,10 @@ export const mapChecks = (
 
 /** Queues a save or a deletion in place of any save that the server has not taken. */
 async function queueReport(tx: Tx, account: Account, report: Report, op: Op): Promise<void> {
-  const earlier = await unsentEntries(tx, [report.id]);
+  // A supervisor may have reviewed their own report, which is no version of its text.
+  const earlier = (await unsentEntries(tx, [report.id])).filter((e) => e.op.type !== 'review');
   const last = earlier.at(-1);
-  const replaced = earlier.filter(
-    ({ state, op: { type } }) => type !== 'review' && (state === 'waiting' || state === 'refused'),
-  );
+  const replaced = earlier.filter(({ state }) => state === 'waiting' || state === 'refused');
   await dropEntries(tx, replaced);
 
   const subject = report.assignmentId ?? report.alarmId;
