@@ -233,6 +233,7 @@ export const SUPERVISOR_ACTIONS: [number, string, Action][] = [
   [12, 'review', async (user) => {
     const report = await user.choose('report', { status: 'submitted' });
     const status = user.dice.chance(0.6) ? 'returned' : 'approved';
+    if (report.authorId === user.id) user.witness.selfReviewed.add(report.id);
     await reports.reviewReport(user.session, report, { status, reviewComment: 'Say more.' });
   }],
   [1, "end someone's shift", async (user) => endShift(user.session, (await user.choose('shift', { status: 'active' })).id)],

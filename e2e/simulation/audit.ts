@@ -73,7 +73,7 @@ export function nothingLost(truth: Truth, witness: Witness, devices: Device[]) {
     assert(written.has(word) || witness.deletedWords.has(word), `lost text ${word}`);
   }
   for (const { id, authorId, photoIds, version } of truth.report) {
-    if (!witness.usedOnePhone(authorId)) continue;
+    if (!witness.usedOnePhone(authorId) || witness.selfReviewed.has(id)) continue;
     assert(version > 0 || !witness.submitted.has(id), `lost submission of ${id}`);
     for (const [photoId, reportId] of witness.photosTaken) {
       const kept = reportId !== id || witness.deletedReports.has(id) || photoIds?.includes(photoId);
@@ -104,7 +104,9 @@ export function nothingDoubled(truth: Truth, witness: Witness) {
   const onePhone = (userId: string) => witness.usedOnePhone(userId);
   const scans = truth.scan.filter((scan) => scan.counted && onePhone(scan.userId));
   assert.deepEqual(repeats(scans.map((s) => s.userId + s.assignmentId + s.checkpointId)), []);
-  const reports = truth.report.filter(({ authorId }) => onePhone(authorId));
+  const reports = truth.report.filter(
+    ({ id, authorId }) => onePhone(authorId) && !witness.selfReviewed.has(id),
+  );
   assert.deepEqual(repeats(reports.flatMap(({ narrative }) => wordsIn(narrative))), []);
   assert.deepEqual(repeats(truth.report.flatMap(({ number }) => number?.toString() ?? [])), []);
   assert.deepEqual(repeats(truth.shift.flatMap((s) => (s.endedAt ? [] : s.userId))), []);

@@ -14,6 +14,8 @@ export class Witness {
   readonly deletedWords = new Set<string>();
   readonly deletedPhotos = new Set<string>();
   readonly deletedReports = new Set<string>();
+  /** A colleague's decision can overtake the author's own, and then conflicts with their edit. */
+  readonly selfReviewed = new Set<string>();
   readonly submitted = new Set<string>();
   /** Taps on Submit, whether or not the app lived to confirm them. */
   readonly submitTaps = new Map<string, number>();

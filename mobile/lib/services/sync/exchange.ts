@@ -22,11 +22,17 @@ import { settleEntries, settlePoints } from './settle';
 
 const PHOTO_TIMEOUT_MS = 3 * MINUTE;
 
-/** Set only on what the server had acknowledged before it was restored. */
-const replayMark = ({ doneAt }: Entry): true | undefined => (doneAt === null ? undefined : true);
+/**
+ * Set on what the server had acknowledged before it was restored. A report needs it to be rebased, and
+ * a new patrol whose reply was lost may have been walked, so those get it even if unacknowledged.
+ */
+function replayMark({ kind, op, replay, doneAt }: Entry): true | undefined {
+  const always = kind === 'report' || (kind === 'assignment' && op.type === 'put');
+  return (replay === 1 && (always || doneAt !== null)) || undefined;
+}
 
 function toChange(entry: Entry): Change {
-  const { changeId, kind, id, op, base, replay } = entry;
+  const { changeId, kind, id, op, base } = entry;
   const record = op.type === 'put' ? op.record : 'fields' in op ? op.fields : null;
   return {
     changeId,
@@ -34,7 +40,7 @@ function toChange(entry: Entry): Change {
     id,
     baseUpdatedAt: needsVersion(entry) ? base : undefined,
     record: record as Change['record'],
-    replay: (kind === 'report' && replay === 1) || replayMark(entry),
+    replay: replayMark(entry),
   };
 }
 
