@@ -50,7 +50,7 @@ const recordRun = (
   enqueue(tx, account, {
     kind: 'assignment',
     id: patrol.id,
-    op: { type: 'fact', fields },
+    op: { type: 'fact', fields: { ...fields, shiftId } },
     parents: [shiftId, patrol.propertyId],
   });
 
