@@ -34,7 +34,7 @@ const advancePosition = inserter('positions', (taken) =>
 );
 
 function faultOf(point: LocationPoint, shift: Shift | undefined, user: User): string | null {
-  if (point.userId !== user.id) return 'forbidden';
+  if ((point.userId ?? user.id) !== user.id) return 'forbidden';
   if (!shift) return 'unknown_parent';
   if (shift.userId !== user.id) return 'forbidden';
   const kept = covers(shift, point.recordedAt) || wasCutShortBefore(shift, point.recordedAt);

@@ -40,7 +40,7 @@ export function wanderingTrack(
     const at = Math.floor(start + gapMs * (index + 0.37 * dice.fraction()));
     return {
       id: pointId(shift.id, at),
-      ...{ shiftId: shift.id, userId: shift.userId },
+      shiftId: shift.id,
       ...{ lat: roundDegrees(place.lat), lng: roundDegrees(place.lng) },
       accuracyM: roundMetres(3 + dice.fraction() * 20),
       recordedAt: toInstant(at),

@@ -34,7 +34,8 @@ export interface Shift extends Stored, ShiftInput {
 export const pointInput = z.object({
   id: idField,
   shiftId: idField,
-  userId: idField,
+  /** The shift already says whose it is, so a phone leaves this out: it is a fifth of a point's text. */
+  userId: idField.nullish(),
   lat: latField,
   lng: lngField,
   accuracyM: orNull(z.number()),

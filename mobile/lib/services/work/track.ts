@@ -48,7 +48,6 @@ async function recordForShift(tx: Tx, shift: Shift, fixes: Fix[], offsetMs: numb
   const points = fixesToRecord(recorded, within).map((fix): LocationPoint => ({
     id: pointId(shift.id, fix.timestamp - offsetMs),
     shiftId: shift.id,
-    userId: shift.userId,
     lat: roundDegrees(fix.lat),
     lng: roundDegrees(fix.lng),
     accuracyM: whereabouts(fix).accuracyM,
