@@ -25,7 +25,8 @@ import * as audit from './audit';
 import { Device } from './device';
 import { Dice } from '../support/dice';
 import { Network, SERVER } from './network';
-import type { Backup, Servers } from './servers';
+import type { Servers } from './servers';
+import type { Snapshot } from '../support/snapshot';
 import { letPhonesRun, Time } from '../support/time';
 import { Witness } from './witness';
 
@@ -45,7 +46,7 @@ export class Night {
   private readonly surprises: unknown[] = [];
   /** The actions that this night dwells on, so that their rarer sequences come up. */
   private readonly focus: RegExp;
-  private backup: Backup | null = null;
+  private backup: Snapshot | null = null;
 
   constructor(
     seed: number,

@@ -3,25 +3,16 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { renewEpoch } from '../../backend/accounts/tokens';
 import { openServer, type PatrolServer } from '../../backend/server';
 import { freshDatabase, TEST_DATABASE_URL } from '../../backend/test/support/database';
 import { untilListening, type Listening } from '../support/child';
 import { send, type Call } from '../support/http';
+import { restoreSnapshot, takeSnapshot, type Snapshot } from '../support/snapshot';
 
 export interface Answer {
   status: number;
   text: string;
 }
-
-/** Parents first. */
-const TABLES = ['meta', 'records', 'accounts', 'tokens', 'contacts', 'grants'].concat([
-  'history',
-  'changes',
-  'points',
-  'positions',
-]);
-export type Backup = Map<string, object[]>;
 
 /**
  * The real server, kept from run to run because starting one is slow. On PostgreSQL a second process
@@ -31,7 +22,7 @@ export class Servers {
   now: () => number = () => 0;
   private server!: PatrolServer;
   private second: Listening | null = null;
-  private empty!: Backup;
+  private empty!: Snapshot;
 
   private constructor(
     private readonly dataDir: string,
@@ -92,33 +83,15 @@ export class Servers {
     await this.start();
   }
 
-  async backup(): Promise<Backup> {
-    const backup: Backup = new Map();
+  async backup(): Promise<Snapshot> {
     await this.sweep();
-    for (const table of TABLES) {
-      const { rows } = await sql<object>`select * from ${sql.table(table)}`.execute(this.deps.db);
-      backup.set(table, rows);
-    }
-    return backup;
+    return takeSnapshot(this.deps.db);
   }
 
-  /** Puts the tables back as they were and starts a new epoch. With no backup, they are emptied. */
-  async restore(backup: Backup = this.empty) {
-    const { db } = this.deps;
+  /** With no backup, the tables are emptied. */
+  async restore(backup: Snapshot = this.empty) {
     await this.sweep();
-    await db.transaction().execute(async (trx) => {
-      for (const table of TABLES.toReversed())
-        await sql`delete from ${sql.table(table)}`.execute(trx);
-      for (const table of TABLES) {
-        const rows = backup.get(table)!;
-        if (rows.length)
-          await trx
-            .insertInto(table as 'meta')
-            .values(rows as never)
-            .execute();
-      }
-    });
-    await renewEpoch({ db });
+    await restoreSnapshot(this.deps.db, backup);
   }
 
   async close() {

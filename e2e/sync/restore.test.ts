@@ -3,11 +3,13 @@ import { expect, test } from 'vitest';
 import { actOnAlarm, dispatchAlarm } from '@/lib/services/work/alarms';
 import { checkIn, finishPatrol } from '@/lib/services/work/patrols';
 import * as reports from '@/lib/services/work/reports';
+import { editSetup } from '@/lib/services/work/setup';
 import { startShift } from '@/lib/services/work/shifts';
 import { recordFixes } from '@/lib/services/work/track';
 import { patrolCommand, scratchFolder } from '../command/patrol';
 import { Api } from '../support/api';
-import { fixAt, heldOn, pendingOn, phoneOf, shot } from './rig';
+import { restoreSnapshot, takeSnapshot } from '../support/snapshot';
+import { fixAt, heldOn, pendingOn, phoneOf, shot, startCompany } from './rig';
 
 const patrol = patrolCommand();
 
@@ -57,4 +59,41 @@ test('after an older backup is restored, the phones bring back their later work'
   expect(await restored.get(`/shifts/${shift.id}/points`)).toHaveLength(1);
   expect((await restored.send(`/photos/${photoId}`)).status).toBe(200);
   for (const phone of [field, desk]) expect((await pendingOn(phone.session)).total).toBe(0);
+});
+
+test('work on an alarm and a patrol whose handover was never acknowledged survives a restore', async () => {
+  const { server, api, officer, property, checkpoints, phone } = await startCompany();
+  const relief = await api.addUser('Relief');
+  const alarm = await api.dispatchAlarm(property, officer);
+  const round = await api.assignPatrol(property, officer);
+  const [desk, first, second] = [await phone(api.user), await phone(), await phone(relief)];
+  const backup = await takeSnapshot(server.deps.db);
+
+  await actOnAlarm(desk.session, alarm.id, 'reassign', { assignedTo: relief.id, reason: 'Near.' });
+  await editSetup(desk.session, 'assignment', round.id, { officerId: relief.id });
+  server.trouble = () => ({ cut: 'reply' });
+  await desk.session.sync.upload();
+  server.trouble = () => null;
+  await second.session.sync.pull();
+  const [successor] = await heldOn(second.session, 'alarm');
+
+  // Both officers work with no signal, the first knowing nothing of the handover.
+  for (const [{ session }, { id }] of [
+    [first, alarm],
+    [second, successor!],
+  ] as const) {
+    await startShift(session);
+    await checkIn(session, round.id, checkpoints[0]!.id, fixAt(session, checkpoints[0]!));
+    for (const status of ['acknowledged', 'en_route', 'on_scene', 'cleared'] as const) {
+      await actOnAlarm(session, id, 'status', { status, outcome: 'secured', narrative: 'Locked.' });
+    }
+  }
+  await restoreSnapshot(server.deps.db, backup);
+  for (const device of [first, desk, second]) await (await device.signIn()).sync.syncNow();
+
+  const restored = await Api.signIn(api.url, api.user);
+  const cleared = { status: 'cleared', outcome: 'secured' };
+  expect(await restored.all('alarm')).toMatchObject([cleared, cleared]);
+  expect(await restored.all('scan')).toMatchObject([{ userId: officer.id }, { userId: relief.id }]);
+  for (const { session } of [first, desk, second]) expect((await pendingOn(session)).total).toBe(0);
 });

@@ -84,7 +84,7 @@ export const photoIdsField = z
 export const clockOffsetField = orNull(z.int());
 
 /**
- * Set on what a server acknowledged before it was restored from a backup. A supervisor's instruction
+ * Set on what a server may have applied before it was restored from a backup. A supervisor's instruction
  * then stands although later work has come back ahead of it, since other work rests on it. A report's
  * base may then be a version that the server has lost.
  */

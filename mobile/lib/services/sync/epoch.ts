@@ -9,7 +9,9 @@ const epochNote = note<string>('epoch');
 
 /**
  * A new epoch means the server was restored from a backup and may lack what it once acknowledged.
- * All that is kept goes again under the same change ids, so what survived is not doubled.
+ * All that is kept goes again under the same change ids, so what survived is not doubled. An entry
+ * that was never acknowledged counts as a replay too: only its reply may have been lost, and another
+ * phone's work may rest on it.
  * False if the epoch was new, in which case the reply that told of it is not to be used.
  */
 export async function keepsEpoch(tx: Tx, account: Account, epoch: string): Promise<boolean> {

@@ -22,16 +22,7 @@ import { settleEntries, settlePoints } from './settle';
 
 const PHOTO_TIMEOUT_MS = 3 * MINUTE;
 
-/**
- * Set on what the server had acknowledged before it was restored. A report needs it to be rebased, and
- * a new patrol whose reply was lost may have been walked, so those get it even if unacknowledged.
- */
-function replayMark({ kind, op, replay, doneAt, askAfter }: Entry): true | undefined {
-  const always = kind === 'report' || (kind === 'assignment' && op.type === 'put');
-  // The feed showed that this reassignment had arrived, though no reply did.
-  const seen = op.type === 'alarm' && op.action.name === 'reassign' && askAfter === null;
-  return (replay === 1 && (always || seen || doneAt !== null)) || undefined;
-}
+const replayMark = ({ replay }: Entry): true | undefined => replay === 1 || undefined;
 
 function toChange(entry: Entry): Change {
   const { changeId, kind, id, op, base } = entry;

@@ -1,0 +1,40 @@
+import { sql } from 'kysely';
+import { renewEpoch } from '../../backend/accounts/tokens';
+import type { Db } from '../../backend/db/tables';
+
+/** Parents first. */
+const TABLES = ['meta', 'records', 'accounts', 'tokens', 'contacts', 'grants'].concat([
+  'history',
+  'changes',
+  'points',
+  'positions',
+]);
+
+/** A backup that is restored without stopping the server. */
+export type Snapshot = Map<string, object[]>;
+
+export async function takeSnapshot(db: Db): Promise<Snapshot> {
+  const snapshot: Snapshot = new Map();
+  for (const table of TABLES) {
+    const { rows } = await sql<object>`select * from ${sql.table(table)}`.execute(db);
+    snapshot.set(table, rows);
+  }
+  return snapshot;
+}
+
+/** Puts the tables back as they were, and starts a new epoch. */
+export async function restoreSnapshot(db: Db, snapshot: Snapshot) {
+  await db.transaction().execute(async (trx) => {
+    for (const table of TABLES.toReversed())
+      await sql`delete from ${sql.table(table)}`.execute(trx);
+    for (const table of TABLES) {
+      const rows = snapshot.get(table)!;
+      if (rows.length)
+        await trx
+          .insertInto(table as 'meta')
+          .values(rows as never)
+          .execute();
+    }
+  });
+  await renewEpoch({ db });
+}
