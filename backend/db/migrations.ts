@@ -80,6 +80,11 @@ const migrationsFor = (engine: Engine): Record<string, Migration> => ({
       await db.insertInto('meta').values(meta).execute();
     },
   },
+  '002-alarm-feed': {
+    async up(db: Db): Promise<void> {
+      await sql`create index alarms_feed on records (kind, stamp) where kind = 'alarm'`.execute(db);
+    },
+  },
 });
 
 /** Kysely holds a lock meanwhile, so several processes may start at once. */

@@ -1,7 +1,8 @@
-import { RETENTION_MS, toInstant, type User } from '@patrol/core';
+import { HOUR, RETENTION_MS, toInstant, type User } from '@patrol/core';
 import { onlyRow, prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
 import type { Deps } from '../deps';
+import { alarmsAhead } from './alarmsAhead';
 import { readFeed } from './feed';
 import { firstRows } from './firstPage';
 import { toEntries } from './page';
@@ -11,6 +12,9 @@ const PAGE_RECORDS = 1500;
 
 /** Small, so that Home is usable before the history arrives. */
 const FIRST_STRETCH_RECORDS = 500;
+
+/** An alarm that last changed before this can wait its turn. */
+const NEWS_MS = HOUR;
 
 export interface Page {
   /** Each is the JSON text of one change. */
@@ -30,8 +34,10 @@ export async function pull({ db, now }: Deps, user: User, since: number | null):
   const { epoch, stamp: head } = await readHead(db);
   if (since !== null) {
     const { rows, cursor } = await readFeed(db, user, { after: since, head, limit: PAGE_RECORDS });
-    const entries = await toEntries(db, user, rows, 'with removals');
-    return { entries, cursor, more: cursor < head, epoch };
+    const more = cursor < head;
+    const ahead = more ? await alarmsAhead(db, user, Math.max(cursor, now() - NEWS_MS)) : [];
+    const entries = await toEntries(db, user, [...ahead, ...rows], 'with removals');
+    return { entries, cursor, more, epoch };
   }
 
   const horizon = now() - RETENTION_MS;

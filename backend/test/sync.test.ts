@@ -144,6 +144,28 @@ describe('pulling', () => {
     expect(everything.changes.map(({ id }) => id)).toContain(done.id);
   });
 
+  test('an alarm does not wait behind history, and reaches nobody else early', async () => {
+    const company = await startCompany();
+    const { supervisor, officer, colleague } = company;
+    const { cursor } = await supervisor.ok('GET', '/sync');
+    const client = () => creation('client', { name: 'Example' });
+    for (let batch = 0; batch < 7; batch++)
+      await supervisor.push(...Array.from({ length: 500 }, client));
+    const alarm = await company.dispatch();
+
+    const pageFor = (caller: Caller) => caller.ok('GET', `/sync?since=${cursor}`);
+    for (const caller of [supervisor, officer]) {
+      const { changes, more } = await pageFor(caller);
+      expect(more).toBe(true);
+      expect(changes.slice(0, 2)).toMatchObject([
+        { record: { accessNotes: company.property.accessNotes } },
+        { record: alarm },
+      ]);
+      expect(await caller.all('client')).toHaveLength(3501);
+    }
+    expect((await pageFor(colleague)).changes.filter(({ kind }) => kind !== 'client')).toEqual([]);
+  });
+
   test('a page ends at about 4 MB and the next goes on from there', async () => {
     const company = await startCompany();
     const { cursor } = await company.officer.ok('GET', '/sync');
