@@ -1,8 +1,10 @@
+import { MINUTE, SECOND } from '@patrol/core';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { discardSetAside } from '@/lib/services/sync/setAside';
 import { keepAsPatrolNote } from '@/lib/services/work/lockedRemarks';
 import { addScanPhoto, checkIn, finishPatrol, setScanNote } from '@/lib/services/work/patrols';
-import { addReportPhoto, createReport } from '@/lib/services/work/reports';
+import { addReportPhoto, createReport, submitReport } from '@/lib/services/work/reports';
 import { startShift } from '@/lib/services/work/shifts';
 import { fixAt, pendingOn, shot, startCompany } from './rig';
 
@@ -48,4 +50,30 @@ test('a photo whose file is gone can be discarded, so it is not pending for ever
   expect(setAside).toMatchObject([{ error: 'photo_missing' }]);
   await discardSetAside(session, setAside[0]!.changeId);
   expect((await pendingOn(session)).total).toBe(0);
+});
+
+test('a record on which the server keeps failing lets the others pass, and follows once it can', async () => {
+  const { server, api, property, phone, pass } = await startCompany();
+  const { session } = await phone();
+  const ids: string[] = [];
+  for (let count = 0; count < 20; count++) {
+    const content = { type: 'incident', propertyId: property.id, narrative: 'Glass.' } as const;
+    ids.push(await createReport(session, content));
+    await submitReport(session, ids[count]!);
+  }
+  const fault = `create trigger fault before insert on records when new.id = '${ids[7]}'
+    begin select raise(abort, 'planted by the test'); end`;
+  await sql.raw(fault).execute(server.deps.db);
+
+  for (let attempt = 0; attempt < 8; attempt++) {
+    await session.sync.upload();
+    await pass(10 * SECOND);
+  }
+  expect(await api.all('report')).toHaveLength(19);
+  expect(await pendingOn(session)).toMatchObject({ total: 1, setAside: [] });
+
+  await sql`drop trigger fault`.execute(server.deps.db);
+  await pass(3 * MINUTE);
+  await session.sync.upload();
+  expect(await api.all('report')).toHaveLength(20);
 });
