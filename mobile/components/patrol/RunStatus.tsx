@@ -28,15 +28,14 @@ export function GpsRow(): ReactElement {
 }
 
 export function UploadRow(): ReactElement {
-  const pending = usePending();
+  // Track points come and go all the time, and would only make the row restless.
+  const waiting = usePending(({ total, points }) => total - points) ?? 0;
+  const refused = usePending(({ setAside }) => setAside.length);
   const offline = useSyncStatus(({ error }) => error !== null);
-  const refused = pending?.setAside.length ?? 0;
   if (refused) {
     const value = `${refused} refused, see Profile`;
     return <StatusRow icon="sync-problem" label="Uploads" value={value} tone="danger" />;
   }
-  // Track points come and go all the time, and would only make the row restless.
-  const waiting = pending ? pending.total - pending.points : 0;
   const online = waiting ? `${plural(waiting, 'record')} waiting` : 'All uploaded';
   const cutOff = waiting ? `Offline, ${waiting} saved on the phone` : 'Offline, work is saved here';
   return (

@@ -12,10 +12,10 @@ export type ListedReport = Report & { syncState?: SyncState };
 /** A report counts as uploaded only once its photos are too. */
 export function ReportPills({ report }: { report: ListedReport }): ReactElement {
   const { user } = useSession();
-  const pending = usePending();
   const { id, authorId, syncState = 'synced' } = report;
-  const state = syncState === 'synced' && pending?.reportIds.includes(id) ? 'local' : syncState;
-  const ownAndKnown = authorId === user.id && pending !== undefined;
+  const waiting = usePending(({ reportIds }) => reportIds.includes(id));
+  const state = syncState === 'synced' && waiting ? 'local' : syncState;
+  const ownAndKnown = authorId === user.id && waiting !== undefined;
   return (
     <Row wrap>
       <Pill {...statusPill(report)} />

@@ -22,11 +22,14 @@ function describeRest({ others, points, reportIds }: Pending, error: string | nu
 /** The badge counts reports that are not wholly on the server, photos included. */
 export function PendingRow(): ReactElement | null {
   const navigation = useAppNavigation();
-  const pending = usePending();
   const error = useSyncStatus((status) => status.error);
-  if (!pending) return null;
-  const reports = pending.reportIds.length;
-  const refused = describeRefused(pending);
+  const shown = usePending((pending) => ({
+    reports: pending.reportIds.length,
+    rest: describeRest(pending, error),
+    refused: describeRefused(pending),
+  }));
+  if (!shown) return null;
+  const { reports, rest, refused } = shown;
   return (
     <ListRow
       leading={
@@ -35,7 +38,7 @@ export function PendingRow(): ReactElement | null {
         </View>
       }
       title={`${reports === 1 ? 'Report' : 'Reports'} waiting to upload`}
-      detail={describeRest(pending, error)}
+      detail={rest}
       onPress={() => navigation.navigate('SyncDetails')}
     >
       {refused ? <Pill tone="danger" icon="sync-problem" label={refused} /> : null}

@@ -16,3 +16,6 @@ export function useOnScreen(): boolean {
   );
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
+
+/** Query options for a caller that is out of sight: it neither asks, nor is drawn for others' answers. */
+export const OUT_OF_SIGHT = { enabled: false, notifyOnChangeProps: [] };

@@ -26,7 +26,8 @@ export function useReportTrouble(reportId: string): ReportTrouble[] {
       ? (op.record as Photo).reportId === reportId
       : id === reportId;
 
-  return (usePending()?.setAside ?? []).filter(concerns).map((entry) => {
+  const refused = usePending(({ setAside }) => setAside.filter(concerns)) ?? [];
+  return refused.map((entry) => {
     const { changeId, kind, op, message } = entry;
     const subject = kind === 'photo' ? 'a photo' : (SUBJECTS[op.type] ?? 'this report');
     return {

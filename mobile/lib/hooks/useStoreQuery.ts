@@ -1,6 +1,6 @@
 import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import type { Topic, Tx } from '@/lib/services/store/database';
-import { useOnScreen } from './useOnScreen';
+import { OUT_OF_SIGHT, useOnScreen } from './useOnScreen';
 import { useSession } from './useSession';
 
 export const STORE_KEY = 'store';
@@ -9,11 +9,12 @@ export const STORE_KEY = 'store';
  * Reads the phone's database, and again whenever one of the topics changes. A screen that is out of
  * sight catches up when it returns. The key must hold everything that `read` depends on.
  */
-export function useStoreQuery<T>(
+export function useStoreQuery<T, Part = T>(
   key: QueryKey,
   topics: Topic[],
   read: (tx: Tx) => Promise<T>,
-): UseQueryResult<T> {
+  select?: (data: T) => Part,
+): UseQueryResult<Part> {
   const { store } = useSession();
   return useQuery({
     queryKey: [STORE_KEY, ...key],
@@ -21,6 +22,7 @@ export function useStoreQuery<T>(
     meta: { topics },
     staleTime: Infinity,
     retry: false,
-    enabled: useOnScreen(),
+    select,
+    ...(useOnScreen() ? {} : OUT_OF_SIGHT),
   });
 }

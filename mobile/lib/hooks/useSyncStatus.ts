@@ -1,6 +1,12 @@
-import { useStore } from 'zustand';
+import { useSyncExternalStore } from 'react';
 import type { SyncStatus } from '@/lib/services/sync/attempts';
+import { useOnScreen } from './useOnScreen';
 import { useSession } from './useSession';
 
-export const useSyncStatus = <T>(select: (status: SyncStatus) => T): T =>
-  useStore(useSession().sync.status, select);
+const unsubscribed = () => (): void => {};
+
+/** It changes with each upload, so a screen that is out of sight catches up when it returns. */
+export function useSyncStatus<T>(select: (status: SyncStatus) => T): T {
+  const { subscribe, getState } = useSession().sync.status;
+  return useSyncExternalStore(useOnScreen() ? subscribe : unsubscribed, () => select(getState()));
+}
