@@ -1,8 +1,8 @@
 import type { Property } from '@patrol/core';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfficerRow } from '@/components/tracking/OfficerRow';
-import { OverviewMap } from '@/components/tracking/OverviewMap';
+import { INSET_MAP_HEIGHT, OverviewMap } from '@/components/tracking/OverviewMap';
 import {
   Button,
   EmptyState,
@@ -14,33 +14,66 @@ import {
   searchItems,
   Section,
 } from '@/components/ui';
+import { size } from '@/constants/theme';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useAtDesk } from '@/lib/hooks/useAtDesk';
 import { useHomeState } from '@/lib/hooks/useHomeState';
 import { useOfficersOnDuty, type OfficerOnDuty } from '@/lib/hooks/useOfficersOnDuty';
-import { useDirectory, useRecords } from '@/lib/hooks/useRecords';
+import { useDirectory, useDirectoryQuery } from '@/lib/hooks/useRecords';
 import { useIsSupervisor } from '@/lib/hooks/useSession';
+import { compareNames } from '@/lib/utils/compareNames';
 
-type Line =
-  | { id: string; title: string; count: number; ifNone: string }
-  | { id: string; officer: OfficerOnDuty }
-  | { id: string; property: Property };
+interface Heading {
+  title: string;
+  count: number;
+  ifNone: string;
+}
+
+type Line = { id: string } & (Heading | { officer: OfficerOnDuty } | { property: Property });
 
 const SIDE_LIST_WIDTH = 380;
+const OFFICER_ROW_HEIGHT = 100;
 
-export function MapScreen(): ReactElement {
+const HeadingLine = memo(function HeadingLine({ title, count, ifNone }: Heading): ReactElement {
+  return (
+    <Section title={title} meta={String(count)}>
+      {count === 0 && <EmptyState compact icon="info-outline" title={ifNone} />}
+    </Section>
+  );
+});
+
+const PropertyLine = memo(function PropertyLine({
+  property: { id, name, address },
+  client,
+}: {
+  property: Property;
+  client: string | undefined;
+}): ReactElement {
   const navigation = useAppNavigation();
+  return (
+    <ListRow
+      icon="apartment"
+      title={name}
+      detail={[client, address].filter(Boolean).join(' · ')}
+      onPress={() => navigation.navigate('Property', { id })}
+    />
+  );
+});
+
+function Overview({ atDesk }: { atDesk: boolean }): ReactElement {
   const supervises = useIsSupervisor();
-  const atDesk = useAtDesk();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed).trim();
-  const { data: held, error, refetch } = useRecords('property');
+  const { data: held, error, refetch } = useDirectoryQuery('property');
   const clients = useDirectory('client');
   const awaited = useHomeState()?.awaitsFirstSync;
   const duty = useOfficersOnDuty();
 
   const active = useMemo(
-    () => (held ?? []).filter((p) => p.active).sort((a, b) => a.name.localeCompare(b.name)),
+    () =>
+      Object.values(held ?? {})
+        .filter((p) => p.active)
+        .sort((a, b) => compareNames(a.name, b.name)),
     [held],
   );
   const properties = useMemo(
@@ -66,22 +99,9 @@ export function MapScreen(): ReactElement {
   function renderLine(line: Line): ReactElement {
     if ('officer' in line)
       return <OfficerRow officer={line.officer} properties={active} now={duty.now} />;
-    if ('property' in line) {
-      const { id, name, address, clientId } = line.property;
-      return (
-        <ListRow
-          icon="apartment"
-          title={name}
-          detail={[clients[clientId]?.name, address].filter(Boolean).join(' · ')}
-          onPress={() => navigation.navigate('Property', { id })}
-        />
-      );
-    }
-    return (
-      <Section title={line.title} meta={String(line.count)}>
-        {line.count === 0 && <EmptyState compact icon="info-outline" title={line.ifNone} />}
-      </Section>
-    );
+    if ('property' in line)
+      return <PropertyLine {...line} client={clients[line.property.clientId]?.name} />;
+    return <HeadingLine {...line} />;
   }
 
   const shown = {
@@ -97,6 +117,10 @@ export function MapScreen(): ReactElement {
       onRetry={() => refetch()}
       keyOf={({ id }) => id}
       renderItem={renderLine}
+      heights={{
+        row: officers.length ? OFFICER_ROW_HEIGHT : size.largeTarget,
+        header: atDesk || query ? 0 : INSET_MAP_HEIGHT,
+      }}
       empty={
         <EmptyState icon="search-off" title="No matches" message="Try fewer or other words." />
       }
@@ -121,6 +145,17 @@ export function MapScreen(): ReactElement {
     />
   );
   return (
+    <View style={styles.panes}>
+      {atDesk && <OverviewMap fill {...shown} />}
+      <View style={atDesk ? styles.side : styles.whole}>{list}</View>
+    </View>
+  );
+}
+
+export function MapScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const atDesk = useAtDesk();
+  return (
     <Screen
       title="Map"
       wide={atDesk}
@@ -134,10 +169,7 @@ export function MapScreen(): ReactElement {
         />
       }
     >
-      <View style={styles.panes}>
-        {atDesk && <OverviewMap fill {...shown} />}
-        <View style={atDesk ? styles.side : styles.whole}>{list}</View>
-      </View>
+      <Overview atDesk={atDesk} />
     </Screen>
   );
 }

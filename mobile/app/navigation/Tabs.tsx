@@ -15,6 +15,7 @@ import { HomeScreen } from '../home/HomeScreen';
 import { MapScreen } from '../map/MapScreen';
 import { ProfileScreen } from '../profile/ProfileScreen';
 import { ReportsScreen } from '../reports/ReportsScreen';
+import { ReadAhead } from './ReadAhead';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -47,36 +48,39 @@ export function Tabs(): ReactElement {
         tabBarStyle: { height: size.tabBar + bottom, borderTopColor: colors.hairline },
       };
   return (
-    <Tab.Navigator
-      screenOptions={({ route }) => ({
-        ...layout,
-        headerShown: false,
-        tabBarAccessibilityLabel: route.name,
-        tabBarActiveTintColor: colors.text,
-        tabBarInactiveTintColor: colors.muted,
-        tabBarAllowFontScaling: false,
-        tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.onDanger },
-        tabBarIcon: ({ focused }) => (
-          <View style={focused && !atDesk && styles.current}>
-            <Icon name={ICONS[route.name]} size={24} tone={focused ? 'text' : 'muted'} />
-          </View>
-        ),
-      })}
-    >
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen
-        name="Alarms"
-        component={AlarmsScreen}
-        options={
-          openAlarms
-            ? { tabBarBadge: openAlarms, tabBarAccessibilityLabel: `Alarms, ${openAlarms} open` }
-            : {}
-        }
-      />
-      <Tab.Screen name="Reports" component={ReportsScreen} />
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Profile" component={ProfileScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        screenOptions={({ route }) => ({
+          ...layout,
+          headerShown: false,
+          tabBarAccessibilityLabel: route.name,
+          tabBarActiveTintColor: colors.text,
+          tabBarInactiveTintColor: colors.muted,
+          tabBarAllowFontScaling: false,
+          tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.onDanger },
+          tabBarIcon: ({ focused }) => (
+            <View style={focused && !atDesk && styles.current}>
+              <Icon name={ICONS[route.name]} size={24} tone={focused ? 'text' : 'muted'} />
+            </View>
+          ),
+        })}
+      >
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen
+          name="Alarms"
+          component={AlarmsScreen}
+          options={
+            openAlarms
+              ? { tabBarBadge: openAlarms, tabBarAccessibilityLabel: `Alarms, ${openAlarms} open` }
+              : {}
+          }
+        />
+        <Tab.Screen name="Reports" component={ReportsScreen} />
+        <Tab.Screen name="Map" component={MapScreen} />
+        <Tab.Screen name="Profile" component={ProfileScreen} />
+      </Tab.Navigator>
+      <ReadAhead />
+    </>
   );
 }
 

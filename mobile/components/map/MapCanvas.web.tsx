@@ -83,6 +83,21 @@ function addLayer(map: L.Map, layer: L.Layer): () => void {
   return () => void layer.remove();
 }
 
+/** A background that follows the pins. Leaflet's own grid is a layer of tiles, and slow to set up. */
+function addGrid(map: L.Map): () => void {
+  const { classList, style } = map.getContainer();
+  const follow = (): void => {
+    const { x, y } = map.layerPointToContainerPoint([0, 0]);
+    style.backgroundPosition = `${x}px ${y}px`;
+  };
+  classList.add('site-map-grid');
+  map.on('move', follow);
+  return () => {
+    classList.remove('site-map-grid');
+    map.off('move', follow);
+  };
+}
+
 function Layers({
   map,
   pins,
@@ -107,14 +122,9 @@ function Layers({
   }, [map, pressMap]);
 
   useEffect(() => {
-    const ground = url
-      ? L.tileLayer(url, {
-          maxZoom: MAX_ZOOM,
-          maxNativeZoom: 19,
-          className: dark ? 'site-map-night' : '',
-        })
-      : L.gridLayer({ tileSize: 64, className: 'site-map-grid' });
-    return addLayer(map, ground);
+    if (!url) return addGrid(map);
+    const className = dark ? 'site-map-night' : '';
+    return addLayer(map, L.tileLayer(url, { maxZoom: MAX_ZOOM, maxNativeZoom: 19, className }));
   }, [map, url, dark]);
 
   const pinLayer = useMemo(

@@ -138,7 +138,7 @@ export function PlanPosition({ view, position }: OnPlan & { position: MapPositio
   );
 }
 
-export function PlanLegend({ view }: OnPlan): ReactElement {
+export const PlanLegend = memo(function PlanLegend({ view }: OnPlan): ReactElement {
   const { colors } = useTheme();
   const { pixels, label } = scaleBar(view);
   return (
@@ -160,7 +160,7 @@ export function PlanLegend({ view }: OnPlan): ReactElement {
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   spot: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius } from '@/constants/theme';
 import { makeStyles } from '@/lib/hooks/useTheme';
@@ -15,7 +15,7 @@ export function SiteMap({
 }: SiteMapProps): ReactElement {
   const styles = useStyles();
   const { position, trails, fill } = rest;
-  const pins = rest.pins.filter(isOnEarth);
+  const pins = useMemo(() => rest.pins.filter(isOnEarth), [rest.pins]);
   const content = { pins, position, trails, center };
 
   // The view follows the first content to arrive, then stays where the user leaves it.

@@ -29,7 +29,9 @@ export function gatherProperties(pins: readonly MapPin[], screen: Screenful): re
     const { x, y } = screen.project(pin);
     if (Math.abs(x / screen.width - 0.5) > 1 || Math.abs(y / screen.height - 0.5) > 1) continue;
     const cell = `${Math.floor(x / CELL_PIXELS)},${Math.floor(y / CELL_PIXELS)}`;
-    cells.set(cell, [...(cells.get(cell) ?? []), pin]);
+    const members = cells.get(cell);
+    if (members) members.push(pin);
+    else cells.set(cell, [pin]);
   }
   const gathered = [...cells].flatMap(([cell, members]): MapPin[] => {
     const count = members.length;

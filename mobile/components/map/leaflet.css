@@ -9,10 +9,10 @@
     sans-serif;
 }
 
-.site-map-grid .leaflet-tile {
-  box-sizing: border-box;
-  border: solid var(--hairline);
-  border-width: 0 1px 1px 0;
+.site-map.site-map-grid {
+  background:
+    linear-gradient(var(--hairline) 1px, transparent 0) 0 0 / 64px 64px,
+    linear-gradient(90deg, var(--hairline) 1px, transparent 0) 0 0 / 64px 64px;
 }
 
 .site-map-night {

@@ -87,12 +87,11 @@ export function createPinLayer(map: L.Map, context: PinContext): PinLayer {
       ring?.remove();
       drawn.delete(id);
     }
+    for (const pin of pins) if (!drawn.has(pin.id)) drawn.set(pin.id, drawPin(map, pin, context));
     // Screen readers and the Tab key follow the document, so it holds the pins in their order.
     let following: HTMLElement | undefined;
     for (const pin of [...pins].reverse()) {
-      const entry = drawn.get(pin.id) ?? drawPin(map, pin, context);
-      drawn.set(pin.id, entry);
-      const element = entry.marker.getElement();
+      const element = drawn.get(pin.id)?.marker.getElement();
       if (element && following && element.nextSibling !== following) following.before(element);
       following = element;
     }

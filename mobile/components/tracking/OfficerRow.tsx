@@ -1,5 +1,5 @@
 import { describeDistance, describeSpan, distanceM, type Property } from '@patrol/core';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListRow, Pill, Stack, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
@@ -30,36 +30,55 @@ function describePlace(
   return nearest ? `${describeDistance(least)} from ${nearest.name}` : null;
 }
 
-export function OfficerRow({ officer, properties, now }: OfficerRowProps): ReactElement {
+interface LinesProps extends Pick<
+  OfficerOnDuty,
+  'shiftId' | 'name' | 'lat' | 'lng' | 'accuracyM' | 'mocked'
+> {
+  properties: readonly Property[];
+  fixAge: string | null;
+  contactAge: string | null;
+  silence: string | null;
+}
+
+const Lines = memo(function Lines(props: LinesProps): ReactElement {
+  const { shiftId, name, lat, lng, accuracyM, mocked, properties } = props;
+  const { fixAge, contactAge, silence } = props;
   const navigation = useAppNavigation();
-  const { name, lat, lng, recordedAt, accuracyM, lastContactAt, silentMs } = officer;
   const place = useMemo(() => describePlace(lat, lng, properties), [lat, lng, properties]);
   return (
     <ListRow
       icon="person-pin-circle"
       title={name}
-      onPress={() => navigation.navigate('ShiftTrail', { id: officer.shiftId })}
+      onPress={() => navigation.navigate('ShiftTrail', { id: shiftId })}
     >
       {place ? <Text variant="meta">{place}</Text> : null}
       <Text variant="meta" tone="muted">
-        {recordedAt
-          ? `Last fix ${ageOf(recordedAt, now)} · ${describeAccuracy(accuracyM)}`
-          : 'No fix yet'}
+        {fixAge ? `Last fix ${fixAge} · ${describeAccuracy(accuracyM)}` : 'No fix yet'}
       </Text>
       <Text variant="meta" tone="muted">
-        {lastContactAt ? `Last contact ${ageOf(lastContactAt, now)}` : 'No contact yet'}
+        {contactAge ? `Last contact ${contactAge}` : 'No contact yet'}
       </Text>
       <Stack gap="xs" style={styles.pills}>
-        {silentMs !== null && (
-          <Pill
-            tone="danger"
-            icon="location-disabled"
-            label={`No position for ${describeSpan(silentMs)}`}
-          />
-        )}
-        {recordedAt ? <FixPills {...officer} /> : null}
+        {silence ? (
+          <Pill tone="danger" icon="location-disabled" label={`No position for ${silence}`} />
+        ) : null}
+        {fixAge ? <FixPills accuracyM={accuracyM} mocked={mocked} /> : null}
       </Stack>
     </ListRow>
+  );
+});
+
+/** Puts the times into words first, so that a row is drawn again only when it would read differently. */
+export function OfficerRow({ officer, properties, now }: OfficerRowProps): ReactElement {
+  const { shiftId, name, lat, lng, accuracyM, mocked } = officer;
+  const { recordedAt, lastContactAt, silentMs } = officer;
+  return (
+    <Lines
+      {...{ shiftId, name, lat, lng, accuracyM, mocked, properties }}
+      fixAge={recordedAt && ageOf(recordedAt, now)}
+      contactAge={lastContactAt && ageOf(lastContactAt, now)}
+      silence={silentMs === null ? null : describeSpan(silentMs)}
+    />
   );
 }
 

@@ -12,6 +12,8 @@ interface OverviewMapProps extends Pick<SiteMapProps, 'fill' | 'fitKey'> {
   now: number;
 }
 
+export const INSET_MAP_HEIGHT = 280;
+
 const initialsOf = (name: string): string =>
   name
     .split(/\s+/, 2)
@@ -20,7 +22,10 @@ const initialsOf = (name: string): string =>
     .toUpperCase();
 
 const propertyPin = ({ id, name: title, lat, lng }: Property): MapPin => ({
-  ...{ id, title, lat, lng },
+  id,
+  title,
+  lat,
+  lng,
   label: initialsOf(title),
   shape: 'property',
   tone: 'normal',
@@ -44,11 +49,16 @@ export function OverviewMap({
   const navigation = useAppNavigation();
   const { fix } = useLivePosition(useDeviceAccess()?.location);
   const propertyPins = useMemo(() => properties.map(propertyPin), [properties]);
-  const pins = [...propertyPins, ...officers.flatMap((officer) => officerPin(officer, now))];
+  const pins = useMemo(
+    () => [...propertyPins, ...officers.flatMap((officer) => officerPin(officer, now))],
+    [propertyPins, officers, now],
+  );
   const open = (id: string): void =>
     navigation.navigate(
       officers.some(({ shiftId }) => shiftId === id) ? 'ShiftTrail' : 'Property',
       { id },
     );
-  return <SiteMap {...view} height={280} pins={pins} position={fix} onPressPin={open} />;
+  return (
+    <SiteMap {...view} height={INSET_MAP_HEIGHT} pins={pins} position={fix} onPressPin={open} />
+  );
 }

@@ -22,11 +22,15 @@ export const useRecord = <K extends Kind>(
 ): UseQueryResult<Held<K> | null> =>
   useStoreQuery([kind, 'one', id], [kind], async (tx) => (id ? getRecord(tx, kind, id) : null));
 
+type DirectoryKind = 'user' | 'client' | 'property';
+
+export const useDirectoryQuery = <K extends DirectoryKind>(
+  kind: K,
+): UseQueryResult<Record<string, Held<K>>> =>
+  useStoreQuery([kind, 'byId'], [kind], async (tx) => byId(await findRecords(tx, kind)));
+
 const NOTHING = {};
 
 /** All users, clients or properties by id, for putting names to ids. Empty while loading. */
-export const useDirectory = <K extends 'user' | 'client' | 'property'>(
-  kind: K,
-): Record<string, Held<K>> =>
-  useStoreQuery([kind, 'byId'], [kind], async (tx) => byId(await findRecords(tx, kind))).data ??
-  NOTHING;
+export const useDirectory = <K extends DirectoryKind>(kind: K): Record<string, Held<K>> =>
+  useDirectoryQuery(kind).data ?? NOTHING;
