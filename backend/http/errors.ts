@@ -1,8 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal, REFUSAL_STATUS, type ErrorReply } from '@patrol/core';
-
-/** From the file system, SQLite and PostgreSQL. */
-const DISK_FULL_CODES = ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100'];
+import { isDiskFull } from '../db/diskFull';
 
 const describeBytes = (bytes: number): string =>
   bytes >= 2 ** 20 ? `${bytes / 2 ** 20} MB` : `${bytes / 1024} kB`;
@@ -11,13 +9,13 @@ function explain(error: FastifyError, request: FastifyRequest): [number, ErrorRe
   if (error instanceof Refusal) {
     return [REFUSAL_STATUS[error.code], { error: error.code, message: error.message }];
   }
-  const { statusCode = 500, code, message } = error;
+  const { statusCode = 500, message } = error;
   if (statusCode === 413) {
     const limit = describeBytes(request.routeOptions.bodyLimit);
     return [413, { error: 'too_large', message: `Send at most ${limit} of JSON a request.` }];
   }
   if (statusCode >= 400 && statusCode < 500) return [statusCode, { error: 'invalid', message }];
-  return DISK_FULL_CODES.includes(code)
+  return isDiskFull(error)
     ? [507, { error: 'storage_full', message: "The server's disk is full. Tell its operator." }]
     : [500, { error: 'server_error', message: 'The server could not do this. Try again.' }];
 }
@@ -33,6 +31,7 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
 
 /** A database error can carry the row that it failed on, so only these parts are logged. */
 export function loggable(error: unknown): object {
+  if (error instanceof Refusal && error.cause) return loggable(error.cause);
   if (!(error instanceof Error)) return { message: String(error) };
   return { code: 'code' in error ? error.code : undefined, stack: error.stack };
 }

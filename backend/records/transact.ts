@@ -1,7 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { Refusal } from '@patrol/core';
 import { routeHolders, updateGrants } from '../access/grants';
+import { isDiskFull } from '../db/diskFull';
 import { onlyRow, prepared } from '../db/prepared';
+import type { Db } from '../db/tables';
 import type { Deps } from '../deps';
 import type { Audience } from '../sync/wakeups';
 import { Ledger } from './ledger';
@@ -29,6 +32,13 @@ async function audienceOf(ledger: Ledger): Promise<Audience> {
   return [...new Set([...owners, ...holders, ...ledger.alsoWake])];
 }
 
+/** A fault is put down to the work itself if the database still takes another write. */
+async function blame(db: Db, error: unknown): Promise<never> {
+  if (error instanceof Refusal || isDiskFull(error)) throw error;
+  await db.transaction().execute((trx) => takeLock(trx));
+  throw new Refusal('not_stored', 'The server failed to store this. Try again.', { cause: error });
+}
+
 /**
  * Runs work in one transaction and resolves once that is durable. The lock on the single `meta` row
  * lasts until the commit, so stamps rise in commit order across all processes.
@@ -37,7 +47,7 @@ export async function transact<Result>(
   { db, now, wakeups }: Deps,
   work: (ledger: Ledger) => Promise<Result>,
 ): Promise<Result> {
-  const { result, audience } = await db.transaction().execute(async (trx) => {
+  const committing = db.transaction().execute(async (trx) => {
     const counters = onlyRow(await takeLock(trx));
     const ledger = new Ledger(trx, now(), counters);
     const result = await work(ledger);
@@ -50,6 +60,7 @@ export async function transact<Result>(
     await wakeups.tellOtherProcesses(trx, audience);
     return { result, audience };
   });
+  const { result, audience } = await committing.catch((error: unknown) => blame(db, error));
   if (!audience) return result;
   wakeups.wake(audience);
   // The officer's held pull is answered before the writer is.

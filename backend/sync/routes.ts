@@ -9,18 +9,13 @@ import {
   pushReply,
   SECOND,
   toInstant,
-  type PushReply,
-  type User,
 } from '@patrol/core';
 import { authenticate } from '../accounts/tokens';
-import { groupCommit, type GroupCommit } from '../db/groupCommit';
 import type { Deps } from '../deps';
 import type { Api } from '../http/api';
-import { Reader } from '../records/reader';
-import { transact } from '../records/transact';
-import { savePoints } from '../shifts/points';
-import { applyBatch } from './batch';
+import { loggable } from '../http/errors';
 import { pageJson, pull, readHead, type Page } from './pull';
+import { pusher } from './push';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 
@@ -62,26 +57,10 @@ function heldPull(
   });
 }
 
-async function push(
-  deps: Deps,
-  together: GroupCommit,
-  user: User,
-  { changes, points }: z.output<typeof pushInput>,
-): Promise<Pick<PushReply, 'results' | 'points'>> {
-  if (changes.length) {
-    return transact(deps, async (ledger) => ({
-      results: await applyBatch(ledger, user, changes),
-      points: await savePoints(ledger, user, points, ledger.now),
-    }));
-  }
-  if (!points.length) return { results: [], points: { received: 0, rejected: [] } };
-  // Points take no stamps, so they need not wait for the write lock.
-  const saved = await together((trx) => savePoints(new Reader(trx), user, points, deps.now()));
-  return { results: [], points: saved };
-}
-
 export function registerSyncRoutes(api: Api, deps: Deps): void {
-  const together = groupCommit(deps.db);
+  const push = pusher(deps, (fault) =>
+    api.log.error({ failure: loggable(fault) }, 'A change could not be stored'),
+  );
 
   api.get(
     '/sync',
@@ -107,7 +86,7 @@ export function registerSyncRoutes(api: Api, deps: Deps): void {
       schema: { summary: 'Send changes and points, and with `since` pull too', body: pushInput },
     },
     async ({ user, body }, reply) => {
-      const pushed = await push(deps, together, user, body);
+      const pushed = await push(user, body);
       const page = body.since ? await pull(deps, user, Date.parse(body.since)) : null;
       const { epoch } = page ?? (await readHead(deps.db));
       const fields = { ...pushed, epoch, now: toInstant(deps.now()) };

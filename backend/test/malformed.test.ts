@@ -47,6 +47,7 @@ const spoilt = (sound: object, ids: string[]): fc.Arbitrary<object> =>
 
 function expectAnswered({ status, body }: Reply): void {
   expect(status, JSON.stringify(body)).toBeLessThan(500);
+  expect(JSON.stringify(body)).not.toContain('not_stored');
   if (status !== 200 && !body.results) errorReply.parse(body);
 }
 

@@ -25,6 +25,8 @@ export const REFUSAL_STATUS = {
   last_supervisor: 409,
   too_large: 413,
   too_many_attempts: 429,
+  /** A fault of the server's that this change drew, while others can be stored. */
+  not_stored: 500,
 } as const;
 export type RefusalCode = keyof typeof REFUSAL_STATUS;
 
@@ -33,8 +35,9 @@ export class Refusal extends Error {
   constructor(
     readonly code: RefusalCode,
     message: string,
+    options?: ErrorOptions,
   ) {
-    super(message);
+    super(message, options);
     this.name = 'Refusal';
   }
 }

@@ -80,7 +80,7 @@ export class Network {
     const packet = this.dice.pick(this.packets.filter((p) => includeHeld || !p.held || p.answer));
     if (!packet) return;
     const fault = this.dice.chance(this.faultRate);
-    if (!fault && !packet.answer) return this.serve(packet);
+    if (!packet.answer && (!fault || this.dice.chance(0.2))) return this.serve(packet, fault);
 
     this.packets = this.packets.filter((other) => other !== packet);
     if (!fault) packet.resolve(packet.answer!);
@@ -106,15 +106,21 @@ export class Network {
     this.applied.clear();
   }
 
-  private async serve(packet: Packet) {
+  private async serve(packet: Packet, faulty: boolean) {
     this.requests++;
-    const answer = await this.servers.answer(packet.path, packet.call, this.dice.chance(0.5));
-    assert(answer.status < 500, `${packet.path} answered ${answer.status}`);
+    const { path, call } = packet;
+    const toss = () => this.dice.chance(0.5);
+    const answer = await (faulty
+      ? this.servers.answerFaultily(path, call, toss)
+      : this.servers.answer(path, call, toss()));
+    const failed = answer.status >= 500 || answer.text.includes('"not_stored"');
+    assert(faulty || !failed, `${path} drew a fault`);
     packet.answer = this.tamper(answer);
-    if (packet.path !== '/sync' || packet.call.method !== 'POST') return;
+    if (path !== '/sync' || call.method !== 'POST') return;
 
     for (const result of (JSON.parse(answer.text).results ?? []) as ChangeResult[]) {
       const changeId = result.changeId!;
+      if (result.error === 'not_stored') continue;
       if (this.applied.has(changeId)) {
         const first = ['applied', this.applied.get(changeId)];
         assert.deepEqual([result.status, result.updatedAt], first, 'a repeat got another result');

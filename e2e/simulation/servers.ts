@@ -74,6 +74,19 @@ export class Servers {
     return { status: reply.statusCode, text: reply.body };
   }
 
+  /** Answers while each commit fails if `fails` says so, as on a bug that some records draw. */
+  async answerFaultily(path: string, call: Call, fails: () => boolean): Promise<Answer> {
+    const { app, deps } = this.server;
+    const lastStep = deps.wakeups.tellOtherProcesses;
+    deps.wakeups.tellOtherProcesses = (...args) =>
+      fails() ? Promise.reject(new Error('planted')) : lastStep.apply(deps.wakeups, args);
+    app.log.level = 'silent';
+    const answer = await this.answer(path, call, false);
+    app.log.level = 'error';
+    deps.wakeups.tellOtherProcesses = lastStep;
+    return answer;
+  }
+
   sweep() {
     return this.server.sweep();
   }

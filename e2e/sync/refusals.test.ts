@@ -1,11 +1,13 @@
-import { MINUTE, SECOND } from '@patrol/core';
+import { MINUTE } from '@patrol/core';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { unsentEntries } from '@/lib/services/store/outbox';
 import { discardSetAside } from '@/lib/services/sync/setAside';
 import { keepAsPatrolNote } from '@/lib/services/work/lockedRemarks';
 import { addScanPhoto, checkIn, finishPatrol, setScanNote } from '@/lib/services/work/patrols';
 import { addReportPhoto, createReport, submitReport } from '@/lib/services/work/reports';
 import { startShift } from '@/lib/services/work/shifts';
+import { recordFixes } from '@/lib/services/work/track';
 import { fixAt, pendingOn, shot, startCompany } from './rig';
 
 test("a check-in's note and photo that come after the report was submitted elsewhere become a Patrol note", async () => {
@@ -52,28 +54,41 @@ test('a photo whose file is gone can be discarded, so it is not pending for ever
   expect((await pendingOn(session)).total).toBe(0);
 });
 
-test('a record on which the server keeps failing lets the others pass, and follows once it can', async () => {
+test('records that the server fails to store let the others pass, and follow once it can', async () => {
   const { server, api, property, phone, pass } = await startCompany();
   const { session } = await phone();
-  const ids: string[] = [];
+  await startShift(session);
+  await recordFixes(session, [fixAt(session, property)]);
   for (let count = 0; count < 20; count++) {
-    const content = { type: 'incident', propertyId: property.id, narrative: 'Glass.' } as const;
-    ids.push(await createReport(session, content));
-    await submitReport(session, ids[count]!);
+    const narrative = count % 7 ? 'Glass.' : 'Draws a fault.';
+    const content = { type: 'incident', propertyId: property.id, narrative } as const;
+    await submitReport(session, await createReport(session, content));
   }
-  const fault = `create trigger fault before insert on records when new.id = '${ids[7]}'
-    begin select raise(abort, 'planted by the test'); end`;
-  await sql.raw(fault).execute(server.deps.db);
+  await sql`create trigger fault before insert on records when new.body like '%Draws a fault%'
+    begin select raise(abort, 'planted by the test'); end`.execute(server.deps.db);
 
-  for (let attempt = 0; attempt < 8; attempt++) {
-    await session.sync.upload();
-    await pass(10 * SECOND);
-  }
-  expect(await api.all('report')).toHaveLength(19);
-  expect(await pendingOn(session)).toMatchObject({ total: 1, setAside: [] });
+  await session.sync.upload();
+  expect(await api.all('report')).toHaveLength(17);
+  expect(await pendingOn(session)).toMatchObject({ total: 3, setAside: [] });
+  const reason = { message: 'The server failed to store this. Try again.' };
+  expect(await session.store.read(unsentEntries)).toMatchObject([reason, reason, reason]);
 
   await sql`drop trigger fault`.execute(server.deps.db);
-  await pass(3 * MINUTE);
+  await pass(MINUTE);
   await session.sync.upload();
-  expect(await api.all('report')).toHaveLength(20);
+  const numbers = (await api.all('report')).map(({ number }) => number);
+  expect(numbers).toEqual(Array.from({ length: 20 }, (_, index) => index + 1));
+});
+
+test('a database that takes no writes is not blamed on any record', async () => {
+  const { server, property, phone } = await startCompany();
+  const { session } = await phone();
+  await startShift(session);
+  await recordFixes(session, [fixAt(session, property)]);
+  await sql`pragma query_only = on`.execute(server.deps.db);
+  await session.sync.upload();
+  await sql`pragma query_only = off`.execute(server.deps.db);
+
+  expect(session.sync.status.getState().error).toBe('The server has a fault.');
+  expect(await session.store.read(unsentEntries)).toMatchObject([{ error: null, notBefore: 0 }]);
 });

@@ -22,7 +22,6 @@ const LINK_MESSAGES = {
   timeout: 'The server took too long to answer.',
   too_large: 'The upload was too large for the server.',
   server_fault: 'The server has a fault.',
-  server_error: 'The server could not do this. It will be tried again.',
   foreign_reply: 'Something other than the server answered. Is this Wi-Fi asking for a login?',
 };
 
@@ -49,9 +48,7 @@ export function readReply<Reply>(status: number, text: string, schema: z.ZodType
   const reply = status === 200 || status === 409 ? schema.safeParse(body) : null;
   if (reply?.success) return reply.data;
   const refusal = errorReply.safeParse(body);
-  // Unlike a proxy's 502 or a full disk, this may be down to one thing in the request.
-  if (refusal.data?.error === 'server_error') throw new LinkFailure('server_error');
-  if (status >= 500) throw new LinkFailure('server_fault');
+  if (status >= 500 && refusal.data?.error !== 'not_stored') throw new LinkFailure('server_fault');
   if (status >= 400 && refusal.success) {
     throw new ServerRefusal(status, refusal.data.error, refusal.data.message);
   }

@@ -1,4 +1,4 @@
-import { LIMITS, MINUTE, SECOND } from '@patrol/core';
+import { LIMITS } from '@patrol/core';
 import { LinkFailure, ServerRefusal } from '../../api/errors';
 import type { Account } from '../account';
 import type { Tx } from '../store/database';
@@ -20,13 +20,6 @@ const tooBig = (error: unknown): boolean =>
   error instanceof LinkFailure
     ? error.reason === 'timeout' || error.reason === 'too_large'
     : error instanceof ServerRefusal && error.status === 413;
-
-const trippedServer = (error: unknown): boolean =>
-  error instanceof LinkFailure && error.reason === 'server_error';
-
-/** Longer than the lane's own backoff, so that the entries behind get their turn. */
-const STEP_ASIDE_MS = { urgent: 20 * SECOND, bulk: 3 * MINUTE };
-const TRIES_BEFORE_STEPPING_ASIDE = 3;
 
 /** From here on an entry may have reached the server, so it is never merged with a later edit. */
 function freeze(tx: Tx, entries: Entry[]): Promise<void> {
@@ -53,15 +46,14 @@ export class Uploader {
       const { entries, absent } = planRequest(queue, urgentAmong(queue), 50, now);
       await freeze(tx, entries);
       const [first] = entries;
-      const send = (request: Sending): Sending => this.watched('urgent', entries, request);
-      if (first && hasOwnRoute(first)) return send(() => this.exchange.act(first));
+      if (first && hasOwnRoute(first)) return () => this.exchange.act(first);
 
       const busy = this.pointsInFlight;
       const newest = busy
         ? await queuedPoints(tx, { limit: 1, now, exceptShifts: [...absent] })
         : [];
       const points = newest.filter(({ id }) => !busy?.has(id));
-      return first || points.length ? send(() => this.exchange.push(entries, points)) : null;
+      return first || points.length ? () => this.exchange.push(entries, points) : null;
     });
   }
 
@@ -77,16 +69,16 @@ export class Uploader {
       const { entries, absent } = planRequest(queue, isBulk, room, now);
       await freeze(tx, entries);
       const [first] = entries;
-      const send = (request: Sending): Sending => this.watched('bulk', entries, request);
-      if (first && hasOwnRoute(first)) return send(() => this.exchange.act(first));
+      if (first && hasOwnRoute(first)) return () => this.exchange.act(first);
 
       // Old fixes wait until every scan and report has gone.
       const limit = entries.length === room ? 1 : fit(LIMITS.pointsPerRequest);
       const points = await queuedPoints(tx, { limit, now, exceptShifts: [...absent] });
       if (!first && !points.length) return null;
-      const since = withPull ? (await feedNote.read(tx))?.cursor : undefined;
+      // With records, the page would only repeat what their results say.
+      const since = withPull && !first ? (await feedNote.read(tx))?.cursor : undefined;
 
-      return send(async () => {
+      return async () => {
         const resize = (to: number): Promise<void> =>
           store.write((later) => halvingsNote.write(later, Math.min(to, MOST_HALVINGS)));
         this.pointsInFlight = new Set(points.map(({ id }) => id));
@@ -94,13 +86,12 @@ export class Uploader {
           await this.exchange.push(entries, points, since);
         } catch (error) {
           if (tooBig(error)) await resize(halvings + 2);
-          if (trippedServer(error)) await resize(MOST_HALVINGS);
           throw error;
         } finally {
           this.pointsInFlight = null;
         }
         if (halvings) await resize(halvings - 1);
-      });
+      };
     });
   }
 
@@ -123,20 +114,5 @@ export class Uploader {
         }
       };
     });
-  }
-
-  /** An entry on which the server keeps failing lets the others pass, and is tried again later. */
-  private watched(lane: 'urgent' | 'bulk', [first]: Entry[], request: Sending): Sending {
-    const { store, clock } = this.account;
-    return () =>
-      request().catch(async (error: unknown) => {
-        if (first && trippedServer(error)) {
-          const tries = first.tries + 1;
-          const waits = tries >= TRIES_BEFORE_STEPPING_ASIDE;
-          const notBefore = waits ? clock.now() + STEP_ASIDE_MS[lane] : 0;
-          await store.write((tx) => updateEntries(tx, [first], { tries, notBefore }));
-        }
-        throw error;
-      });
   }
 }
