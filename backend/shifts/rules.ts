@@ -73,10 +73,17 @@ async function end(ledger: Ledger, user: User, shift: Shift, fields: Fields): Pr
   }
 }
 
-export const changeShift: ChangeRule = async (ledger, user, { id, record, baseUpdatedAt }) => {
+/** Brought back after a restore, a shift that was dated in the future starts later than it first did. */
+const notBeforeStart = (fields: Fields, { startedAt }: Shift): Fields =>
+  Date.parse(String(fields.endedAt)) < Date.parse(startedAt)
+    ? { ...fields, endedAt: startedAt }
+    : fields;
+
+export const changeShift: ChangeRule = async (ledger, user, change) => {
+  const { id, record, baseUpdatedAt, replay } = change;
   if (!record) throw new Refusal('forbidden', 'A shift cannot be deleted.');
   const current = await ledger.get('shift', id);
-  if (current) return end(ledger, user, current, record);
+  if (current) return end(ledger, user, current, replay ? notBeforeStart(record, current) : record);
   if (baseUpdatedAt !== null && !('startedAt' in record)) throw unknownParent('shift');
   return start(ledger, user, id, record);
 };

@@ -1,10 +1,14 @@
 import { join } from 'node:path';
+import { HOUR, MINUTE, pullReply, type Shift } from '@patrol/core';
 import { expect, test } from 'vitest';
+import type { Session } from '@/lib/services/phone';
+import { applyPage } from '@/lib/services/sync/feed';
+import { systemClock } from '@/lib/services/systemClock';
 import { actOnAlarm, dispatchAlarm } from '@/lib/services/work/alarms';
 import { checkIn, finishPatrol } from '@/lib/services/work/patrols';
 import * as reports from '@/lib/services/work/reports';
 import { editSetup } from '@/lib/services/work/setup';
-import { startShift } from '@/lib/services/work/shifts';
+import { endOwnShift, startShift } from '@/lib/services/work/shifts';
 import { recordFixes } from '@/lib/services/work/track';
 import { patrolCommand, scratchFolder } from '../command/patrol';
 import { Api } from '../support/api';
@@ -12,6 +16,12 @@ import { restoreSnapshot, takeSnapshot } from '../support/snapshot';
 import { fixAt, heldOn, pendingOn, phoneOf, shot, startCompany } from './rig';
 
 const patrol = patrolCommand();
+
+async function clearAlarm(session: Session, id: string) {
+  for (const status of ['acknowledged', 'en_route', 'on_scene', 'cleared'] as const) {
+    await actOnAlarm(session, id, 'status', { status, outcome: 'secured', narrative: 'Locked.' });
+  }
+}
 
 test('after an older backup is restored, the phones bring back their later work', async () => {
   const { api, data, server } = await patrol.serveNew();
@@ -84,9 +94,7 @@ test('work on an alarm and a patrol whose handover was never acknowledged surviv
   ] as const) {
     await startShift(session);
     await checkIn(session, round.id, checkpoints[0]!.id, fixAt(session, checkpoints[0]!));
-    for (const status of ['acknowledged', 'en_route', 'on_scene', 'cleared'] as const) {
-      await actOnAlarm(session, id, 'status', { status, outcome: 'secured', narrative: 'Locked.' });
-    }
+    await clearAlarm(session, id);
   }
   await restoreSnapshot(server.deps.db, backup);
   for (const device of [first, desk, second]) await (await device.signIn()).sync.syncNow();
@@ -96,4 +104,90 @@ test('work on an alarm and a patrol whose handover was never acknowledged surviv
   expect(await restored.all('alarm')).toMatchObject([cleared, cleared]);
   expect(await restored.all('scan')).toMatchObject([{ userId: officer.id }, { userId: relief.id }]);
   for (const { session } of [first, desk, second]) expect((await pendingOn(session)).total).toBe(0);
+});
+
+test('an order that came too late, or never left, does not undo finished work after a restore', async () => {
+  const { server, api, officer, property, checkpoints, phone } = await startCompany();
+  const relief = await api.addUser('Relief');
+  const [late, unsent] = [
+    await api.dispatchAlarm(property, officer),
+    await api.dispatchAlarm(property, officer),
+  ];
+  const round = await api.assignPatrol(property, officer);
+  const [desk, { session }] = [await phone(api.user), await phone()];
+  await startShift(session);
+  for (const stop of checkpoints) await checkIn(session, round.id, stop.id, fixAt(session, stop));
+  for (const { id } of [late, unsent]) await clearAlarm(session, id);
+  await session.sync.upload();
+
+  await actOnAlarm(desk.session, late.id, 'stand-down', { outcome: 'other', reason: 'Phoned.' });
+  await desk.session.sync.upload();
+  await actOnAlarm(desk.session, unsent.id, 'reassign', { assignedTo: relief.id, reason: 'Near.' });
+  await editSetup(desk.session, 'assignment', round.id, { officerId: relief.id });
+  const before = [await api.all('alarm'), await api.all('assignment')];
+  await restoreSnapshot(server.deps.db, await takeSnapshot(server.deps.db));
+  await (await desk.signIn()).sync.syncNow();
+
+  const restored = await Api.signIn(api.url, api.user);
+  expect([await restored.all('alarm'), await restored.all('assignment')]).toEqual(before);
+});
+
+test('an alarm that nobody has brought back holds up no later shift or alarm', async () => {
+  const { server, api, officer, property, phone } = await startCompany();
+  const backup = await takeSnapshot(server.deps.db);
+  const lost = await api.dispatchAlarm(property, officer);
+  const field = await phone();
+  await startShift(field.session);
+  await clearAlarm(field.session, lost.id);
+  await endOwnShift(field.session);
+  await field.session.sync.upload();
+  await restoreSnapshot(server.deps.db, backup);
+
+  const restored = await Api.signIn(api.url, api.user);
+  const live = await restored.dispatchAlarm(property, officer);
+  const session = await field.signIn();
+  await session.sync.syncNow();
+  await startShift(session);
+  await actOnAlarm(session, live.id, 'status', { status: 'acknowledged' });
+  await session.sync.upload();
+  expect(await restored.all('alarm')).toMatchObject([{ id: live.id, status: 'acknowledged' }]);
+});
+
+test('a shift that was dated in the future keeps its start and its track through a restore', async () => {
+  const { server, api, officer, property, pass } = await startCompany();
+  let aheadMs = 0;
+  const clock = { ...systemClock, now: () => server.deps.now() + aheadMs };
+  const field = await phoneOf(api.url, officer, clock);
+  const backup = await takeSnapshot(server.deps.db);
+  aheadMs = 2 * HOUR;
+  const { id } = await startShift(field.session);
+  await field.session.sync.syncNow();
+  await pass(MINUTE);
+  await recordFixes(field.session, [fixAt(field.session, property)]);
+  await pass(MINUTE);
+  await endOwnShift(field.session);
+  await field.session.sync.syncNow();
+  const [{ startedAt, endedAt }] = (await api.all('shift')) as [Shift];
+
+  await pass(HOUR);
+  await restoreSnapshot(server.deps.db, backup);
+  await (await field.signIn()).sync.syncNow();
+  const restored = await Api.signIn(api.url, api.user);
+  expect(await restored.all('shift')).toMatchObject([{ startedAt, endedAt }]);
+  expect(await restored.get(`/shifts/${id}/points`)).toHaveLength(1);
+});
+
+test('a replayed record stays on the phone when an earlier first page arrives after it', async () => {
+  const { server, phone } = await startCompany();
+  const backup = await takeSnapshot(server.deps.db);
+  const field = await phone();
+  const { id } = await startShift(field.session);
+  await field.session.sync.syncNow();
+  await restoreSnapshot(server.deps.db, backup);
+
+  const session = await field.signIn();
+  const page = await session.api.call({ method: 'GET', path: '/sync', reply: pullReply });
+  await session.sync.upload();
+  await session.store.write((tx) => applyPage(tx, session, { ...page, since: undefined }));
+  expect(await heldOn(session, 'shift')).toMatchObject([{ id }]);
 });

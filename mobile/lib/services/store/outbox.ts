@@ -20,6 +20,9 @@ export type Op =
  */
 export type EntryState = 'waiting' | 'sent' | 'refused' | 'conflict' | 'done';
 
+/** An entry that was made before the server was restored rests on versions that it may have lost. */
+export const REPLAY = { no: 0, neverSent: 1, maybeApplied: 2 } as const;
+
 export interface Entry {
   seq: number;
   changeId: string;
@@ -33,8 +36,7 @@ export interface Entry {
   /** The server's version that this was made on. */
   base: Instant | null;
   state: EntryState;
-  /** 1 when sent again to a restored server, whose versions differ. */
-  replay: number;
+  replay: (typeof REPLAY)[keyof typeof REPLAY];
   tries: number;
   madeAt: number;
   notBefore: number;

@@ -2,16 +2,28 @@ import type { Account } from '../account';
 import { refresh } from '../store/copies';
 import type { Tx } from '../store/database';
 import { note } from '../store/notes';
-import { unsentEntries } from '../store/outbox';
+import { REPLAY, unsentEntries } from '../store/outbox';
 import { pullAfresh } from './feed';
 
 const epochNote = note<string>('epoch');
 
 /**
+ * The server moves a shift that is dated in the future to the moment it arrives. Sent again as it was
+ * made, the shift would start after the work that was done in it.
+ */
+const keepShiftStarts = (tx: Tx): Promise<void> =>
+  tx.run(
+    `UPDATE outbox SET op = json_set(op, '$.record.startedAt', body ->> '$.startedAt',
+       '$.record.clockOffsetMs', body ->> '$.clockOffsetMs')
+     FROM records WHERE (records.account, records.kind, records.id) = (outbox.account, 'shift', outbox.id)
+       AND outbox.account = ? AND op ->> '$.type' = 'put'`,
+    tx.account,
+  );
+
+/**
  * A new epoch means the server was restored from a backup and may lack what it once acknowledged.
  * All that is kept goes again under the same change ids, so what survived is not doubled. An entry
- * that was never acknowledged counts as a replay too: only its reply may have been lost, and another
- * phone's work may rest on it.
+ * that was sent and not acknowledged may have been applied too, with other phones' work resting on it.
  * False if the epoch was new, in which case the reply that told of it is not to be used.
  */
 export async function keepsEpoch(tx: Tx, account: Account, epoch: string): Promise<boolean> {
@@ -21,11 +33,13 @@ export async function keepsEpoch(tx: Tx, account: Account, epoch: string): Promi
   if (known === null) return true;
 
   await tx.run(
-    `UPDATE outbox SET replay = 1, state = 'sent', tries = 0, not_before = 0,
+    `UPDATE outbox SET state = 'sent', tries = 0, not_before = 0,
+       replay = iif(state = 'waiting', ${REPLAY.neverSent}, ${REPLAY.maybeApplied}),
        ask_after = iif(state = 'done', NULL, ask_after)
      WHERE account = ? AND state IN ('done', 'sent', 'waiting')`,
     tx.account,
   );
+  await keepShiftStarts(tx);
   await tx.run(`UPDATE points SET state = 'waiting' WHERE account = ?`, tx.account);
   tx.touch('outbox');
   await pullAfresh(tx);

@@ -13,7 +13,7 @@ import { LinkFailure, ServerRefusal } from '../../api/errors';
 import type { Account } from '../account';
 import { clockOffsetNote } from '../serverClock';
 import type { Tx } from '../store/database';
-import type { Entry } from '../store/outbox';
+import { REPLAY, type Entry } from '../store/outbox';
 import type { QueuedPoint } from '../store/points';
 import { keepsEpoch } from './epoch';
 import { applyPage, feedNote, finishPage, type Page } from './feed';
@@ -22,7 +22,9 @@ import { settleEntries, settlePoints } from './settle';
 
 const PHOTO_TIMEOUT_MS = 3 * MINUTE;
 
-const replayMark = ({ replay }: Entry): true | undefined => replay === 1 || undefined;
+/** A report needs the mark to be rebased, even if it never left the phone. */
+const replayMark = ({ kind, replay }: Entry): true | undefined =>
+  (kind === 'report' ? replay !== REPLAY.no : replay === REPLAY.maybeApplied) || undefined;
 
 function toChange(entry: Entry): Change {
   const { changeId, kind, id, op, base } = entry;

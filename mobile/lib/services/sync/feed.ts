@@ -16,12 +16,16 @@ type Pulled = RecordRef & { record: AnyRecord | null };
 const isKnownKind = (change: PullReply['changes'][number]): change is Pulled =>
   KINDS.includes(change.kind as Kind);
 
-/** Deletes what the feed removed, but for what unsent work still needs. */
-async function purgeRemoved(tx: Tx, unsent: Entry[]): Promise<void> {
+/**
+ * Deletes what the feed removed, but for what unsent work still needs. A copy that is newer than the
+ * cursor came with an upload's reply, and the feed has yet to speak of it.
+ */
+async function purgeRemoved(tx: Tx, unsent: Entry[], cursor: string): Promise<void> {
   const removed = await tx.all<RecordRef & { propertyId: string | null }>(
     `SELECT kind, id, property_id AS propertyId FROM records INDEXED BY records_removed
-     WHERE account = ? AND removed = 1`,
+     WHERE account = ? AND removed = 1 AND updated_at <= ?`,
     tx.account,
+    cursor,
   );
   const needed = new Set(unsent.flatMap(({ id, parents }) => [id, ...parents]));
   const spared = ({ kind, id, propertyId }: (typeof removed)[number]): boolean =>
@@ -92,7 +96,7 @@ export async function applyPage(tx: Tx, account: Account, page: Page): Promise<P
   if (page.cursor !== position?.cursor || complete !== position.complete) {
     await feedNote.write(tx, { cursor: page.cursor, complete });
   }
-  if (!page.more) await purgeRemoved(tx, unsent);
+  if (!page.more) await purgeRemoved(tx, unsent, page.cursor);
   return null;
 }
 

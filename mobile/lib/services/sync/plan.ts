@@ -32,6 +32,8 @@ export function planRequest(
   const included = new Set<string>();
   const absent = new Set<string>();
   const stalledThreads = new Set<string>();
+  /** Threads that wait for something other than their turn. */
+  const stuckThreads = new Set<string>();
   let stepWaits = false;
   let room = limit;
 
@@ -60,7 +62,8 @@ export function planRequest(
     } else {
       if (creates(entry)) absent.add(entry.id);
       if (entry.kind !== 'photo') stalledThreads.add(entry.thread);
-      stepWaits ||= isAlarmStep(entry) && !orphaned && !entry.error && entry.notBefore <= now;
+      if (orphaned || entry.error || entry.notBefore > now) stuckThreads.add(entry.thread);
+      stepWaits ||= isAlarmStep(entry) && !stuckThreads.has(entry.thread);
     }
   }
   return { entries, absent };

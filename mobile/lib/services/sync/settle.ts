@@ -1,8 +1,8 @@
-import { DAY, MINUTE, type ChangeResult, type PushReply } from '@patrol/core';
+import { DAY, MINUTE, type Alarm, type ChangeResult, type PushReply } from '@patrol/core';
 import type { Account } from '../account';
 import { refKey, refresh, type Refresh } from '../store/copies';
 import type { Tx } from '../store/database';
-import { unsentEntries, updateEntries, type Entry } from '../store/outbox';
+import { dropEntries, REPLAY, unsentEntries, updateEntries, type Entry } from '../store/outbox';
 import { markPoints, type QueuedPoint } from '../store/points';
 import { retryDelayMs } from './backoff';
 import { needsVersion } from './plan';
@@ -12,14 +12,14 @@ const FEWEST_TRIES = 8;
 
 /**
  * A missing parent may be on its way, and after a restore each phone brings back its own part in no
- * set order. Both get a day before they are shown as refused.
+ * set order. A record that the server failed to store may also be why it refused others beside it.
  */
-function mayYetSucceed(entry: Entry, { error }: ChangeResult, now: number): boolean {
-  const hopeless = entry.tries >= FEWEST_TRIES && now - (entry.failedAt ?? now) > DAY;
+function mayYetSucceed(entry: Entry, { error }: ChangeResult, batch: ChangeResult[]): boolean {
   // The server had given this phone the patrol, so it can only have lost the move in a restore.
   const walked = entry.kind === 'scan' || (entry.kind === 'assignment' && entry.op.type === 'fact');
   const early = error === 'unknown_parent' || (error === 'forbidden' && walked);
-  return (early || (entry.replay === 1 && !entry.askAfter)) && !hopeless;
+  const faulted = batch.some((result) => result.error === 'not_stored');
+  return early || faulted || (entry.replay !== REPLAY.no && !entry.askAfter);
 }
 
 async function settleFailure(
@@ -27,9 +27,11 @@ async function settleFailure(
   { clock, random }: Account,
   entry: Entry,
   result: ChangeResult,
+  batch: ChangeResult[],
 ): Promise<void> {
   const [tries, now] = [entry.tries + 1, clock.now()];
   const failedAt = entry.error ? entry.failedAt : now;
+  const hopeless = tries > FEWEST_TRIES && now - (failedAt ?? now) > DAY;
   const reason = {
     tries,
     failedAt,
@@ -39,7 +41,7 @@ async function settleFailure(
   await updateEntries(
     tx,
     [entry],
-    mayYetSucceed({ ...entry, failedAt }, result, now)
+    mayYetSucceed(entry, result, batch) && !hopeless
       ? { ...reason, notBefore: now + retryDelayMs(tries, LONGEST_DEFERRAL_MS, random) }
       : { ...reason, state: result.status === 'conflict' ? 'conflict' : 'refused' },
   );
@@ -54,6 +56,12 @@ const dropSupersededSaves = (tx: Tx, { id, seq }: Entry): Promise<void> =>
     id,
     seq,
   );
+
+/** An order that came after the alarm was cleared did nothing, and must do nothing after a restore. */
+const leftNoTrace = ({ op, changeId }: Entry, { record }: ChangeResult): boolean =>
+  op.type === 'alarm' &&
+  (op.action.name === 'stand-down' || op.action.name === 'respond') &&
+  !(record as Alarm).timeline.some(({ id }) => id === changeId);
 
 /** Takes the server's verdicts. An entry that the reply does not name stays unsent. */
 export async function settleEntries(
@@ -83,10 +91,11 @@ export async function settleEntries(
     const arrived = deleted ? null : (result.record ?? undefined);
     targets.push({ kind: entry.kind, id: entry.id, arrived, deletedAt: result.updatedAt });
     if (result.status !== 'applied') {
-      await settleFailure(tx, account, entry, result);
+      await settleFailure(tx, account, entry, result, results);
       continue;
     }
-    applied.push(entry);
+    if (leftNoTrace(entry, result)) await dropEntries(tx, [entry]);
+    else applied.push(entry);
     const version =
       needsVersion(entry) || !entry.replay ? result.updatedAt : result.record?.updatedAt;
     versions.set(refKey(entry), deleted ? null : (version ?? entry.base));
