@@ -1,8 +1,9 @@
 import { DAY, MINUTE, SECOND, toInstant, type LocationPoint, type Report } from '@patrol/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { prune } from '@/lib/services/store/prune';
+import type { Session } from '@/lib/services/phone';
 import { shiftPoints } from '@/lib/services/store/points';
 import { retrySetAside } from '@/lib/services/sync/setAside';
+import { housekeeping } from '@/lib/services/watches/housekeeping';
 import { checkIn, finishPatrol } from '@/lib/services/work/patrols';
 import { readConflict, settleConflict } from '@/lib/services/work/reportConflicts';
 import * as reports from '@/lib/services/work/reports';
@@ -202,6 +203,8 @@ test("a 409 on a supervisor's edit shows the server's copy, and a retry puts the
   expect(await api.all('property')).toMatchObject([{ name: 'Mine', address: '2 New Road' }]);
 });
 
+const tidyUp = (session: Session) => housekeeping(session, null as never).check();
+
 test('after the retention period the phone drops what is uploaded and keeps what is not', async () => {
   const { api, property, phone, pass } = await startCompany();
   const { session } = await phone();
@@ -219,11 +222,19 @@ test('after the retention period the phone drops what is uploaded and keeps what
   await api.post(`/reports/${uploaded.id}/review`, { status: 'approved' });
   await session.sync.syncNow();
   const unsent = await night();
+  await tidyUp(session);
 
-  await pass(36 * DAY);
-  const files = await session.store.write((tx) => prune(tx, session.user, session.clock.now()));
+  for (const days of [20, 16]) {
+    await pass(days * DAY);
+    await session.sync.pull();
+    await tidyUp(session);
+  }
 
-  expect(files).toEqual([uploaded.photoId]);
+  const files = [
+    await session.photos.uri(uploaded.photoId),
+    await session.photos.uri(unsent.photoId),
+  ];
+  expect(files).toEqual([null, expect.any(String)]);
   expect(await heldOn(session, 'report')).toMatchObject([{ id: unsent.id }]);
   expect(await heldOn(session, 'shift')).toMatchObject([{ id: unsent.shift.id }]);
   expect(await heldOn(session, 'photo')).toMatchObject([{ id: unsent.photoId }]);
@@ -234,4 +245,24 @@ test('after the retention period the phone drops what is uploaded and keeps what
     [{}],
   ]);
   expect(await pendingOn(session)).toMatchObject({ reportIds: [unsent.id], points: 1 });
+});
+
+test("a shared phone also drops an earlier user's uploaded track, and keeps their unsent one", async () => {
+  const { api, property, phone, pass } = await startCompany();
+  const device = await phone();
+  const { session: earlier } = device;
+  const shift = await startShift(earlier);
+  await recordFixes(earlier, [fixAt(earlier, property)]);
+  await earlier.sync.syncNow();
+  await pass(MINUTE);
+  await recordFixes(earlier, [fixAt(earlier, property)]);
+
+  const session = await device.signIn(await api.addUser());
+  for (const wait of [0, 20 * DAY, 16 * DAY]) {
+    await pass(wait);
+    await session.sync.pull();
+    await tidyUp(session);
+  }
+  expect(await earlier.store.read((tx) => shiftPoints(tx, shift.id))).toHaveLength(1);
+  expect(await pendingOn(earlier)).toMatchObject({ points: 1 });
 });

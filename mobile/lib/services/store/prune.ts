@@ -36,14 +36,10 @@ export async function prune(tx: Tx, user: Actor, now: number): Promise<string[]>
   await drop(`kind = 'photo' AND ${ORPHANED}`);
   KINDS.forEach((kind) => tx.touch(kind));
 
-  await tx.run(
-    `DELETE FROM points WHERE account = ? AND state = 'done' AND recorded_at < ?`,
-    tx.account,
-    horizon,
-  );
+  // Of every account, since someone who has left may never sign in on a shared phone again.
+  await tx.run(`DELETE FROM points WHERE state = 'done' AND recorded_at < ?`, horizon);
   const entries = await tx.all<{ kind: string; id: string }>(
-    `DELETE FROM outbox WHERE account = ? AND state = 'done' AND done_at < ? RETURNING kind, id`,
-    tx.account,
+    `DELETE FROM outbox WHERE state = 'done' AND done_at < ? RETURNING kind, id`,
     now - RETENTION_MS,
   );
   return entries.filter(({ kind }) => kind === 'photo').map(({ id }) => id);
