@@ -26,9 +26,6 @@ import {
   takePhoto,
 } from '../support/reportSteps';
 
-/** A start or finish moves the form as its timer comes or goes, and a tap meanwhile can miss. */
-const settled = (page: Page, next: string) => expect(button(page, next)).toBeEnabled();
-
 test('a routine lock-up takes 10 taps from Home and one for each item, offline', async ({
   api,
   phoneOf,
@@ -48,12 +45,10 @@ test('a routine lock-up takes 10 taps from Home and one for each item, offline',
   await tap(page.getByRole('button', { name: 'Test Road' }).first());
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
   await tap(button(page, 'Start now'));
-  await settled(page, 'Finish now');
   for (const { label } of checklist) await tap(chip(page, label, 'OK'));
   await tap(chip(page, 'Building empty', 'Yes'));
   await tap(chip(page, 'Alarm set', 'Fully set'));
   await tap(button(page, 'Finish now'));
-  await settled(page, 'Submit');
   await expect(chip(page, 'Result', 'Done')).toBeInViewport();
   await tap(chip(page, 'Result', 'Done'));
   await tap(button(page, 'Submit'));
@@ -67,6 +62,28 @@ test('a routine lock-up takes 10 taps from Home and one for each item, offline',
     .toMatchObject([
       { propertyId: property.id, status: 'submitted', service: { start: stamp, end: stamp } },
     ]);
+});
+
+test('neither the start nor the finish of a service moves its form', async ({ api, phoneOf }) => {
+  await api.addSite({ checkpoints: 0 });
+  const page = await phoneOf(await api.addUser());
+  // The whole form is in sight, since a finish otherwise scrolls to what is left to fill in.
+  await page.setViewportSize({ width: 360, height: 3000 });
+  const placeOfLastField = () => button(page, 'Requester and reference').boundingBox();
+  const watch = SERVICE_KINDS.find((kind) => kind.roundIntervalKey)!;
+  for (const kind of [findServiceKind('lock_up')!, watch]) {
+    await newReport(page, kind.label);
+    await expect(shown(page, 'Not started')).toBeVisible();
+    const place = await placeOfLastField();
+    await button(page, 'Start now').click();
+    await expect(button(page, 'Finish now')).toBeEnabled();
+    expect(await placeOfLastField()).toEqual(place);
+    await button(page, 'Finish now').click();
+    if (kind === watch) await answerDialog(page, 'Finish now');
+    await expect(button(page, 'Submit')).toBeEnabled();
+    expect(await placeOfLastField()).toEqual(place);
+    await button(page, 'Back').click();
+  }
 });
 
 /** Answers each question so that its follow-up is asked too. Gives what the PDF must then say. */
@@ -101,7 +118,6 @@ test('each kind of service goes offline, through a kill, to a PDF with every ans
   for (const kind of SERVICE_KINDS) {
     await newReport(page, kind.label);
     await button(page, 'Start now').click();
-    await settled(page, 'Finish now');
     for (const { label } of kind.checklist) await chip(page, label, 'OK').click();
     const checks = kind.checklist.map(({ label }) => `OK ${label}`);
     printed.set(kind.key, [...checks, ...(await answerEverything(page, kind))]);
@@ -116,7 +132,6 @@ test('each kind of service goes offline, through a kill, to a PDF with every ans
     await button(page, `Continue ${kind.titleKey ? `Typed ${kind.titleKey}` : kind.label}`).click();
     await button(page, 'Finish now').click();
     if (kind.roundIntervalKey) await answerDialog(page, 'Finish now');
-    await settled(page, 'Submit');
     await chip(page, 'Result', 'Done').click();
     await button(page, 'Submit').click();
     await expect(field(page, 'Narrative')).toBeHidden();
@@ -145,7 +160,6 @@ test('a service names what it lacks, refuses an end before the start, and raises
   const page = await phoneOf(await api.addUser());
   await newReport(page, 'Lock-up');
   await button(page, 'Start now').click();
-  await settled(page, 'Finish now');
   await button(page, 'Type the time of the finish').click();
   const finished = page.getByLabel('Finished', { exact: true });
   await finished.fill(toInstant(Date.now() - HOUR).slice(0, 16));

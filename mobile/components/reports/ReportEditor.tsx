@@ -11,6 +11,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { NextServiceStep } from '@/components/services/NextServiceStep';
 import { ServiceFields } from '@/components/services/ServiceFields';
 import { ServiceContacts } from '@/components/services/ServiceOutcome';
+import { ServiceTimes } from '@/components/services/ServiceTimes';
 import { Button, Card, IconButton, Notice, Screen } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAction } from '@/lib/hooks/useAction';
@@ -118,7 +119,7 @@ export function ReportEditor({ dossier }: { dossier: HeldDossier }): ReactElemen
             />
           ) : null}
           {serviceForm ? (
-            <NextServiceStep {...serviceForm} submission={submission} onFinished={showWhatIsLeft} />
+            <NextServiceStep {...serviceForm} submission={submission} onFinish={showWhatIsLeft} />
           ) : (
             <Button large {...submission} />
           )}
@@ -145,6 +146,7 @@ export function ReportEditor({ dossier }: { dossier: HeldDossier }): ReactElemen
           <PhotosField report={report} />
           {!service && !generated && <TimeField form={form} report={report} />}
           {serviceForm && <ServiceContacts {...serviceForm} />}
+          {serviceForm && <ServiceTimes {...serviceForm} />}
           {generated && recorded('Patrol', 'Checkpoints', 'Alarm', 'Timeline')}
           {recorded('Interruptions')}
           <ReportHistory dossier={dossier} />

@@ -23,15 +23,16 @@ export function NextServiceStep({
   service,
   save,
   submission,
-  onFinished,
-}: ServiceFormProps & { submission: Action; onFinished: () => void }): ReactElement {
+  onFinish,
+}: ServiceFormProps & { submission: Action; onFinish: () => void }): ReactElement {
   const record = useAction(stampService);
   async function stamp(moment: ServiceMoment): Promise<void> {
     const pause = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
+    // With the tap, and not once a position has come: by then a thumb is on its way.
+    if (moment === 'end') onFinish();
     await record(report.id, moment, positionNow);
     signal('success');
     await save();
-    if (moment === 'end') onFinished();
     await pause;
   }
 

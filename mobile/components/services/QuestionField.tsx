@@ -1,4 +1,4 @@
-import type { ServiceAnswer, ServiceQuestion } from '@patrol/core';
+import { findServiceKind, type ServiceAnswer, type ServiceQuestion } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { ChipsField, TextField } from '@/components/forms';
 import { FieldAt } from '@/components/reports/FieldAt';
@@ -15,12 +15,15 @@ export function QuestionField({
   question,
 }: ServiceFormProps & { question: ServiceQuestion }): ReactElement {
   const { key, label, required } = question;
+  // The start asks for a missing interval. That takes this line's place, and so moves nothing.
+  const paces = key === findServiceKind(service.kind)?.roundIntervalKey;
+  const hint = paces ? 'It times the reminders.' : undefined;
   const answer = (value: ServiceAnswer): void =>
     change(({ answers }) => ({ answers: { ...answers, [key]: value } }));
 
   function field(error: string | undefined): ReactElement {
     const value = String(service.answers[key] ?? '');
-    const common = { label, value, error, optional: required === 'no' };
+    const common = { label, value, error, hint, optional: required === 'no' };
     switch (question.type) {
       case 'text':
         return <TextField {...common} placeholder={question.placeholder} onChange={answer} />;

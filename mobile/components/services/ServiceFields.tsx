@@ -7,7 +7,6 @@ import type { ServiceFormProps } from './serviceForm';
 import { ServiceResultField } from './ServiceOutcome';
 import { ServiceRounds } from './ServiceRounds';
 import { ServiceTimer } from './ServiceTimer';
-import { ServiceTimes } from './ServiceTimes';
 
 /** A service's form, drawn from its row in the table of kinds. */
 export function ServiceFields(form: ServiceFormProps): ReactElement {
@@ -27,7 +26,7 @@ export function ServiceFields(form: ServiceFormProps): ReactElement {
 
   return (
     <>
-      {!service.end && <ServiceTimer report={report} />}
+      <ServiceTimer report={report} />
       {fields(questions.filter(isEarly))}
       {kind.roundIntervalKey ? <ServiceRounds {...form} /> : null}
       <Section title="Checklist" meta={`${marked} of ${kind.checklist.length}`}>
@@ -42,9 +41,8 @@ export function ServiceFields(form: ServiceFormProps): ReactElement {
           <Stack gap="lg">{fields(later)}</Stack>
         </Section>
       )}
-      <Section title="Times and result">
+      <Section title="Outcome">
         <Stack gap="lg">
-          <ServiceTimes {...form} />
           <ServiceResultField {...form} />
         </Stack>
       </Section>

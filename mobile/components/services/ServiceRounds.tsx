@@ -73,14 +73,13 @@ export function ServiceRounds(form: ServiceFormProps): ReactElement {
               ) : null}
             </Row>
           ))}
-          {service.start && (
-            <Button
-              variant="plain"
-              icon="edit-calendar"
-              label="Type the time of a round"
-              onPress={() => setTyping(true)}
-            />
-          )}
+          <Button
+            variant="plain"
+            icon="edit-calendar"
+            label="Type the time of a round"
+            disabled={!service.start}
+            onPress={() => setTyping(true)}
+          />
           {typing && <TimeDialog {...form} moment="round" onClose={() => setTyping(false)} />}
         </Section>
       )}

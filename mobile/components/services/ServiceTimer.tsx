@@ -1,7 +1,15 @@
-import { describeSpan, reportTitle, roundsLog, SECOND, type Report } from '@patrol/core';
+import {
+  describeSpan,
+  plural,
+  reportTitle,
+  roundsLog,
+  SECOND,
+  type Report,
+  type RoundsLog,
+} from '@patrol/core';
 import type { ReactElement } from 'react';
 import { reportIcon } from '@/components/reports/looks';
-import { RunningCard, Text } from '@/components/ui';
+import { RunningCard, Stack, Text } from '@/components/ui';
 import { useNow } from '@/lib/hooks/useNow';
 import { useSession } from '@/lib/hooks/useSession';
 import { timeOfDay } from '@/lib/utils/dates';
@@ -9,34 +17,50 @@ import { timeOfDay } from '@/lib/utils/dates';
 interface ServiceTimerProps {
   report: Report;
   detail?: string;
+  /** Among other work, where the card has to name its service. */
   compact?: boolean;
 }
 
-/** How long a service has run, and when its next round is due. */
+function describeNextRound({ rounds, nextDueAt: due }: RoundsLog, now: number): [string, string] {
+  if (!due) return ['No round is due', `${plural(rounds.length, 'round')} made`];
+  const when =
+    due > now ? `due in ${describeSpan(due - now)}` : `overdue by ${describeSpan(now - due)}`;
+  return [`Round ${rounds.length + 1} ${when}`, `Due at ${timeOfDay(due)}`];
+}
+
+/**
+ * How long a service has run, and when its next round is due. It has the same lines before the
+ * start and after the finish, so that neither moves the form beneath it.
+ */
 export function ServiceTimer({ report, detail, compact }: ServiceTimerProps): ReactElement | null {
   const { clock } = useSession();
   const now = useNow(5 * SECOND, clock.now);
   const { service } = report;
-  if (!service?.start) return null;
+  if (!service) return null;
+  const { start, end } = service;
+  const idle = !start || end !== null;
+  const state = end ? 'Ended' : start ? 'Running' : 'Not started';
   const log = roundsLog(service);
-  const due = log?.nextDueAt;
+  const round = log && describeNextRound(log, now);
   return (
     <RunningCard
-      label={`${reportTitle(report)} running`}
+      label={compact ? `${reportTitle(report)} running` : state}
       icon={reportIcon(report)}
-      since={service.start.at}
+      since={start?.at ?? now}
+      until={start ? end?.at : now}
       now={clock.now}
-      detail={detail}
-      compact={compact}
+      {...{ detail, compact, idle }}
     >
-      {due ? (
-        <Text variant="strong" tone="onInk" align={compact ? undefined : 'center'}>
-          {`Round ${log.rounds.length + 1} `}
-          {due > now
-            ? `due at ${timeOfDay(due)}, in ${describeSpan(due - now)}`
-            : `overdue by ${describeSpan(now - due)}`}
-        </Text>
-      ) : null}
+      {round && (
+        <Stack gap="none" align={compact ? undefined : 'center'}>
+          <Text variant="strong" tone={idle ? 'muted' : 'onInk'}>
+            {round[0]}
+          </Text>
+          <Text variant="meta" tone={idle ? 'muted' : 'onInkMuted'}>
+            {round[1]}
+          </Text>
+        </Stack>
+      )}
     </RunningCard>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { FieldError } from '@/components/forms';
 import { FactRow } from '@/components/reports/FactRows';
 import { FieldAt } from '@/components/reports/FieldAt';
-import { Card, Detail, IconButton, Row, Stack } from '@/components/ui';
+import { Card, Detail, IconButton, Row, Section, Stack } from '@/components/ui';
 import type { ServiceEdge } from '@/lib/services/work/services';
 import { fullDateTime } from '@/lib/utils/dates';
 import type { ServiceFormProps } from './serviceForm';
@@ -40,13 +40,16 @@ function Edge(props: ServiceFormProps & { edge: ServiceEdge }): ReactElement {
   );
 }
 
+/** It grows when a stamp's position arrives, seconds after the tap, so it follows the fields. */
 export function ServiceTimes(props: ServiceFormProps): ReactElement {
   const duration = serviceDurationMs(props.service);
   return (
-    <Card>
-      <Edge {...props} edge="start" />
-      <Edge {...props} edge="end" />
-      {duration !== null && <Detail label="Duration" value={describeSpan(duration)} />}
-    </Card>
+    <Section title="Times">
+      <Card>
+        <Edge {...props} edge="start" />
+        <Edge {...props} edge="end" />
+        {duration !== null && <Detail label="Duration" value={describeSpan(duration)} />}
+      </Card>
+    </Section>
   );
 }

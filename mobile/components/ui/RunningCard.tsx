@@ -13,9 +13,11 @@ interface RunningCardProps extends Pick<ElapsedProps, 'since' | 'until' | 'now'>
   detail?: string;
   /** A live alarm. */
   danger?: boolean;
+  /** Not running yet, or no longer: the same card on a quiet ground. */
+  idle?: boolean;
   /** Label and timer on one line, where other work needs the room. */
   compact?: boolean;
-  /** Text in here takes the tone `onInk`. */
+  /** Text in here takes the tone `onInk`, unless the card is idle. */
   children?: ReactNode;
 }
 
@@ -24,12 +26,13 @@ export function RunningCard({
   icon,
   detail,
   danger,
+  idle,
   compact,
   children,
   ...clock
 }: RunningCardProps): ReactElement {
   const styles = useStyles();
-  const quiet = danger ? 'onDanger' : 'onInkMuted';
+  const quiet = danger ? 'onDanger' : idle ? 'muted' : 'onInkMuted';
   const words = detail ? (
     <Text variant="meta" tone={quiet} align={compact ? undefined : 'center'}>
       {detail}
@@ -37,7 +40,9 @@ export function RunningCard({
   ) : null;
   const Layout = compact ? Row : Stack;
   return (
-    <View style={[styles.card, compact && styles.compact, danger && styles.danger]}>
+    <View
+      style={[styles.card, compact && styles.compact, idle && styles.idle, danger && styles.danger]}
+    >
       <Layout gap="none" align="center" justify="between" wrap={compact}>
         <Row>
           {icon && <Icon name={icon} size={16} tone={quiet} />}
@@ -48,7 +53,7 @@ export function RunningCard({
         <Elapsed
           {...clock}
           variant={compact ? 'title' : 'timer'}
-          tone={danger ? 'onDanger' : 'onInk'}
+          tone={danger ? 'onDanger' : idle ? 'muted' : 'onInk'}
         />
         {compact ? null : words}
       </Layout>
@@ -66,5 +71,6 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.ink,
   },
   compact: { paddingVertical: space.md, gap: space.xs },
+  idle: { backgroundColor: colors.surface },
   danger: { backgroundColor: colors.danger },
 }));
