@@ -132,8 +132,8 @@ test('an order that came too late, or never left, does not undo finished work af
   expect([await restored.all('alarm'), await restored.all('assignment')]).toEqual(before);
 });
 
-test('an alarm that nobody has brought back holds up no later shift or alarm', async () => {
-  const { server, api, officer, property, phone } = await startCompany();
+test('an alarm that nobody has brought back holds up no later work, and shows as refused after a day', async () => {
+  const { server, api, officer, property, phone, pass } = await startCompany();
   const backup = await takeSnapshot(server.deps.db);
   const lost = await api.dispatchAlarm(property, officer);
   const field = await phone();
@@ -151,6 +151,13 @@ test('an alarm that nobody has brought back holds up no later shift or alarm', a
   await actOnAlarm(session, live.id, 'status', { status: 'acknowledged' });
   await session.sync.upload();
   expect(await restored.all('alarm')).toMatchObject([{ id: live.id, status: 'acknowledged' }]);
+
+  for (let hours = 0; hours < 26; hours += 2) {
+    await pass(2 * HOUR);
+    await session.sync.upload();
+  }
+  const { setAside } = await pendingOn(session);
+  expect(setAside.filter(({ id }) => id === lost.id)).toHaveLength(4);
 });
 
 test('a shift that was dated in the future keeps its start and its track through a restore', async () => {

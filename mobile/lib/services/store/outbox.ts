@@ -42,7 +42,7 @@ export interface Entry {
   notBefore: number;
   /** From then on it leaves only if the user confirms it. */
   askAfter: number | null;
-  /** When the server first said no, while `error` is set. */
+  /** When the server first said no to it, or to the entry that it waited behind. */
   failedAt: number | null;
   doneAt: number | null;
   error: string | null;

@@ -33,7 +33,7 @@ export async function keepsEpoch(tx: Tx, account: Account, epoch: string): Promi
   if (known === null) return true;
 
   await tx.run(
-    `UPDATE outbox SET state = 'sent', tries = 0, not_before = 0,
+    `UPDATE outbox SET state = 'sent', tries = 0, not_before = 0, failed_at = NULL,
        replay = iif(state = 'waiting', ${REPLAY.neverSent}, ${REPLAY.maybeApplied}),
        ask_after = iif(state = 'done', NULL, ask_after)
      WHERE account = ? AND state IN ('done', 'sent', 'waiting')`,

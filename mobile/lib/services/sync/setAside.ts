@@ -28,7 +28,7 @@ export async function requeue(tx: Tx, account: Account, entries: Entry[]): Promi
     const current = copies.get(refKey(entry))?.record?.updatedAt ?? null;
     const base = entry.state === 'conflict' ? current : entry.base;
     const askAfter = entry.askAfter && account.clock.now() + DISPATCH_PATIENCE_MS;
-    const fresh = { tries: 0, notBefore: 0, error: null, message: null };
+    const fresh = { tries: 0, notBefore: 0, failedAt: null, error: null, message: null };
     await updateEntries(tx, [entry], { ...fresh, state: 'sent', base, askAfter });
   }
   tx.touch('queued');

@@ -30,8 +30,8 @@ async function settleFailure(
   batch: ChangeResult[],
 ): Promise<void> {
   const [tries, now] = [entry.tries + 1, clock.now()];
-  const failedAt = entry.error ? entry.failedAt : now;
-  const hopeless = tries > FEWEST_TRIES && now - (failedAt ?? now) > DAY;
+  const failedAt = entry.failedAt ?? now;
+  const hopeless = tries > FEWEST_TRIES && now - failedAt > DAY;
   const reason = {
     tries,
     failedAt,
@@ -45,6 +45,10 @@ async function settleFailure(
       ? { ...reason, notBefore: now + retryDelayMs(tries, LONGEST_DEFERRAL_MS, random) }
       : { ...reason, state: result.status === 'conflict' ? 'conflict' : 'refused' },
   );
+  if (!hopeless) return;
+  // What has waited behind it has had its day too.
+  const behind = (await unsentEntries(tx)).filter(({ thread }) => thread === entry.thread);
+  await updateEntries(tx, behind, { tries, failedAt });
 }
 
 /** Each save of a report holds all of it, so only submissions and the last save need replaying. */
