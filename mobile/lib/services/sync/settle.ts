@@ -12,39 +12,43 @@ const FEWEST_TRIES = 8;
 
 /**
  * A missing parent may be on its way, and after a restore each phone brings back its own part in no
- * set order. A record that the server failed to store may also be why it refused others beside it.
+ * set order.
  */
-function mayYetSucceed(entry: Entry, { error }: ChangeResult, batch: ChangeResult[]): boolean {
+function mayYetSucceed(entry: Entry, { error }: ChangeResult): boolean {
   // The server had given this phone the patrol, so it can only have lost the move in a restore.
   const walked = entry.kind === 'scan' || (entry.kind === 'assignment' && entry.op.type === 'fact');
   const early = error === 'unknown_parent' || (error === 'forbidden' && walked);
-  const faulted = batch.some((result) => result.error === 'not_stored');
-  return early || faulted || (entry.replay !== REPLAY.no && !entry.askAfter);
+  return early || error === 'not_stored' || (entry.replay !== REPLAY.no && !entry.askAfter);
 }
 
+/**
+ * What may yet succeed is deferred, for a day in all; the rest is set aside. `deferred` collects the
+ * batch's deferred entries, since what rests on one may have been refused only for the lack of it.
+ */
 async function settleFailure(
   tx: Tx,
   { clock, random }: Account,
   entry: Entry,
   result: ChangeResult,
-  batch: ChangeResult[],
+  deferred: Entry[],
 ): Promise<void> {
   const [tries, now] = [entry.tries + 1, clock.now()];
   const failedAt = entry.failedAt ?? now;
+  const { status, error = status, message = null } = result;
+  const reason = { tries, failedAt, error, message };
   const hopeless = tries > FEWEST_TRIES && now - failedAt > DAY;
-  const reason = {
-    tries,
-    failedAt,
-    error: result.error ?? result.status,
-    message: result.message ?? null,
-  };
-  await updateEntries(
-    tx,
-    [entry],
-    mayYetSucceed(entry, result, batch) && !hopeless
-      ? { ...reason, notBefore: now + retryDelayMs(tries, LONGEST_DEFERRAL_MS, random) }
-      : { ...reason, state: result.status === 'conflict' ? 'conflict' : 'refused' },
+  const follows = deferred.some(
+    ({ thread, id }) => thread === entry.thread || entry.parents.includes(id),
   );
+  if (!hopeless && (follows || mayYetSucceed(entry, result))) {
+    deferred.push(entry);
+    const notBefore = now + retryDelayMs(tries, LONGEST_DEFERRAL_MS, random);
+    return updateEntries(tx, [entry], { ...reason, notBefore });
+  }
+  await updateEntries(tx, [entry], {
+    ...reason,
+    state: status === 'conflict' ? status : 'refused',
+  });
   if (!hopeless) return;
   // What has waited behind it has had its day too.
   const behind = (await unsentEntries(tx)).filter(({ thread }) => thread === entry.thread);
@@ -77,6 +81,7 @@ export async function settleEntries(
   if (!sent.length) return;
   const verdicts = new Map(results.map((result) => [result.changeId, result]));
   const applied: Entry[] = [];
+  const deferred: Entry[] = [];
   const targets: Refresh[] = [];
   const versions = new Map<string, string | null>();
 
@@ -95,7 +100,7 @@ export async function settleEntries(
     const arrived = deleted ? null : (result.record ?? undefined);
     targets.push({ kind: entry.kind, id: entry.id, arrived, deletedAt: result.updatedAt });
     if (result.status !== 'applied') {
-      await settleFailure(tx, account, entry, result, results);
+      await settleFailure(tx, account, entry, result, deferred);
       continue;
     }
     if (leftNoTrace(entry, result)) await dropEntries(tx, [entry]);
