@@ -119,6 +119,8 @@ test('opening the app after a reboot revives tracking', async () => {
   phone.reboot();
   await phone.passTime(10 * MINUTE);
   await openApp();
+  const tasks = () => [...phone.state.registeredTasks.values()];
+  await eventually(() => expect(tasks()).toMatchObject([{ keptAwake: true }]));
   phone.lock();
   await phone.walk([ORIGIN, north(100)]);
   await expectSeenAt(shift.id, north(100), 40);
