@@ -32,11 +32,13 @@ async function audienceOf(ledger: Ledger): Promise<Audience> {
   return [...new Set([...owners, ...holders, ...ledger.alsoWake])];
 }
 
+export const NOT_STORED = 'The server failed to store this. Try again.';
+
 /** A fault is put down to the work itself if the database still takes another write. */
 async function blame(db: Db, error: unknown): Promise<never> {
   if (error instanceof Refusal || isDiskFull(error)) throw error;
   await db.transaction().execute((trx) => takeLock(trx));
-  throw new Refusal('not_stored', 'The server failed to store this. Try again.', { cause: error });
+  throw new Refusal('not_stored', NOT_STORED, { cause: error });
 }
 
 /**

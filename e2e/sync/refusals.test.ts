@@ -1,14 +1,24 @@
-import { MINUTE } from '@patrol/core';
+import { ALARM_STATUSES, MINUTE, SECOND } from '@patrol/core';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { unsentEntries } from '@/lib/services/store/outbox';
 import { discardSetAside } from '@/lib/services/sync/setAside';
+import { actOnAlarm } from '@/lib/services/work/alarms';
+import { viewAlarms } from '@/lib/services/work/liveAlarms';
 import { keepAsPatrolNote } from '@/lib/services/work/lockedRemarks';
 import { addScanPhoto, checkIn, finishPatrol, setScanNote } from '@/lib/services/work/patrols';
 import { addReportPhoto, createReport, submitReport } from '@/lib/services/work/reports';
-import { startShift } from '@/lib/services/work/shifts';
+import { endOwnShift, startShift } from '@/lib/services/work/shifts';
 import { recordFixes } from '@/lib/services/work/track';
-import { fixAt, pendingOn, shot, startCompany } from './rig';
+import type { StandIn } from '../support/standIn';
+import { fixAt, heldOn, pendingOn, shot, startCompany } from './rig';
+
+/** Plants a fault that any record holding the text draws. Gives the way to remove it. */
+async function failToStore({ deps: { db } }: StandIn, text: string) {
+  await sql`create trigger fault before insert on records when instr(new.body, ${sql.lit(text)})
+    begin select raise(abort, 'planted by the test'); end`.execute(db);
+  return () => sql`drop trigger fault`.execute(db);
+}
 
 test("a check-in's note and photo that come after the report was submitted elsewhere become a Patrol note", async () => {
   const { server, api, officer, property, checkpoints, phone } = await startCompany();
@@ -64,8 +74,7 @@ test('records that the server fails to store let the others pass, and follow onc
     const content = { type: 'incident', propertyId: property.id, narrative } as const;
     await submitReport(session, await createReport(session, content));
   }
-  await sql`create trigger fault before insert on records when new.body like '%Draws a fault%'
-    begin select raise(abort, 'planted by the test'); end`.execute(server.deps.db);
+  const mend = await failToStore(server, 'Draws a fault');
 
   await session.sync.upload();
   expect(await api.all('report')).toHaveLength(17);
@@ -73,7 +82,7 @@ test('records that the server fails to store let the others pass, and follow onc
   const reason = { message: 'The server failed to store this. Try again.' };
   expect(await session.store.read(unsentEntries)).toMatchObject([reason, reason, reason]);
 
-  await sql`drop trigger fault`.execute(server.deps.db);
+  await mend();
   await pass(MINUTE);
   await session.sync.upload();
   const numbers = (await api.all('report')).map(({ number }) => number);
@@ -91,4 +100,48 @@ test('a database that takes no writes is not blamed on any record', async () => 
 
   expect(session.sync.status.getState().error).toBe('The server has a fault.');
   expect(await session.store.read(unsentEntries)).toMatchObject([{ error: null, notBefore: 0 }]);
+});
+
+test("a patrol's report waits for a note that the server failed to store", async () => {
+  const { server, api, officer, property, checkpoints, phone, pass } = await startCompany();
+  const { id } = await api.assignPatrol(property, officer);
+  const { session } = await phone();
+  await startShift(session);
+  const scan = await checkIn(session, id, checkpoints[0]!.id, fixAt(session, checkpoints[0]!));
+  await setScanNote(session, scan.id, 'Window broken.');
+  await submitReport(session, await finishPatrol(session, id, 'Called away.'));
+  const mend = await failToStore(server, 'Window broken');
+  await session.sync.syncNow();
+  expect(await api.all('report')).toMatchObject([{ status: 'draft' }]);
+
+  await mend();
+  await pass(MINUTE);
+  await session.sync.upload();
+  expect(await api.all('scan')).toMatchObject([{ note: 'Window broken.' }]);
+  expect(await api.all('report')).toMatchObject([{ status: 'submitted' }]);
+});
+
+test('an alarm step that the server failed to store stays urgent, and ahead of the end of the shift', async () => {
+  const { server, api, officer, property, phone, pass } = await startCompany();
+  const { id } = await api.dispatchAlarm(property, officer);
+  const { session } = await phone();
+  await startShift(session);
+  for (const status of ['acknowledged', 'en_route', 'on_scene', 'cleared'] as const) {
+    await actOnAlarm(session, id, 'status', { status, outcome: 'secured', narrative: 'Locked.' });
+  }
+  await endOwnShift(session);
+  const mend = await failToStore(server, 'en_route');
+  for (let attempt = 0; attempt < 10; attempt++) {
+    await pass(20 * SECOND);
+    await session.sync.upload();
+  }
+  const held = await heldOn(session, 'alarm');
+  expect(await session.store.read((tx) => viewAlarms(tx, held))).toMatchObject([{ heldUp: true }]);
+
+  await mend();
+  await pass(8 * SECOND);
+  await session.sync.upload();
+  const [alarm] = await api.all('alarm');
+  expect(alarm!.timeline.map(({ type }) => type)).toEqual(ALARM_STATUSES);
+  expect((await pendingOn(session)).total).toBe(0);
 });

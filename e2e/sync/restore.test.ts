@@ -198,3 +198,26 @@ test('a replayed record stays on the phone when an earlier first page arrives af
   await session.store.write((tx) => applyPage(tx, session, { ...page, since: undefined }));
   expect(await heldOn(session, 'shift')).toMatchObject([{ id }]);
 });
+
+test('a dispatch that was withdrawn after the officer had cleared it survives a restore', async () => {
+  const { server, api, officer, property, phone } = await startCompany();
+  const [desk, field] = [await phone(api.user), await phone()];
+  const backup = await takeSnapshot(server.deps.db);
+  const dispatch = { propertyId: property.id, assignedTo: officer.id, type: 'fire' } as const;
+  const id = await dispatchAlarm(desk.session, dispatch);
+  server.trouble = () => ({ cut: 'reply' });
+  await desk.session.sync.upload();
+  server.trouble = () => null;
+  await field.session.sync.pull();
+  await startShift(field.session);
+  await clearAlarm(field.session, id);
+  await field.session.sync.upload();
+  await actOnAlarm(desk.session, id, 'stand-down', { outcome: 'other', reason: 'Phoned.' });
+  await desk.session.sync.syncNow();
+
+  await restoreSnapshot(server.deps.db, backup);
+  for (const device of [desk, field]) await (await device.signIn()).sync.syncNow();
+  const restored = await Api.signIn(api.url, api.user);
+  expect(await restored.all('report')).toMatchObject([{ alarmId: id, narrative: 'Locked.' }]);
+  expect((await pendingOn(field.session)).total).toBe(0);
+});

@@ -65,7 +65,7 @@ function CallOffNotice({ alarm, own }: { alarm: Alarm; own: boolean }): ReactEle
 
 /** Whatever is wrong with the alarm, above all else on its screen. */
 export function AlarmNotices({ view, now }: { view: AlarmView; now: number }): ReactElement {
-  const { alarm, unsent } = view;
+  const { alarm, unsent, heldUp } = view;
   const own = alarm.assignedTo === useSession().user.id;
   const supervisor = useIsSupervisor();
   const offline = useSyncStatus(({ error }) => error !== null);
@@ -88,12 +88,12 @@ export function AlarmNotices({ view, now }: { view: AlarmView; now: number }): R
         <Notice title="You said that you can't attend" message={declined.note ?? undefined} />
       ) : null}
       {!own && alarm.status !== 'cleared' && <NoLinkNotice />}
-      {own && offline && alarm.syncState === 'local' && (
+      {own && (offline || heldUp) && alarm.syncState === 'local' && (
         <Notice
           tone="warning"
           icon="cloud-off"
           title="Your supervisor cannot see this yet"
-          message="It is saved with its time, and goes first when there is a signal."
+          message={`It is saved with its time, and ${offline ? 'goes first when there is a signal' : 'is being tried again'}.`}
         />
       )}
       {own && alarm.syncState === 'refused' && (

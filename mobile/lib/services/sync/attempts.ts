@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { errorMessage } from '../../utils/errorMessage';
 import type { Account } from '../account';
 import { note } from '../store/notes';
+import { URGENT_BACKOFF_MS } from './backoff';
 import { Pace } from './pace';
 import type { Sending } from './uploader';
 
@@ -30,7 +31,7 @@ export class Attempts {
     private readonly stopped: AbortSignal,
   ) {
     this.paces = {
-      urgent: new Pace(account, 'urgent', 8 * SECOND),
+      urgent: new Pace(account, 'urgent', URGENT_BACKOFF_MS),
       bulk: new Pace(account, 'bulk', 2 * MINUTE),
       photo: new Pace(account, 'photo', 5 * MINUTE),
       pull: new Pace(account, 'pull', 12 * SECOND),

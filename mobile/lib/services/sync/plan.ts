@@ -1,3 +1,4 @@
+import { MINUTE } from '@patrol/core';
 import { isSetAside, needsConfirming, type Entry } from '../store/outbox';
 
 /** Alarm steps and reviews have routes of their own; the rest goes in batches. */
@@ -13,6 +14,14 @@ export const needsVersion = ({ kind, op, replay }: Entry): boolean =>
   op.type !== 'fact' && (!replay || kind === 'report');
 
 const isAlarmStep = ({ op }: Entry): boolean => op.type === 'alarm' && op.action.name === 'status';
+
+/** A fault on the server gets this long to pass. */
+const FAULT_PATIENCE_MS = 5 * MINUTE;
+
+const isStuck = ({ error, failedAt, notBefore }: Entry, now: number): boolean =>
+  error === 'not_stored'
+    ? now - (failedAt ?? now) > FAULT_PATIENCE_MS
+    : error !== null || notBefore > now;
 
 export interface Plan {
   /** Several changes for one batch, or one entry that has its own route. */
@@ -62,7 +71,7 @@ export function planRequest(
     } else {
       if (creates(entry)) absent.add(entry.id);
       if (entry.kind !== 'photo') stalledThreads.add(entry.thread);
-      if (orphaned || entry.error || entry.notBefore > now) stuckThreads.add(entry.thread);
+      if (orphaned || isStuck(entry, now)) stuckThreads.add(entry.thread);
       stepWaits ||= isAlarmStep(entry) && !stuckThreads.has(entry.thread);
     }
   }

@@ -4,7 +4,7 @@ import { refKey, refresh, type Refresh } from '../store/copies';
 import type { Tx } from '../store/database';
 import { dropEntries, REPLAY, unsentEntries, updateEntries, type Entry } from '../store/outbox';
 import { markPoints, type QueuedPoint } from '../store/points';
-import { retryDelayMs } from './backoff';
+import { retryDelayMs, URGENT_BACKOFF_MS } from './backoff';
 import { needsVersion } from './plan';
 
 const LONGEST_DEFERRAL_MS = 5 * MINUTE;
@@ -42,7 +42,9 @@ async function settleFailure(
   );
   if (!hopeless && (follows || mayYetSucceed(entry, result))) {
     deferred.push(entry);
-    const notBefore = now + retryDelayMs(tries, LONGEST_DEFERRAL_MS, random);
+    const pressing = entry.kind === 'alarm' && error === 'not_stored';
+    const notBefore =
+      now + retryDelayMs(tries, pressing ? URGENT_BACKOFF_MS : LONGEST_DEFERRAL_MS, random);
     return updateEntries(tx, [entry], { ...reason, notBefore });
   }
   await updateEntries(tx, [entry], {
@@ -68,7 +70,8 @@ const dropSupersededSaves = (tx: Tx, { id, seq }: Entry): Promise<void> =>
 /** An order that came after the alarm was cleared did nothing, and must do nothing after a restore. */
 const leftNoTrace = ({ op, changeId }: Entry, { record }: ChangeResult): boolean =>
   op.type === 'alarm' &&
-  (op.action.name === 'stand-down' || op.action.name === 'respond') &&
+  // A withdrawn dispatch travels inside its stand-down, and no other entry would bring it back.
+  ((op.action.name === 'stand-down' && !op.action.dispatch) || op.action.name === 'respond') &&
   !(record as Alarm).timeline.some(({ id }) => id === changeId);
 
 /** Takes the server's verdicts. An entry that the reply does not name stays unsent. */

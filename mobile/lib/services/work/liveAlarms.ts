@@ -27,6 +27,8 @@ export interface AlarmView {
   /** Null on an officer's phone, unless it is their own. */
   officer: User | null;
   unsent: UnsentOrder | null;
+  /** The server has answered, and has not taken one of this phone's entries on the alarm. */
+  heldUp: boolean;
 }
 
 export const placeOf = ({ property }: AlarmView): string => property?.name ?? 'Unknown property';
@@ -53,6 +55,7 @@ export async function viewAlarms(tx: Tx, alarms: Held<'alarm'>[]): Promise<Alarm
     property: properties[alarm.propertyId] ?? null,
     officer: users[alarm.assignedTo] ?? null,
     unsent: entries.flatMap((entry) => orderIn(entry, alarm))[0] ?? null,
+    heldUp: entries.some(({ id, error }) => id === alarm.id && error),
   }));
 }
 
