@@ -2,7 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { startTransition, useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui';
@@ -34,6 +34,9 @@ export function Tabs(): ReactElement {
   const openAlarms = useOpenAlarmCount();
   const styles = useStyles();
   const atDesk = useAtDesk();
+  // A supervisor's Map is the heaviest tab, so it is drawn ahead, giving way to any tap.
+  const [mapAhead, setMapAhead] = useState(false);
+  const drawMap = useCallback(() => startTransition(() => setMapAhead(true)), []);
   const layout: BottomTabNavigationOptions = atDesk
     ? {
         tabBarPosition: 'left',
@@ -76,10 +79,10 @@ export function Tabs(): ReactElement {
           }
         />
         <Tab.Screen name="Reports" component={ReportsScreen} />
-        <Tab.Screen name="Map" component={MapScreen} />
+        <Tab.Screen name="Map" component={MapScreen} options={{ lazy: !mapAhead }} />
         <Tab.Screen name="Profile" component={ProfileScreen} />
       </Tab.Navigator>
-      <ReadAhead />
+      <ReadAhead onRead={drawMap} />
     </>
   );
 }
