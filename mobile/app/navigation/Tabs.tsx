@@ -17,6 +17,7 @@ import { ProfileScreen } from '../profile/ProfileScreen';
 import { ReportsScreen } from '../reports/ReportsScreen';
 import { ReadAhead } from './ReadAhead';
 import type { TabRoutes } from './routes';
+import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -53,6 +54,7 @@ export function Tabs(): ReactElement {
   return (
     <>
       <Tab.Navigator
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         screenOptions={({ route }) => ({
           ...layout,
           headerShown: false,
