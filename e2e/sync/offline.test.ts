@@ -3,6 +3,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import type { Session } from '@/lib/services/phone';
 import { shiftPoints } from '@/lib/services/store/points';
 import { retrySetAside } from '@/lib/services/sync/setAside';
+import { readUnsentWork } from '@/lib/services/unsentWork';
 import { housekeeping } from '@/lib/services/watches/housekeeping';
 import { checkIn, finishPatrol } from '@/lib/services/work/patrols';
 import { readConflict, settleConflict } from '@/lib/services/work/reportConflicts';
@@ -265,4 +266,15 @@ test("a shared phone also drops an earlier user's uploaded track, and keeps thei
   }
   expect(await earlier.store.read((tx) => shiftPoints(tx, shift.id))).toHaveLength(1);
   expect(await pendingOn(earlier)).toMatchObject({ points: 1 });
+});
+
+test('a report that was saved again after a failed upload is listed once', async () => {
+  const { server, property, phone } = await startCompany();
+  const { session } = await phone();
+  const id = await reports.createReport(session, incident(property.id));
+  server.trouble = () => ({ cut: 'request' });
+  await session.sync.syncNow();
+  await reports.submitReport(session, id);
+  const { waiting } = await session.store.read((tx) => readUnsentWork(tx, session.clock.now()));
+  expect(waiting).toMatchObject([{ title: 'Report: Incident' }]);
 });

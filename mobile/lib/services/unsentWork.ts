@@ -86,6 +86,15 @@ async function placeOf(tx: Tx, { kind, id, op }: Entry): Promise<string | null> 
   return propertyId && ((await getRecord(tx, 'property', propertyId))?.name ?? null);
 }
 
+/** Several saves of one report would read as several reports. */
+function eachReportOnce(entries: Entry[]): Entry[] {
+  const listed = new Set<string>();
+  return entries.filter(
+    ({ kind, id, op }) =>
+      kind !== 'report' || op.type !== 'put' || (!listed.has(id) && listed.add(id)),
+  );
+}
+
 export async function readUnsentWork(tx: Tx, now: number): Promise<UnsentWork> {
   const describe = async (entries: Entry[]): Promise<UnsentItem[]> => {
     const items: UnsentItem[] = [];
@@ -103,7 +112,7 @@ export async function readUnsentWork(tx: Tx, now: number): Promise<UnsentWork> {
     return items;
   };
   const entries = await unsentWork(tx);
-  const waiting = entries.filter((entry) => !isSetAside(entry));
+  const waiting = eachReportOnce(entries.filter((entry) => !isSetAside(entry)));
   return {
     refused: await describe(entries.filter(isSetAside)),
     waiting: await describe(waiting.slice(0, WAITING_SHOWN)),
