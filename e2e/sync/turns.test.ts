@@ -5,8 +5,13 @@ import type { Session } from '@/lib/services/phone';
 import { unsentEntries } from '@/lib/services/store/outbox';
 import { countRecords } from '@/lib/services/store/records';
 import { applyPage, feedNote, finishPage } from '@/lib/services/sync/feed';
-import { createReport, editReport } from '@/lib/services/work/reports';
-import { heldOn, pendingOn, phoneOf, startCompany } from './rig';
+import {
+  addReportPhoto,
+  createReport,
+  deleteReport,
+  editReport,
+} from '@/lib/services/work/reports';
+import { heldOn, pendingOn, phoneOf, shot, startCompany } from './rig';
 
 const PAGE = 1500;
 
@@ -140,4 +145,16 @@ test("the location task's polls retry and listen with every timer stopped, as on
   await session.sync.poll();
   expect((await pendingOn(session)).total).toBe(0);
   expect(await heldOn(session, 'alarm')).toHaveLength(1);
+});
+
+test('a photo that came and went before the first sync does not stay on the phone', async () => {
+  const { api, property, phone } = await startCompany();
+  const session = await (await phone()).signIn(await api.addUser());
+  const id = await createReport(session, { type: 'incident', propertyId: property.id });
+  await addReportPhoto(session, id, await shot());
+  await session.sync.upload();
+  await deleteReport(session, id);
+  await session.sync.upload();
+  await session.sync.pull();
+  expect(await heldOn(session, 'photo')).toEqual([]);
 });

@@ -82,6 +82,8 @@ export async function applyPage(tx: Tx, account: Account, page: Page): Promise<P
     return null;
   }
   const unsent = await unsentEntries(tx);
+  // A first page names no removals, so whatever the phone holds stays only if the feed brings it.
+  if (!position) await tx.run('UPDATE records SET removed = 1 WHERE account = ?', tx.account);
 
   const changes = page.cursor === position?.cursor ? [] : page.changes.filter(isKnownKind);
   for (let from = 0; from < changes.length; from += RECORDS_AT_A_TIME) {
@@ -113,5 +115,5 @@ export async function finishPage(account: Account, left: Page | null): Promise<b
 /** Makes the next pull a first sync, after which anything that it did not bring is purged. */
 export async function pullAfresh(tx: Tx): Promise<void> {
   await feedNote.write(tx, null);
-  await tx.run(`UPDATE records SET removed = 1, updated_at = '' WHERE account = ?`, tx.account);
+  await tx.run(`UPDATE records SET updated_at = '' WHERE account = ?`, tx.account);
 }
