@@ -37,7 +37,11 @@ export const NOT_STORED = 'The server failed to store this. Try again.';
 /** A fault is put down to the work itself if the database still takes another write. */
 async function blame(db: Db, error: unknown): Promise<never> {
   if (error instanceof Refusal || isDiskFull(error)) throw error;
-  await db.transaction().execute((trx) => takeLock(trx));
+  await db.transaction().execute(async (trx) => {
+    const { stamp, report_number } = onlyRow(await takeLock(trx));
+    // There and back, since SQLite does not go to the disk for an update that changes nothing.
+    for (const value of [stamp + 1, stamp]) await saveCounters(trx, value, report_number);
+  });
   throw new Refusal('not_stored', NOT_STORED, { cause: error });
 }
 
