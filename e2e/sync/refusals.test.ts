@@ -3,7 +3,6 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { unsentEntries } from '@/lib/services/store/outbox';
 import { discardSetAside } from '@/lib/services/sync/setAside';
-import { actOnAlarm } from '@/lib/services/work/alarms';
 import { viewAlarms } from '@/lib/services/work/liveAlarms';
 import { keepAsPatrolNote } from '@/lib/services/work/lockedRemarks';
 import { addScanPhoto, checkIn, finishPatrol, setScanNote } from '@/lib/services/work/patrols';
@@ -11,7 +10,7 @@ import { addReportPhoto, createReport, submitReport } from '@/lib/services/work/
 import { endOwnShift, startShift } from '@/lib/services/work/shifts';
 import { recordFixes } from '@/lib/services/work/track';
 import type { StandIn } from '../support/standIn';
-import { fixAt, heldOn, pendingOn, shot, startCompany } from './rig';
+import { clearAlarm, fixAt, heldOn, pendingOn, shot, startCompany } from './rig';
 
 /** Plants a fault that any record holding the text draws. Gives the way to remove it. */
 async function failToStore({ deps: { db } }: StandIn, text: string) {
@@ -126,9 +125,7 @@ test('an alarm step that the server failed to store stays urgent, and ahead of t
   const { id } = await api.dispatchAlarm(property, officer);
   const { session } = await phone();
   await startShift(session);
-  for (const status of ['acknowledged', 'en_route', 'on_scene', 'cleared'] as const) {
-    await actOnAlarm(session, id, 'status', { status, outcome: 'secured', narrative: 'Locked.' });
-  }
+  await clearAlarm(session, id);
   await endOwnShift(session);
   const mend = await failToStore(server, 'en_route');
   for (let attempt = 0; attempt < 10; attempt++) {

@@ -1,7 +1,6 @@
 import { join } from 'node:path';
 import { HOUR, MINUTE, pullReply, type Shift } from '@patrol/core';
 import { expect, test } from 'vitest';
-import type { Session } from '@/lib/services/phone';
 import { applyPage } from '@/lib/services/sync/feed';
 import { systemClock } from '@/lib/services/systemClock';
 import { actOnAlarm, dispatchAlarm } from '@/lib/services/work/alarms';
@@ -13,15 +12,9 @@ import { recordFixes } from '@/lib/services/work/track';
 import { patrolCommand, scratchFolder } from '../command/patrol';
 import { Api } from '../support/api';
 import { restoreSnapshot, takeSnapshot } from '../support/snapshot';
-import { fixAt, heldOn, pendingOn, phoneOf, shot, startCompany } from './rig';
+import { clearAlarm, fixAt, heldOn, pendingOn, phoneOf, shot, startCompany } from './rig';
 
 const patrol = patrolCommand();
-
-async function clearAlarm(session: Session, id: string) {
-  for (const status of ['acknowledged', 'en_route', 'on_scene', 'cleared'] as const) {
-    await actOnAlarm(session, id, 'status', { status, outcome: 'secured', narrative: 'Locked.' });
-  }
-}
 
 test('after an older backup is restored, the phones bring back their later work', async () => {
   const { api, data, server } = await patrol.serveNew();

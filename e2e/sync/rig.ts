@@ -7,6 +7,7 @@ import type { Session } from '@/lib/services/phone';
 import { readPending } from '@/lib/services/store/pending';
 import { findRecords, type RecordFilter } from '@/lib/services/store/records';
 import { systemClock } from '@/lib/services/systemClock';
+import { actOnAlarm } from '@/lib/services/work/alarms';
 import { Api, SUPERVISOR, type Credentials } from '../support/api';
 import { noisyJpeg } from '../support/jpeg';
 import { openNodePhone } from '../support/nodePhone';
@@ -60,4 +61,10 @@ export async function shot() {
   const uri = join(await scratchDir(), 'shot.jpg');
   await writeFile(uri, await noisyJpeg());
   return { uri, fix: null };
+}
+
+export async function clearAlarm(session: Session, id: string) {
+  for (const status of ['acknowledged', 'en_route', 'on_scene', 'cleared'] as const) {
+    await actOnAlarm(session, id, 'status', { status, outcome: 'secured', narrative: 'Locked.' });
+  }
 }

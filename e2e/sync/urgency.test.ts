@@ -4,7 +4,7 @@ import { actOnAlarm, confirmDispatch, dispatchAlarm } from '@/lib/services/work/
 import { addReportPhoto, createReport, submitReport } from '@/lib/services/work/reports';
 import { endOwnShift, startShift } from '@/lib/services/work/shifts';
 import { recordFixes } from '@/lib/services/work/track';
-import { fixAt, heldOn, pendingOn, shot, startCompany } from './rig';
+import { clearAlarm, fixAt, heldOn, pendingOn, shot, startCompany } from './rig';
 
 const STEP = 'POST /alarms/:id/status';
 
@@ -23,13 +23,7 @@ async function officerWithPhotoReport() {
 
 test('on reconnect alarm steps go first, after their shift, and photos last', async () => {
   const { server, api, alarm, session } = await officerWithPhotoReport();
-  for (const status of ['acknowledged', 'en_route', 'on_scene', 'cleared'] as const) {
-    await actOnAlarm(session, alarm.id, 'status', {
-      status,
-      outcome: 'secured',
-      narrative: 'Locked.',
-    });
-  }
+  await clearAlarm(session, alarm.id);
   await endOwnShift(session);
 
   server.calls.length = 0;
