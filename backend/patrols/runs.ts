@@ -1,6 +1,6 @@
 import {
   joinFlags,
-  patrolStanding,
+  patrolState,
   tallyScans,
   unstartedRun,
   type Assignment,
@@ -57,7 +57,7 @@ export async function settled(ledger: Ledger, patrol: Assignment): Promise<Assig
     const walked = patrolOf(patrol, officerId);
     if (!walked) continue;
     const tally = tallyScans(walked, scans);
-    const { status } = patrolStanding(walked, tally, ledger.now);
+    const { status } = patrolState(walked, tally, ledger.now);
     next = withRun(next, { ...walked, tally, status });
   }
   return next;

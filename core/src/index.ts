@@ -9,7 +9,7 @@ export * from './parse';
 export * from './patrol/agenda';
 export * from './patrol/checkIn';
 export * from './patrol/run';
-export * from './patrol/standing';
+export * from './patrol/state';
 export * from './protocol';
 export * from './records/alarm';
 export * from './records/fields';

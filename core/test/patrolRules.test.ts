@@ -8,7 +8,7 @@ import {
   newAssignment,
   offsetM,
   openUntil,
-  patrolStanding,
+  patrolState,
   scanInput,
   skipInput,
   tallyScans,
@@ -48,10 +48,10 @@ const scan = (index: number, minutes: number, fields: Partial<Scan> = {}): Scan 
   ...fields,
 });
 
-const standing = (walked: Assignment, scans: Scan[], minutes: number) =>
-  patrolStanding(walked, tallyScans(walked, scans), FROM + minutes * MINUTE);
+const state = (walked: Assignment, scans: Scan[], minutes: number) =>
+  patrolState(walked, tallyScans(walked, scans), FROM + minutes * MINUTE);
 
-describe("a patrol's standing", () => {
+describe("a patrol's state", () => {
   const started = { startedAt: at(5) };
   const early = { ...started, completedAt: at(20) };
   test.each([
@@ -66,7 +66,7 @@ describe("a patrol's standing", () => {
     ['Completed', 'completed', started, [scan(0, 10), scan(1, 60)], 80],
     ['Finished late', 'missed', started, [scan(0, 10), scan(1, 61)], 80],
   ])('is "%s" with status %s', (label, status, fields, scans, minutes) => {
-    expect(standing(patrol(fields), scans, minutes)).toMatchObject({ label, status });
+    expect(state(patrol(fields), scans, minutes)).toMatchObject({ label, status });
   });
 
   test('is completed just when its own officer has a counted scan of each checkpoint in time', () => {
@@ -81,9 +81,9 @@ describe("a patrol's standing", () => {
           (s) => s.counted && s.userId === OFFICER && s.scannedAt <= at(60),
         );
         const proven = ROUTE.every((id) => proofs.some(({ checkpointId }) => checkpointId === id));
-        const result = standing(patrol(started), scans, now);
+        const result = state(patrol(started), scans, now);
         expect(result.status === 'completed').toBe(proven);
-        expect(standing(patrol(started), [...scans].reverse(), now)).toEqual(result);
+        expect(state(patrol(started), [...scans].reverse(), now)).toEqual(result);
       },
     );
     fc.assert(property, SEED);

@@ -15,7 +15,7 @@ import {
 } from '@patrol/core';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { systemClock } from '@/lib/services/systemClock';
-import { checkIn } from '@/lib/services/work/patrols';
+import { checkIn } from '@/lib/services/work/commands/patrols';
 import { Api, SUPERVISOR } from '../support/api';
 import { openNodePhone } from '../support/nodePhone';
 import { csvFiles, readCsv, readTrack, TEST_DATA } from '../support/recordedData';

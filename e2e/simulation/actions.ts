@@ -12,16 +12,16 @@ import {
   type LatLng,
 } from '@patrol/core';
 import type { Session } from '@/lib/services/phone';
-import { findRecords, type Held, type RecordFilter } from '@/lib/services/store/records';
+import { findRecords, type Local, type RecordFilter } from '@/lib/services/store/records';
 import { retrySetAside } from '@/lib/services/sync/setAside';
-import { actOnAlarm, confirmDispatch, dispatchAlarm } from '@/lib/services/work/alarms';
-import * as patrols from '@/lib/services/work/patrols';
-import { keepShot } from '@/lib/services/work/photos';
-import { settleConflict } from '@/lib/services/work/reportConflicts';
-import * as reports from '@/lib/services/work/reports';
-import { createSetup, editSetup } from '@/lib/services/work/setup';
-import { endOwnShift, endShift, startShift } from '@/lib/services/work/shifts';
-import { recordFixes } from '@/lib/services/work/track';
+import { actOnAlarm, confirmDispatch, dispatchAlarm } from '@/lib/services/work/commands/alarms';
+import * as patrols from '@/lib/services/work/commands/patrols';
+import { keepShot } from '@/lib/services/work/commands/photos';
+import { settleConflict } from '@/lib/services/work/commands/reportConflicts';
+import * as reports from '@/lib/services/work/commands/reports';
+import { createSetup, editSetup } from '@/lib/services/work/commands/setup';
+import { endOwnShift, endShift, startShift } from '@/lib/services/work/commands/shifts';
+import { recordFixes } from '@/lib/services/work/commands/track';
 import { ORIGIN } from '../support/api';
 import type { Dice } from '../support/dice';
 import { wordsIn, type Witness } from './witness';
@@ -45,8 +45,8 @@ export class User {
   async choose<K extends Kind>(
     kind: K,
     filter: RecordFilter = {},
-    test: (record: Held<K>) => unknown = () => true,
-  ): Promise<Held<K>> {
+    test: (record: Local<K>) => unknown = () => true,
+  ): Promise<Local<K>> {
     const records = await this.session.store.read((tx) => findRecords(tx, kind, filter));
     const chosen = this.dice.pick(records.filter(test));
     if (!chosen) throw new NothingToDo();
@@ -60,7 +60,7 @@ export class User {
 
   async nextCheckpoint() {
     const patrol = await this.choose('assignment', { ownerId: this.id }, (p) => !p.completedAt);
-    const onRoute = ({ id, active }: Held<'checkpoint'>) =>
+    const onRoute = ({ id, active }: Local<'checkpoint'>) =>
       patrol.checkpointIds?.includes(id) ?? active;
     const filter = { propertyId: patrol.propertyId };
     return { patrol, checkpoint: await this.choose('checkpoint', filter, onRoute) };

@@ -3,8 +3,8 @@ import { AxiosError } from 'axios';
 import Database from 'better-sqlite3';
 import type { Notice } from '@/lib/services/device/types';
 import { Phone, type PhonePorts, type Session } from '@/lib/services/phone';
-import { WATCHES } from '@/lib/services/watches';
-import { runWatches, type RunningWatches } from '@/lib/services/watches/watch';
+import { MONITORS } from '@/lib/services/monitors';
+import { runMonitors, type RunningMonitors } from '@/lib/services/monitors/monitor';
 import { memoryVault, sqliteConnection, uploadCall } from '../support/nodePhone';
 import type { Dice } from '../support/dice';
 import type { Network } from './network';
@@ -48,7 +48,7 @@ export class Device {
   /** Whoever can work on it now. */
   get session(): Session | null {
     const session = this.phone?.session;
-    return !this.busy && session?.standing === 'signedIn' ? session : null;
+    return !this.busy && session?.signInState === 'signedIn' ? session : null;
   }
 
   killAfter(awaits: number) {
@@ -68,13 +68,13 @@ export class Device {
     const show = async (notice: Notice) => {
       if (life.alive) this.notices.push({ ...notice, userId: phone.session?.user.id });
     };
-    let watches: RunningWatches | undefined;
+    let watches: RunningMonitors | undefined;
     const serve = ({ session }: { session: Session | null }) => {
       watches?.stop();
-      if (session?.standing !== 'signedIn') return;
+      if (session?.signInState !== 'signedIn') return;
       session.sync.start();
       const notifier = { show, schedule: async () => {}, cancel: async () => {} };
-      watches = runWatches(session, notifier, WATCHES);
+      watches = runMonitors(session, notifier, MONITORS);
     };
     phone.state.subscribe(serve);
     serve(phone.state.getState());

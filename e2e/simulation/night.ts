@@ -13,12 +13,12 @@ import {
 import { LinkFailure } from '@/lib/api/errors';
 import type { Session } from '@/lib/services/phone';
 import { isSetAside, needsConfirming, unsentEntries } from '@/lib/services/store/outbox';
-import { readPending } from '@/lib/services/store/pending';
+import { readPending } from '@/lib/services/work/queries/pending';
 import { canDiscard, discardSetAside } from '@/lib/services/sync/setAside';
-import { confirmDispatch } from '@/lib/services/work/alarms';
-import { isLockedRemark, keepAsPatrolNote } from '@/lib/services/work/lockedRemarks';
-import { settleConflict } from '@/lib/services/work/reportConflicts';
-import { startShift } from '@/lib/services/work/shifts';
+import { confirmDispatch } from '@/lib/services/work/commands/alarms';
+import { isLockedRemark, keepAsPatrolNote } from '@/lib/services/work/commands/lockedRemarks';
+import { settleConflict } from '@/lib/services/work/commands/reportConflicts';
+import { startShift } from '@/lib/services/work/commands/shifts';
 import { createUser } from '../../backend/accounts/users';
 import * as actions from './actions';
 import * as audit from './audit';

@@ -13,9 +13,9 @@ import {
 import type { Session } from '@/lib/services/phone';
 import { addPoints } from '@/lib/services/store/points';
 import { systemClock } from '@/lib/services/systemClock';
-import { checkIn } from '@/lib/services/work/patrols';
-import { createReport, submitReport } from '@/lib/services/work/reports';
-import { endOwnShift, startShift } from '@/lib/services/work/shifts';
+import { checkIn } from '@/lib/services/work/commands/patrols';
+import { createReport, submitReport } from '@/lib/services/work/commands/reports';
+import { endOwnShift, startShift } from '@/lib/services/work/commands/shifts';
 import { ORIGIN, type Account, type Api } from './api';
 import { Dice } from './dice';
 import { openNodePhone, type NodePhone } from './nodePhone';

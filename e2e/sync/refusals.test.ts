@@ -3,12 +3,17 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { unsentEntries } from '@/lib/services/store/outbox';
 import { discardSetAside } from '@/lib/services/sync/setAside';
-import { viewAlarms } from '@/lib/services/work/liveAlarms';
-import { keepAsPatrolNote } from '@/lib/services/work/lockedRemarks';
-import { addScanPhoto, checkIn, finishPatrol, setScanNote } from '@/lib/services/work/patrols';
-import { addReportPhoto, createReport, submitReport } from '@/lib/services/work/reports';
-import { endOwnShift, startShift } from '@/lib/services/work/shifts';
-import { recordFixes } from '@/lib/services/work/track';
+import { viewAlarms } from '@/lib/services/work/queries/alarms';
+import { keepAsPatrolNote } from '@/lib/services/work/commands/lockedRemarks';
+import {
+  addScanPhoto,
+  checkIn,
+  finishPatrol,
+  setScanNote,
+} from '@/lib/services/work/commands/patrols';
+import { addReportPhoto, createReport, submitReport } from '@/lib/services/work/commands/reports';
+import { endOwnShift, startShift } from '@/lib/services/work/commands/shifts';
+import { recordFixes } from '@/lib/services/work/commands/track';
 import type { StandIn } from '../support/standIn';
 import { clearAlarm, fixAt, heldOn, pendingOn, shot, startCompany } from './rig';
 

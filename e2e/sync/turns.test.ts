@@ -4,13 +4,13 @@ import { expect, test } from 'vitest';
 import type { Session } from '@/lib/services/phone';
 import { unsentEntries } from '@/lib/services/store/outbox';
 import { countRecords } from '@/lib/services/store/records';
-import { applyPage, feedNote, finishPage } from '@/lib/services/sync/feed';
+import { applyPage, savedFeedPosition, finishPage } from '@/lib/services/sync/feed';
 import {
   addReportPhoto,
   createReport,
   deleteReport,
   editReport,
-} from '@/lib/services/work/reports';
+} from '@/lib/services/work/commands/reports';
 import { heldOn, pendingOn, phoneOf, shot, startCompany } from './rig';
 
 const PAGE = 1500;
@@ -57,7 +57,7 @@ test('a write does not wait for the whole of a long page, which still arrives wh
 test('the rest of a page is given up if an older page came between, and is pulled again', async () => {
   const { api, session } = await longPageWaiting();
   const { store } = session;
-  const since = (await store.read(feedNote.read))!.cursor;
+  const since = (await store.read(savedFeedPosition.read))!.cursor;
   const page = {
     ...(await api.get<Parameters<typeof applyPage>[2]>(`/sync?since=${since}`)),
     since,

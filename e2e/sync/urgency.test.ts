@@ -1,9 +1,9 @@
 import { MINUTE } from '@patrol/core';
 import { expect, test } from 'vitest';
-import { actOnAlarm, confirmDispatch, dispatchAlarm } from '@/lib/services/work/alarms';
-import { addReportPhoto, createReport, submitReport } from '@/lib/services/work/reports';
-import { endOwnShift, startShift } from '@/lib/services/work/shifts';
-import { recordFixes } from '@/lib/services/work/track';
+import { actOnAlarm, confirmDispatch, dispatchAlarm } from '@/lib/services/work/commands/alarms';
+import { addReportPhoto, createReport, submitReport } from '@/lib/services/work/commands/reports';
+import { endOwnShift, startShift } from '@/lib/services/work/commands/shifts';
+import { recordFixes } from '@/lib/services/work/commands/track';
 import { clearAlarm, fixAt, heldOn, pendingOn, shot, startCompany } from './rig';
 
 const STEP = 'POST /alarms/:id/status';

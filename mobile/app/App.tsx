@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost, ErrorState, fontAssets, Screen, ToastHost } from '@/components/ui';
-import { RuntimeContext } from '@/lib/hooks/useRuntime';
+import { RuntimeContext } from '@/lib/hooks/data/useRuntime';
 import { openRuntime, type Runtime } from '@/lib/services/runtime';
 import { Shell } from './Shell';
 

@@ -2,10 +2,10 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useMapTiles } from '@/components/map';
-import { useQueryClientFor } from '@/lib/hooks/useQueryClientFor';
-import { useRuntime } from '@/lib/hooks/useRuntime';
-import { useServerConfig } from '@/lib/hooks/useServerConfig';
-import { SessionContext } from '@/lib/hooks/useSession';
+import { useQueryClientFor } from '@/lib/hooks/data/useQueryClientFor';
+import { useRuntime } from '@/lib/hooks/data/useRuntime';
+import { useServerConfig } from '@/lib/hooks/account/useServerConfig';
+import { SessionContext } from '@/lib/hooks/account/useSession';
 import { dismissDialogs } from '@/lib/stores/dialog';
 import { Navigator } from './navigation/Navigator';
 
@@ -20,7 +20,7 @@ function CompanyTiles({ server }: { server: string }): null {
 /** Gives the screens the signed-in user, and leaves the next user nothing of theirs. */
 export function Shell(): ReactElement {
   const session = useStore(useRuntime().phone.state, (state) =>
-    state.session?.standing === 'signedIn' ? state.session : null,
+    state.session?.signInState === 'signedIn' ? state.session : null,
   );
   useEffect(() => dismissDialogs, [session]);
   return (

@@ -1,6 +1,6 @@
 import type { Assignment } from '../records/patrol';
 import { describeSpan, HOUR, spanMs } from '../time';
-import { ABANDONED_AFTER_MS, openUntil } from './standing';
+import { ABANDONED_AFTER_MS, openUntil } from './state';
 
 /** A night shift crosses midnight, so "today" reaches at least this far ahead. */
 const LOOK_AHEAD_MS = 12 * HOUR;

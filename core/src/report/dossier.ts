@@ -1,4 +1,4 @@
-import { openUntil } from '../patrol/standing';
+import { openUntil } from '../patrol/state';
 import type { Alarm } from '../records/alarm';
 import type { Assignment, Scan } from '../records/patrol';
 import type { Photo, Report } from '../records/report';

@@ -1,6 +1,6 @@
 import { deviceFlags } from '../flags';
 import { countedScans, tallyScans } from '../patrol/run';
-import { patrolStanding } from '../patrol/standing';
+import { patrolState } from '../patrol/state';
 import type { Assignment, Scan, Skip } from '../records/patrol';
 import { inRouteOrder, type Checkpoint, type CheckpointListing } from '../records/site';
 import { describeSpan, spanMs, type Instant } from '../time';
@@ -140,7 +140,7 @@ export function patrolFacts(patrol: ReportedPatrol, formatTime: FormatTime, now:
   const { startedAt, completedAt, dueFrom, dueTo, checkpointIds } = assignment;
   const scans = ownScans(patrol);
   const tally = tallyScans(assignment, scans);
-  const standing = patrolStanding(assignment, tally, now);
+  const state = patrolState(assignment, tally, now);
   const counted = [...countedScans(assignment.officerId, scans).values()];
   const doubts = [
     ...flagLabels([
@@ -154,14 +154,14 @@ export function patrolFacts(patrol: ReportedPatrol, formatTime: FormatTime, now:
     ),
   ];
   return [
-    ...fact('Result', standing.label, { detail: assignment.finishReason, cautions: doubts }),
+    ...fact('Result', state.label, { detail: assignment.finishReason, cautions: doubts }),
     ...fact(
       'Checkpoints',
       checkpointIds && `${tally.scanned} of ${checkpointIds.length} checked in`,
     ),
     ...fact('Due', `${formatTime(dueFrom)} to ${formatTime(dueTo)}`),
     ...fact('Started', startedAt && formatTime(startedAt), {
-      cautions: cautionIf(standing.startedEarly, 'Started early'),
+      cautions: cautionIf(state.startedEarly, 'Started early'),
     }),
     ...fact('Finished', completedAt && formatTime(completedAt)),
     ...fact('Duration', startedAt && completedAt && describeSpan(spanMs(startedAt, completedAt))),

@@ -40,14 +40,14 @@ function count(reports: Counted[]): ServiceCounts {
 /** Counts and hours by kind, of the reports of one client and period. */
 export function serviceTotals(reports: Counted[]): ServiceTotals {
   const services = reports.filter(({ type }) => type === 'service');
-  const standing = services.filter(({ status }) => status === 'submitted' || status === 'approved');
+  const counted = services.filter(({ status }) => status === 'submitted' || status === 'approved');
   const kinds = [...SERVICE_KINDS, { key: null, label: 'Kind not given' }];
   return {
     byKind: kinds.flatMap(({ key, label }) => {
-      const ofKind = standing.filter(({ service }) => (service?.kind ?? null) === key);
+      const ofKind = counted.filter(({ service }) => (service?.kind ?? null) === key);
       return ofKind.length ? [{ kind: key, label, ...count(ofKind) }] : [];
     }),
-    all: count(standing),
-    leftOut: services.length - standing.length,
+    all: count(counted),
+    leftOut: services.length - counted.length,
   };
 }

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { FirstClient } from '@/components/admin/FirstClient';
 import { Button, Divider, ListRow, Screen, Section, Stack, type IconName } from '@/components/ui';
-import { useRecords } from '@/lib/hooks/useRecords';
+import { useRecords } from '@/lib/hooks/data/useRecords';
 import type { ScreenProps } from '../navigation/routes';
 
 const MENU = {

@@ -8,16 +8,16 @@ import { RepeatFields } from '@/components/admin/RepeatFields';
 import { SaveBar } from '@/components/admin/SaveBar';
 import { Bound, PickerField } from '@/components/forms';
 import { Button, EmptyState, Screen } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useEditorForm } from '@/lib/hooks/useEditorForm';
-import { usePropertyOptions } from '@/lib/hooks/usePropertyOptions';
-import { useRecord } from '@/lib/hooks/useRecords';
-import { useSession } from '@/lib/hooks/useSession';
-import { useCheckpointList } from '@/lib/hooks/useSetupLists';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
+import { usePropertyOptions } from '@/lib/hooks/admin/usePropertyOptions';
+import { useRecord } from '@/lib/hooks/data/useRecords';
+import { useSession } from '@/lib/hooks/account/useSession';
+import { useCheckpointList } from '@/lib/hooks/admin/useSetupLists';
 import { assignmentForm, NO_REPEAT, windowsOf } from '@/lib/schemas/setupForms';
-import type { Held } from '@/lib/services/store/records';
-import { assignPatrols, editSetup } from '@/lib/services/work/setup';
+import type { Local } from '@/lib/services/store/records';
+import { assignPatrols, editSetup } from '@/lib/services/work/commands/setup';
 import { confirm } from '@/lib/stores/dialog';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -81,7 +81,7 @@ function NewPatrols({ propertyId = '' }: { propertyId?: string }): ReactElement 
   );
 }
 
-function PatrolChange({ patrol }: { patrol: Held<'assignment'> }): ReactElement {
+function PatrolChange({ patrol }: { patrol: Local<'assignment'> }): ReactElement {
   const { id, propertyId, officerId, dueFrom, dueTo, withdrawn, startedAt } = patrol;
   const edit = useAction(editSetup<'assignment'>, 'Patrol changed');
   const editToWithdraw = useAction(editSetup<'assignment'>, 'Patrol withdrawn');

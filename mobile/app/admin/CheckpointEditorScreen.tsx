@@ -9,19 +9,19 @@ import { SaveBar } from '@/components/admin/SaveBar';
 import { sitePins } from '@/components/admin/sitePins';
 import { Bound, NumberField, TextField } from '@/components/forms';
 import { Screen } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useEditorForm } from '@/lib/hooks/useEditorForm';
-import { useCheckpointList } from '@/lib/hooks/useSetupLists';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
+import { useCheckpointList } from '@/lib/hooks/admin/useSetupLists';
 import { checkpointForm } from '@/lib/schemas/setupForms';
-import type { Held } from '@/lib/services/store/records';
-import { appendCheckpoint, editSetup } from '@/lib/services/work/setup';
+import type { Local } from '@/lib/services/store/records';
+import { appendCheckpoint, editSetup } from '@/lib/services/work/commands/setup';
 import type { ScreenProps } from '../navigation/routes';
 
 const USUAL_RADIUS_M = 30;
 
 interface CheckpointFormProps {
-  property: Held<'property'>;
-  checkpoint?: Held<'checkpoint'>;
+  property: Local<'property'>;
+  checkpoint?: Local<'checkpoint'>;
   initial: Partial<CheckpointInput>;
 }
 

@@ -7,13 +7,13 @@ import { sitePins } from '@/components/admin/sitePins';
 import { SiteMap } from '@/components/map';
 import { Button, List, Screen, Stack, Text } from '@/components/ui';
 import { size } from '@/constants/theme';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useLivePosition } from '@/lib/hooks/useLivePosition';
-import { useCheckpointList } from '@/lib/hooks/useSetupLists';
-import type { Held } from '@/lib/services/store/records';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useLivePosition } from '@/lib/hooks/tracking/useLivePosition';
+import { useCheckpointList } from '@/lib/hooks/admin/useSetupLists';
+import type { Local } from '@/lib/services/store/records';
 import type { ScreenProps } from '../navigation/routes';
 
-function RoutePlanner({ property }: { property: Held<'property'> }): ReactElement {
+function RoutePlanner({ property }: { property: Local<'property'> }): ReactElement {
   const navigation = useAppNavigation();
   const propertyId = property.id;
   const { data, error, refetch } = useCheckpointList(propertyId);

@@ -7,14 +7,14 @@ import { RetireButton } from '@/components/admin/RetireButton';
 import { SaveBar } from '@/components/admin/SaveBar';
 import { Bound, TextField } from '@/components/forms';
 import { Screen } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useEditorForm } from '@/lib/hooks/useEditorForm';
-import type { Held } from '@/lib/services/store/records';
-import { createSetup, editSetup } from '@/lib/services/work/setup';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
+import type { Local } from '@/lib/services/store/records';
+import { createSetup, editSetup } from '@/lib/services/work/commands/setup';
 import type { ScreenProps } from '../navigation/routes';
 
-function ClientForm({ client }: { client?: Held<'client'> }): ReactElement {
+function ClientForm({ client }: { client?: Local<'client'> }): ReactElement {
   const navigation = useAppNavigation();
   const create = useAction(createSetup<'client'>);
   const edit = useAction(editSetup<'client'>, 'Client saved');

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FirstClient } from '@/components/admin/FirstClient';
 import { RecordMarks } from '@/components/admin/RecordMarks';
 import { Button, List, ListRow, Notice, Screen } from '@/components/ui';
-import { useClientList } from '@/lib/hooks/useSetupLists';
+import { useClientList } from '@/lib/hooks/admin/useSetupLists';
 import type { ScreenProps } from '../navigation/routes';
 
 const describeCount = (count: number): string =>

@@ -6,10 +6,10 @@ import { SaveBar } from '@/components/admin/SaveBar';
 import { Bound, ChipsField, TextField } from '@/components/forms';
 import { Notice, Screen, Text } from '@/components/ui';
 import type { Credentials } from '@/lib/api/users';
-import { useAccountAttempts } from '@/lib/hooks/useAccountAttempts';
-import { useAction } from '@/lib/hooks/useAction';
-import { useEditorForm } from '@/lib/hooks/useEditorForm';
-import { inviteUser } from '@/lib/services/work/users';
+import { useAccountAttempts } from '@/lib/hooks/admin/useAccountAttempts';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
+import { inviteUser } from '@/lib/services/work/commands/users';
 
 const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
 

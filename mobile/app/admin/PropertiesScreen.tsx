@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { PropertyRow } from '@/components/admin/PropertyRow';
 import { Button, EmptyState, List, Screen } from '@/components/ui';
-import { usePropertyList } from '@/lib/hooks/useSetupLists';
+import { usePropertyList } from '@/lib/hooks/admin/useSetupLists';
 import type { ScreenProps } from '../navigation/routes';
 
 export function PropertiesScreen({ navigation, route }: ScreenProps<'Properties'>): ReactElement {

@@ -8,13 +8,13 @@ import { RetireButton } from '@/components/admin/RetireButton';
 import { SaveBar } from '@/components/admin/SaveBar';
 import { Bound, PickerField, TextField } from '@/components/forms';
 import { Card, ListRow, Screen } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useEditorForm } from '@/lib/hooks/useEditorForm';
-import { useCheckpointList, useClientList } from '@/lib/hooks/useSetupLists';
-import { useUserOptions } from '@/lib/hooks/useUserOptions';
-import type { Held } from '@/lib/services/store/records';
-import { createSetup, editSetup } from '@/lib/services/work/setup';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
+import { useCheckpointList, useClientList } from '@/lib/hooks/admin/useSetupLists';
+import { useUserOptions } from '@/lib/hooks/admin/useUserOptions';
+import type { Local } from '@/lib/services/store/records';
+import { createSetup, editSetup } from '@/lib/services/work/commands/setup';
 import type { ScreenProps } from '../navigation/routes';
 
 function CheckpointsLink({ id }: { id: string }): ReactElement {
@@ -33,7 +33,7 @@ function CheckpointsLink({ id }: { id: string }): ReactElement {
 }
 
 interface PropertyFormProps {
-  property?: Held<'property'>;
+  property?: Local<'property'>;
   clientId?: string;
 }
 

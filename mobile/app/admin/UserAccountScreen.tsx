@@ -5,10 +5,10 @@ import { RecordGate } from '@/components/admin/RecordGate';
 import { ROLE_LABELS } from '@/components/admin/roles';
 import { Button, Card, Detail, Notice, Screen, Text } from '@/components/ui';
 import type { Credentials } from '@/lib/api/users';
-import { useAccountAttempts } from '@/lib/hooks/useAccountAttempts';
-import { useAction } from '@/lib/hooks/useAction';
-import { useSession } from '@/lib/hooks/useSession';
-import { resetPassword, setUserActive } from '@/lib/services/work/users';
+import { useAccountAttempts } from '@/lib/hooks/admin/useAccountAttempts';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useSession } from '@/lib/hooks/account/useSession';
+import { resetPassword, setUserActive } from '@/lib/services/work/commands/users';
 import { confirm } from '@/lib/stores/dialog';
 import type { ScreenProps } from '../navigation/routes';
 

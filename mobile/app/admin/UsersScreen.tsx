@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ROLE_LABELS } from '@/components/admin/roles';
 import { Button, List, ListRow, Pill, Screen } from '@/components/ui';
-import { useUserList } from '@/lib/hooks/useSetupLists';
+import { useUserList } from '@/lib/hooks/admin/useSetupLists';
 import type { ScreenProps } from '../navigation/routes';
 
 export function UsersScreen({ navigation }: ScreenProps<'Users'>): ReactElement {

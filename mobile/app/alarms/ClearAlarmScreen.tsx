@@ -15,14 +15,18 @@ import { DOUBLE_TAP_MS, SteadyButton } from '@/components/alarms/SteadyButton';
 import { WithAlarm } from '@/components/alarms/WithAlarm';
 import { Bound, TextField } from '@/components/forms';
 import { EmptyState, Loading, Notice, Screen } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useActiveShift } from '@/lib/hooks/useActiveShift';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useClearingDraft } from '@/lib/hooks/useClearingDraft';
-import { useSession } from '@/lib/hooks/useSession';
-import { useStartShift } from '@/lib/hooks/useStartShift';
-import { actOnAlarm, keepClearingDraft, openAlarmReport } from '@/lib/services/work/alarms';
-import { placeOf, type AlarmView } from '@/lib/services/work/liveAlarms';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useActiveShift } from '@/lib/hooks/shift/useActiveShift';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useClearingDraft } from '@/lib/hooks/alarms/useClearingDraft';
+import { useSession } from '@/lib/hooks/account/useSession';
+import { useStartShift } from '@/lib/hooks/shift/useStartShift';
+import {
+  actOnAlarm,
+  keepClearingDraft,
+  openAlarmReport,
+} from '@/lib/services/work/commands/alarms';
+import { placeOf, type AlarmView } from '@/lib/services/work/queries/alarms';
 import { errorMessage } from '@/lib/utils/errorMessage';
 import type { ScreenProps } from '../navigation/routes';
 

@@ -6,14 +6,14 @@ import { TYPE_ICONS } from '@/components/alarms/stages';
 import { Warnings } from '@/components/alarms/Warnings';
 import { Bound, ChipsField, PickerField, TextField } from '@/components/forms';
 import { Button, Screen } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useAlarmNews } from '@/lib/hooks/useAlarmNews';
-import { useEditorForm } from '@/lib/hooks/useEditorForm';
-import { usePropertyOptions } from '@/lib/hooks/usePropertyOptions';
-import { useDirectory } from '@/lib/hooks/useRecords';
-import { useResponders } from '@/lib/hooks/useResponders';
-import { dispatchAlarm } from '@/lib/services/work/alarms';
-import { officerOf } from '@/lib/services/work/liveAlarms';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAlarmNews } from '@/lib/hooks/alarms/useAlarmNews';
+import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
+import { usePropertyOptions } from '@/lib/hooks/admin/usePropertyOptions';
+import { useDirectory } from '@/lib/hooks/data/useRecords';
+import { useResponders } from '@/lib/hooks/alarms/useResponders';
+import { dispatchAlarm } from '@/lib/services/work/commands/alarms';
+import { officerOf } from '@/lib/services/work/queries/alarms';
 import type { ScreenProps } from '../navigation/routes';
 
 const TYPES = ALARM_TYPES.map((value) => ({

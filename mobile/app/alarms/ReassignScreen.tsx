@@ -6,12 +6,12 @@ import { Warnings } from '@/components/alarms/Warnings';
 import { WithAlarm } from '@/components/alarms/WithAlarm';
 import { Bound, ReasonField } from '@/components/forms';
 import { Button, Screen, Text } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useEditorForm } from '@/lib/hooks/useEditorForm';
-import { useResponders } from '@/lib/hooks/useResponders';
-import { useSession } from '@/lib/hooks/useSession';
-import { actOnAlarm } from '@/lib/services/work/alarms';
-import { officerOf, placeOf, type AlarmView } from '@/lib/services/work/liveAlarms';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
+import { useResponders } from '@/lib/hooks/alarms/useResponders';
+import { useSession } from '@/lib/hooks/account/useSession';
+import { actOnAlarm } from '@/lib/services/work/commands/alarms';
+import { officerOf, placeOf, type AlarmView } from '@/lib/services/work/queries/alarms';
 import type { ScreenProps } from '../navigation/routes';
 
 const SCHEMA = ALARM_ACTION_INPUTS.reassign.pick({ assignedTo: true, reason: true });

@@ -4,10 +4,10 @@ import { OutcomeField } from '@/components/alarms/OutcomeField';
 import { WithAlarm } from '@/components/alarms/WithAlarm';
 import { Bound, ReasonField } from '@/components/forms';
 import { Button, Screen, Text } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useEditorForm } from '@/lib/hooks/useEditorForm';
-import { actOnAlarm } from '@/lib/services/work/alarms';
-import { officerOf, placeOf } from '@/lib/services/work/liveAlarms';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
+import { actOnAlarm } from '@/lib/services/work/commands/alarms';
+import { officerOf, placeOf } from '@/lib/services/work/queries/alarms';
 import type { ScreenProps } from '../navigation/routes';
 
 const SCHEMA = ALARM_ACTION_INPUTS['stand-down'].pick({ outcome: true, reason: true });

@@ -10,14 +10,14 @@ import { OffShift } from '@/components/shift/OffShift';
 import { RunningShift } from '@/components/shift/RunningShift';
 import { PendingRow } from '@/components/sync/PendingRow';
 import { Button, ErrorState, Notice, Row, Screen, Stack } from '@/components/ui';
-import { useActiveShift } from '@/lib/hooks/useActiveShift';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useAtDesk } from '@/lib/hooks/useAtDesk';
-import { useHomeState } from '@/lib/hooks/useHomeState';
-import { useOpenAlarmCount } from '@/lib/hooks/useOpenAlarmCount';
-import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
-import { useStartShift } from '@/lib/hooks/useStartShift';
-import { useUnfinishedReports } from '@/lib/hooks/useUnfinishedReports';
+import { useActiveShift } from '@/lib/hooks/shift/useActiveShift';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useAtDesk } from '@/lib/hooks/ui/useAtDesk';
+import { useHomeState } from '@/lib/hooks/home/useHomeState';
+import { useOpenAlarmCount } from '@/lib/hooks/alarms/useOpenAlarmCount';
+import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
+import { useStartShift } from '@/lib/hooks/shift/useStartShift';
+import { useUnfinishedReports } from '@/lib/hooks/reports/useUnfinishedReports';
 
 export function HomeScreen(): ReactElement {
   const { user } = useSession();

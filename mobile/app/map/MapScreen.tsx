@@ -15,12 +15,12 @@ import {
   Section,
 } from '@/components/ui';
 import { size } from '@/constants/theme';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useAtDesk } from '@/lib/hooks/useAtDesk';
-import { useHomeState } from '@/lib/hooks/useHomeState';
-import { useOfficersOnDuty, type OfficerOnDuty } from '@/lib/hooks/useOfficersOnDuty';
-import { useDirectory, useDirectoryQuery } from '@/lib/hooks/useRecords';
-import { useIsSupervisor } from '@/lib/hooks/useSession';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useAtDesk } from '@/lib/hooks/ui/useAtDesk';
+import { useHomeState } from '@/lib/hooks/home/useHomeState';
+import { useOfficersOnDuty, type OfficerOnDuty } from '@/lib/hooks/tracking/useOfficersOnDuty';
+import { useDirectory, useDirectoryQuery } from '@/lib/hooks/data/useRecords';
+import { useIsSupervisor } from '@/lib/hooks/account/useSession';
 import { compareNames } from '@/lib/utils/compareNames';
 
 interface Heading {

@@ -17,9 +17,9 @@ import {
   Section,
   Text,
 } from '@/components/ui';
-import { useLivePosition } from '@/lib/hooks/useLivePosition';
-import { useRecord, useRecords } from '@/lib/hooks/useRecords';
-import { useIsSupervisor } from '@/lib/hooks/useSession';
+import { useLivePosition } from '@/lib/hooks/tracking/useLivePosition';
+import { useRecord, useRecords } from '@/lib/hooks/data/useRecords';
+import { useIsSupervisor } from '@/lib/hooks/account/useSession';
 import type { ScreenProps } from '../navigation/routes';
 
 export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): ReactElement {

@@ -30,12 +30,12 @@ import {
   Section,
   Text,
 } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useNow } from '@/lib/hooks/useNow';
-import { useRecord } from '@/lib/hooks/useRecords';
-import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
-import { useTrail, type ShiftTrail } from '@/lib/hooks/useTrail';
-import { endShift } from '@/lib/services/work/shifts';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useNow } from '@/lib/hooks/ui/useNow';
+import { useRecord } from '@/lib/hooks/data/useRecords';
+import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
+import { useTrail, type ShiftTrail } from '@/lib/hooks/tracking/useTrail';
+import { endShift } from '@/lib/services/work/commands/shifts';
 import { confirm } from '@/lib/stores/dialog';
 import { ageOf, dayAndTime, timeOfDay } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';

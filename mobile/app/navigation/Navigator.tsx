@@ -9,7 +9,7 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { AlarmBanner } from '@/components/alarms/AlarmBanner';
 import { DemoPosition } from '@/components/patrol/DemoPosition';
 import { ScreenBannerContext } from '@/components/ui';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/ui/useTheme';
 import type { Session } from '@/lib/services/phone';
 import { adminScreens } from '../admin/routes';
 import { alarmScreens } from '../alarms/routes';

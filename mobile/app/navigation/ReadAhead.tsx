@@ -1,8 +1,8 @@
 import { MINUTE } from '@patrol/core';
 import { useEffect, type ReactElement } from 'react';
-import { useHomeState } from '@/lib/hooks/useHomeState';
-import { usePositions } from '@/lib/hooks/usePositions';
-import { useDirectoryQuery, useRecords } from '@/lib/hooks/useRecords';
+import { useHomeState } from '@/lib/hooks/home/useHomeState';
+import { usePositions } from '@/lib/hooks/tracking/usePositions';
+import { useDirectoryQuery, useRecords } from '@/lib/hooks/data/useRecords';
 
 interface ReadAheadProps {
   /** Everything has been read. Only a supervisor is given positions, so an officer never gets there. */

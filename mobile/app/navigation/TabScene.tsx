@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOnScreen } from '@/lib/hooks/useOnScreen';
+import { useOnScreen } from '@/lib/hooks/ui/useOnScreen';
 
 /** In a browser the other tabs lie beneath the open one, where the Tab key would still reach them. */
 export function TabScene({ children }: { children: ReactNode }): ReactElement {

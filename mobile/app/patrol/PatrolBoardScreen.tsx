@@ -1,12 +1,12 @@
 import type { PatrolPhase } from '@patrol/core';
 import { addDays } from 'date-fns';
 import { useState, type ReactElement } from 'react';
-import { PHASE_LOOKS } from '@/components/patrol/looks';
+import { PHASE_PILLS } from '@/components/patrol/icons';
 import { PatrolCard } from '@/components/patrol/PatrolCard';
 import { Button, Chips, EmptyState, IconButton, List, Row, Screen, Text } from '@/components/ui';
-import { usePatrolsOfDay, type StandingPatrol } from '@/lib/hooks/usePatrolsOfDay';
-import { useDirectory } from '@/lib/hooks/useRecords';
-import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
+import { usePatrolsOfDay, type PatrolWithState } from '@/lib/hooks/patrol/usePatrolsOfDay';
+import { useDirectory } from '@/lib/hooks/data/useRecords';
+import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { dayOf } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -21,8 +21,8 @@ const ORDER: PatrolPhase[] = [
   'withdrawn',
 ];
 
-const inBoardOrder = (a: StandingPatrol, b: StandingPatrol): number =>
-  ORDER.indexOf(a.standing.phase) - ORDER.indexOf(b.standing.phase) ||
+const inBoardOrder = (a: PatrolWithState, b: PatrolWithState): number =>
+  ORDER.indexOf(a.state.phase) - ORDER.indexOf(b.state.phase) ||
   Date.parse(a.patrol.dueFrom) - Date.parse(b.patrol.dueFrom);
 
 export function PatrolBoardScreen({ navigation, route }: ScreenProps<'PatrolBoard'>): ReactElement {
@@ -33,17 +33,17 @@ export function PatrolBoardScreen({ navigation, route }: ScreenProps<'PatrolBoar
   const { patrols, now, error, refetch } = usePatrolsOfDay({ day });
   const users = useDirectory('user');
 
-  const inPhase = (wanted: typeof phase): StandingPatrol[] | undefined =>
-    patrols?.filter(({ standing }) => wanted === 'all' || standing.phase === wanted);
+  const inPhase = (wanted: typeof phase): PatrolWithState[] | undefined =>
+    patrols?.filter(({ state }) => wanted === 'all' || state.phase === wanted);
   const options = (['all', ...ORDER] as const)
     .filter((value) => value === 'all' || value === phase || inPhase(value)?.length)
     .map((value) => ({
       value,
-      label: [value === 'all' ? 'All' : PHASE_LOOKS[value].name, inPhase(value)?.length]
+      label: [value === 'all' ? 'All' : PHASE_PILLS[value].name, inPhase(value)?.length]
         .join(' ')
         .trim(),
     }));
-  const officerOf = ({ patrol }: StandingPatrol): string =>
+  const officerOf = ({ patrol }: PatrolWithState): string =>
     users[patrol.officerId]?.displayName ?? '';
   const assign = (): void => navigation.navigate('AssignmentEditor', {});
 

@@ -12,13 +12,13 @@ import { PatrolRecord } from '@/components/patrol/PatrolRecord';
 import { PatrolSummary } from '@/components/patrol/PatrolSummary';
 import { WalkMap } from '@/components/patrol/WalkMap';
 import { Button, Divider, Notice, Screen, Section, type Action } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useOpenPatrol } from '@/lib/hooks/useOpenPatrol';
-import { usePatrol, type PatrolData } from '@/lib/hooks/usePatrol';
-import { useRecord } from '@/lib/hooks/useRecords';
-import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
-import { finishPatrol } from '@/lib/services/work/patrols';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useOpenPatrol } from '@/lib/hooks/patrol/useOpenPatrol';
+import { usePatrol, type PatrolData } from '@/lib/hooks/patrol/usePatrol';
+import { useRecord } from '@/lib/hooks/data/useRecords';
+import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
+import { finishPatrol } from '@/lib/services/work/commands/patrols';
 import type { ScreenProps } from '../navigation/routes';
 
 /** One officer's walk: its result, where they went, and each checkpoint. */

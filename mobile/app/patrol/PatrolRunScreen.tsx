@@ -11,10 +11,10 @@ import { GpsRow, UploadRow } from '@/components/patrol/RunStatus';
 import { StopRow, stopSummary } from '@/components/patrol/StopRow';
 import { TargetCard } from '@/components/patrol/TargetCard';
 import { Card, EmptyState, List, ListRow, Notice, Screen, Section, Stack } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { GuidanceContext, useLiveGuidance } from '@/lib/hooks/useGuidance';
-import { usePatrol, type PatrolData } from '@/lib/hooks/usePatrol';
-import { useSession } from '@/lib/hooks/useSession';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { GuidanceContext, useLiveGuidance } from '@/lib/hooks/patrol/useGuidance';
+import { usePatrol, type PatrolData } from '@/lib/hooks/patrol/usePatrol';
+import { useSession } from '@/lib/hooks/account/useSession';
 import { routeStops, stopName, type Stop } from '@/lib/utils/patrolStops';
 import type { ScreenProps } from '../navigation/routes';
 

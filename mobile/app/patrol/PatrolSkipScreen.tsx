@@ -4,22 +4,22 @@ import { Field, ReasonField } from '@/components/forms';
 import { PatrolAbsent } from '@/components/patrol/PatrolAbsent';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Button, Screen, Text } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useMayStart } from '@/lib/hooks/usePatrolActions';
-import { useRecord } from '@/lib/hooks/useRecords';
-import { useSavedAsTyped } from '@/lib/hooks/useSavedAsTyped';
-import { useSession } from '@/lib/hooks/useSession';
-import { useSkipDraft } from '@/lib/hooks/useSkipDraft';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useMayStart } from '@/lib/hooks/patrol/usePatrolActions';
+import { useRecord } from '@/lib/hooks/data/useRecords';
+import { useSavedAsTyped } from '@/lib/hooks/ui/useSavedAsTyped';
+import { useSession } from '@/lib/hooks/account/useSession';
+import { useSkipDraft } from '@/lib/hooks/patrol/useSkipDraft';
 import { positionNow } from '@/lib/services/positionNow';
-import { skipCheckpoint } from '@/lib/services/work/patrols';
+import { skipCheckpoint } from '@/lib/services/work/commands/patrols';
 import {
   addSkipPhoto,
   removeSkipPhoto,
   setSkipReason,
   type SkipDraft,
   type SkipPlace,
-} from '@/lib/services/work/skipDrafts';
+} from '@/lib/services/work/commands/skipDrafts';
 import type { ScreenProps } from '../navigation/routes';
 
 const REASONS = ['Gate or door locked', 'No GPS signal', 'Way blocked', 'Unsafe to enter'];

@@ -1,7 +1,7 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 import type { Session } from '@/lib/services/phone';
-import { patrolToResume } from '@/lib/services/work/patrolAgenda';
+import { patrolToResume } from '@/lib/services/work/queries/patrols';
 import type { Routes } from '../navigation/routes';
 
 /** Once at start-up, goes from Home back to the patrol that was being walked. */

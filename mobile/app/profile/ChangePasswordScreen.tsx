@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Bound, TextField } from '@/components/forms';
 import { Button, Screen, Text } from '@/components/ui';
-import { useChangePassword } from '@/lib/hooks/useChangePassword';
+import { useChangePassword } from '@/lib/hooks/account/useChangePassword';
 import type { ScreenProps } from '../navigation/routes';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>): ReactElement {

@@ -13,12 +13,12 @@ import {
   Section,
   Text,
 } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { usePending } from '@/lib/hooks/usePending';
-import { useSession } from '@/lib/hooks/useSession';
-import { useSyncNow } from '@/lib/hooks/useSyncNow';
-import { useRetryRefused, useUnsentWork } from '@/lib/hooks/useUnsentWork';
-import type { UnsentItem } from '@/lib/services/unsentWork';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { usePending } from '@/lib/hooks/sync/usePending';
+import { useSession } from '@/lib/hooks/account/useSession';
+import { useSyncNow } from '@/lib/hooks/sync/useSyncNow';
+import { useRetryRefused, useUnsentWork } from '@/lib/hooks/sync/useUnsentWork';
+import type { UnsentItem } from '@/lib/services/work/queries/unsentWork';
 
 function WaitingRow({ item }: { item: UnsentItem }): ReactElement {
   const { clock } = useSession();

@@ -2,13 +2,13 @@ import { toInstant, type Instant } from '@patrol/core';
 import { endOfDay, endOfMonth, startOfDay, startOfMonth, subDays, subMonths } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { DateTimeField, PickerField } from '@/components/forms';
-import { optionsOf } from '@/components/reports/looks';
+import { optionsOf } from '@/components/reports/icons';
 import { ReportCard } from '@/components/reports/ReportCard';
 import { ServiceTotalsCard } from '@/components/services/ServiceTotalsCard';
 import { Chips, EmptyState, List, Screen } from '@/components/ui';
-import { useClientServices, type Period } from '@/lib/hooks/useClientServices';
-import { useDirectory } from '@/lib/hooks/useRecords';
-import { useSession } from '@/lib/hooks/useSession';
+import { useClientServices, type Period } from '@/lib/hooks/reports/useClientServices';
+import { useDirectory } from '@/lib/hooks/data/useRecords';
+import { useSession } from '@/lib/hooks/account/useSession';
 import { fullDateTime } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';
 

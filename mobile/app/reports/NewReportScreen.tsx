@@ -1,6 +1,6 @@
 import { newService, reportTitle, SERVICE_KINDS, type ReportInput } from '@patrol/core';
 import { useRef, useState, type ReactElement } from 'react';
-import { TYPE_ICONS } from '@/components/reports/looks';
+import { TYPE_ICONS } from '@/components/reports/icons';
 import {
   Card,
   Divider,
@@ -15,9 +15,9 @@ import {
   Text,
   type IconName,
 } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useNearestProperties } from '@/lib/hooks/useNearestProperties';
-import { createReport } from '@/lib/services/work/reports';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useNearestProperties } from '@/lib/hooks/reports/useNearestProperties';
+import { createReport } from '@/lib/services/work/commands/reports';
 import type { ScreenProps } from '../navigation/routes';
 
 type Subject = Pick<ReportInput, 'type' | 'service'>;

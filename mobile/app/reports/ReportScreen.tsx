@@ -4,13 +4,13 @@ import { ConflictView } from '@/components/reports/ConflictView';
 import { ReportEditor } from '@/components/reports/ReportEditor';
 import { ReportView } from '@/components/reports/ReportView';
 import { ErrorState, Loading, Screen } from '@/components/ui';
-import { useDossier } from '@/lib/hooks/useDossier';
-import { useReportConflict } from '@/lib/hooks/useReportConflict';
-import { useSession } from '@/lib/hooks/useSession';
-import type { HeldDossier } from '@/lib/services/work/reportDossier';
+import { useDossier } from '@/lib/hooks/reports/useDossier';
+import { useReportConflict } from '@/lib/hooks/reports/useReportConflict';
+import { useSession } from '@/lib/hooks/account/useSession';
+import type { LocalDossier } from '@/lib/services/work/queries/dossier';
 import type { ScreenProps } from '../navigation/routes';
 
-function InConflict({ dossier }: { dossier: HeldDossier }): ReactElement {
+function InConflict({ dossier }: { dossier: LocalDossier }): ReactElement {
   const conflict = useReportConflict(dossier.report.id).data;
   // A deletion or a decision can conflict too, and has no text to compare.
   return conflict ? (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ReportList } from '@/components/reports/ReportList';
 import { Button, Divider, EmptyState, ListRow, Screen, Stack, Text } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useAwaitingReview } from '@/lib/hooks/useAwaitingReview';
-import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useAwaitingReview } from '@/lib/hooks/reports/useAwaitingReview';
+import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 
 function SupervisorLinks(): ReactElement {
   const navigation = useAppNavigation();

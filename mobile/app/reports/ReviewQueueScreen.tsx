@@ -1,11 +1,11 @@
 import { REPORT_STATUS_LABELS, type ReportStatus, type ReportType } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { PickerField } from '@/components/forms';
-import { optionsOf } from '@/components/reports/looks';
+import { optionsOf } from '@/components/reports/icons';
 import { ReportList } from '@/components/reports/ReportList';
 import { Chips, EmptyState, Screen, Stack } from '@/components/ui';
-import { useAwaitingReview } from '@/lib/hooks/useAwaitingReview';
-import { usePropertyOptions } from '@/lib/hooks/usePropertyOptions';
+import { useAwaitingReview } from '@/lib/hooks/reports/useAwaitingReview';
+import { usePropertyOptions } from '@/lib/hooks/admin/usePropertyOptions';
 
 const STATUSES = optionsOf<ReportStatus | ''>({ '': 'Any status', ...REPORT_STATUS_LABELS });
 const TYPES = optionsOf<ReportType | ''>({

@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Bound, TextField } from '@/components/forms';
 import { Button, Card, Logo, Notice, Screen, Stack, Text } from '@/components/ui';
-import { useServerAddress } from '@/lib/hooks/useServerAddress';
-import { useServerConfig } from '@/lib/hooks/useServerConfig';
-import { useSignIn } from '@/lib/hooks/useSignIn';
+import { useServerAddress } from '@/lib/hooks/account/useServerAddress';
+import { useServerConfig } from '@/lib/hooks/account/useServerConfig';
+import { useSignIn } from '@/lib/hooks/account/useSignIn';
 import { ServerDialog } from './ServerDialog';
 
 export function SignInScreen(): ReactElement {

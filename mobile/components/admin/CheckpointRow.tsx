@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Badge, IconButton, ListRow } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import type { Held } from '@/lib/services/store/records';
-import { moveCheckpoint } from '@/lib/services/work/setup';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import type { Local } from '@/lib/services/store/records';
+import { moveCheckpoint } from '@/lib/services/work/commands/setup';
 import { RecordMarks } from './RecordMarks';
 
 interface CheckpointRowProps {
-  checkpoint: Held<'checkpoint'>;
+  checkpoint: Local<'checkpoint'>;
   /** From 1. */
   place: number;
   routeLength: number;

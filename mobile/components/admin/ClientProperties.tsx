@@ -1,8 +1,8 @@
 import type { Client } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Button, EmptyState, Section } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { usePropertyList } from '@/lib/hooks/useSetupLists';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { usePropertyList } from '@/lib/hooks/admin/useSetupLists';
 import { PropertyRow } from './PropertyRow';
 
 const SHOWN = 5;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { EmptyState, Loading } from '@/components/ui';
-import { useHomeState } from '@/lib/hooks/useHomeState';
+import { useHomeState } from '@/lib/hooks/home/useHomeState';
 
 /** In place of an empty list of clients, which on a new device may only be on its way. */
 export function FirstClient(): ReactElement {

@@ -4,7 +4,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { Field, TextField } from '@/components/forms';
 import { SiteMap, type MapPin } from '@/components/map';
 import { Button, Row, Stack } from '@/components/ui';
-import { useLivePosition } from '@/lib/hooks/useLivePosition';
+import { useLivePosition } from '@/lib/hooks/tracking/useLivePosition';
 import { pinHere } from '@/lib/services/pinHere';
 
 type Axis = keyof LatLng;

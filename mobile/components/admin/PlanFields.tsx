@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Bound, DateTimeField, PickerField } from '@/components/forms';
 import { Notice } from '@/components/ui';
-import { useSession } from '@/lib/hooks/useSession';
-import { useUserOptions } from '@/lib/hooks/useUserOptions';
+import { useSession } from '@/lib/hooks/account/useSession';
+import { useUserOptions } from '@/lib/hooks/admin/useUserOptions';
 import type { AssignmentForm } from '@/lib/schemas/setupForms';
 
 const USUAL_WINDOW_MS = 2 * HOUR;

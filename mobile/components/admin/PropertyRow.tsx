@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ListRow } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import type { Held } from '@/lib/services/store/records';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import type { Local } from '@/lib/services/store/records';
 import { RecordMarks } from './RecordMarks';
 
 interface PropertyRowProps {
-  property: Held<'property'>;
+  property: Local<'property'>;
   detail: string;
 }
 

@@ -1,14 +1,14 @@
 import type { Kind } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { EmptyState, ErrorState, Loading, Screen } from '@/components/ui';
-import { useRecord } from '@/lib/hooks/useRecords';
-import type { Held } from '@/lib/services/store/records';
+import { useRecord } from '@/lib/hooks/data/useRecords';
+import type { Local } from '@/lib/services/store/records';
 
 interface RecordGateProps<K extends Kind> {
   kind: K;
   id: string;
   title: string;
-  children: (record: Held<K>) => ReactElement;
+  children: (record: Local<K>) => ReactElement;
 }
 
 /** Holds a screen back until its record is read, so that no form opens on a cached older copy. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { UploadPill } from '@/components/sync/UploadPill';
 import { Notice, Pill, Row } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import type { SyncState } from '@/lib/services/store/records';
 
 interface MarksProps {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Bound, ChipsField } from '@/components/forms';
 import { Notice } from '@/components/ui';
-import { useSession } from '@/lib/hooks/useSession';
+import { useSession } from '@/lib/hooks/account/useSession';
 import { WEEK_COUNTS, type AssignmentForm } from '@/lib/schemas/setupForms';
 import { describeWindow } from '@/lib/utils/dates';
 

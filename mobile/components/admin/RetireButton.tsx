@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { editSetup } from '@/lib/services/work/setup';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { editSetup } from '@/lib/services/work/commands/setup';
 import { confirm } from '@/lib/stores/dialog';
 
 const EFFECTS = {

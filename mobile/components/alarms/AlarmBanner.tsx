@@ -4,15 +4,15 @@ import { useContext, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, Stack, Text } from '@/components/ui';
 import { size, space } from '@/constants/theme';
-import { useAlarmNews } from '@/lib/hooks/useAlarmNews';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useNow } from '@/lib/hooks/useNow';
-import { useOnScreen } from '@/lib/hooks/useOnScreen';
-import { useSession } from '@/lib/hooks/useSession';
-import { makeStyles } from '@/lib/hooks/useTheme';
+import { useAlarmNews } from '@/lib/hooks/alarms/useAlarmNews';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useNow } from '@/lib/hooks/ui/useNow';
+import { useOnScreen } from '@/lib/hooks/ui/useOnScreen';
+import { useSession } from '@/lib/hooks/account/useSession';
+import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import type { AlarmPush } from '@/lib/services/push/gateway';
 import { alarmTitle, pushesFor, type AlarmNews } from '@/lib/services/push/pushes';
-import { placeOf } from '@/lib/services/work/liveAlarms';
+import { placeOf } from '@/lib/services/work/queries/alarms';
 import { stageOf } from './stages';
 
 const PROMPTS: Partial<Record<AlarmPush['reason'], string>> = {

@@ -2,10 +2,10 @@ import { ALARM_OUTCOME_LABELS, alarmStage, describeSpan, spanMs } from '@patrol/
 import type { ReactElement } from 'react';
 import { UploadPill } from '@/components/sync/UploadPill';
 import { Card, Elapsed, Icon, Pill, Row, Text } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { alarmTitle } from '@/lib/services/push/pushes';
-import { officerOf, placeOf, type AlarmView } from '@/lib/services/work/liveAlarms';
+import { officerOf, placeOf, type AlarmView } from '@/lib/services/work/queries/alarms';
 import { dayAndTime } from '@/lib/utils/dates';
 import { concernPills, stageOf, TYPE_ICONS } from './stages';
 

@@ -8,12 +8,12 @@ import {
 } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui';
-import { useActiveShift } from '@/lib/hooks/useActiveShift';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
-import { useSyncStatus } from '@/lib/hooks/useSyncStatus';
+import { useActiveShift } from '@/lib/hooks/shift/useActiveShift';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
+import { useSyncStatus } from '@/lib/hooks/sync/useSyncStatus';
 import { UNSENT_ADVICE } from '@/lib/services/push/pushes';
-import { ORDER_LABELS, orderState, type AlarmView } from '@/lib/services/work/liveAlarms';
+import { ORDER_LABELS, orderState, type AlarmView } from '@/lib/services/work/queries/alarms';
 import { ageOf, dayAndTime } from '@/lib/utils/dates';
 
 export function OffShiftNotice(): ReactElement | null {

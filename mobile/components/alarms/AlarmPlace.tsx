@@ -2,11 +2,11 @@ import { describeDistance, distanceM, type Property } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { SiteMap, type MapPin } from '@/components/map';
 import { Card, Detail, StatusRow, Text } from '@/components/ui';
-import { useLivePosition } from '@/lib/hooks/useLivePosition';
-import { useActiveShift } from '@/lib/hooks/useActiveShift';
-import { useResponders } from '@/lib/hooks/useResponders';
-import { useSession } from '@/lib/hooks/useSession';
-import { officerOf, placeOf, type AlarmView } from '@/lib/services/work/liveAlarms';
+import { useLivePosition } from '@/lib/hooks/tracking/useLivePosition';
+import { useActiveShift } from '@/lib/hooks/shift/useActiveShift';
+import { useResponders } from '@/lib/hooks/alarms/useResponders';
+import { useSession } from '@/lib/hooks/account/useSession';
+import { officerOf, placeOf, type AlarmView } from '@/lib/services/work/queries/alarms';
 import { ageOf } from '@/lib/utils/dates';
 import { describeContact, describeWhereabouts } from './ResponderList';
 

@@ -1,11 +1,11 @@
 import { SECOND } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Button, EmptyState, ErrorState, Section } from '@/components/ui';
-import { useAlarmNews } from '@/lib/hooks/useAlarmNews';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useNow } from '@/lib/hooks/useNow';
-import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
-import type { AlarmView } from '@/lib/services/work/liveAlarms';
+import { useAlarmNews } from '@/lib/hooks/alarms/useAlarmNews';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useNow } from '@/lib/hooks/ui/useNow';
+import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
+import type { AlarmView } from '@/lib/services/work/queries/alarms';
 import { AlarmCard } from './AlarmCard';
 
 function LiveCards({ live }: { live: AlarmView[] }): ReactElement[] {

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Field } from '@/components/forms';
 import { Button, ListRow, Loading, Text } from '@/components/ui';
-import { useDirectory } from '@/lib/hooks/useRecords';
-import type { Responders } from '@/lib/hooks/useResponders';
-import { useSession } from '@/lib/hooks/useSession';
+import { useDirectory } from '@/lib/hooks/data/useRecords';
+import type { Responders } from '@/lib/hooks/alarms/useResponders';
+import { useSession } from '@/lib/hooks/account/useSession';
 import { ageOf } from '@/lib/utils/dates';
 
 const SHOWN_AT_FIRST = 5;

@@ -1,11 +1,11 @@
 import { unansweredConcerns, type Alarm } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Button, Row } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useOrderActions } from '@/lib/hooks/useOrderActions';
-import { actOnAlarm } from '@/lib/services/work/alarms';
-import { orderState, type UnsentOrder } from '@/lib/services/work/liveAlarms';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useOrderActions } from '@/lib/hooks/alarms/useOrderActions';
+import { actOnAlarm } from '@/lib/services/work/commands/alarms';
+import { orderState, type UnsentOrder } from '@/lib/services/work/queries/alarms';
 
 export function SupervisorActions({ alarm, now }: { alarm: Alarm; now: number }): ReactElement {
   const navigation = useAppNavigation();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { EmptyState, ErrorState, Loading, Screen } from '@/components/ui';
-import { useAlarm } from '@/lib/hooks/useAlarm';
-import type { AlarmView } from '@/lib/services/work/liveAlarms';
+import { useAlarm } from '@/lib/hooks/alarms/useAlarm';
+import type { AlarmView } from '@/lib/services/work/queries/alarms';
 
 interface WithAlarmProps {
   id: string;

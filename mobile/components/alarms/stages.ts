@@ -7,7 +7,7 @@ import {
   type AlarmType,
 } from '@patrol/core';
 import type { IconName, PillProps } from '@/components/ui';
-import { ORDER_LABELS, type AlarmView } from '@/lib/services/work/liveAlarms';
+import { ORDER_LABELS, type AlarmView } from '@/lib/services/work/queries/alarms';
 
 export const TYPE_ICONS: Record<AlarmType, IconName> = {
   intrusion: 'door-front',

@@ -3,7 +3,7 @@ import { format, set, startOfMinute } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Dialog } from '@/components/ui/Dialog';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/ui/useTheme';
 import type { DateTimeFieldProps } from './DateTimeField';
 import { Opener } from './Opener';
 

@@ -1,7 +1,7 @@
 import { format, isValid } from 'date-fns';
 import type { CSSProperties, ReactElement } from 'react';
 import { fonts, radius, size, space } from '@/constants/theme';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/ui/useTheme';
 import type { DateTimeFieldProps } from './DateTimeField';
 
 export function DateTimeInput({

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { radius, size, space } from '@/constants/theme';
-import { makeStyles } from '@/lib/hooks/useTheme';
+import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { FieldError, type FieldProps } from './Field';
 
 interface SwitchFieldProps extends FieldProps {

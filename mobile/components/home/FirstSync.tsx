@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ErrorState, Loading } from '@/components/ui';
-import { useSession } from '@/lib/hooks/useSession';
-import { useSyncStatus } from '@/lib/hooks/useSyncStatus';
+import { useSession } from '@/lib/hooks/account/useSession';
+import { useSyncStatus } from '@/lib/hooks/sync/useSyncStatus';
 
 export function FirstSync(): ReactElement {
   const { sync } = useSession();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui';
-import { useAccessRequests, useDeviceAccess } from '@/lib/hooks/useDeviceAccess';
-import { useIsSupervisor } from '@/lib/hooks/useSession';
+import { useAccessRequests, useDeviceAccess } from '@/lib/hooks/shift/useDeviceAccess';
+import { useIsSupervisor } from '@/lib/hooks/account/useSession';
 import { promptForSettings } from '@/lib/services/settingsPrompt';
 
 export function NotificationWarning({ onShift }: { onShift: boolean }): ReactElement | null {

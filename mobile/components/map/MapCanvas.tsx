@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { useSeen } from '@/lib/hooks/useOnScreen';
+import { useSeen } from '@/lib/hooks/ui/useOnScreen';
 import { PlatformMap } from './PlatformMap';
 import { SitePlan } from './SitePlan';
 import type { CanvasProps } from './types';

@@ -11,7 +11,7 @@ import {
 } from 'react';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { makeStyles, useTheme } from '@/lib/hooks/useTheme';
+import { makeStyles, useTheme } from '@/lib/hooks/ui/useTheme';
 import { tidyPoint } from './geometry';
 import { createPinLayer, toLeaflet } from './leafletPins';
 import { FIT_MARGIN, MapControls } from './MapControls';

@@ -5,7 +5,7 @@ import { Circle, Path, Polyline } from 'react-native-svg';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radius, size } from '@/constants/theme';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/ui/useTheme';
 import { pinLook, pinName, POSITION_NAME } from './pins';
 import { project, scaleBar, type PlanView } from './planView';
 import type { MapPin, MapPosition } from './types';

@@ -2,7 +2,7 @@ import type { LatLng } from '@patrol/core';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, Polyline, type Region } from 'react-native-maps';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/ui/useTheme';
 import { tidyPoint } from './geometry';
 import { MapControls } from './MapControls';
 import { pinLook, pinName, POSITION_NAME } from './pins';

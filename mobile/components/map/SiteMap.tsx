@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius } from '@/constants/theme';
-import { useSeen } from '@/lib/hooks/useOnScreen';
-import { makeStyles } from '@/lib/hooks/useTheme';
+import { useSeen } from '@/lib/hooks/ui/useOnScreen';
+import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { frameAround, isOnEarth } from './geometry';
 import { MapCanvas } from './MapCanvas';
 import type { SiteMapProps } from './types';

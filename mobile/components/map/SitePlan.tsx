@@ -1,7 +1,7 @@
 import { useLayoutEffect, useMemo, useState, type ReactElement } from 'react';
 import { Animated, PanResponder, Pressable, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import { CROWD_ZOOM_STEPS, gatherProperties, isCrowd } from './crowds';
+import { CLUSTER_ZOOM_STEPS, clusterProperties, isCluster } from './clusters';
 import { MapControls } from './MapControls';
 import { PlanGrid, PlanLegend, PlanPin, PlanPosition, PlanRing, PlanTrail } from './PlanLayers';
 import { fitted, panned, project, unproject, zoomed, type PlanView, type Size } from './planView';
@@ -29,10 +29,10 @@ export function SitePlan({
     () => (moved?.frame === frame ? { ...moved.view, ...size } : fitted(frame, size)),
     [moved, frame, size],
   );
-  const pins = gatherProperties(allPins, { ...size, project: (pin) => project(view, pin) });
+  const pins = clusterProperties(allPins, { ...size, project: (pin) => project(view, pin) });
   const pressPin = useLatest((id: string): void => {
-    const center = isCrowd(id) && pins.find((pin) => pin.id === id);
-    if (center) setMoved({ frame, view: zoomed({ ...view, center }, CROWD_ZOOM_STEPS) });
+    const center = isCluster(id) && pins.find((pin) => pin.id === id);
+    if (center) setMoved({ frame, view: zoomed({ ...view, center }, CLUSTER_ZOOM_STEPS) });
     else onPressPin?.(id);
   });
 

@@ -1,7 +1,7 @@
 import type { LatLng } from '@patrol/core';
 import L from 'leaflet';
 import { size, type Palette } from '@/constants/theme';
-import { CROWD_ZOOM_STEPS, gatherProperties, isCrowd } from './crowds';
+import { CLUSTER_ZOOM_STEPS, clusterProperties, isCluster } from './clusters';
 import { lngNear } from './geometry';
 import { pinLook, pinName, pinSignature } from './pins';
 import type { MapPin } from './types';
@@ -52,7 +52,7 @@ function drawPin(map: L.Map, pin: MapPin, { colors, anchorLng, onPress }: PinCon
     zIndexOffset: look.layer * 1000,
   }).addTo(map);
   const press = (): unknown =>
-    isCrowd(pin.id) ? map.setView(at, map.getZoom() + CROWD_ZOOM_STEPS) : onPress?.(pin.id);
+    isCluster(pin.id) ? map.setView(at, map.getZoom() + CLUSTER_ZOOM_STEPS) : onPress?.(pin.id);
   marker.on('click', press);
   marker.on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && press());
   const element = marker.getElement();
@@ -79,7 +79,7 @@ export function createPinLayer(map: L.Map, context: PinContext): PinLayer {
     const { x: width, y: height } = map.getSize();
     const project = (pin: MapPin): L.Point =>
       map.latLngToContainerPoint(toLeaflet(pin, context.anchorLng));
-    const pins = gatherProperties(all, { width, height, project });
+    const pins = clusterProperties(all, { width, height, project });
     const wanted = new Map(pins.map((pin) => [pin.id, pinSignature(pin)]));
     for (const [id, { signature, marker, ring }] of drawn) {
       if (wanted.get(id) === signature) continue;

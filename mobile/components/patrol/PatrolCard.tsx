@@ -2,11 +2,11 @@ import { isUnderWay, timeLeft } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { UploadPill } from '@/components/sync/UploadPill';
 import { Card, Icon, Pill, ProgressBar, Row, Stack, Text } from '@/components/ui';
-import type { StandingPatrol } from '@/lib/hooks/usePatrolsOfDay';
+import type { PatrolWithState } from '@/lib/hooks/patrol/usePatrolsOfDay';
 import { describeWindow } from '@/lib/utils/dates';
-import { PHASE_LOOKS } from './looks';
+import { PHASE_PILLS } from './icons';
 
-interface PatrolCardProps extends StandingPatrol {
+interface PatrolCardProps extends PatrolWithState {
   now: number;
   /** Who walks it, on a supervisor's list. */
   officerName?: string;
@@ -14,10 +14,10 @@ interface PatrolCardProps extends StandingPatrol {
 }
 
 export function PatrolCard(props: PatrolCardProps): ReactElement {
-  const { patrol, propertyName, tally, standing, interrupted, now, officerName, onPress } = props;
-  const { icon, tone } = PHASE_LOOKS[standing.phase];
+  const { patrol, propertyName, tally, state, interrupted, now, officerName, onPress } = props;
+  const { icon, tone } = PHASE_PILLS[state.phase];
   const underWay = isUnderWay(patrol, now);
-  const pressing = standing.phase === 'due' || (underWay && !tally.allScannedAt);
+  const pressing = state.phase === 'due' || (underWay && !tally.allScannedAt);
   return (
     <Card stripe onPress={onPress}>
       <Row>
@@ -43,10 +43,10 @@ export function PatrolCard(props: PatrolCardProps): ReactElement {
         </Row>
       )}
       <Row wrap>
-        <Pill label={standing.label} icon={icon} tone={tone} />
+        <Pill label={state.label} icon={icon} tone={tone} />
         {underWay && tally.allScannedAt ? <Pill label="Not finished yet" icon="flag" /> : null}
         {interrupted && <Pill label="Interrupted by an alarm" icon="notifications-active" />}
-        {standing.startedEarly && <Pill label="Started early" icon="fast-forward" tone="muted" />}
+        {state.startedEarly && <Pill label="Started early" icon="fast-forward" tone="muted" />}
         {patrol.flags.length > 0 && <Pill label="Flagged" icon="warning-amber" />}
         {patrol.syncState !== 'synced' && <UploadPill state={patrol.syncState} />}
         {pressing && (

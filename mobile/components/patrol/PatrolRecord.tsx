@@ -10,7 +10,7 @@ import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Badge, Button, Chips, Divider, Icon, IconButton, Row, Stack, Text } from '@/components/ui';
 import { fullDateTime } from '@/lib/utils/dates';
 import { Cautions } from './Cautions';
-import { STATE_ICONS } from './looks';
+import { STATE_ICONS } from './icons';
 
 interface PatrolRecordProps {
   dossier: Pick<ReportDossier, 'assignment' | 'checkpoints' | 'scans'> & {

@@ -3,11 +3,11 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Button, Icon, Row, Text } from '@/components/ui';
 import { radius, size } from '@/constants/theme';
-import { useActiveShift } from '@/lib/hooks/useActiveShift';
-import { useGuidance, type Guidance } from '@/lib/hooks/useGuidance';
-import { useFinishPatrol, useScanStop } from '@/lib/hooks/usePatrolActions';
-import { useStartShift } from '@/lib/hooks/useStartShift';
-import { makeStyles } from '@/lib/hooks/useTheme';
+import { useActiveShift } from '@/lib/hooks/shift/useActiveShift';
+import { useGuidance, type Guidance } from '@/lib/hooks/patrol/useGuidance';
+import { useFinishPatrol, useScanStop } from '@/lib/hooks/patrol/usePatrolActions';
+import { useStartShift } from '@/lib/hooks/shift/useStartShift';
+import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { stopName, type Stop } from '@/lib/utils/patrolStops';
 import { DemoWalk } from './DemoWalk';
 

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SiteMap } from '@/components/map';
-import { useGuidance } from '@/lib/hooks/useGuidance';
+import { useGuidance } from '@/lib/hooks/patrol/useGuidance';
 import type { Stop } from '@/lib/utils/patrolStops';
 import { stopPins } from './stopPins';
 

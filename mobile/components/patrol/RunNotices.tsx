@@ -1,7 +1,7 @@
 import { FLAG_LABELS } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui';
-import type { PatrolData } from '@/lib/hooks/usePatrol';
+import type { PatrolData } from '@/lib/hooks/patrol/usePatrol';
 
 /** What changed at the office while the officer was walking. */
 export function RunNotices({ assignment, checkpoints }: PatrolData): ReactElement | null {

@@ -1,9 +1,9 @@
 import { SECOND, timeLeft, type Assignment } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Button, ProgressBar, Row, Stack, Text } from '@/components/ui';
-import { useNow } from '@/lib/hooks/useNow';
-import { useFinishPatrol, useStartPatrol } from '@/lib/hooks/usePatrolActions';
-import { useSession } from '@/lib/hooks/useSession';
+import { useNow } from '@/lib/hooks/ui/useNow';
+import { useFinishPatrol, useStartPatrol } from '@/lib/hooks/patrol/usePatrolActions';
+import { useSession } from '@/lib/hooks/account/useSession';
 import type { Stop } from '@/lib/utils/patrolStops';
 
 interface RunProgressProps {

@@ -1,9 +1,9 @@
 import { describeDistance, knownAccuracy, plural } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { StatusRow } from '@/components/ui';
-import { useGuidance } from '@/lib/hooks/useGuidance';
-import { usePending } from '@/lib/hooks/usePending';
-import { useSyncStatus } from '@/lib/hooks/useSyncStatus';
+import { useGuidance } from '@/lib/hooks/patrol/useGuidance';
+import { usePending } from '@/lib/hooks/sync/usePending';
+import { useSyncStatus } from '@/lib/hooks/sync/useSyncStatus';
 import { canOpenSettings, openAppSettings } from '@/lib/services/device/settings';
 
 export function GpsRow(): ReactElement {

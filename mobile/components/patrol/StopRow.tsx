@@ -2,7 +2,7 @@ import { plural } from '@patrol/core';
 import { memo, type ReactElement } from 'react';
 import { Badge, Icon, ListRow } from '@/components/ui';
 import type { Stop } from '@/lib/utils/patrolStops';
-import { STATE_ICONS } from './looks';
+import { STATE_ICONS } from './icons';
 
 /** What has happened at a checkpoint, or else what is asked there. */
 export function stopSummary({ visits: [visit], instruction }: Stop): string | undefined {

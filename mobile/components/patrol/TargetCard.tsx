@@ -1,9 +1,9 @@
 import { approach, compassPoint, describeDistance, type Assignment } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Button, Card, Icon, Notice, Row, Stack, Text } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useGuidance } from '@/lib/hooks/useGuidance';
-import { useReportIncident } from '@/lib/hooks/usePatrolActions';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useGuidance } from '@/lib/hooks/patrol/useGuidance';
+import { useReportIncident } from '@/lib/hooks/patrol/usePatrolActions';
 import type { Stop } from '@/lib/utils/patrolStops';
 
 function Direction({ target }: { target: Stop }): ReactElement | null {

@@ -1,9 +1,9 @@
 import { isUnderWay } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { Button, EmptyState, ErrorState, Section } from '@/components/ui';
-import { useOpenPatrol } from '@/lib/hooks/useOpenPatrol';
-import { usePatrolsOfDay, type StandingPatrol } from '@/lib/hooks/usePatrolsOfDay';
-import { useIsSupervisor, useSession } from '@/lib/hooks/useSession';
+import { useOpenPatrol } from '@/lib/hooks/patrol/useOpenPatrol';
+import { usePatrolsOfDay, type PatrolWithState } from '@/lib/hooks/patrol/usePatrolsOfDay';
+import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { PatrolCard } from './PatrolCard';
 
 /** A mobile patrol has dozens of calls a night, and Home has other things to show. */
@@ -14,10 +14,10 @@ export function TodaysPatrols(): ReactElement {
   const open = useOpenPatrol();
   const [showAll, setShowAll] = useState(false);
 
-  const urgency = ({ patrol, standing }: StandingPatrol): number =>
-    isUnderWay(patrol, now) ? 0 : standing.phase === 'due' ? 1 : 2;
+  const urgency = ({ patrol, state }: PatrolWithState): number =>
+    isUnderWay(patrol, now) ? 0 : state.phase === 'due' ? 1 : 2;
   const listed = (patrols ?? [])
-    .filter(({ standing }) => standing.phase !== 'withdrawn')
+    .filter(({ state }) => state.phase !== 'withdrawn')
     .sort((a, b) => urgency(a) - urgency(b) || a.patrol.dueFrom.localeCompare(b.patrol.dueFrom));
   const shown = showAll ? listed : listed.slice(0, SHOWN_AT_FIRST);
 

@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CameraSheet } from '@/components/camera/CameraSheet';
 import { AddPhotoTile, Notice, Row, Stack, Text } from '@/components/ui';
-import { useCameraAccess } from '@/lib/hooks/useCameraAccess';
-import { useRecords } from '@/lib/hooks/useRecords';
+import { useCameraAccess } from '@/lib/hooks/photos/useCameraAccess';
+import { useRecords } from '@/lib/hooks/data/useRecords';
 import { canOpenSettings, openAppSettings } from '@/lib/services/device/settings';
 import { positionNow } from '@/lib/services/positionNow';
-import type { Shot } from '@/lib/services/work/photos';
+import type { Shot } from '@/lib/services/work/commands/photos';
 import { confirm } from '@/lib/stores/dialog';
 import { RecordPhoto } from './RecordPhoto';
 

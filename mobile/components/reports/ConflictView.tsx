@@ -10,10 +10,11 @@ import {
 import type { ReactElement } from 'react';
 import { UploadPill } from '@/components/sync/UploadPill';
 import { Button, Card, Notice, Screen, Section, Text } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useSession } from '@/lib/hooks/useSession';
-import { settleConflict, type ReportConflict } from '@/lib/services/work/reportConflicts';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useSession } from '@/lib/hooks/account/useSession';
+import { settleConflict } from '@/lib/services/work/commands/reportConflicts';
+import type { ReportConflict } from '@/lib/services/work/queries/reports';
 import { confirm } from '@/lib/stores/dialog';
 import { fullDateTime } from '@/lib/utils/dates';
 import { sameData } from '@/lib/utils/sameData';

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { Bound, DateTimeField, Field, PickerField, TextField } from '@/components/forms';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
-import { useAction } from '@/lib/hooks/useAction';
-import { useNearestProperties } from '@/lib/hooks/useNearestProperties';
-import { useSession } from '@/lib/hooks/useSession';
-import { addReportPhoto, removeReportPhoto, type ReportContent } from '@/lib/services/work/reports';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useNearestProperties } from '@/lib/hooks/reports/useNearestProperties';
+import { useSession } from '@/lib/hooks/account/useSession';
+import { addReportPhoto, removeReportPhoto } from '@/lib/services/work/commands/reports';
+import type { ReportContent } from '@/lib/services/work/queries/reports';
 import { FieldAt } from './FieldAt';
 
 interface EditorFieldProps {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Cautions } from '@/components/patrol/Cautions';
 import { Detail, Row, Stack, Text } from '@/components/ui';
-import { useAtDesk } from '@/lib/hooks/useAtDesk';
+import { useAtDesk } from '@/lib/hooks/ui/useAtDesk';
 
 export function FactRow({ fact }: { fact: Fact }): ReactElement {
   const remarks = (

@@ -2,8 +2,8 @@ import { plural } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { RunningService } from '@/components/services/RunningService';
 import { ListRow, Section } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useUnfinishedReports } from '@/lib/hooks/useUnfinishedReports';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useUnfinishedReports } from '@/lib/hooks/reports/useUnfinishedReports';
 
 /** For Home: running services, and the reports that still wait for their author. */
 export function OpenReports(): ReactElement | null {

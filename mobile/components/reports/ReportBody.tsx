@@ -1,7 +1,7 @@
 import { presentReport, type ReportDossier } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Card } from '@/components/ui';
-import { useSession } from '@/lib/hooks/useSession';
+import { useSession } from '@/lib/hooks/account/useSession';
 import { fullDateTime } from '@/lib/utils/dates';
 import { FactRows } from './FactRows';
 import { ReportSections } from './ReportSections';

@@ -9,11 +9,11 @@ import {
 } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Card, Icon, Row, Stack, Text } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useDirectory } from '@/lib/hooks/useRecords';
-import { useSession } from '@/lib/hooks/useSession';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useDirectory } from '@/lib/hooks/data/useRecords';
+import { useSession } from '@/lib/hooks/account/useSession';
 import { dayAndTime } from '@/lib/utils/dates';
-import { reportIcon } from './looks';
+import { reportIcon } from './icons';
 import { ReportPills, type ListedReport } from './ReportPills';
 
 const dotted = (...parts: (string | false | null | undefined)[]): string =>

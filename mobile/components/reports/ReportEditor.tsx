@@ -14,13 +14,13 @@ import { ServiceContacts } from '@/components/services/ServiceOutcome';
 import { ServiceTimes } from '@/components/services/ServiceTimes';
 import { Button, Card, IconButton, Notice, Screen } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useAction } from '@/lib/hooks/useAction';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useReportForm } from '@/lib/hooks/useReportForm';
-import { useSession } from '@/lib/hooks/useSession';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useReportForm } from '@/lib/hooks/reports/useReportForm';
+import { useSession } from '@/lib/hooks/account/useSession';
 import { signal } from '@/lib/services/device/signals';
-import type { HeldDossier } from '@/lib/services/work/reportDossier';
-import { deleteReport, submitReport } from '@/lib/services/work/reports';
+import type { LocalDossier } from '@/lib/services/work/queries/dossier';
+import { deleteReport, submitReport } from '@/lib/services/work/commands/reports';
 import { confirm } from '@/lib/stores/dialog';
 import { fullDateTime } from '@/lib/utils/dates';
 import { NarrativeField, PhotosField, PropertyField, TimeField } from './EditorFields';
@@ -45,7 +45,7 @@ const DELETE_QUESTION = {
 };
 
 /** The author's Draft or Returned report. */
-export function ReportEditor({ dossier }: { dossier: HeldDossier }): ReactElement {
+export function ReportEditor({ dossier }: { dossier: LocalDossier }): ReactElement {
   const { clock } = useSession();
   const navigation = useAppNavigation();
   const { form, save, saving, saveError, checkForSubmission } = useReportForm(dossier.report);

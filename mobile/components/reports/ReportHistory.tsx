@@ -1,9 +1,9 @@
 import { REPORT_STATUS_LABELS, type ReportDossier, type ReportHistoryEntry } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { Button, ErrorState, ListRow, Loading, Section, Sheet, Text } from '@/components/ui';
-import { useReportHistory } from '@/lib/hooks/useReportHistory';
+import { useReportHistory } from '@/lib/hooks/reports/useReportHistory';
 import { fullDateTime } from '@/lib/utils/dates';
-import { statusPill } from './looks';
+import { statusPill } from './icons';
 import { ReportBody } from './ReportBody';
 
 const headline = ({ report }: ReportHistoryEntry): string =>

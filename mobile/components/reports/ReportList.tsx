@@ -2,7 +2,7 @@ import { DAY, RETENTION_MS, type ReportStatus } from '@patrol/core';
 import type { ReactElement, ReactNode } from 'react';
 import { FieldError } from '@/components/forms';
 import { Button, List, Text } from '@/components/ui';
-import { useReportList, type ReportListFilter } from '@/lib/hooks/useReportList';
+import { useReportList, type ReportListFilter } from '@/lib/hooks/reports/useReportList';
 import { ReportCard } from './ReportCard';
 
 interface ReportListProps {

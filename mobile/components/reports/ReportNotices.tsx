@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui';
-import { useReportTrouble } from '@/lib/hooks/useReportTrouble';
-import type { HeldDossier } from '@/lib/services/work/reportDossier';
+import { useReportTrouble } from '@/lib/hooks/reports/useReportTrouble';
+import type { LocalDossier } from '@/lib/services/work/queries/dossier';
 
 /** What the server refused, what the reviewer asked for, and what this phone cannot show. */
-export function ReportNotices({ dossier }: { dossier: HeldDossier }): ReactElement {
+export function ReportNotices({ dossier }: { dossier: LocalDossier }): ReactElement {
   const { id, status, reviewComment, reviewedByName } = dossier.report;
   const troubles = useReportTrouble(id);
   return (

@@ -2,10 +2,10 @@ import type { Report } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { UploadPill } from '@/components/sync/UploadPill';
 import { Pill, Row } from '@/components/ui';
-import { usePending } from '@/lib/hooks/usePending';
-import { useSession } from '@/lib/hooks/useSession';
+import { usePending } from '@/lib/hooks/sync/usePending';
+import { useSession } from '@/lib/hooks/account/useSession';
 import type { SyncState } from '@/lib/services/store/records';
-import { statusPill } from './looks';
+import { statusPill } from './icons';
 
 export type ListedReport = Report & { syncState?: SyncState };
 

@@ -6,7 +6,7 @@ import { PatrolRecord } from '@/components/patrol/PatrolRecord';
 import { RecordPhoto } from '@/components/photos/RecordPhoto';
 import { Button, Card, Icon, Row, Section, Stack, Text } from '@/components/ui';
 import { FactRows } from './FactRows';
-import { CHECK_ICONS } from './looks';
+import { CHECK_ICONS } from './icons';
 
 interface SectionsProps {
   dossier: ReportDossier;

@@ -1,10 +1,10 @@
 import { reportTitle } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Button, Screen } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useReportPdf } from '@/lib/hooks/useReportPdf';
-import { useIsSupervisor } from '@/lib/hooks/useSession';
-import type { HeldDossier } from '@/lib/services/work/reportDossier';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useReportPdf } from '@/lib/hooks/reports/useReportPdf';
+import { useIsSupervisor } from '@/lib/hooks/account/useSession';
+import type { LocalDossier } from '@/lib/services/work/queries/dossier';
 import { ReportBody } from './ReportBody';
 import { ReportHistory } from './ReportHistory';
 import { ReportNotices } from './ReportNotices';
@@ -12,7 +12,7 @@ import { ReportPills } from './ReportPills';
 import { ReviewButtons } from './ReviewButtons';
 
 /** A report that is locked or someone else's. A supervisor decides on it here. */
-export function ReportView({ dossier }: { dossier: HeldDossier }): ReactElement {
+export function ReportView({ dossier }: { dossier: LocalDossier }): ReactElement {
   const { report, property } = dossier;
   const { sourceReportId } = report;
   const navigation = useAppNavigation();

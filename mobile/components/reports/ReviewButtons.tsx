@@ -1,8 +1,8 @@
 import { LIMITS, plural, type ReportDossier } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Button, Row } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { reviewReport } from '@/lib/services/work/reports';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { reviewReport } from '@/lib/services/work/commands/reports';
 import { askText, confirm } from '@/lib/stores/dialog';
 
 interface ReviewButtonsProps {

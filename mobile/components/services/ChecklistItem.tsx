@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { ChipsField, FieldError, TextField } from '@/components/forms';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { FieldAt } from '@/components/reports/FieldAt';
-import { optionsOf } from '@/components/reports/looks';
+import { optionsOf } from '@/components/reports/icons';
 import { Button, Card, Stack, Text } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { removeReportPhoto } from '@/lib/services/work/reports';
-import { addProblemPhoto, openLinkedIncident } from '@/lib/services/work/services';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { removeReportPhoto } from '@/lib/services/work/commands/reports';
+import { addProblemPhoto, openLinkedIncident } from '@/lib/services/work/commands/services';
 import type { ServiceFormProps } from './serviceForm';
 
 const STATES = optionsOf(CHECK_STATE_LABELS);

@@ -2,11 +2,11 @@ import { reportTitle, type Instant, type Report } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { ChipsField, DateTimeField } from '@/components/forms';
 import { Dialog } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useRecord } from '@/lib/hooks/useRecords';
-import { useSession } from '@/lib/hooks/useSession';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useRecord } from '@/lib/hooks/data/useRecords';
+import { useSession } from '@/lib/hooks/account/useSession';
 import { positionNow } from '@/lib/services/positionNow';
-import { stampService, typeServiceTime } from '@/lib/services/work/services';
+import { stampService, typeServiceTime } from '@/lib/services/work/commands/services';
 import { dayAndTime } from '@/lib/utils/dates';
 import { errorMessage } from '@/lib/utils/errorMessage';
 

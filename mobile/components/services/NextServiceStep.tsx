@@ -1,10 +1,10 @@
 import { roundsLog } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Button, Row, type Action } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
+import { useAction } from '@/lib/hooks/ui/useAction';
 import { signal } from '@/lib/services/device/signals';
 import { positionNow } from '@/lib/services/positionNow';
-import { stampService, type ServiceMoment } from '@/lib/services/work/services';
+import { stampService, type ServiceMoment } from '@/lib/services/work/commands/services';
 import { confirm } from '@/lib/stores/dialog';
 import type { ServiceFormProps } from './serviceForm';
 

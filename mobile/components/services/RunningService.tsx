@@ -1,8 +1,8 @@
 import { reportTitle, type Report } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Button, Stack } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useRecord } from '@/lib/hooks/useRecords';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useRecord } from '@/lib/hooks/data/useRecords';
 import { ServiceTimer } from './ServiceTimer';
 
 export function RunningService({ report }: { report: Report }): ReactElement {

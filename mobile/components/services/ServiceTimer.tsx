@@ -8,10 +8,10 @@ import {
   type RoundsLog,
 } from '@patrol/core';
 import type { ReactElement } from 'react';
-import { reportIcon } from '@/components/reports/looks';
+import { reportIcon } from '@/components/reports/icons';
 import { RunningCard, Stack, Text } from '@/components/ui';
-import { useNow } from '@/lib/hooks/useNow';
-import { useSession } from '@/lib/hooks/useSession';
+import { useNow } from '@/lib/hooks/ui/useNow';
+import { useSession } from '@/lib/hooks/account/useSession';
 import { timeOfDay } from '@/lib/utils/dates';
 
 interface ServiceTimerProps {

@@ -4,7 +4,7 @@ import { FieldError } from '@/components/forms';
 import { FactRow } from '@/components/reports/FactRows';
 import { FieldAt } from '@/components/reports/FieldAt';
 import { Card, Detail, IconButton, Row, Section, Stack } from '@/components/ui';
-import type { ServiceEdge } from '@/lib/services/work/services';
+import type { ServiceEdge } from '@/lib/services/work/commands/services';
 import { fullDateTime } from '@/lib/utils/dates';
 import type { ServiceFormProps } from './serviceForm';
 import { MOMENT_WORDS, TimeDialog } from './TimeDialog';

@@ -2,13 +2,13 @@ import type { Instant } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { DateTimeField } from '@/components/forms';
 import { Button, Dialog } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useSession } from '@/lib/hooks/useSession';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useSession } from '@/lib/hooks/account/useSession';
 import {
   clearServiceTime,
   typeServiceTime,
   type ServiceMoment,
-} from '@/lib/services/work/services';
+} from '@/lib/services/work/commands/services';
 import { errorMessage } from '@/lib/utils/errorMessage';
 import type { ServiceFormProps } from './serviceForm';
 

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { FinishServicesDialog } from '@/components/services/FinishServicesDialog';
 import { Button, Dialog } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useLooseEnds, type Leaving } from '@/lib/hooks/useLooseEnds';
-import { useRuntime } from '@/lib/hooks/useRuntime';
-import { useUnfinishedReports } from '@/lib/hooks/useUnfinishedReports';
-import { endOwnShift } from '@/lib/services/work/shifts';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useLooseEnds, type Leaving } from '@/lib/hooks/shift/useLooseEnds';
+import { useRuntime } from '@/lib/hooks/data/useRuntime';
+import { useUnfinishedReports } from '@/lib/hooks/reports/useUnfinishedReports';
+import { endOwnShift } from '@/lib/services/work/commands/shifts';
 import { LooseEndsList } from './LooseEndsList';
 
 const WAYS = {

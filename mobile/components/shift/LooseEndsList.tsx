@@ -2,8 +2,8 @@ import { ALARM_TYPE_LABELS, plural } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { describePending } from '@/components/sync/pendingWords';
 import { ListRow, Notice, Stack } from '@/components/ui';
-import type { Leaving } from '@/lib/hooks/useLooseEnds';
-import { useDirectory } from '@/lib/hooks/useRecords';
+import type { Leaving } from '@/lib/hooks/shift/useLooseEnds';
+import { useDirectory } from '@/lib/hooks/data/useRecords';
 import { timeOfDay } from '@/lib/utils/dates';
 
 interface LooseEndsListProps {

@@ -1,8 +1,8 @@
 import { DAY, spanMs } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Card, Icon, Row, Stack, Text } from '@/components/ui';
-import { useRecords } from '@/lib/hooks/useRecords';
-import { useSession } from '@/lib/hooks/useSession';
+import { useRecords } from '@/lib/hooks/data/useRecords';
+import { useSession } from '@/lib/hooks/account/useSession';
 import { dayAndTime } from '@/lib/utils/dates';
 import { describeEnd } from './endCauses';
 

@@ -4,8 +4,8 @@ import { describeAccuracy } from '@/components/tracking/fixWords';
 import { NotRecordingHere } from '@/components/tracking/NotRecordingHere';
 import { TrackingNotice } from '@/components/tracking/TrackingNotice';
 import { Icon, Notice, Row, RunningCard, Stack, Text } from '@/components/ui';
-import { useSession } from '@/lib/hooks/useSession';
-import { useTrackingFacts } from '@/lib/hooks/useTrackingFacts';
+import { useSession } from '@/lib/hooks/account/useSession';
+import { useTrackingFacts } from '@/lib/hooks/tracking/useTrackingFacts';
 import { describeSilence, type TrackingFacts } from '@/lib/services/trackingHealth';
 import { ageOf, timeOfDay } from '@/lib/utils/dates';
 

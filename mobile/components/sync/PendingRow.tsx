@@ -2,10 +2,10 @@ import { plural } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge, ListRow, Pill } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { usePending } from '@/lib/hooks/usePending';
-import { useSyncStatus } from '@/lib/hooks/useSyncStatus';
-import type { Pending } from '@/lib/services/store/pending';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { usePending } from '@/lib/hooks/sync/usePending';
+import { useSyncStatus } from '@/lib/hooks/sync/useSyncStatus';
+import type { Pending } from '@/lib/services/work/queries/pending';
 import { describeRefused } from './pendingWords';
 
 function describeRest({ others, points, reportIds }: Pending, error: string | null): string {

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { Button, Card, Row, Text } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useSession } from '@/lib/hooks/useSession';
-import { useDiscardRefused, useKeepAsPatrolNote, useRetryRefused } from '@/lib/hooks/useUnsentWork';
-import type { UnsentItem } from '@/lib/services/unsentWork';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useSession } from '@/lib/hooks/account/useSession';
+import {
+  useDiscardRefused,
+  useKeepAsPatrolNote,
+  useRetryRefused,
+} from '@/lib/hooks/sync/useUnsentWork';
+import type { UnsentItem } from '@/lib/services/work/queries/unsentWork';
 import { confirm } from '@/lib/stores/dialog';
 import { describeOrigin } from './pendingWords';
 

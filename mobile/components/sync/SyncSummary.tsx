@@ -1,10 +1,10 @@
 import { SECOND } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Card, StatusRow, Text } from '@/components/ui';
-import { useNow } from '@/lib/hooks/useNow';
-import { usePending } from '@/lib/hooks/usePending';
-import { useSession } from '@/lib/hooks/useSession';
-import { useSyncStatus } from '@/lib/hooks/useSyncStatus';
+import { useNow } from '@/lib/hooks/ui/useNow';
+import { usePending } from '@/lib/hooks/sync/usePending';
+import { useSession } from '@/lib/hooks/account/useSession';
+import { useSyncStatus } from '@/lib/hooks/sync/useSyncStatus';
 import { ageOf } from '@/lib/utils/dates';
 import { describePending, describeRefused } from './pendingWords';
 

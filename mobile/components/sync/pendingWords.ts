@@ -1,6 +1,6 @@
 import { plural } from '@patrol/core';
-import type { Pending } from '@/lib/services/store/pending';
-import type { UnsentItem } from '@/lib/services/unsentWork';
+import type { Pending } from '@/lib/services/work/queries/pending';
+import type { UnsentItem } from '@/lib/services/work/queries/unsentWork';
 import { dayAndTime } from '@/lib/utils/dates';
 
 /** "2 reports, 5 other records, 40 positions". */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui';
-import { useAction } from '@/lib/hooks/useAction';
-import { useAccessRequests } from '@/lib/hooks/useDeviceAccess';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAccessRequests } from '@/lib/hooks/shift/useDeviceAccess';
 import { allowsLocation } from '@/lib/services/device/allowsLocation';
 import { promptForSettings } from '@/lib/services/settingsPrompt';
-import { carryShift } from '@/lib/services/work/shifts';
+import { carryShift } from '@/lib/services/work/commands/shifts';
 
 export function NotRecordingHere({ shiftId }: { shiftId: string }): ReactElement {
   const { askForLocation } = useAccessRequests();

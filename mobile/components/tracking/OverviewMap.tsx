@@ -1,10 +1,10 @@
 import { spanMs, TRAIL_GAP_MS, type Property } from '@patrol/core';
 import { useMemo, type ReactElement } from 'react';
 import { SiteMap, type MapPin, type SiteMapProps } from '@/components/map';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useDeviceAccess } from '@/lib/hooks/useDeviceAccess';
-import { useLivePosition } from '@/lib/hooks/useLivePosition';
-import type { OfficerOnDuty } from '@/lib/hooks/useOfficersOnDuty';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useDeviceAccess } from '@/lib/hooks/shift/useDeviceAccess';
+import { useLivePosition } from '@/lib/hooks/tracking/useLivePosition';
+import type { OfficerOnDuty } from '@/lib/hooks/tracking/useOfficersOnDuty';
 
 interface OverviewMapProps extends Pick<SiteMapProps, 'fill' | 'fitKey'> {
   properties: readonly Property[];

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Notice, type Action } from '@/components/ui';
-import { useAccessRequests } from '@/lib/hooks/useDeviceAccess';
-import { useRuntime } from '@/lib/hooks/useRuntime';
+import { useAccessRequests } from '@/lib/hooks/shift/useDeviceAccess';
+import { useRuntime } from '@/lib/hooks/data/useRuntime';
 import { allowsLocation } from '@/lib/services/device/allowsLocation';
 import {
   canOpenSettings,

@@ -1,7 +1,7 @@
 import { FLAG_LABELS, isAccurate, type LocationPoint } from '@patrol/core';
 import { useMemo, type ReactElement } from 'react';
 import { SiteMap, type MapPin } from '@/components/map';
-import type { ShiftTrail } from '@/lib/hooks/useTrail';
+import type { ShiftTrail } from '@/lib/hooks/tracking/useTrail';
 import { timeOfDay } from '@/lib/utils/dates';
 
 /** A night indoors gives a thousand poor fixes. The list has them all. */

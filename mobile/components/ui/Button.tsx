@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { radius, size, space } from '@/constants/theme';
-import { makeStyles, useTheme } from '@/lib/hooks/useTheme';
+import { makeStyles, useTheme } from '@/lib/hooks/ui/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
 import { usePress, type PressHandler } from './usePress';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { radius, size, space, type Space } from '@/constants/theme';
-import { makeStyles } from '@/lib/hooks/useTheme';
+import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { usePress, type PressHandler } from './usePress';
 
 interface CardProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { radius, size, space } from '@/constants/theme';
-import { makeStyles } from '@/lib/hooks/useTheme';
+import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { isChosen, choose, type Choice, type Option } from './choice';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '@/constants/theme';
 import type { ConfirmOptions } from '@/lib/stores/dialog';
-import { makeStyles } from '@/lib/hooks/useTheme';
+import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { Button } from './Button';
 import { Text } from './Text';
 import type { PressHandler } from './usePress';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { typeScale, type TextVariant } from '@/constants/theme';
-import { useNow } from '@/lib/hooks/useNow';
+import { useNow } from '@/lib/hooks/ui/useNow';
 import { Text, type Tone } from './Text';
 
 export interface ElapsedProps {

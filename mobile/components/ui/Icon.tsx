@@ -1,6 +1,6 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ComponentProps, ReactElement } from 'react';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/ui/useTheme';
 import type { Tone } from './Text';
 
 export type IconName = ComponentProps<typeof MaterialIcons>['name'];

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { radius, size } from '@/constants/theme';
-import { makeStyles } from '@/lib/hooks/useTheme';
+import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { Icon, type IconName } from './Icon';
 import type { Tone } from './Text';
 import { usePress, type PressHandler } from './usePress';

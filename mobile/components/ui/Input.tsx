@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { fonts, radius, size, space } from '@/constants/theme';
-import { makeStyles, useTheme } from '@/lib/hooks/useTheme';
+import { makeStyles, useTheme } from '@/lib/hooks/ui/useTheme';
 
 interface InputProps extends TextInputProps {
   invalid?: boolean;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import mark from '@/assets/mark.json';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/ui/useTheme';
 
 export function Logo({ size = 72 }: { size?: number }): ReactElement {
   const { colors } = useTheme();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius, size, space } from '@/constants/theme';
-import { makeStyles } from '@/lib/hooks/useTheme';
+import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Stack';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, Pressable, View, type ImageURISource } from 'react-native';
 import { radius, size, space } from '@/constants/theme';
-import { makeStyles } from '@/lib/hooks/useTheme';
+import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Sheet } from './Sheet';
 import { Loading } from './States';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space } from '@/constants/theme';
-import { makeStyles } from '@/lib/hooks/useTheme';
+import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { Elapsed, type ElapsedProps } from './Elapsed';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Stack';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { space, type Space } from '@/constants/theme';
-import { makeStyles } from '@/lib/hooks/useTheme';
+import { makeStyles } from '@/lib/hooks/ui/useTheme';
 
 const FLEX = { start: 'flex-start', center: 'center', end: 'flex-end' } as const;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { radius, size, space } from '@/constants/theme';
-import { makeStyles, useTheme } from '@/lib/hooks/useTheme';
+import { makeStyles, useTheme } from '@/lib/hooks/ui/useTheme';
 import { errorMessage } from '@/lib/utils/errorMessage';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';

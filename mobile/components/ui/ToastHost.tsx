@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
 import { size, space } from '@/constants/theme';
-import { useOnScreen } from '@/lib/hooks/useOnScreen';
-import { makeStyles } from '@/lib/hooks/useTheme';
+import { useOnScreen } from '@/lib/hooks/ui/useOnScreen';
+import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

@@ -6,7 +6,7 @@ import {
   type ReportInput,
 } from '@patrol/core';
 import type { z } from 'zod';
-import type { ReportContent } from '../services/work/reports';
+import type { ReportContent } from '../services/work/queries/reports';
 
 export const reportContent = reportInput.pick({
   propertyId: true,

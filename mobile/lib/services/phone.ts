@@ -13,13 +13,13 @@ import { ServerRefusal } from '../api/errors';
 import { within } from '../utils/within';
 import type { Account } from './account';
 import type { DeviceClock, PhotoFiles, SqlConnection, TokenVault } from './ports';
-import { clockOffsetNote, ServerClock } from './serverClock';
+import { savedClockOffset, ServerClock } from './serverClock';
 import { Database, type Store, type Tx } from './store/database';
-import { note } from './store/notes';
+import { saved } from './store/saved';
 import { SyncEngine } from './sync/engine';
 import { keepsEpoch } from './sync/epoch';
 import { pullAfresh } from './sync/feed';
-import { endOwnShift } from './work/shifts';
+import { endOwnShift } from './work/commands/shifts';
 
 export interface PhonePorts extends Transport {
   connection: SqlConnection;
@@ -31,10 +31,10 @@ export interface PhonePorts extends Transport {
 }
 
 /** `expired` keeps recording until someone else signs in; `disabled` does not. Neither syncs. */
-export type Standing = 'signedIn' | 'expired' | 'disabled';
+export type SignInState = 'signedIn' | 'expired' | 'disabled';
 
 export interface Session extends Account {
-  readonly standing: Standing;
+  readonly signInState: SignInState;
   readonly sync: SyncEngine;
 }
 
@@ -42,14 +42,14 @@ interface SavedSession {
   account: number;
   server: string;
   user: User;
-  standing: Standing;
+  standing: SignInState;
 }
 
-/** Notes of the device itself, which belong to no user. */
+/** Saved values of the device itself, which belong to no user. */
 const DEVICE = 0;
-const sessionNote = note<SavedSession>('session');
-const roleNote = note<User['role']>('role');
-export const lastServerNote = note<string>('server');
+const savedSession = saved<SavedSession>('session');
+const savedRole = saved<User['role']>('role');
+export const savedLastServer = saved<string>('server');
 
 const SIGN_OUT_PATIENCE_MS = 4 * SECOND;
 
@@ -78,9 +78,9 @@ export class Phone {
 
   static async open(ports: PhonePorts): Promise<Phone> {
     const phone = new Phone(ports, await Database.open(ports.connection));
-    const saved = await phone.device.read(sessionNote.read);
+    const stored = await phone.device.read(savedSession.read);
     // With no saved session the keychain is never read, so a token that outlived a reinstall is unused.
-    if (saved) phone.present(await phone.resume(saved));
+    if (stored) phone.present(await phone.resume(stored));
     return phone;
   }
 
@@ -102,19 +102,19 @@ export class Phone {
       reply: signInReply,
     });
     const account = await this.device.write((tx) => accountNumber(tx, server, user.id));
-    const saved: SavedSession = { account, server, user, standing: 'signedIn' };
-    const session = await this.resume(saved);
+    const stored: SavedSession = { account, server, user, standing: 'signedIn' };
+    const session = await this.resume(stored);
     session.clock.observe(now, sentAt);
     await session.store.write(async (tx) => {
-      await clockOffsetNote.write(tx, session.clock.offsetMs);
+      await savedClockOffset.write(tx, session.clock.offsetMs);
       await keepsEpoch(tx, session, epoch);
-      if (((await roleNote.read(tx)) ?? user.role) !== user.role) await pullAfresh(tx);
-      await roleNote.write(tx, user.role);
+      if (((await savedRole.read(tx)) ?? user.role) !== user.role) await pullAfresh(tx);
+      await savedRole.write(tx, user.role);
     });
     await this.ports.vault.write(token);
     await this.device.write(async (tx) => {
-      await sessionNote.write(tx, saved);
-      await lastServerNote.write(tx, server);
+      await savedSession.write(tx, stored);
+      await savedLastServer.write(tx, server);
     });
     this.present(session);
     return session;
@@ -125,7 +125,7 @@ export class Phone {
     const { session } = this;
     if (!session) return;
     await endOwnShift(session);
-    if (session.standing === 'signedIn') {
+    if (session.signInState === 'signedIn') {
       await within(this.ports.clock, SIGN_OUT_PATIENCE_MS, session.sync.syncNow());
       session.sync.stop();
       const request = { method: 'POST', path: '/auth/sign-out', reply: z.unknown() } as const;
@@ -133,21 +133,21 @@ export class Phone {
       const told = session.api.call(request).catch(() => undefined);
       await within(this.ports.clock, SIGN_OUT_PATIENCE_MS, told);
     }
-    await this.device.write((tx) => sessionNote.write(tx, null));
+    await this.device.write((tx) => savedSession.write(tx, null));
     this.present(null);
     await this.ports.vault.erase();
   }
 
-  private async resume(saved: SavedSession): Promise<Session> {
+  private async resume(stored: SavedSession): Promise<Session> {
     const { vault, photos, clock, newId, random } = this.ports;
-    const store = this.database.storeFor(saved.account);
+    const store = this.database.storeFor(stored.account);
     let token: string | null = null;
 
     const onRevoked = async (refusal: ServerRefusal): Promise<void> => {
       if (this.session !== session) return;
       const standing = refusal.code === 'account_disabled' ? 'disabled' : 'expired';
-      this.present({ ...session, standing });
-      await this.device.write((tx) => sessionNote.write(tx, { ...saved, standing }));
+      this.present({ ...session, signInState: standing });
+      await this.device.write((tx) => savedSession.write(tx, { ...stored, standing }));
     };
     const readToken = async (): Promise<string> => {
       // A locked keychain rejects, which is a reason to try later and not to sign out.
@@ -159,18 +159,18 @@ export class Phone {
     };
 
     const account: Account = {
-      user: saved.user,
+      user: stored.user,
       store,
-      api: new Api(this.ports, saved.server, { token: readToken, onRevoked }),
-      clock: new ServerClock(clock, (await store.read(clockOffsetNote.read)) ?? 0),
+      api: new Api(this.ports, stored.server, { token: readToken, onRevoked }),
+      clock: new ServerClock(clock, (await store.read(savedClockOffset.read)) ?? 0),
       ...{ photos, newId, random },
     };
     const session: Session = {
       ...account,
-      standing: saved.standing,
+      signInState: stored.standing,
       sync: await SyncEngine.open(account),
     };
-    if (saved.standing !== 'signedIn') session.sync.stop();
+    if (stored.standing !== 'signedIn') session.sync.stop();
     return session;
   }
 

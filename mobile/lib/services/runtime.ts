@@ -15,9 +15,9 @@ import { Phone, type Session } from './phone';
 import type { DeviceFix } from './ports';
 import { storeFixes, switchTracking, trackedShiftId } from './shiftTracking';
 import { systemClock as clock } from './systemClock';
-import { WATCHES } from './watches';
-import { runWatches, type Notifier, type RunningWatches } from './watches/watch';
-import { carriedShiftNote } from './work/shifts';
+import { MONITORS } from './monitors';
+import { runMonitors, type Notifier, type RunningMonitors } from './monitors/monitor';
+import { savedCarriedShift } from './work/queries/shifts';
 
 /** Android ends a background job at 15 s. */
 const TASK_NETWORK_BUDGET_MS = 10 * SECOND;
@@ -28,7 +28,7 @@ const report = (error: unknown): void => console.error(error);
 
 /** The app without its screens: the phone's data wired to the device, for as long as it runs. */
 export class Runtime {
-  private watches: RunningWatches | null = null;
+  private monitors: RunningMonitors | null = null;
   private unsubscribe = (): void => {};
   /** Undefined when the system's task is to be switched even if the shift has not changed. */
   private trackedShift: string | null | undefined;
@@ -56,14 +56,14 @@ export class Runtime {
   /** The location task: stores first, then uses what is left of its time to upload and to listen. */
   async onFixes(fixes: DeviceFix[]): Promise<void> {
     const { session } = this.phone;
-    if (!session || session.standing === 'disabled') return switchTracking(false);
+    if (!session || session.signInState === 'disabled') return switchTracking(false);
     // Android stops timers after 10 minutes of overlapping callbacks, so none takes over from another.
     const overlaps = this.awaitingNetwork;
     if (fixes.length) await storeFixes(session, fixes);
     if (overlaps || this.awaitingNetwork) return;
     this.awaitingNetwork = true;
-    const contact = Promise.all([this.watches?.check(), session.sync.poll()]).then(() =>
-      Promise.all([this.watches?.check(), this.followShift()]),
+    const contact = Promise.all([this.monitors?.check(), session.sync.poll()]).then(() =>
+      Promise.all([this.monitors?.check(), this.followShift()]),
     );
     await within(clock, TASK_NETWORK_BUDGET_MS, contact).finally(() => {
       this.awaitingNetwork = false;
@@ -81,23 +81,23 @@ export class Runtime {
   );
 
   private serve(session: Session | null): void {
-    this.watches?.stop();
-    this.watches = null;
+    this.monitors?.stop();
+    this.monitors = null;
     this.unsubscribe();
     void this.followShift();
     if (!session) return;
     this.unsubscribe = session.store.subscribe((topics) => {
-      if (topics.has('shift') || topics.has(carriedShiftNote.topic)) void this.followShift();
+      if (topics.has('shift') || topics.has(savedCarriedShift.topic)) void this.followShift();
     });
-    if (session.standing !== 'signedIn') return;
+    if (session.signInState !== 'signedIn') return;
     session.sync.start();
-    this.watches = runWatches(session, notifier, WATCHES);
+    this.monitors = runMonitors(session, notifier, MONITORS);
   }
 
   private async announce(session: Session | null, before: Session | null): Promise<void> {
-    if (session?.standing === 'signedIn') return cancelNotice(SIGN_IN_NOTICE);
+    if (session?.signInState === 'signedIn') return cancelNotice(SIGN_IN_NOTICE);
     await Promise.all([cancelAllNotices(), forgetRemoteImages()]);
-    const justExpired = session?.standing === 'expired' && before?.standing === 'signedIn';
+    const justExpired = session?.signInState === 'expired' && before?.signInState === 'signedIn';
     if (!justExpired || this.phone.session !== session) return;
     await showNotice({
       id: SIGN_IN_NOTICE,

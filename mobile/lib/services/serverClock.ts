@@ -1,8 +1,8 @@
 import { MINUTE, SECOND, toInstant, type Instant } from '@patrol/core';
 import type { DeviceClock } from './ports';
-import { note } from './store/notes';
+import { saved } from './store/saved';
 
-export const clockOffsetNote = note<number>('clockOffset');
+export const savedClockOffset = saved<number>('clockOffset');
 
 const SLACK_MS = SECOND;
 const QUICK_REPLY_MS = 5 * SECOND;

@@ -7,8 +7,8 @@ import { startTracking, stopTracking } from './device/tracking';
 import type { Session } from './phone';
 import type { DeviceFix } from './ports';
 import type { Tx } from './store/database';
-import { activeShift, carriedShiftNote } from './work/shifts';
-import { recordFixes } from './work/track';
+import { activeShift, savedCarriedShift } from './work/queries/shifts';
+import { recordFixes } from './work/commands/track';
 
 /**
  * Since when this device is to record the shift, or null if it is not. A browser may stay on a desk
@@ -16,13 +16,13 @@ import { recordFixes } from './work/track';
  */
 export async function recordingSince(tx: Tx, shift: Shift): Promise<Instant | null> {
   if (tracksWhileLocked) return shift.startedAt;
-  const carried = await carriedShiftNote.read(tx);
+  const carried = await savedCarriedShift.read(tx);
   return carried?.id === shift.id ? carried.since : null;
 }
 
 /** The shift to record, if any. An expired sign-in keeps recording; a disabled account does not. */
 export async function trackedShiftId(session: Session | null): Promise<string | null> {
-  if (!session || session.standing === 'disabled') return null;
+  if (!session || session.signInState === 'disabled') return null;
   return session.store.read(async (tx) => {
     const shift = await activeShift(tx, session.user.id);
     return shift && (await recordingSince(tx, shift)) ? shift.id : null;

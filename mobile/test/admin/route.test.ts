@@ -11,7 +11,8 @@ afterAll(async () => {
   await server.stop();
 });
 
-const setup = () => load<typeof import('@/lib/services/work/setup')>('@/lib/services/work/setup');
+const setup = () =>
+  load<typeof import('@/lib/services/work/commands/setup')>('@/lib/services/work/setup');
 
 test('checkpoints that share a place number can still be reordered', async () => {
   const checkpoints = ['A', 'B', 'C'].map((label) => ({ label, order: 1 }));

@@ -177,7 +177,7 @@ test('the local gateway rings for a push that is ahead of its alarm, however oft
   const { LocalGateway } = load<typeof import('@/lib/services/push/gateway')>(
     '@/lib/services/push/gateway',
   );
-  const { ringThrough } = load<typeof import('@/lib/services/watches/alarms')>(
+  const { ringThrough } = load<typeof import('@/lib/services/monitors/alarms')>(
     '@/lib/services/watches/alarms',
   );
   const gateway = new LocalGateway();

@@ -36,10 +36,12 @@ export function openCompany() {
 }
 
 export const alarmWork = () =>
-  load<typeof import('@/lib/services/work/alarms')>('@/lib/services/work/alarms');
+  load<typeof import('@/lib/services/work/commands/alarms')>('@/lib/services/work/alarms');
 
 export async function goOnShift(session: Session): Promise<void> {
-  const shifts = load<typeof import('@/lib/services/work/shifts')>('@/lib/services/work/shifts');
+  const shifts = load<typeof import('@/lib/services/work/commands/shifts')>(
+    '@/lib/services/work/shifts',
+  );
   await shifts.startShift(session);
   await eventually(() => expect(phone.state.registeredTasks.size).toBe(1));
   await session.sync.syncNow();

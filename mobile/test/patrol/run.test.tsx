@@ -200,7 +200,7 @@ test("a deleted draft is made again from the patrol's record", async () => {
       return all;
     });
   const [draft] = await reports(1);
-  const { deleteReport } = load<typeof import('@/lib/services/work/reports')>(
+  const { deleteReport } = load<typeof import('@/lib/services/work/commands/reports')>(
     '@/lib/services/work/reports',
   );
   await act(async () => deleteReport(await session(), draft!.id));

@@ -35,7 +35,7 @@ jest.mock('react-native-maps', () => {
   };
 });
 // Clocks do not tick here, so whatever is drawn is drawn for the fix.
-jest.mock('@/lib/hooks/useNow', () => ({ useNow: (_ms: number, now = Date.now) => now() }));
+jest.mock('@/lib/hooks/ui/useNow', () => ({ useNow: (_ms: number, now = Date.now) => now() }));
 
 const server = serverInStep();
 afterEach(() => {

@@ -12,7 +12,7 @@ const press = async (name: string | RegExp) =>
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
 const linking = () => load<typeof import('react-native')>('react-native').Linking;
 const reports = () =>
-  load<typeof import('@/lib/services/work/reports')>('@/lib/services/work/reports');
+  load<typeof import('@/lib/services/work/commands/reports')>('@/lib/services/work/reports');
 const ownShift = async () => {
   const { store, user } = await session();
   return store.read((tx) => shifts().activeShift(tx, user.id));
@@ -134,7 +134,7 @@ test('End shift asks for the finish of a running service, and the badge counts i
   await press('Start shift');
   const account = await session();
   const { createReport } = reports();
-  const services = load<typeof import('@/lib/services/work/services')>(
+  const services = load<typeof import('@/lib/services/work/commands/services')>(
     '@/lib/services/work/services',
   );
   const id = await createReport(account, {
@@ -202,7 +202,7 @@ test('a supervisor opens an officer from the Map, and can discard an edit that l
   await press('Back');
 
   phone.setNetwork('none');
-  const { editSetup } = load<typeof import('@/lib/services/work/setup')>(
+  const { editSetup } = load<typeof import('@/lib/services/work/commands/setup')>(
     '@/lib/services/work/setup',
   );
   await editSetup(desk, 'client', client.id, { name: 'Mine' });

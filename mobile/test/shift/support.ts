@@ -29,7 +29,7 @@ export function serverInStep(): ServerProcess {
 }
 
 export const shifts = () =>
-  load<typeof import('@/lib/services/work/shifts')>('@/lib/services/work/shifts');
+  load<typeof import('@/lib/services/work/commands/shifts')>('@/lib/services/work/shifts');
 
 export const isTracking = () => phone.state.registeredTasks.size > 0;
 
@@ -39,7 +39,7 @@ export const pointsOf = (api: Api, { id }: { id: string }) =>
   api.get<LocationPoint[]>(`/shifts/${id}/points`);
 
 export async function unsentPoints() {
-  const { readPending } = load<typeof import('@/lib/services/store/pending')>(
+  const { readPending } = load<typeof import('@/lib/services/work/queries/pending')>(
     '@/lib/services/store/pending',
   );
   return (await (await session()).store.read(readPending)).points;

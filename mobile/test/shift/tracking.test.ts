@@ -173,7 +173,7 @@ test('a disabled account stops recording', async () => {
   const { officer, track } = await lockedOnShift();
   await server.api.patch(`/users/${officer.id}`, { active: false });
   await phone.stand(40);
-  await eventually(async () => expect((await session()).standing).toBe('disabled'));
+  await eventually(async () => expect((await session()).signInState).toBe('disabled'));
   await eventually(() => expect(isTracking()).toBe(false));
   expect(await track()).toHaveLength(1);
 });

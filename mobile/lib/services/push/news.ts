@@ -1,9 +1,9 @@
 import { callOff, findEvent, HOUR, type Alarm, type User } from '@patrol/core';
 import type { Account } from '../account';
 import type { Tx } from '../store/database';
-import { note } from '../store/notes';
+import { saved } from '../store/saved';
 import { findRecords } from '../store/records';
-import { readLiveAlarms, viewAlarms } from '../work/liveAlarms';
+import { readLiveAlarms, viewAlarms } from '../work/queries/alarms';
 import type { AlarmNews } from './pushes';
 
 /**
@@ -11,7 +11,7 @@ import type { AlarmNews } from './pushes';
  * of a stand-down. Only these are announced as called off, so a first sync announces nothing.
  */
 export type Told = Record<string, number | null>;
-export const toldNote = note<Told>('alarmsTold');
+export const savedTold = saved<Told>('alarmsTold');
 
 const STAND_DOWN_SHOWN_MS = 12 * HOUR;
 
@@ -20,7 +20,7 @@ const concernsOfficer = (alarm: Alarm, user: User): boolean =>
 
 export async function readAlarmNews(tx: Tx, user: User): Promise<AlarmNews & { told: Told }> {
   const live = await readLiveAlarms(tx, user);
-  const told = (await toldNote.read(tx)) ?? {};
+  const told = (await savedTold.read(tx)) ?? {};
   const id = Object.keys(told).filter((known) => !live.some(({ alarm }) => alarm.id === known));
   const closed = id.length ? await findRecords(tx, 'alarm', { id }) : [];
   const calledOff = closed.filter((alarm) => concernsOfficer(alarm, user));
@@ -42,6 +42,6 @@ export function toldAfter(user: User, news: AlarmNews & { told: Told }, now: num
 /** Takes a stand-down off the banner and out of the notification tray. */
 export const confirmStandDown = (account: Account, id: string): Promise<void> =>
   account.store.write(async (tx) => {
-    const { [id]: _read, ...others } = (await toldNote.read(tx)) ?? {};
-    await toldNote.write(tx, others);
+    const { [id]: _read, ...others } = (await savedTold.read(tx)) ?? {};
+    await savedTold.write(tx, others);
   });

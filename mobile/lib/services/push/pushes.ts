@@ -10,7 +10,13 @@ import {
   type User,
 } from '@patrol/core';
 import { DISPATCH_PATIENCE_MS } from '../sync/setAside';
-import { officerOf, ORDER_LABELS, orderState, placeOf, type AlarmView } from '../work/liveAlarms';
+import {
+  officerOf,
+  ORDER_LABELS,
+  orderState,
+  placeOf,
+  type AlarmView,
+} from '../work/queries/alarms';
 import type { AlarmPush } from './gateway';
 
 /** An order that takes longer than this to leave is not just on a slow link. */

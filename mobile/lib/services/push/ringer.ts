@@ -2,9 +2,9 @@ import { MINUTE, SECOND } from '@patrol/core';
 import { sameData } from '../../utils/sameData';
 import type { Account } from '../account';
 import type { Notice } from '../device/types';
-import { note } from '../store/notes';
+import { saved } from '../store/saved';
 import { getRecord } from '../store/records';
-import type { Notifier } from '../watches/watch';
+import type { Notifier } from '../monitors/monitor';
 import type { AlarmPush } from './gateway';
 
 /** Checks come every 5 s, so a running app rings every 20 to 25 s. */
@@ -25,7 +25,7 @@ interface Ringing {
   /** The push that is being repeated, and when it last rang. */
   last: { id: string; at: number } | null;
 }
-const ringingNote = note<Ringing>('alarmsRinging');
+const savedRinging = saved<Ringing>('alarmsRinging');
 
 const noticeOf = ({ id, title, body, ring, alarmId }: AlarmPush): Notice => ({
   id,
@@ -49,24 +49,24 @@ export class Ringer {
 
   readonly hear = (push: AlarmPush): void => void this.inbox.push(push);
 
-  /** `standing` is what the phone's records still call for, most pressing first. One call at a time. */
-  readonly ring = async (standing: AlarmPush[]): Promise<void> => {
+  /** `unanswered` is what the phone's records still call for, most pressing first. One call at a time. */
+  readonly ring = async (unanswered: AlarmPush[]): Promise<void> => {
     const { store, clock } = this.account;
     const now = clock.device.now();
-    const before = (await store.read(ringingNote.read)) ?? { heard: [], last: null };
+    const before = (await store.read(savedRinging.read)) ?? { heard: [], last: null };
     const arrivals = this.inbox.map((push) => ({ ...push, heardAt: now }));
 
     const heard: Heard[] = [];
     for (const push of [...before.heard, ...arrivals]) {
       if (among(heard, push)) continue;
-      if (among(standing, push) || (await this.outranItsAlarm(push, now))) {
+      if (among(unanswered, push) || (await this.outranItsAlarm(push, now))) {
         heard.push(push);
         if (!among(before.heard, push)) await this.notifier.show(noticeOf(push));
       } else await this.notifier.cancel(push.id);
     }
 
     const repeating = heard.filter(({ ring }) => ring === 'untilAnswered');
-    const foremost = standing.find((push) => among(repeating, push)) ?? repeating[0];
+    const foremost = unanswered.find((push) => among(repeating, push)) ?? repeating[0];
     let { last } = before;
     if (last && last.id !== foremost?.id) {
       await Promise.all(STANDBY_IDS.map((id) => this.notifier.cancel(id)));
@@ -79,7 +79,7 @@ export class Ringer {
     }
 
     if (!sameData({ heard, last }, before)) {
-      await store.write((tx) => ringingNote.write(tx, { heard, last }));
+      await store.write((tx) => savedRinging.write(tx, { heard, last }));
     }
     // Only now, so that a failure above loses no push.
     this.inbox.splice(0, arrivals.length);

@@ -1,8 +1,8 @@
 import { sameData } from '../../utils/sameData';
 import type { Account } from '../account';
-import { actOnAlarm } from '../work/alarms';
+import { actOnAlarm } from '../work/commands/alarms';
 import { LocalGateway, type AlarmHandler, type AlarmPush, type PushGateway } from './gateway';
-import { readAlarmNews, toldAfter, toldNote } from './news';
+import { readAlarmNews, toldAfter, savedTold } from './news';
 import { pushesFor } from './pushes';
 
 /**
@@ -25,7 +25,7 @@ export class ServerGateway implements PushGateway {
   }
 
   /** Passes on what is new, then gives `ring` every push that still stands. */
-  async listen(ring: (standing: AlarmPush[]) => Promise<void>): Promise<void> {
+  async listen(ring: (unanswered: AlarmPush[]) => Promise<void>): Promise<void> {
     const { store, user, clock } = this.account;
     const news = await store.read((tx) => readAlarmNews(tx, user));
     const pushes = pushesFor(user, news, clock.now());
@@ -40,6 +40,6 @@ export class ServerGateway implements PushGateway {
       const fresh = alarm.id in told && !(alarm.id in news.told) && alarm.status === 'dispatched';
       if (fresh) await actOnAlarm(this.account, alarm.id, 'received', {});
     }
-    await store.write((tx) => toldNote.write(tx, told));
+    await store.write((tx) => savedTold.write(tx, told));
   }
 }

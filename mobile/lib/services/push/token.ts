@@ -1,10 +1,10 @@
 import type { Account } from '../account';
 import type { Tx } from '../store/database';
-import { note } from '../store/notes';
+import { saved } from '../store/saved';
 import { getRecord } from '../store/records';
 import { enqueue } from '../sync/enqueue';
 
-const sentTokenNote = note<string>('pushToken');
+const savedSentToken = saved<string>('pushToken');
 
 /**
  * Puts the token in `User.pushToken`. Once this phone has, it leaves another phone's token alone and
@@ -15,11 +15,11 @@ export async function keepPushToken(account: Account, pushToken: string): Promis
   const due = async (tx: Tx): Promise<boolean> => {
     const user = await getRecord(tx, 'user', id);
     if (user?.syncState !== 'synced' || user.pushToken === pushToken) return false;
-    return user.pushToken === null || (await sentTokenNote.read(tx)) !== pushToken;
+    return user.pushToken === null || (await savedSentToken.read(tx)) !== pushToken;
   };
   if (!(await account.store.read(due))) return;
   await account.store.write(async (tx) => {
-    await sentTokenNote.write(tx, pushToken);
+    await savedSentToken.write(tx, pushToken);
     await enqueue(tx, account, { kind: 'user', id, op: { type: 'fact', fields: { pushToken } } });
   });
 }

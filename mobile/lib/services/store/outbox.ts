@@ -31,8 +31,8 @@ export interface Entry {
   op: Op;
   /** Records that must be on the server first. */
   parents: string[];
-  /** Entries of one thread, such as a patrol with its scans and report, go in order. */
-  thread: string;
+  /** Entries of one sequence, such as a patrol with its scans and report, go in order. */
+  sequence: string;
   /** The server's version that this was made on. */
   base: Instant | null;
   state: EntryState;
@@ -56,7 +56,7 @@ const COLUMNS: Record<keyof Entry, string> = {
   id: 'id',
   op: 'op',
   parents: 'parents',
-  thread: 'thread',
+  sequence: 'thread',
   base: 'base',
   state: 'state',
   replay: 'replay',
@@ -98,7 +98,7 @@ export async function unsentEntries(tx: Tx, ids?: string[]): Promise<Entry[]> {
   return rows.map((row) => ({ ...row, op: JSON.parse(row.op), parents: JSON.parse(row.parents) }));
 }
 
-export type NewEntry = Pick<Entry, 'changeId' | 'kind' | 'id' | 'op' | 'parents' | 'thread'> &
+export type NewEntry = Pick<Entry, 'changeId' | 'kind' | 'id' | 'op' | 'parents' | 'sequence'> &
   Pick<Entry, 'base' | 'madeAt' | 'notBefore' | 'askAfter'>;
 
 export async function addEntry(tx: Tx, entry: NewEntry): Promise<void> {

@@ -5,7 +5,7 @@ import { LIMIT, LIST, type Tx } from './database';
 export type SyncState = 'synced' | 'local' | 'conflict' | 'refused';
 
 /** A record as this phone shows it: the server's copy with unsent work on top. */
-export type Held<K extends Kind> = RecordOf[K] & { syncState: SyncState };
+export type Local<K extends Kind> = RecordOf[K] & { syncState: SyncState };
 
 /** Filters on the keys that `keysOf` gives each kind. A list means any of them. */
 export interface RecordFilter {
@@ -60,7 +60,7 @@ export async function findRecords<K extends Kind>(
   tx: Tx,
   kind: K,
   filter: RecordFilter = {},
-): Promise<Held<K>[]> {
+): Promise<Local<K>[]> {
   const [source, ...params] = matching(tx, kind, filter);
   const order = filter.order ? `ORDER BY at ${filter.order === 'newest' ? 'DESC' : 'ASC'}` : '';
   const rows = await tx.all<{ body: string; syncState: SyncState }>(
@@ -81,11 +81,15 @@ export async function getRecord<K extends Kind>(
   tx: Tx,
   kind: K,
   id: string,
-): Promise<Held<K> | null> {
+): Promise<Local<K> | null> {
   return (await findRecords(tx, kind, { id }))[0] ?? null;
 }
 
-export async function requireRecord<K extends Kind>(tx: Tx, kind: K, id: string): Promise<Held<K>> {
+export async function requireRecord<K extends Kind>(
+  tx: Tx,
+  kind: K,
+  id: string,
+): Promise<Local<K>> {
   const record = await getRecord(tx, kind, id);
   if (record) return record;
   const noun = kind === 'assignment' ? 'patrol' : kind;

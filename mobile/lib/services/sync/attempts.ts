@@ -2,9 +2,8 @@ import { MINUTE, SECOND } from '@patrol/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { errorMessage } from '../../utils/errorMessage';
 import type { Account } from '../account';
-import { note } from '../store/notes';
-import { URGENT_BACKOFF_MS } from './backoff';
-import { Pace } from './pace';
+import { saved } from '../store/saved';
+import { Backoff, URGENT_BACKOFF_MS } from './backoff';
 import type { Sending } from './uploader';
 
 export interface SyncStatus {
@@ -14,7 +13,7 @@ export interface SyncStatus {
   error: string | null;
 }
 
-const lastSuccessNote = note<number>('lastSuccess');
+const savedLastSuccess = saved<number>('lastSuccess');
 
 /** Makes requests under their backoff, and keeps the status that tells how they went. */
 export class Attempts {
@@ -23,46 +22,46 @@ export class Attempts {
     lastSuccessAt: null,
     error: null,
   }));
-  readonly paces: Record<'urgent' | 'bulk' | 'photo' | 'pull', Pace>;
+  readonly backoffs: Record<'urgent' | 'bulk' | 'photo' | 'pull', Backoff>;
   private successSavedAt = 0;
 
   constructor(
     private readonly account: Account,
     private readonly stopped: AbortSignal,
   ) {
-    this.paces = {
-      urgent: new Pace(account, 'urgent', URGENT_BACKOFF_MS),
-      bulk: new Pace(account, 'bulk', 2 * MINUTE),
-      photo: new Pace(account, 'photo', 5 * MINUTE),
-      pull: new Pace(account, 'pull', 12 * SECOND),
+    this.backoffs = {
+      urgent: new Backoff(account, 'urgent', URGENT_BACKOFF_MS),
+      bulk: new Backoff(account, 'bulk', 2 * MINUTE),
+      photo: new Backoff(account, 'photo', 5 * MINUTE),
+      pull: new Backoff(account, 'pull', 12 * SECOND),
     };
   }
 
   async load(): Promise<void> {
-    await Promise.all(Object.values(this.paces).map((pace) => pace.load()));
-    this.publish({ lastSuccessAt: await this.account.store.read(lastSuccessNote.read) });
+    await Promise.all(Object.values(this.backoffs).map((backoff) => backoff.load()));
+    this.publish({ lastSuccessAt: await this.account.store.read(savedLastSuccess.read) });
   }
 
   hurry(): void {
-    Object.values(this.paces).forEach((pace) => pace.hurry());
+    Object.values(this.backoffs).forEach((backoff) => backoff.hurry());
   }
 
   /** Makes a lane's next request if it has one and may. True if one was made and answered. */
   async make(
-    pace: Pace,
+    backoff: Backoff,
     next: () => Promise<Sending | null>,
     signal: AbortSignal = this.stopped,
   ): Promise<boolean> {
-    if (signal.aborted || pace.waitMs > 0) return false;
+    if (signal.aborted || backoff.waitMs > 0) return false;
     try {
       const send = await next();
       await send?.();
-      await pace.succeed();
+      await backoff.succeed();
       await (send ? this.noteSuccess() : this.publish());
       return send !== null;
     } catch (error) {
       if (signal.aborted) return false;
-      await this.guard(() => pace.fail(errorMessage(error)));
+      await this.guard(() => backoff.fail(errorMessage(error)));
       this.publish();
       return false;
     }
@@ -74,7 +73,7 @@ export class Attempts {
   }
 
   publish(news: Partial<SyncStatus> = {}): void {
-    const error = Object.values(this.paces).find(({ setback }) => setback)?.setback?.message;
+    const error = Object.values(this.backoffs).find(({ setback }) => setback)?.setback?.message;
     this.status.setState({ ...news, error: error ?? null });
   }
 
@@ -83,6 +82,6 @@ export class Attempts {
     this.publish({ lastSuccessAt: now });
     if (Math.abs(now - this.successSavedAt) < MINUTE) return;
     this.successSavedAt = now;
-    await this.account.store.write((tx) => lastSuccessNote.write(tx, now));
+    await this.account.store.write((tx) => savedLastSuccess.write(tx, now));
   }
 }

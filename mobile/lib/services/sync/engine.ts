@@ -5,7 +5,7 @@ import { within } from '../../utils/within';
 import type { Account } from '../account';
 import { Attempts, type SyncStatus } from './attempts';
 import { Exchange } from './exchange';
-import type { Pace } from './pace';
+import type { Backoff } from './backoff';
 import { PullLane } from './pullLane';
 import { Uploader, type Sending } from './uploader';
 import { endDeferrals, WakeTimer } from './wakeTimer';
@@ -58,7 +58,7 @@ export class SyncEngine {
     this.running = true;
     const unsubscribe = this.account.store.subscribe((topics) => {
       if (!topics.has('queued')) return;
-      if (topics.has('alarm')) this.attempts.paces.urgent.hurry();
+      if (topics.has('alarm')) this.attempts.backoffs.urgent.hurry();
       void this.upload();
     });
     this.stopping.signal.addEventListener('abort', unsubscribe);
@@ -76,7 +76,7 @@ export class SyncEngine {
   async upload(): Promise<void> {
     this.urgentRun = this.drainUrgent();
     await Promise.all([
-      this.urgentRun.then(() => this.rest(this.timers.urgent, this.attempts.paces.urgent)),
+      this.urgentRun.then(() => this.rest(this.timers.urgent, this.attempts.backoffs.urgent)),
       this.drainBulk(),
     ]);
   }
@@ -110,11 +110,11 @@ export class SyncEngine {
 
   private readonly drainUrgent = singleFlight(async () => {
     do this.timers.urgent.mark();
-    while (await this.attempts.make(this.attempts.paces.urgent, () => this.uploader.urgent()));
+    while (await this.attempts.make(this.attempts.backoffs.urgent, () => this.uploader.urgent()));
   });
 
   private readonly drainBulk = singleFlight(async () => {
-    const { bulk, photo } = this.attempts.paces;
+    const { bulk, photo } = this.attempts.backoffs;
     let sent = true;
     while (sent) {
       // Alarm work has a weak link to itself, and may unblock a report or the end of a shift.
@@ -129,15 +129,15 @@ export class SyncEngine {
     await this.rest(this.timers.bulk, bulk.setback ? bulk : photo);
   });
 
-  private sendInSight(pace: Pace, next: () => Promise<Sending | null>): Promise<boolean> {
-    return this.attempts.make(pace, async () => {
+  private sendInSight(backoff: Backoff, next: () => Promise<Sending | null>): Promise<boolean> {
+    return this.attempts.make(backoff, async () => {
       const send = await next();
       if (send) this.attempts.publish({ uploading: true });
       return send;
     });
   }
 
-  private async rest(timer: WakeTimer, pace: Pace): Promise<void> {
-    if (this.running) await this.attempts.guard(() => timer.set(pace));
+  private async rest(timer: WakeTimer, backoff: Backoff): Promise<void> {
+    if (this.running) await this.attempts.guard(() => timer.set(backoff));
   }
 }

@@ -11,7 +11,7 @@ export interface Outgoing {
   /** Records that must be on the server first. */
   parents?: (string | null)[];
   /** Defaults to the record's own id. */
-  thread?: string | null;
+  sequence?: string | null;
   base?: Instant | null;
   notBefore?: number;
   askAfter?: number;
@@ -26,7 +26,7 @@ export async function enqueue(tx: Tx, account: Account, outgoing: Outgoing): Pro
     id,
     op,
     parents: outgoing.parents?.filter((parent) => parent !== null) ?? [],
-    thread: outgoing.thread ?? id,
+    sequence: outgoing.sequence ?? id,
     base: outgoing.base || null,
     madeAt: account.clock.now(),
     notBefore: outgoing.notBefore ?? 0,

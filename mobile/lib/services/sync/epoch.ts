@@ -1,11 +1,11 @@
 import type { Account } from '../account';
 import { refresh } from '../store/copies';
 import type { Tx } from '../store/database';
-import { note } from '../store/notes';
+import { saved } from '../store/saved';
 import { REPLAY, unsentEntries } from '../store/outbox';
 import { pullAfresh } from './feed';
 
-const epochNote = note<string>('epoch');
+const savedEpoch = saved<string>('epoch');
 
 /**
  * The server moves a shift that is dated in the future to the moment it arrives. Sent again as it was
@@ -27,9 +27,9 @@ const keepShiftStarts = (tx: Tx): Promise<void> =>
  * False if the epoch was new, in which case the reply that told of it is not to be used.
  */
 export async function keepsEpoch(tx: Tx, account: Account, epoch: string): Promise<boolean> {
-  const known = await epochNote.read(tx);
+  const known = await savedEpoch.read(tx);
   if (known === epoch) return true;
-  await epochNote.write(tx, epoch);
+  await savedEpoch.write(tx, epoch);
   if (known === null) return true;
 
   await tx.run(

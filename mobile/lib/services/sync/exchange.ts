@@ -11,12 +11,12 @@ import {
 } from '@patrol/core';
 import { LinkFailure, ServerRefusal } from '../../api/errors';
 import type { Account } from '../account';
-import { clockOffsetNote } from '../serverClock';
+import { savedClockOffset } from '../serverClock';
 import type { Tx } from '../store/database';
 import { REPLAY, type Entry } from '../store/outbox';
 import type { QueuedPoint } from '../store/points';
 import { keepsEpoch } from './epoch';
-import { applyPage, feedNote, finishPage, type Page } from './feed';
+import { applyPage, savedFeedPosition, finishPage, type Page } from './feed';
 import { needsVersion } from './plan';
 import { settleEntries, settlePoints } from './settle';
 
@@ -61,7 +61,7 @@ export class Exchange {
   /** One page of the feed. True if more is waiting. */
   async pull(waitSeconds: number = 0, signal: AbortSignal = this.signal): Promise<boolean> {
     const { api, store, clock } = this.account;
-    const since = (await store.read(feedNote.read))?.cursor;
+    const since = (await store.read(savedFeedPosition.read))?.cursor;
     const sentAt = clock.device.now();
     const reply = await api.call({
       method: 'GET',
@@ -177,7 +177,7 @@ export class Exchange {
     clock.observe(reply.now, sentAt);
     const heard = { epoch: reply.epoch, offsetMs: clock.offsetMs };
     const left = await store.write(async (tx) => {
-      if (heard.offsetMs !== this.saved?.offsetMs) await clockOffsetNote.write(tx, heard.offsetMs);
+      if (heard.offsetMs !== this.saved?.offsetMs) await savedClockOffset.write(tx, heard.offsetMs);
       const kept =
         heard.epoch === this.saved?.epoch || (await keepsEpoch(tx, this.account, heard.epoch));
       return kept && apply(tx);

@@ -2,7 +2,7 @@ import { KINDS, type AnyRecord, type Kind, type PullReply } from '@patrol/core';
 import type { Account } from '../account';
 import { refKey, refresh, runOnRecords, storePulled, type RecordRef } from '../store/copies';
 import type { Tx } from '../store/database';
-import { note } from '../store/notes';
+import { saved } from '../store/saved';
 import { unsentEntries, updateEntries, type Entry } from '../store/outbox';
 
 export interface FeedPosition {
@@ -10,7 +10,7 @@ export interface FeedPosition {
   /** False until the first sync has brought its last page. */
   complete: boolean;
 }
-export const feedNote = note<FeedPosition>('feed');
+export const savedFeedPosition = saved<FeedPosition>('feed');
 
 type Pulled = RecordRef & { record: AnyRecord | null };
 const isKnownKind = (change: PullReply['changes'][number]): change is Pulled =>
@@ -76,7 +76,7 @@ const RECORDS_AT_A_TIME = 500;
  * it was, and gives what is left.
  */
 export async function applyPage(tx: Tx, account: Account, page: Page): Promise<Page | null> {
-  const position = await feedNote.read(tx);
+  const position = await savedFeedPosition.read(tx);
   const { since } = page;
   if (position ? !since || since > position.cursor || page.cursor < position.cursor : since) {
     return null;
@@ -96,7 +96,7 @@ export async function applyPage(tx: Tx, account: Account, page: Page): Promise<P
 
   const complete = (position?.complete ?? false) || !page.more;
   if (page.cursor !== position?.cursor || complete !== position.complete) {
-    await feedNote.write(tx, { cursor: page.cursor, complete });
+    await savedFeedPosition.write(tx, { cursor: page.cursor, complete });
   }
   if (!page.more) await purgeRemoved(tx, unsent, page.cursor);
   return null;
@@ -106,7 +106,7 @@ export async function applyPage(tx: Tx, account: Account, page: Page): Promise<P
 export async function finishPage(account: Account, left: Page | null): Promise<boolean> {
   if (!left) return true;
   const next = await account.store.write(async (tx) => {
-    const undisturbed = (await feedNote.read(tx))?.cursor === left.since;
+    const undisturbed = (await savedFeedPosition.read(tx))?.cursor === left.since;
     return undisturbed && applyPage(tx, account, left);
   });
   return next !== false && finishPage(account, next);
@@ -114,6 +114,6 @@ export async function finishPage(account: Account, left: Page | null): Promise<b
 
 /** Makes the next pull a first sync, after which anything that it did not bring is purged. */
 export async function pullAfresh(tx: Tx): Promise<void> {
-  await feedNote.write(tx, null);
+  await savedFeedPosition.write(tx, null);
   await tx.run(`UPDATE records SET updated_at = '' WHERE account = ?`, tx.account);
 }

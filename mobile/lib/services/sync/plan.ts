@@ -40,9 +40,9 @@ export function planRequest(
   const entries: Entry[] = [];
   const included = new Set<string>();
   const absent = new Set<string>();
-  const stalledThreads = new Set<string>();
-  /** Threads that wait for something other than their turn. */
-  const stuckThreads = new Set<string>();
+  const stalledSequences = new Set<string>();
+  /** Sequences that wait for something other than their turn. */
+  const stuckSequences = new Set<string>();
   let stepWaits = false;
   let room = limit;
 
@@ -56,7 +56,7 @@ export function planRequest(
       room > 0 &&
       wanted(entry) &&
       !orphaned &&
-      !stalledThreads.has(entry.thread) &&
+      !stalledSequences.has(entry.sequence) &&
       entry.notBefore <= now &&
       !needsConfirming(entry, now) &&
       !(needsVersion(entry) && included.has(entry.id)) &&
@@ -70,9 +70,9 @@ export function planRequest(
       room = hasOwnRoute(entry) ? 0 : room - 1;
     } else {
       if (creates(entry)) absent.add(entry.id);
-      if (entry.kind !== 'photo') stalledThreads.add(entry.thread);
-      if (orphaned || isStuck(entry, now)) stuckThreads.add(entry.thread);
-      stepWaits ||= isAlarmStep(entry) && !stuckThreads.has(entry.thread);
+      if (entry.kind !== 'photo') stalledSequences.add(entry.sequence);
+      if (orphaned || isStuck(entry, now)) stuckSequences.add(entry.sequence);
+      stepWaits ||= isAlarmStep(entry) && !stuckSequences.has(entry.sequence);
     }
   }
   return { entries, absent };

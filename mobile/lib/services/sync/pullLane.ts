@@ -23,13 +23,13 @@ export class PullLane {
   });
 
   async listen(stopped: AbortSignal): Promise<void> {
-    const pace = this.attempts.paces.pull;
+    const backoff = this.attempts.backoffs.pull;
     stopped.addEventListener('abort', () => this.endHold());
     await this.pull();
     while (!stopped.aborted) {
       const { signal } = (this.hold = new AbortController());
-      if (pace.setback) {
-        await this.pause(pace.waitMs, signal);
+      if (backoff.setback) {
+        await this.pause(backoff.waitMs, signal);
         await this.pull();
       } else if (await this.page(HOLD_SECONDS, signal)) await this.pull();
     }
@@ -42,13 +42,13 @@ export class PullLane {
 
   /** True if it came and more is waiting. */
   private async page(holdSeconds?: number, signal?: AbortSignal): Promise<boolean> {
-    const pace = this.attempts.paces.pull;
+    const backoff = this.attempts.backoffs.pull;
     let more = false;
     const send = async (): Promise<void> => {
       more = await this.exchange.pull(holdSeconds, signal);
-      if (pace.setback) this.onLinkBack();
+      if (backoff.setback) this.onLinkBack();
     };
-    return (await this.attempts.make(pace, async () => send, signal)) && more;
+    return (await this.attempts.make(backoff, async () => send, signal)) && more;
   }
 
   private pause(ms: number, signal: AbortSignal): Promise<void> {

@@ -38,7 +38,7 @@ async function settleFailure(
   const reason = { tries, failedAt, error, message };
   const hopeless = tries > FEWEST_TRIES && now - failedAt > DAY;
   const follows = deferred.some(
-    ({ thread, id }) => thread === entry.thread || entry.parents.includes(id),
+    ({ sequence, id }) => sequence === entry.sequence || entry.parents.includes(id),
   );
   if (!hopeless && (follows || mayYetSucceed(entry, result))) {
     deferred.push(entry);
@@ -53,7 +53,7 @@ async function settleFailure(
   });
   if (!hopeless) return;
   // What has waited behind it has had its day too.
-  const behind = (await unsentEntries(tx)).filter(({ thread }) => thread === entry.thread);
+  const behind = (await unsentEntries(tx)).filter(({ sequence }) => sequence === entry.sequence);
   await updateEntries(tx, behind, { tries, failedAt });
 }
 

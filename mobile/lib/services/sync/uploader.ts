@@ -2,18 +2,18 @@ import { LIMITS } from '@patrol/core';
 import { LinkFailure, ServerRefusal } from '../../api/errors';
 import type { Account } from '../account';
 import type { Tx } from '../store/database';
-import { note } from '../store/notes';
+import { saved } from '../store/saved';
 import { unsentEntries, updateEntries, type Entry } from '../store/outbox';
 import { queuedPoints } from '../store/points';
 import type { Exchange } from './exchange';
-import { feedNote } from './feed';
+import { savedFeedPosition } from './feed';
 import { hasOwnRoute, isBulk, nextPhoto, planRequest, urgentAmong } from './plan';
 
 /** A request that is ready to go. */
 export type Sending = () => Promise<void>;
 
 /** How many times the batch size has been halved because the link could not carry it. */
-const halvingsNote = note<number>('halvings');
+const savedHalvings = saved<number>('halvings');
 const MOST_HALVINGS = 9;
 
 const tooBig = (error: unknown): boolean =>
@@ -61,7 +61,7 @@ export class Uploader {
   bulk(withPull: boolean): Promise<Sending | null> {
     const { store, clock } = this.account;
     return store.write(async (tx) => {
-      const halvings = (await halvingsNote.read(tx)) ?? 0;
+      const halvings = (await savedHalvings.read(tx)) ?? 0;
       const fit = (limit: number): number => Math.ceil(limit / 2 ** halvings);
       const now = clock.now();
       const queue = await unsentEntries(tx);
@@ -76,11 +76,11 @@ export class Uploader {
       const points = await queuedPoints(tx, { limit, now, exceptShifts: [...absent] });
       if (!first && !points.length) return null;
       // With records, the page would only repeat what their results say.
-      const since = withPull && !first ? (await feedNote.read(tx))?.cursor : undefined;
+      const since = withPull && !first ? (await savedFeedPosition.read(tx))?.cursor : undefined;
 
       return async () => {
         const resize = (to: number): Promise<void> =>
-          store.write((later) => halvingsNote.write(later, Math.min(to, MOST_HALVINGS)));
+          store.write((later) => savedHalvings.write(later, Math.min(to, MOST_HALVINGS)));
         this.pointsInFlight = new Set(points.map(({ id }) => id));
         try {
           await this.exchange.push(entries, points, since);

@@ -1,7 +1,7 @@
 import { MINUTE } from '@patrol/core';
 import type { Account } from '../account';
 import type { Tx } from '../store/database';
-import type { Pace } from './pace';
+import type { Backoff } from './backoff';
 
 const SHORTEST_WAIT_MS = 100;
 /** A correction of the clock can make any longer wait wrong. */
@@ -51,13 +51,13 @@ export class WakeTimer {
     this.lookedAt = this.account.clock.now();
   }
 
-  async set(pace: Pace): Promise<void> {
+  async set(backoff: Backoff): Promise<void> {
     const { clock, store } = this.account;
     // The clock may have been corrected backward since the mark.
     const deferredAt = await store.read((tx) =>
       nextDeferredAt(tx, Math.min(this.lookedAt, clock.now())),
     );
-    const waits = pace.setback ? [pace.waitMs] : [];
+    const waits = backoff.setback ? [backoff.waitMs] : [];
     if (deferredAt !== null) waits.push(deferredAt - clock.now());
     this.cancel();
     if (!waits.length || this.stopped.aborted) return;

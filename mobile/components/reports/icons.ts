@@ -1,0 +1,42 @@
+import {
+  findServiceKind,
+  isServiceRunning,
+  REPORT_STATUS_LABELS,
+  serviceOf,
+  type CheckState,
+  type Report,
+  type ReportStatus,
+  type ReportType,
+} from '@patrol/core';
+import type { IconName, Option, PillProps } from '@/components/ui';
+
+export const TYPE_ICONS: Record<ReportType, IconName> = {
+  incident: 'report-problem',
+  service: 'assignment',
+  patrol: 'directions-walk',
+  alarm: 'notifications-active',
+};
+
+export const CHECK_ICONS: Record<CheckState, IconName> = {
+  ok: 'check-circle',
+  problem: 'report-problem',
+  not_applicable: 'remove-circle-outline',
+};
+
+const STATUS_PILLS: Record<ReportStatus, Omit<PillProps, 'label'>> = {
+  draft: { icon: 'edit' },
+  submitted: { icon: 'send' },
+  approved: { icon: 'verified' },
+  returned: { icon: 'undo', tone: 'solid' },
+};
+
+export const statusPill = (report: Report): PillProps =>
+  isServiceRunning(report)
+    ? { label: 'Draft, running', icon: 'timer', tone: 'solid' }
+    : { label: REPORT_STATUS_LABELS[report.status], ...STATUS_PILLS[report.status] };
+
+export const reportIcon = (report: Report): IconName =>
+  (findServiceKind(serviceOf(report)?.kind ?? '')?.icon as IconName) ?? TYPE_ICONS[report.type];
+
+export const optionsOf = <V extends string>(labels: Record<V, string>): Option<V>[] =>
+  (Object.keys(labels) as V[]).map((value) => ({ value, label: labels[value] }));

@@ -1,0 +1,21 @@
+import type { PasswordChangeInput } from '@patrol/core';
+import { changePassword } from '@/lib/api/password';
+import { ServerRefusal } from '@/lib/api/errors';
+import type { Session } from '@/lib/services/phone';
+import { useAction } from '../ui/useAction';
+
+/** Gives the server's objection to the current password, or null once it is changed. */
+export function useChangePassword(): (typed: PasswordChangeInput) => Promise<string | null> {
+  const change = useAction(
+    ({ api }: Session, typed: PasswordChangeInput) => changePassword(api, typed),
+    'Password changed',
+  );
+  return (typed) =>
+    change(typed).then(
+      () => null,
+      (error: unknown) => {
+        if (error instanceof ServerRefusal && !error.revokesSignIn) return error.message;
+        throw error;
+      },
+    );
+}

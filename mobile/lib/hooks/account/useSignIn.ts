@@ -1,0 +1,33 @@
+import { ACCOUNT_DISABLED, type SignInInput } from '@patrol/core';
+import { useMutation } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useRuntime } from '../data/useRuntime';
+
+interface SignIn {
+  signIn: (server: string, typed: SignInInput) => void;
+  busy: boolean;
+  /** Why the last attempt failed, or why the last user is back at the sign-in. */
+  problem: string | null;
+  lastEmail: string;
+}
+
+const SIGN_IN_MESSAGES = {
+  signedIn: null,
+  expired: 'Sign in to receive alarms. Your unsent work is kept on this phone.',
+  disabled: ACCOUNT_DISABLED,
+};
+
+export function useSignIn(): SignIn {
+  const { phone } = useRuntime();
+  const last = useStore(phone.state, ({ session }) => session);
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: ([server, typed]: [string, SignInInput]) => phone.signIn(server, typed),
+    gcTime: 0,
+  });
+  return {
+    signIn: (server, typed) => mutate([server, typed]),
+    busy: isPending,
+    problem: error?.message ?? (last && SIGN_IN_MESSAGES[last.signInState]),
+    lastEmail: last?.user.email ?? '',
+  };
+}

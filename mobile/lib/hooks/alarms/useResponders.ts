@@ -1,0 +1,34 @@
+import { isUnderWay, rankResponders, type LatLng, type Responder } from '@patrol/core';
+import { findRecords } from '@/lib/services/store/records';
+import { useAlarmNews } from './useAlarmNews';
+import { usePositions } from '../tracking/usePositions';
+import { useSession } from '../account/useSession';
+import { useStoreQuery } from '../data/useStoreQuery';
+
+export interface Responders {
+  /** Undefined while loading. */
+  ranked: Responder[] | undefined;
+  /** The server cannot be reached, so distances and contact times are old or missing. */
+  stale: boolean;
+}
+
+/** Who could be sent to this place. It needs no connection; positions are added when they come. */
+export function useResponders(property: LatLng | null): Responders {
+  const { clock } = useSession();
+  const positions = usePositions();
+  const live = useAlarmNews().data?.live ?? [];
+  const { data } = useStoreQuery(['roster'], ['user', 'shift', 'assignment'], async (tx) => ({
+    users: await findRecords(tx, 'user'),
+    activeShifts: await findRecords(tx, 'shift', { status: 'active' }),
+    runningPatrols: (await findRecords(tx, 'assignment', { status: 'in_progress' })).filter(
+      (patrol) => isUnderWay(patrol, clock.now()),
+    ),
+  }));
+  const roster = data && {
+    ...data,
+    openAlarms: live.map(({ alarm }) => alarm),
+    positions: positions.data ?? [],
+    positionsAt: positions.dataUpdatedAt + clock.offsetMs,
+  };
+  return { ranked: roster && rankResponders(roster, property), stale: positions.isError };
+}

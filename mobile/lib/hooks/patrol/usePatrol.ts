@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import type { Local } from '@/lib/services/store/records';
+import { useRecord, useRecords } from '../data/useRecords';
+
+export interface PatrolData {
+  assignment: Local<'assignment'>;
+  property: Local<'property'> | null;
+  checkpoints: Local<'checkpoint'>[];
+  scans: Local<'scan'>[];
+}
+
+/**
+ * A patrol with its site and scans: undefined while loading, null if the phone does not hold it.
+ * They are read apart, so that a check-in does not read 500 checkpoints again.
+ */
+export function usePatrol(id: string): {
+  data: PatrolData | null | undefined;
+  error: Error | null;
+} {
+  const patrol = useRecord('assignment', id);
+  const propertyId = patrol.data?.propertyId;
+  const site = useRecord('property', propertyId);
+  const route = useRecords('checkpoint', { propertyId: propertyId ?? [] });
+  const visits = useRecords('scan', { parentId: id });
+  const data = useMemo(() => {
+    if (!patrol.data) return patrol.data;
+    if (site.data === undefined || !route.data || !visits.data) return undefined;
+    return {
+      assignment: patrol.data,
+      property: site.data,
+      checkpoints: route.data,
+      scans: visits.data,
+    };
+  }, [patrol.data, site.data, route.data, visits.data]);
+  return { data, error: patrol.error ?? site.error ?? route.error ?? visits.error };
+}

@@ -1,0 +1,83 @@
+import {
+  REPORT_STATUSES,
+  RETENTION_MS,
+  toInstant,
+  type Report,
+  type ReportStatus,
+} from '@patrol/core';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { fetchReportPage, type ReportQuery } from '@/lib/api/reports';
+import { findRecords, type Local } from '@/lib/services/store/records';
+import { useSession } from '../account/useSession';
+import { useStoreQuery } from '../data/useStoreQuery';
+
+const PAGE = 30;
+
+export type ReportListFilter = Pick<ReportQuery, 'authorId' | 'status' | 'type' | 'propertyId'>;
+
+export interface ReportList {
+  /** Undefined while loading. */
+  reports: (Report & Partial<Local<'report'>>)[] | undefined;
+  error: Error | null;
+  retry: () => Promise<unknown>;
+  showMore: () => void;
+  /** Null until the phone's own reports have all been shown. */
+  older: { exhausted: boolean; error: Error | null; fetch: () => Promise<unknown> } | null;
+}
+
+/** Those in a `leading` status first, then the newest. Past the phone's own, on demand. */
+export function useReportList(filter: ReportListFilter, leading: ReportStatus[]): ReportList {
+  const { api, clock } = useSession();
+  const { authorId: ownerId, status, type, propertyId } = filter;
+  const key = JSON.stringify(filter);
+  // The rows already shown stay while a longer page is read, which keeps the scroll position.
+  const [paging, setPaging] = useState({ key, limit: PAGE, shown: [] as Local<'report'>[] });
+  const grown = paging.key === key && paging.limit > PAGE ? paging : null;
+  const limit = grown?.limit ?? PAGE;
+
+  const held = useStoreQuery(['reportList', key, limit], ['report'], async (tx) => {
+    const rest = REPORT_STATUSES.filter((other) => !leading.includes(other));
+    const found: Local<'report'>[] = [];
+    for (const statuses of status ? [[status]] : [leading, rest]) {
+      const page = { order: 'newest', limit: limit - found.length } as const;
+      const match = { ownerId, type, propertyId, status: statuses, ...page };
+      found.push(...(await findRecords(tx, 'report', match)));
+    }
+    return found;
+  });
+  const older = useInfiniteQuery({
+    queryKey: ['olderReports', key],
+    queryFn: ({ pageParam: cursor }) =>
+      fetchReportPage(api, { ...filter, to: toInstant(clock.now() - RETENTION_MS), cursor }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+    enabled: false,
+    retry: false,
+  });
+
+  const own = held.data ?? grown?.shown;
+  const allShown = held.data !== undefined && held.data.length < limit;
+  const reports = useMemo(() => {
+    if (!own || !older.data) return own;
+    const ids = new Set(own.map(({ id }) => id));
+    const fetched = older.data.pages.flatMap((page) => page.reports);
+    return allShown ? [...own, ...fetched.filter(({ id }) => !ids.has(id))] : own;
+  }, [own, older.data, allShown]);
+
+  return {
+    reports,
+    error: held.error,
+    retry: held.refetch,
+    showMore() {
+      if (held.data && !allShown) setPaging({ key, limit: limit + PAGE, shown: held.data });
+    },
+    older: allShown
+      ? {
+          exhausted: older.data !== undefined && !older.hasNextPage,
+          error: older.error,
+          fetch: () => older.fetchNextPage(),
+        }
+      : null,
+  };
+}

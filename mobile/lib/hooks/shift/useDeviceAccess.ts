@@ -1,0 +1,52 @@
+import { SECOND } from '@patrol/core';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { readCameraAccess } from '@/lib/services/device/camera';
+import { readLocationAccess, requestLocationAccess } from '@/lib/services/device/location';
+import {
+  readNotificationAccess,
+  requestNotificationAccess,
+} from '@/lib/services/device/notifications';
+import type { Access, LocationAccess } from '@/lib/services/device/types';
+import { useInForeground } from '../ui/useInForeground';
+import { useOnScreen } from '../ui/useOnScreen';
+
+const KEY = ['deviceAccess'];
+/** Quick settings and a browser's site settings change access without the app leaving the screen. */
+const RECHECK_MS = 5 * SECOND;
+
+export interface DeviceAccess {
+  location: LocationAccess;
+  notifications: Access;
+  camera: Access;
+}
+
+/** What the system allows, read again on each return to the app. */
+export function useDeviceAccess(): DeviceAccess | undefined {
+  const conditions = [useOnScreen(), useInForeground()];
+  return useQuery({
+    queryKey: KEY,
+    queryFn: async () => ({
+      location: await readLocationAccess(),
+      notifications: await readNotificationAccess(),
+      // Some browsers cannot say before they have asked.
+      camera: await readCameraAccess().catch((): Access => 'undetermined'),
+    }),
+    enabled: conditions.every(Boolean),
+    refetchInterval: RECHECK_MS,
+  }).data;
+}
+
+interface AccessRequests {
+  askForLocation: () => Promise<LocationAccess>;
+  askForNotifications: () => Promise<Access>;
+}
+
+/** The system's prompts. The screens show the answer at once. */
+export function useAccessRequests(): AccessRequests {
+  const client = useQueryClient();
+  const recheck = (): Promise<void> => client.invalidateQueries({ queryKey: KEY });
+  return {
+    askForLocation: () => requestLocationAccess().finally(recheck),
+    askForNotifications: () => requestNotificationAccess().finally(recheck),
+  };
+}

@@ -1,0 +1,38 @@
+import { SECOND, silenceMs, SILENT_AFTER_MS, type OfficerPosition } from '@patrol/core';
+import { compareNames } from '@/lib/utils/compareNames';
+import { useNow } from '../ui/useNow';
+import { usePositions } from './usePositions';
+import { useDirectory, useRecords } from '../data/useRecords';
+import { useSession } from '../account/useSession';
+
+export interface OfficerOnDuty extends OfficerPosition {
+  name: string;
+  /** How long without a fix, once that is long enough to worry about. */
+  silentMs: number | null;
+}
+
+interface OfficersOnDuty {
+  /** The silent first, then by name. Undefined until the server has answered once. */
+  officers: OfficerOnDuty[] | undefined;
+  error: Error | null;
+  now: number;
+}
+
+export function useOfficersOnDuty(): OfficersOnDuty {
+  const now = useNow(5 * SECOND, useSession().clock.now);
+  const { data, error } = usePositions();
+  const users = useDirectory('user');
+  const shifts = useRecords('shift', { status: 'active' }).data;
+  const officers = data
+    ?.map((position): OfficerOnDuty => {
+      const shift = shifts?.find(({ id }) => id === position.shiftId);
+      const silence = shift ? silenceMs(position, shift.startedAt, now) : 0;
+      return {
+        ...position,
+        name: users[position.userId]?.displayName ?? 'Officer',
+        silentMs: silence >= SILENT_AFTER_MS ? silence : null,
+      };
+    })
+    .sort((a, b) => Number(!a.silentMs) - Number(!b.silentMs) || compareNames(a.name, b.name));
+  return { officers, error, now };
+}

@@ -1,0 +1,20 @@
+import { SECOND, type OfficerPosition } from '@patrol/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { fetchPositions } from '@/lib/api/tracks';
+import { useInForeground } from '../ui/useInForeground';
+import { OUT_OF_SIGHT, useOnScreen } from '../ui/useOnScreen';
+import { useIsSupervisor, useSession } from '../account/useSession';
+
+/** Everyone on shift, for supervisors. A failed refresh sets `error` and keeps the last `data`. */
+export function usePositions(refreshMs: number = 5 * SECOND): UseQueryResult<OfficerPosition[]> {
+  const { api } = useSession();
+  const conditions = [useIsSupervisor(), useOnScreen(), useInForeground()];
+  return useQuery({
+    queryKey: ['positions'],
+    queryFn: () => fetchPositions(api),
+    meta: { topics: ['shift'] },
+    refetchInterval: refreshMs,
+    retry: false,
+    ...(conditions.every(Boolean) ? {} : OUT_OF_SIGHT),
+  });
+}

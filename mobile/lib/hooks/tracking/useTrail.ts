@@ -1,0 +1,54 @@
+import { SECOND, splitTrail, type Instant, type LocationPoint, type Trail } from '@patrol/core';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { fetchTrack } from '@/lib/api/tracks';
+import { shiftPoints } from '@/lib/services/store/points';
+import { useInForeground } from '../ui/useInForeground';
+import { useOnScreen } from '../ui/useOnScreen';
+import { useRecord } from '../data/useRecords';
+import { useSession } from '../account/useSession';
+import { useStoreQuery } from '../data/useStoreQuery';
+
+const REFRESH_MS = 15 * SECOND;
+
+interface TrailSpan {
+  /** With none, the trail is empty. */
+  shiftId: string | null | undefined;
+  from?: Instant | null;
+  to?: Instant | null;
+}
+
+export interface ShiftTrail extends Trail {
+  /** Every fix, poor ones included, oldest first. */
+  points: LocationPoint[];
+  loading: boolean;
+  /** The server's share is missing or out of date; this phone's own points still show. */
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+/** A shift's track, or a stretch of it. It grows by itself while the shift runs. */
+export function useTrail({ shiftId, from, to }: TrailSpan): ShiftTrail {
+  const { api } = useSession();
+  const shift = useRecord('shift', shiftId).data;
+  const conditions = [Boolean(shiftId), useOnScreen(), useInForeground()];
+  const stored = useQuery({
+    queryKey: ['track', shiftId, from, to],
+    queryFn: () => fetchTrack(api, shiftId ?? '', { from: from ?? undefined, to: to ?? undefined }),
+    enabled: conditions.every(Boolean),
+    refetchInterval: shift?.status === 'active' && !to ? REFRESH_MS : false,
+    retry: false,
+  });
+  const own = useStoreQuery(['track', shiftId, from], ['points'], async (tx) =>
+    shiftId ? shiftPoints(tx, shiftId, from ?? '') : [],
+  ).data;
+
+  const trail = useMemo(() => {
+    const all = [...(own ?? []), ...(stored.data ?? [])];
+    const points = [...new Map(all.map((point) => [point.id, point])).values()]
+      .filter(({ recordedAt }) => !to || recordedAt <= to)
+      .sort((a, b) => Date.parse(a.recordedAt) - Date.parse(b.recordedAt));
+    return { points, ...splitTrail(points) };
+  }, [own, stored.data, to]);
+  return { ...trail, loading: stored.isLoading, error: stored.error, refetch: stored.refetch };
+}

@@ -1,0 +1,206 @@
+import {
+  applyReview,
+  isEditable,
+  newReport,
+  parseOrRefuse,
+  Refusal,
+  reportInput,
+  SECOND,
+  submissionIssues,
+  type Report,
+  type ReportInput,
+  type ReviewInput,
+  type ServiceCheck,
+} from '@patrol/core';
+import type { Account } from '../../account';
+import { refresh } from '../../store/copies';
+import type { Tx } from '../../store/database';
+import { dropEntries, unsentEntries, type Op } from '../../store/outbox';
+import { getRecord, requireRecord } from '../../store/records';
+import { enqueue } from '../../sync/enqueue';
+import { typedContent } from '../queries/reports';
+import {
+  keepShot,
+  queuePhoto,
+  removePhotoFiles,
+  unqueuePhotos,
+  withPhoto,
+  type Shot,
+} from './photos';
+
+/** Every keystroke is saved on the phone at once; the server gets a draft at most this often. */
+const DRAFT_UPLOAD_EVERY_MS = 10 * SECOND;
+
+export type ReportEdit = Partial<Omit<ReportInput, 'authorId' | 'status'>>;
+
+export const mapChecks = (
+  { service }: Pick<Report, 'service'>,
+  change: (check: ServiceCheck, key: string) => Partial<ServiceCheck> | false,
+): Pick<Report, 'service'> => ({
+  service: service && {
+    ...service,
+    checklist: Object.fromEntries(
+      Object.entries(service.checklist).map(([key, check]) => [
+        key,
+        { ...check, ...change(check, key) },
+      ]),
+    ),
+  },
+});
+
+/** Queues a save or a deletion in place of any save that the server has not taken. */
+async function queueReport(tx: Tx, account: Account, report: Report, op: Op): Promise<void> {
+  // A supervisor may have reviewed their own report, which is no version of its text.
+  const earlier = (await unsentEntries(tx, [report.id])).filter((e) => e.op.type !== 'review');
+  const last = earlier.at(-1);
+  const replaced = earlier.filter(({ state }) => state === 'waiting' || state === 'refused');
+  await dropEntries(tx, replaced);
+
+  const subject = report.assignmentId ?? report.alarmId;
+  const base = last ? last.base : report.updatedAt;
+  const neverLeft = !base && !subject && replaced.length === earlier.length;
+  if (op.type === 'delete' && neverLeft) {
+    return refresh(tx, account.user, [{ kind: 'report', id: report.id }]);
+  }
+  const typing = op.type === 'put' && report.status !== 'submitted' && (last || report.updatedAt);
+  const notBefore = replaced.at(-1)?.notBefore ?? account.clock.now() + DRAFT_UPLOAD_EVERY_MS;
+  await enqueue(tx, account, {
+    kind: 'report',
+    id: report.id,
+    op,
+    base,
+    parents: [report.propertyId, subject],
+    sequence: subject,
+    notBefore: typing ? notBefore : 0,
+  });
+}
+
+export function saveReport(tx: Tx, account: Account, report: Report): Promise<void> {
+  const content = parseOrRefuse(reportInput, { ...report, photoIds: report.photoIds ?? [] });
+  const record = { ...report, ...content, syncState: undefined };
+  return queueReport(tx, account, record, { type: 'put', record });
+}
+
+/** Makes a patrol's or an alarm's draft, unless it exists. */
+export async function ensureDraft(tx: Tx, account: Account, draft: Report): Promise<string> {
+  if (!(await getRecord(tx, 'report', draft.id))) await saveReport(tx, account, draft);
+  return draft.id;
+}
+
+export async function editableReport(tx: Tx, { user }: Account, id: string): Promise<Report> {
+  const report = await requireRecord(tx, 'report', id);
+  if (report.authorId !== user.id) throw new Refusal('forbidden', 'Only its author can change it.');
+  if (report.syncState === 'conflict') {
+    throw new Refusal('conflict', 'This report was changed elsewhere. Settle that first.');
+  }
+  if (!isEditable(report)) throw new Refusal('report_locked', 'A submitted report is locked.');
+  return report;
+}
+
+export async function addDraft(
+  tx: Tx,
+  account: Account,
+  content: ReportEdit & Pick<ReportInput, 'type' | 'propertyId'>,
+): Promise<string> {
+  const { at, clockOffsetMs } = account.clock.stamp();
+  const input = { occurredAt: at, clockOffsetMs, ...content, authorId: account.user.id };
+  const draft = newReport(account.newId(), parseOrRefuse(reportInput, input));
+  await saveReport(tx, account, draft);
+  return draft.id;
+}
+
+export const createReport = (
+  account: Account,
+  content: Parameters<typeof addDraft>[2],
+): Promise<string> => account.store.write((tx) => addDraft(tx, account, content));
+
+/** `edit` sees the report as it stands in this turn, so quick edits never overwrite each other. */
+export async function editReport(
+  account: Account,
+  id: string,
+  edit: (report: Report) => ReportEdit,
+): Promise<void> {
+  const dropped = await account.store.write(async (tx) => {
+    const before = await editableReport(tx, account, id);
+    const after = { ...before, ...edit(before) };
+    const gone = (before.photoIds ?? []).filter((photoId) => !after.photoIds?.includes(photoId));
+    await saveReport(tx, account, after);
+    await unqueuePhotos(tx, account, gone);
+    return gone;
+  });
+  await removePhotoFiles(account, dropped);
+}
+
+/** `edit` can note the new photo elsewhere in the report, in the same transaction. */
+export async function addReportPhoto(
+  account: Account,
+  reportId: string,
+  shot: Shot,
+  edit?: (report: Report, photoId: string) => ReportEdit,
+): Promise<string> {
+  const kept = await keepShot(account, shot);
+  await account.store.write(async (tx) => {
+    const report = await editableReport(tx, account, reportId);
+    const photoIds = withPhoto(report.photoIds, kept.id);
+    await saveReport(tx, account, { ...report, ...edit?.(report, kept.id), photoIds });
+    await queuePhoto(tx, account, kept, { reportId });
+  });
+  return kept.id;
+}
+
+export const removeReportPhoto = (account: Account, id: string, photoId: string): Promise<void> =>
+  editReport(account, id, (report) => ({
+    ...mapChecks(report, (check) => check.photoId === photoId && { photoId: null }),
+    photoIds: (report.photoIds ?? []).filter((kept) => kept !== photoId),
+  }));
+
+export const submitReport = (account: Account, id: string): Promise<void> =>
+  account.store.write(async (tx) => {
+    const report = await editableReport(tx, account, id);
+    const [issue] = submissionIssues(report, account.clock.now());
+    if (issue) throw new Refusal('invalid', issue.message);
+    await typedContent(id).write(tx, null);
+    const submittedAt = account.clock.stamp().at;
+    await saveReport(tx, account, { ...report, status: 'submitted', submittedAt });
+  });
+
+/** A service must not go on naming an incident that no longer exists. */
+async function unlinkIncident(tx: Tx, account: Account, incident: Report): Promise<void> {
+  const source =
+    incident.sourceReportId && (await getRecord(tx, 'report', incident.sourceReportId));
+  if (!source || !isEditable(source) || source.syncState === 'conflict') return;
+  const unlinked = mapChecks(source, (c) => c.incidentId === incident.id && { incidentId: null });
+  await saveReport(tx, account, { ...source, ...unlinked });
+}
+
+export async function deleteReport(account: Account, id: string): Promise<void> {
+  const photoIds = await account.store.write(async (tx) => {
+    const report = await editableReport(tx, account, id);
+    if (report.status !== 'draft')
+      throw new Refusal('report_locked', 'Only a Draft can be deleted.');
+    await queueReport(tx, account, report, { type: 'delete' });
+    await typedContent(id).write(tx, null);
+    await unlinkIncident(tx, account, report);
+    await unqueuePhotos(tx, account, report.photoIds ?? []);
+    return report.photoIds ?? [];
+  });
+  await removePhotoFiles(account, photoIds);
+}
+
+/** `read` is the report as the supervisor saw it: the decision holds for that version only. */
+export const reviewReport = (
+  account: Account,
+  read: Report,
+  decision: Pick<ReviewInput, 'status' | 'reviewComment'>,
+): Promise<void> =>
+  account.store.write(async (tx) => {
+    const current = await requireRecord(tx, 'report', read.id);
+    if (current.syncState !== 'synced' && current.authorId === account.user.id) {
+      throw new Refusal('conflict', 'This report has not reached the server yet.');
+    }
+    const reviewComment = decision.reviewComment?.trim() || null;
+    const review = { status: decision.status, reviewComment, version: read.version };
+    const { at } = account.clock.stamp();
+    applyReview(current, review, account.user.displayName, at);
+    await enqueue(tx, account, { kind: 'report', id: read.id, op: { type: 'review', review, at } });
+  });

@@ -1,0 +1,157 @@
+import {
+  assignmentInput,
+  checkpointInput,
+  clientInput,
+  inRouteOrder,
+  keysOf,
+  LIMITS,
+  newAssignment,
+  parseOrRefuse,
+  propertyInput,
+  Refusal,
+  type AnyRecord,
+  type Assignment,
+  type AssignmentInput,
+} from '@patrol/core';
+import type { z } from 'zod';
+import { sameData } from '@/lib/utils/sameData';
+import type { Account } from '../../account';
+import { refresh } from '../../store/copies';
+import type { Tx } from '../../store/database';
+import { unsentEntries, updateEntries } from '../../store/outbox';
+import { findRecords, requireRecord } from '../../store/records';
+import { enqueue } from '../../sync/enqueue';
+
+const INPUTS = {
+  client: clientInput,
+  property: propertyInput,
+  checkpoint: checkpointInput,
+  assignment: assignmentInput,
+};
+
+/** What supervisors set up. Like all else it is written on the phone first. */
+export type SetupKind = keyof typeof INPUTS;
+export type SetupInput<K extends SetupKind> = z.input<(typeof INPUTS)[K]>;
+
+async function parentsOf(tx: Tx, kind: SetupKind, record: AnyRecord): Promise<(string | null)[]> {
+  const { parentId, propertyId } = keysOf(kind, record as never);
+  if (kind === 'client' || kind === 'property' || !propertyId) return [parentId];
+
+  const checkpoints = await findRecords(tx, 'checkpoint', { propertyId });
+  const route = checkpoints.filter(({ active, id }) => active && id !== record.id);
+  if (kind === 'checkpoint') {
+    if (route.length < LIMITS.checkpointsPerProperty) return [propertyId];
+    const message = `A property has at most ${LIMITS.checkpointsPerProperty} checkpoints.`;
+    throw new Refusal('too_many_checkpoints', message);
+  }
+  if (!route.length && !(record as Assignment).withdrawn) {
+    throw new Refusal('no_checkpoints', 'Add a checkpoint to this property first.');
+  }
+  const unsent = route.filter(({ syncState }) => syncState === 'local');
+  return [propertyId, ...unsent.map(({ id }) => id)];
+}
+
+async function addSetup<K extends SetupKind>(
+  tx: Tx,
+  account: Account,
+  kind: K,
+  input: SetupInput<K>,
+): Promise<string> {
+  const id = account.newId();
+  const fields = parseOrRefuse(INPUTS[kind as SetupKind], input);
+  const { at } = account.clock.stamp();
+  const record =
+    kind === 'assignment'
+      ? newAssignment(id, fields as AssignmentInput, at)
+      : ({ id, ...fields, createdAt: at, updatedAt: '' } as AnyRecord);
+  const parents = await parentsOf(tx, kind, record);
+  await enqueue(tx, account, { kind, id, op: { type: 'put', record }, parents });
+  return id;
+}
+
+/** Only fields that differ are sent, so an edit never writes back stale values of the others. */
+async function changeSetup<K extends SetupKind>(
+  tx: Tx,
+  account: Account,
+  kind: K,
+  id: string,
+  changes: Partial<SetupInput<K>>,
+): Promise<void> {
+  const current = await requireRecord(tx, kind, id);
+  const wanted = parseOrRefuse(INPUTS[kind as SetupKind], { ...current, ...changes });
+  const differences = Object.entries(wanted).filter(
+    ([key, value]) => !sameData(value, current[key as keyof typeof current]),
+  );
+  if (!differences.length) return;
+  if (kind === 'assignment' && (current as Assignment).startedAt) {
+    throw new Refusal('already_started', 'This patrol has started and can no longer be changed.');
+  }
+  const fields = Object.fromEntries(differences);
+  const parents = await parentsOf(tx, kind, { ...current, ...fields });
+
+  const last = (await unsentEntries(tx, [id])).filter(({ state }) => state !== 'conflict').at(-1);
+  const { op } = last ?? {};
+  if (last && last.state !== 'sent' && (op?.type === 'put' || op?.type === 'patch')) {
+    // The server has not taken the earlier edit, so this one corrects it.
+    await updateEntries(tx, [last], {
+      op:
+        op.type === 'put'
+          ? { type: 'put', record: { ...op.record, ...fields } }
+          : { type: 'patch', fields: { ...(last.state === 'waiting' && op.fields), ...fields } },
+      parents: parents.filter((parent) => parent !== null),
+      ...{ changeId: account.newId(), state: 'waiting', error: null, message: null },
+    });
+    tx.touch('queued');
+    return refresh(tx, account.user, [{ kind, id }]);
+  }
+  const base = last ? last.base : current.updatedAt;
+  await enqueue(tx, account, { kind, id, op: { type: 'patch', fields }, parents, base });
+}
+
+export const createSetup = <K extends SetupKind>(
+  account: Account,
+  kind: K,
+  input: SetupInput<K>,
+): Promise<string> => account.store.write((tx) => addSetup(tx, account, kind, input));
+
+export const editSetup = <K extends SetupKind>(
+  account: Account,
+  kind: K,
+  id: string,
+  changes: Partial<SetupInput<K>>,
+): Promise<void> => account.store.write((tx) => changeSetup(tx, account, kind, id, changes));
+
+/** All of them or, if one is refused, none. */
+export const assignPatrols = (account: Account, plans: SetupInput<'assignment'>[]): Promise<void> =>
+  account.store.write(async (tx) => {
+    for (const plan of plans) await addSetup(tx, account, 'assignment', plan);
+  });
+
+export const appendCheckpoint = (
+  account: Account,
+  input: Omit<SetupInput<'checkpoint'>, 'order'>,
+): Promise<string> =>
+  account.store.write(async (tx) => {
+    const others = await findRecords(tx, 'checkpoint', { propertyId: input.propertyId });
+    const order = Math.max(0, ...others.map((other) => other.order)) + 1;
+    return addSetup(tx, account, 'checkpoint', { ...input, order });
+  });
+
+/** Swaps a checkpoint with the one before (-1) or after (1) it in the route. */
+export const moveCheckpoint = (account: Account, id: string, step: -1 | 1): Promise<void> =>
+  account.store.write(async (tx) => {
+    const { propertyId } = await requireRecord(tx, 'checkpoint', id);
+    const checkpoints = await findRecords(tx, 'checkpoint', { propertyId });
+    const route = checkpoints.filter(({ active }) => active).sort(inRouteOrder);
+    const from = route.findIndex((checkpoint) => checkpoint.id === id);
+    const [moved, neighbour] = [route[from], route[from + step]];
+    if (!moved || !neighbour) return;
+
+    // The places keep their numbers, so only two checkpoints change, unless numbers were shared.
+    let order = -Infinity;
+    for (const place of route) {
+      order = Math.max(order + 1, place.order);
+      const taker = place === moved ? neighbour : place === neighbour ? moved : place;
+      if (taker.order !== order) await changeSetup(tx, account, 'checkpoint', taker.id, { order });
+    }
+  });

@@ -1,0 +1,69 @@
+import { Refusal, toInstant, type Instant, type Shift } from '@patrol/core';
+import type { Account } from '../../account';
+import type { Tx } from '../../store/database';
+import { unsentEntries } from '../../store/outbox';
+import { requireRecord } from '../../store/records';
+import { enqueue } from '../../sync/enqueue';
+import { activeShift, savedCarriedShift } from '../queries/shifts';
+
+export interface ShiftMoment {
+  shiftId: string;
+  at: Instant;
+  clockOffsetMs: number;
+}
+
+/** The time of work that needs a shift. It never falls before the shift, whatever the clock did. */
+export async function momentOnShift(tx: Tx, { user, clock }: Account): Promise<ShiftMoment> {
+  const shift = await activeShift(tx, user.id);
+  if (!shift) throw new Refusal('no_active_shift', 'Start your shift first.');
+  const { at, clockOffsetMs } = clock.stamp();
+  return { shiftId: shift.id, at: at < shift.startedAt ? shift.startedAt : at, clockOffsetMs };
+}
+
+export const carryShift = ({ store, clock }: Account, id: string): Promise<void> =>
+  store.write((tx) => savedCarriedShift.write(tx, { id, since: clock.stamp().at }));
+
+/** Starting twice starts one. */
+export const startShift = (account: Account): Promise<Shift> =>
+  account.store.write(async (tx) => {
+    const running = await activeShift(tx, account.user.id);
+    if (running) return running;
+    const { at, clockOffsetMs } = account.clock.stamp();
+    const record: Shift = {
+      id: account.newId(),
+      userId: account.user.id,
+      startedAt: at,
+      endedAt: null,
+      clockOffsetMs,
+      status: 'active',
+      endCause: null,
+      flags: [],
+      updatedAt: '',
+    };
+    await enqueue(tx, account, { kind: 'shift', id: record.id, op: { type: 'put', record } });
+    await savedCarriedShift.write(tx, { id: record.id, since: at });
+    return record;
+  });
+
+async function end(tx: Tx, account: Account, shift: Shift): Promise<void> {
+  if (shift.endedAt) return;
+  // Unsent work must fall inside the shift even if the clock has been corrected since.
+  const work = (await unsentEntries(tx)).filter(({ parents }) => parents.includes(shift.id));
+  const times = [account.clock.now(), Date.parse(shift.startedAt), ...work.map((e) => e.madeAt)];
+  const fields: Partial<Shift> = {
+    endedAt: toInstant(Math.max(...times)),
+    status: 'ended',
+    endCause: shift.userId === account.user.id ? 'officer' : 'supervisor',
+  };
+  await enqueue(tx, account, { kind: 'shift', id: shift.id, op: { type: 'fact', fields } });
+}
+
+export const endOwnShift = (account: Account): Promise<void> =>
+  account.store.write(async (tx) => {
+    const shift = await activeShift(tx, account.user.id);
+    if (shift) await end(tx, account, shift);
+  });
+
+/** A supervisor ends someone's shift. */
+export const endShift = (account: Account, shiftId: string): Promise<void> =>
+  account.store.write(async (tx) => end(tx, account, await requireRecord(tx, 'shift', shiftId)));

@@ -1,0 +1,22 @@
+import type { InviteInput, User } from '@patrol/core';
+import { patchUser, postPasswordReset, postUser, type Credentials } from '@/lib/api/users';
+import type { Account } from '../../account';
+import { refresh } from '../../store/copies';
+
+/** Shows the server's answer without waiting for the next pull. */
+const keep = (account: Account, user: User): Promise<void> =>
+  account.store.write((tx) =>
+    refresh(tx, account.user, [{ kind: 'user', id: user.id, arrived: user }]),
+  );
+
+export async function inviteUser(account: Account, invite: InviteInput): Promise<Credentials> {
+  const credentials = await postUser(account.api, invite);
+  await keep(account, credentials.user);
+  return credentials;
+}
+
+export const setUserActive = async (account: Account, id: string, active: boolean): Promise<void> =>
+  keep(account, await patchUser(account.api, id, { active }));
+
+export const resetPassword = (account: Account, id: string): Promise<Credentials> =>
+  postPasswordReset(account.api, id);
