@@ -1,7 +1,7 @@
-import type { Passwords } from './accounts/passwords';
-import type { Presence } from './accounts/presence';
+import type { Passwords } from './auth/passwords';
+import type { Presence } from './auth/presence';
 import type { Db } from './db/tables';
-import type { PhotoStore } from './photos/store';
+import type { PhotoStore } from './db/photoStore';
 import type { Wakeups } from './sync/wakeups';
 
 /** All that a route or a rule needs from outside. */

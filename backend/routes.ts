@@ -1,19 +1,19 @@
 import rateLimit from '@fastify/rate-limit';
 import { z } from 'zod';
 import { configReply, type ConfigReply } from '@patrol/core';
-import { registerSessionRoutes } from './accounts/sessionRoutes';
-import { authenticate } from './accounts/tokens';
-import { registerUserRoutes } from './accounts/userRoutes';
-import { registerAlarmRoutes } from './alarms/routes';
+import { registerSessionRoutes } from './features/accounts/sessionRoutes';
+import { authenticate } from './auth/tokens';
+import { registerUserRoutes } from './features/accounts/userRoutes';
+import { registerAlarmRoutes } from './features/alarms/routes';
 import type { Deps } from './deps';
 import type { Api } from './http/api';
 import { describeApi } from './http/openapi';
-import { registerPdfRoutes } from './pdf/routes';
-import { registerPhotoRoutes } from './photos/routes';
+import { registerPdfRoutes } from './features/pdf/routes';
+import { registerPhotoRoutes } from './features/photos/routes';
 import { registerAdminRoutes } from './records/routes';
 import { requireSupervisor } from './records/rule';
-import { registerReportRoutes } from './reports/routes';
-import { registerShiftRoutes } from './shifts/routes';
+import { registerReportRoutes } from './features/reports/routes';
+import { registerShiftRoutes } from './features/shifts/routes';
 import { readHead } from './sync/pull';
 import { registerSyncRoutes } from './sync/routes';
 

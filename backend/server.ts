@@ -1,15 +1,15 @@
 import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { LIMITS, MINUTE, type ConfigReply } from '@patrol/core';
-import { openPasswords } from './accounts/passwords';
-import { Presence } from './accounts/presence';
+import { openPasswords } from './auth/passwords';
+import { Presence } from './auth/presence';
 import type { Deps } from './deps';
 import { handleBodies } from './http/bodies';
 import { loggable, sendError } from './http/errors';
 import { noSuchRoute, serveWebApp } from './http/web';
 import { registerApi } from './routes';
-import { openStorage } from './storage';
-import { startSweeper, sweep } from './sweeper';
+import { openStorage } from './db/storage';
+import { startSweeper, sweep } from './records/sweeper';
 import { Wakeups } from './sync/wakeups';
 
 export interface ServerOptions {

@@ -3,7 +3,7 @@ import { keysOf, openUntil, RETENTION_MS, toInstant, type Assignment } from '@pa
 import { inChunks } from '../db/chunks';
 import type { Db, GrantRow, GrantScope } from '../db/tables';
 import { fromNewRow, inserter, onlyRow, prepared } from '../db/prepared';
-import type { Ledger, Write } from '../records/ledger';
+import type { Writer, Write } from '../records/writer';
 import { FOREVER, NOBODY } from '../records/rows';
 
 export type Place = Pick<GrantRow, 'user_id' | 'property_id'>;
@@ -43,13 +43,13 @@ const ownersAt = async (db: Db, propertyId: string): Promise<string[]> => {
 };
 
 /** Works out what a user may see of a property. A grant that is gained or lost gets a new stamp. */
-export async function reviewGrants(ledger: Ledger, place: Place): Promise<void> {
-  const { db, now } = ledger;
+export async function reviewGrants(writer: Writer, place: Place): Promise<void> {
+  const { db, now } = writer;
   const { user_id, property_id } = place;
-  const property = await ledger.parent('property', property_id);
+  const property = await writer.parent('property', property_id);
   const grants = await grantsAt(db, user_id, property_id);
   const work = onlyRow(await workAt(db, user_id, property_id, now, toInstant(now - RETENTION_MS)));
-  const movedAway = await ledger.getAll(
+  const movedAway = await writer.getAll(
     'assignment',
     grants.filter(({ scope, held }) => scope === 'patrol' && held).map((row) => row.subject_id),
   );
@@ -71,8 +71,8 @@ export async function reviewGrants(ledger: Ledger, place: Place): Promise<void> 
     const review_at = held && until < FOREVER ? until : null;
     const same = held === (before?.held ?? 0);
     if (same && review_at === (before?.review_at ?? null)) return [];
-    if (!same) ledger.alsoWake.add(user_id);
-    const stamp = same && before ? before.stamp : ledger.nextStamp();
+    if (!same) writer.alsoWake.add(user_id);
+    const stamp = same && before ? before.stamp : writer.nextStamp();
     return [{ user_id, property_id, scope, subject_id: property_id, held, stamp, review_at }];
   });
   await saveGrants(db, changed);
@@ -82,7 +82,7 @@ const patrolTerms = (patrol: Assignment | null | undefined): string | undefined 
   patrol?.officerId.concat(`${openUntil(patrol)} ${patrol.dueTo} ${patrol.withdrawn}`);
 
 /** The users whose access to the record's property a write may have changed. */
-async function usersAffected(ledger: Ledger, write: Write): Promise<(string | undefined)[]> {
+async function usersAffected(writer: Writer, write: Write): Promise<(string | undefined)[]> {
   const owners = [write.before?.ownerId, write.after.ownerId];
   switch (write.kind) {
     case 'assignment': {
@@ -94,15 +94,15 @@ async function usersAffected(ledger: Ledger, write: Write): Promise<(string | un
       return !write.before || write.after.record?.status === 'cleared' ? owners : [];
     case 'report': {
       const ids = [write.before, write.after].flatMap((entry) => entry?.record?.propertyId ?? []);
-      const properties = await ledger.getAll('property', ids);
+      const properties = await writer.getAll('property', ids);
       return properties.some(({ active }) => !active) ? owners : [];
     }
     case 'property': {
       const [before, after] = [write.before?.record, write.after.record];
       const regulars = [...(before?.regularOfficerIds ?? []), ...(after?.regularOfficerIds ?? [])];
       if (!before || before.active === after?.active) return regulars;
-      const holders = await routeHolders(ledger.db, [write.id]);
-      return [...regulars, ...holders, ...(await ownersAt(ledger.db, write.id))];
+      const holders = await routeHolders(writer.db, [write.id]);
+      return [...regulars, ...holders, ...(await ownersAt(writer.db, write.id))];
     }
     default:
       return [];
@@ -110,33 +110,33 @@ async function usersAffected(ledger: Ledger, write: Write): Promise<(string | un
 }
 
 /** A patrol's former officers hear of it through grants, as it is no longer their record. */
-async function informFormerOfficers(ledger: Ledger, write: Write): Promise<void> {
+async function informFormerOfficers(writer: Writer, write: Write): Promise<void> {
   if (write.kind !== 'assignment' || !write.after.record) return;
   const { id, propertyId, earlierRuns = [] } = write.after.record;
   const grants = earlierRuns
     .filter((run) => run.startedAt || run.officerId === write.before?.ownerId)
     .map((run): GrantRow => {
-      ledger.alsoWake.add(run.officerId);
+      writer.alsoWake.add(run.officerId);
       const place = { user_id: run.officerId, property_id: propertyId };
-      const [held, stamp] = [run.startedAt ? 1 : 0, ledger.nextStamp()] as const;
+      const [held, stamp] = [run.startedAt ? 1 : 0, writer.nextStamp()] as const;
       return { ...place, scope: 'patrol', subject_id: id, held, stamp, review_at: null };
     });
-  await saveGrants(ledger.db, grants);
+  await saveGrants(writer.db, grants);
 }
 
 /** Brings grants into step with the records that a transaction has flushed. */
-export async function updateGrants(ledger: Ledger): Promise<void> {
+export async function updateGrants(writer: Writer): Promise<void> {
   const places = new Map<string, Place>();
-  for (const write of ledger.writes) {
-    await informFormerOfficers(ledger, write);
-    for (const user_id of await usersAffected(ledger, write)) {
+  for (const write of writer.writes) {
+    await informFormerOfficers(writer, write);
+    for (const user_id of await usersAffected(writer, write)) {
       for (const record of [write.before?.record, write.after.record]) {
         const property_id = record && keysOf(write.kind, record).propertyId;
         if (user_id && property_id) places.set(user_id + property_id, { user_id, property_id });
       }
     }
   }
-  for (const place of places.values()) await reviewGrants(ledger, place);
+  for (const place of places.values()) await reviewGrants(writer, place);
 }
 
 /** The officers who hold these properties' checkpoints. */

@@ -8,7 +8,7 @@ import {
 } from '@patrol/core';
 import { prepared } from '../db/prepared';
 import type { Db, GrantScope } from '../db/tables';
-import { patrolOf } from '../patrols/runs';
+import { patrolOf } from '../features/patrols/runs';
 
 /** A user, and the grants they hold at the properties in question. */
 export interface Viewer {

@@ -2,7 +2,7 @@ import { constants, existsSync, readdirSync } from 'node:fs';
 import { copyFile, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
-import { flushFile } from '../flush';
+import { flushFile } from '../db/flush';
 
 export interface PhotoCount {
   copied: number;

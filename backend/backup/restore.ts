@@ -3,11 +3,11 @@ import { mkdir, rename, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import Database from 'better-sqlite3';
 import { toInstant } from '@patrol/core';
-import { renewEpoch } from '../accounts/tokens';
+import { renewEpoch } from '../auth/tokens';
 import { CommandError } from '../cli/failure';
-import { dataPaths } from '../dataPaths';
-import { flushFolder } from '../flush';
-import { openStorage } from '../storage';
+import { dataPaths } from '../db/dataPaths';
+import { flushFolder } from '../db/flush';
+import { openStorage } from '../db/storage';
 import { copyDatabase, copyPhotos, listPhotos, readDatabase, type PhotoCount } from './files';
 
 /** What a data folder holds now, the database and its log last. */

@@ -1,7 +1,7 @@
 import { mkdir, rename, rm } from 'node:fs/promises';
 import { CommandError } from '../cli/failure';
-import { dataPaths } from '../dataPaths';
-import { flushFolder } from '../flush';
+import { dataPaths } from '../db/dataPaths';
+import { flushFolder } from '../db/flush';
 import { copyDatabase, copyPhotos, isOccupied, listPhotos, type PhotoCount } from './files';
 
 /**

@@ -1,7 +1,7 @@
 import { text } from 'node:stream/consumers';
 import { inviteInput, newPasswordField, parseOrRefuse } from '@patrol/core';
-import { renewEpoch } from '../accounts/tokens';
-import { createUser } from '../accounts/users';
+import { renewEpoch } from '../auth/tokens';
+import { createUser } from '../features/accounts/users';
 import { CommandError } from './failure';
 import { open, requireDatabase } from './open';
 import { readDatabaseUrl, type DataSettings } from './settings';

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { dataPaths } from '../dataPaths';
+import { dataPaths } from '../db/dataPaths';
 import { openServer, type PatrolServer, type ServerOptions } from '../server';
 import { CommandError } from './failure';
 

@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { SECOND } from '@patrol/core';
-import { createFirstSupervisor } from '../accounts/users';
+import { createFirstSupervisor } from '../features/accounts/users';
 import { newDemoAccounts, seedDemo, type DemoAccount } from '../demo/seed';
 import type { PatrolServer, ServerOptions } from '../server';
 import { describeSignIn } from './accounts';

@@ -10,7 +10,7 @@ export interface Entry<K extends Kind = Kind> {
 }
 
 /** Null is an id that the database is known not to have. */
-type Shelves = { [K in Kind]: Map<string, Entry<K> | null> };
+type Cache = { [K in Kind]: Map<string, Entry<K> | null> };
 
 const NOUNS: Partial<Record<Kind, string>> = { assignment: 'patrol' };
 export const nounOf = (kind: Kind): string => NOUNS[kind] ?? kind;
@@ -20,23 +20,21 @@ export const unknownParent = (kind: Kind): Refusal =>
 
 /** Reads records for one request, and asks the database for each only once. */
 export class Reader {
-  protected readonly shelves = Object.fromEntries(
-    KINDS.map((kind) => [kind, new Map()]),
-  ) as Shelves;
+  protected readonly cache = Object.fromEntries(KINDS.map((kind) => [kind, new Map()])) as Cache;
   private readonly asked = new Set<string>();
 
   constructor(readonly db: Db) {}
 
   async preload(kind: Kind, ids: Iterable<string>): Promise<void> {
-    const shelf = this.shelves[kind];
-    const missing = [...new Set(ids)].filter((id) => !shelf.has(id));
-    this.shelve(kind, await rowsById(this.db, kind, missing));
-    for (const id of missing) if (!shelf.has(id)) shelf.set(id, null);
+    const cached = this.cache[kind];
+    const missing = [...new Set(ids)].filter((id) => !cached.has(id));
+    this.remember(kind, await rowsById(this.db, kind, missing));
+    for (const id of missing) if (!cached.has(id)) cached.set(id, null);
   }
 
   async entry<K extends Kind>(kind: K, id: string): Promise<Entry<K> | null> {
-    if (!this.shelves[kind].has(id)) await this.preload(kind, [id]);
-    return this.shelves[kind].get(id) ?? null;
+    if (!this.cache[kind].has(id)) await this.preload(kind, [id]);
+    return this.cache[kind].get(id) ?? null;
   }
 
   async get<K extends Kind>(kind: K, id: string): Promise<RecordOf[K] | null> {
@@ -46,7 +44,7 @@ export class Reader {
   /** The records among these ids that exist, in the order given. */
   async getAll<K extends Kind>(kind: K, ids: string[]): Promise<RecordOf[K][]> {
     await this.preload(kind, ids);
-    return [...new Set(ids)].flatMap((id) => this.shelves[kind].get(id)?.record ?? []);
+    return [...new Set(ids)].flatMap((id) => this.cache[kind].get(id)?.record ?? []);
   }
 
   /** A record that another belongs to. It may still be on its way from some phone. */
@@ -66,7 +64,7 @@ export class Reader {
   /** The records read or written so far that pass a test. */
   known<K extends Kind>(kind: K, test: (record: RecordOf[K]) => boolean): RecordOf[K][] {
     const records: RecordOf[K][] = [];
-    for (const entry of this.shelves[kind].values()) {
+    for (const entry of this.cache[kind].values()) {
       if (entry?.record && test(entry.record)) records.push(entry.record);
     }
     return records;
@@ -76,7 +74,7 @@ export class Reader {
   async load(kind: Kind, name: string, narrow: (all: RecordQuery) => RecordQuery): Promise<void> {
     const key = `${kind} ${name}`;
     if (this.asked.has(key)) return;
-    this.shelve(kind, await narrow(recordsOf(this.db, kind)).execute());
+    this.remember(kind, await narrow(recordsOf(this.db, kind)).execute());
     this.asked.add(key);
   }
 
@@ -93,11 +91,11 @@ export class Reader {
     return this.known('checkpoint', (checkpoint) => checkpoint.propertyId === propertyId);
   }
 
-  private shelve<K extends Kind>(kind: K, rows: StoredRow[]): void {
-    const shelf: Map<string, Entry<K> | null> = this.shelves[kind];
+  private remember<K extends Kind>(kind: K, rows: StoredRow[]): void {
+    const cached: Map<string, Entry<K> | null> = this.cache[kind];
     for (const { id, stamp, owner_id: ownerId, body } of rows) {
-      if (!shelf.has(id))
-        shelf.set(id, { record: body ? parseBody<K>(body) : null, ownerId, stamp });
+      if (!cached.has(id))
+        cached.set(id, { record: body ? parseBody<K>(body) : null, ownerId, stamp });
     }
   }
 }

@@ -19,7 +19,7 @@ import type { Deps } from '../deps';
 import { idParams, type Api } from '../http/api';
 import { applyChange } from '../sync/changes';
 import { Receipts } from '../sync/receipts';
-import type { Ledger } from './ledger';
+import type { Writer } from './writer';
 import { nounOf } from './reader';
 import { transact } from './transact';
 
@@ -38,16 +38,16 @@ export const editBody = (fields: z.ZodRawShape): z.ZodType =>
 
 /** A change that came without an id can never be repeated, so it needs no receipt. */
 async function applyAlone(
-  ledger: Ledger,
+  writer: Writer,
   user: User,
   changeId: string | undefined,
   change: Omit<Change, 'changeId' | 'id'> & { id?: string },
 ): Promise<AnyRecord | null> {
-  const receipts = await Receipts.load(ledger.db, user, changeId ? [changeId] : []);
+  const receipts = await Receipts.load(writer.db, user, changeId ? [changeId] : []);
   const id = change.id ?? (changeId && receipts.recordIdOf(changeId)) ?? randomUUID();
-  await applyChange(ledger, user, { ...change, id, changeId: changeId ?? id }, receipts);
+  await applyChange(writer, user, { ...change, id, changeId: changeId ?? id }, receipts);
   if (changeId) await receipts.save();
-  return showRecord(ledger.db, user, change.kind, await ledger.get(change.kind, id));
+  return showRecord(writer.db, user, change.kind, await writer.get(change.kind, id));
 }
 
 export function registerCreateRoute(
@@ -69,7 +69,7 @@ export function registerCreateRoute(
     },
     ({ user, body }) => {
       const change = { kind, id: body.id, baseUpdatedAt: null, record: body };
-      return transact(deps, (ledger) => applyAlone(ledger, user, body.changeId, change));
+      return transact(deps, (writer) => applyAlone(writer, user, body.changeId, change));
     },
   );
 }
@@ -88,10 +88,10 @@ export function registerEditRoute(
       schema: { summary: `Change the ${nounOf(kind)}`, params: idParams, body: editEnvelope },
     },
     ({ user, params: { id }, body }) =>
-      transact(deps, async (ledger) => {
-        const { updatedAt } = await ledger.found(kind, id);
+      transact(deps, async (writer) => {
+        const { updatedAt } = await writer.found(kind, id);
         const change = { kind, id, baseUpdatedAt: body.baseUpdatedAt ?? updatedAt, record: body };
-        return applyAlone(ledger, user, body.changeId, change);
+        return applyAlone(writer, user, body.changeId, change);
       }),
   );
 }

@@ -11,11 +11,11 @@ import {
   type Stored,
   type User,
 } from '@patrol/core';
-import type { Ledger } from './ledger';
+import type { Writer } from './writer';
 import { nounOf, unknownParent } from './reader';
 
 /** Judges one change to one kind of record, and writes it or throws a refusal. */
-export type ChangeRule = (ledger: Ledger, user: User, change: Change) => Promise<void>;
+export type ChangeRule = (writer: Writer, user: User, change: Change) => Promise<void>;
 
 export function requireSupervisor(user: User): void {
   if (user.role !== 'supervisor') throw new Refusal('forbidden', 'Only a supervisor can do this.');
@@ -37,27 +37,27 @@ export const isStale = ({ baseUpdatedAt }: Change, current: Stored): boolean =>
 
 /** The record that a change edits, or null if the change creates it. */
 export async function editedBy<K extends Kind>(
-  ledger: Ledger,
+  writer: Writer,
   kind: K,
   change: Change,
 ): Promise<RecordOf[K] | null> {
-  const current = await ledger.get(kind, change.id);
+  const current = await writer.get(kind, change.id);
   if (!current && change.baseUpdatedAt) throw unknownParent(kind);
   return current;
 }
 
 /** Saves a supervisor's edit if it rests on the current version, and keeps the version it replaces. */
 export function saveAdminEdit<K extends Kind>(
-  ledger: Ledger,
+  writer: Writer,
   user: User,
   change: Change & { kind: K },
   current: RecordOf[K] | null,
   next: RecordOf[K],
 ): void {
-  if (!ledger.alters(change.kind, next)) return;
+  if (!writer.alters(change.kind, next)) return;
   if (current && isStale(change, current)) throw changedMeanwhile(change.kind);
-  if (current) ledger.archive<K>(change.kind, current, user.displayName);
-  ledger.put<K>(change.kind, next);
+  if (current) writer.archive<K>(change.kind, current, user.displayName);
+  writer.put<K>(change.kind, next);
 }
 
 /** What the phone said about itself, and what the event's date gives away. */

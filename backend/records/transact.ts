@@ -7,7 +7,7 @@ import { onlyRow, prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import type { Deps } from '../deps';
 import type { Audience } from '../sync/wakeups';
-import { Ledger } from './ledger';
+import { Writer } from './writer';
 import { NOBODY } from './rows';
 
 const takeLock = prepared((db) =>
@@ -21,15 +21,15 @@ const saveCounters = prepared((db, stamp: number, report_number: number) =>
   db.updateTable('meta').set({ stamp, report_number }),
 );
 
-async function audienceOf(ledger: Ledger): Promise<Audience> {
+async function audienceOf(writer: Writer): Promise<Audience> {
   const routes = new Set<string>();
-  for (const { kind, after } of ledger.writes) {
+  for (const { kind, after } of writer.writes) {
     if (kind === 'client' || kind === 'property') return 'everyone';
     if (kind === 'checkpoint' && after.record) routes.add(after.record.propertyId);
   }
-  const owners = ledger.writes.map(({ after }) => after.ownerId).filter((id) => id !== NOBODY);
-  const holders = await routeHolders(ledger.db, [...routes]);
-  return [...new Set([...owners, ...holders, ...ledger.alsoWake])];
+  const owners = writer.writes.map(({ after }) => after.ownerId).filter((id) => id !== NOBODY);
+  const holders = await routeHolders(writer.db, [...routes]);
+  return [...new Set([...owners, ...holders, ...writer.alsoWake])];
 }
 
 export const NOT_STORED = 'The server failed to store this. Try again.';
@@ -51,25 +51,25 @@ async function blame(db: Db, error: unknown): Promise<never> {
  */
 export async function transact<Result>(
   { db, now, wakeups }: Deps,
-  work: (ledger: Ledger) => Promise<Result>,
+  work: (writer: Writer) => Promise<Result>,
 ): Promise<Result> {
   const committing = db.transaction().execute(async (trx) => {
     const counters = onlyRow(await takeLock(trx));
-    const ledger = new Ledger(trx, now(), counters);
-    const result = await work(ledger);
-    if (!ledger.writes.length && !ledger.alsoWake.size) return { result, audience: null };
+    const writer = new Writer(trx, now(), counters);
+    const result = await work(writer);
+    if (!writer.writes.length && !writer.alsoWake.size) return { result, audience: null };
 
-    await ledger.flush();
-    await updateGrants(ledger);
+    await writer.flush();
+    await updateGrants(writer);
     await saveCounters(trx, counters.stamp, counters.report_number);
-    const audience = await audienceOf(ledger);
+    const audience = await audienceOf(writer);
     await wakeups.tellOtherProcesses(trx, audience);
     return { result, audience };
   });
   const { result, audience } = await committing.catch((error: unknown) => blame(db, error));
   if (!audience) return result;
   wakeups.wake(audience);
-  // The officer's held pull is answered before the writer is.
+  // The officer's held pull is answered before the caller is.
   await nextTurn();
   return result;
 }

@@ -11,7 +11,7 @@ import {
   type User,
 } from '@patrol/core';
 import { showRecord } from '../access/views';
-import type { Ledger } from '../records/ledger';
+import type { Writer } from '../records/writer';
 import { applyChange } from './changes';
 import { Receipts } from './receipts';
 import { textField } from './unparsed';
@@ -34,7 +34,7 @@ const TOO_EARLY: RefusalCode[] = [
 ];
 
 /** Reads in a few queries what the rules would otherwise ask for one by one. */
-async function preload(ledger: Ledger, changes: Change[]): Promise<void> {
+async function preload(writer: Writer, changes: Change[]): Promise<void> {
   const wanted = new Map<Kind, string[]>();
   const want = (kind: Kind, id: string): unknown =>
     wanted.get(kind)?.push(id) ?? wanted.set(kind, [id]);
@@ -45,7 +45,7 @@ async function preload(ledger: Ledger, changes: Change[]): Promise<void> {
       if (parentId) want(parentKind, parentId);
     }
   }
-  for (const [kind, ids] of wanted) await ledger.preload(kind, ids);
+  for (const [kind, ids] of wanted) await writer.preload(kind, ids);
 }
 
 function asRefusal(error: unknown): Refusal {
@@ -63,7 +63,7 @@ function parseChange(item: unknown): Change | Refusal {
 
 /** In order, except that a change which came ahead of what it needs is tried again after it. */
 async function applyInTurn(
-  ledger: Ledger,
+  writer: Writer,
   user: User,
   changes: Change[],
   receipts: Receipts,
@@ -73,7 +73,7 @@ async function applyInTurn(
   async function apply(change: Change): Promise<Instant> {
     const version = `${change.kind} ${change.id} ${change.baseUpdatedAt}`;
     const baseUpdatedAt = successors.get(version) ?? change.baseUpdatedAt;
-    const updatedAt = await applyChange(ledger, user, { ...change, baseUpdatedAt }, receipts);
+    const updatedAt = await applyChange(writer, user, { ...change, baseUpdatedAt }, receipts);
     if (change.record && baseUpdatedAt !== undefined) successors.set(version, updatedAt);
     else successors.delete(version);
     return updatedAt;
@@ -103,19 +103,19 @@ function verdictOn(outcome: Outcome | undefined): Omit<ChangeResult, 'changeId'>
 
 /** Each change stands or falls alone, and gets its result in the order sent. */
 export async function applyBatch(
-  ledger: Ledger,
+  writer: Writer,
   user: User,
   unparsed: unknown[],
 ): Promise<ChangeResult[]> {
   const parsed = unparsed.map(parseChange);
   const changes = parsed.filter((item): item is Change => !(item instanceof Refusal));
   const receipts = await Receipts.load(
-    ledger.db,
+    writer.db,
     user,
     changes.map(({ changeId }) => changeId),
   );
-  await preload(ledger, changes);
-  const outcomes = await applyInTurn(ledger, user, changes, receipts);
+  await preload(writer, changes);
+  const outcomes = await applyInTurn(writer, user, changes, receipts);
   await receipts.save();
 
   const results: ChangeResult[] = [];
@@ -124,8 +124,8 @@ export async function applyBatch(
     if (item instanceof Refusal) {
       results.push({ changeId, ...verdictOn(item), record: null });
     } else {
-      const stored = await ledger.get(item.kind, item.id);
-      const record = await showRecord(ledger.db, user, item.kind, stored);
+      const stored = await writer.get(item.kind, item.id);
+      const record = await showRecord(writer.db, user, item.kind, stored);
       results.push({ changeId, ...verdictOn(outcomes.get(item)), record });
     }
   }

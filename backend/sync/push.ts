@@ -10,7 +10,7 @@ import { groupCommit } from '../db/groupCommit';
 import type { Deps } from '../deps';
 import { Reader } from '../records/reader';
 import { NOT_STORED, transact } from '../records/transact';
-import { savePoints } from '../shifts/points';
+import { savePoints } from '../features/shifts/points';
 import { applyBatch } from './batch';
 import { field, textField } from './unparsed';
 
@@ -53,7 +53,7 @@ export function pusher(
     faulted: unknown[],
   ): Promise<ChangeResult[]> {
     if (!changes.some((change) => faulted.some((earlier) => mustFollow(change, earlier)))) {
-      const done = await transact(deps, (ledger) => applyBatch(ledger, user, changes)).catch(
+      const done = await transact(deps, (writer) => applyBatch(writer, user, changes)).catch(
         asFault,
       );
       if (!(done instanceof Refusal)) return done;
@@ -71,9 +71,9 @@ export function pusher(
 
   return async (user, { changes, points }) => {
     if (!changes.length) return { results: [], points: await pointsAlone(user, points) };
-    const whole = await transact(deps, async (ledger) => ({
-      results: await applyBatch(ledger, user, changes),
-      points: await savePoints(ledger, user, points, ledger.now),
+    const whole = await transact(deps, async (writer) => ({
+      results: await applyBatch(writer, user, changes),
+      points: await savePoints(writer, user, points, writer.now),
     })).catch(asFault);
     if (!(whole instanceof Refusal)) return whole;
     return { results: await isolating(user, changes, []), points: await pointsAlone(user, points) };

@@ -10,7 +10,7 @@ import {
   SECOND,
   toInstant,
 } from '@patrol/core';
-import { authenticate } from '../accounts/tokens';
+import { authenticate } from '../auth/tokens';
 import type { Deps } from '../deps';
 import type { Api } from '../http/api';
 import { loggable } from '../http/errors';
@@ -31,22 +31,22 @@ const pushBody = z.object({
 });
 
 /** Holds a pull until there is something new for its user, or the time is up. */
-function heldPull(
+function pullWhenNew(
   deps: Deps,
   request: FastifyRequest,
   reply: FastifyReply,
   since: number,
   seconds: number,
 ): Promise<Page> {
-  return deps.wakeups.watching(request.user, async (watch) => {
-    const timer = setTimeout(() => watch.end(), Math.min(seconds, LIMITS.waitSeconds) * SECOND);
-    reply.raw.once('close', () => watch.end());
+  return deps.wakeups.holding(request.user, async (held) => {
+    const timer = setTimeout(() => held.end(), Math.min(seconds, LIMITS.waitSeconds) * SECOND);
+    reply.raw.once('close', () => held.end());
     try {
       let page = await pull(deps, request.user, since);
-      while (!page.entries.length && !page.more && !watch.ended) {
-        await watch.next();
+      while (!page.entries.length && !page.more && !held.ended) {
+        await held.next();
         // An empty page tells nothing to a user who has lost access meanwhile.
-        if (watch.ended) break;
+        if (held.ended) break;
         const { user } = await authenticate(deps, request.headers.authorization);
         page = await pull(deps, user, page.cursor);
       }
@@ -72,7 +72,7 @@ export function registerSyncRoutes(api: Api, deps: Deps): void {
       const { since, wait } = request.query;
       const page =
         since && wait
-          ? await heldPull(deps, request, reply, Date.parse(since), wait)
+          ? await pullWhenNew(deps, request, reply, Date.parse(since), wait)
           : await pull(deps, request.user, since ? Date.parse(since) : null);
       reply.type(JSON_TYPE);
       return pageJson(page, { now: toInstant(deps.now()) });

@@ -17,7 +17,7 @@ const MOST_IDS_IN_A_NOTICE = 150;
 const WAKES_PER_TURN = 2;
 
 /** One held pull. A ring that comes while it is reading is remembered. */
-export class Watch {
+export class HeldPull {
   private rung = false;
   private resume: (() => void) | undefined;
   ended = false;
@@ -40,8 +40,8 @@ export class Watch {
 
 /** Tells held pulls when there may be something new for them. */
 export class Wakeups {
-  private readonly watches = new Map<string, Set<Watch>>();
-  private readonly queued = new Set<Watch>();
+  private readonly held = new Map<string, Set<HeldPull>>();
+  private readonly queued = new Set<HeldPull>();
   private readonly origin = randomUUID();
   private stopListening: (() => Promise<void>) | undefined;
   private closed = false;
@@ -66,24 +66,24 @@ export class Wakeups {
     await sql`select pg_notify(${CHANNEL}, ${payload})`.execute(trx);
   }
 
-  async watching<Result>(user: User, hold: (watch: Watch) => Promise<Result>): Promise<Result> {
+  async holding<Result>(user: User, hold: (pull: HeldPull) => Promise<Result>): Promise<Result> {
     const key = user.role === 'supervisor' ? SUPERVISORS : user.id;
-    const watch = new Watch();
-    const group = this.watches.get(key) ?? new Set();
-    this.watches.set(key, group.add(watch));
-    if (this.closed) watch.end();
+    const pull = new HeldPull();
+    const group = this.held.get(key) ?? new Set();
+    this.held.set(key, group.add(pull));
+    if (this.closed) pull.end();
     try {
-      return await hold(watch);
+      return await hold(pull);
     } finally {
-      group.delete(watch);
-      if (!group.size) this.watches.delete(key);
+      group.delete(pull);
+      if (!group.size) this.held.delete(key);
     }
   }
 
   wake(audience: Audience): void {
     if (audience === 'everyone') return this.wakeEveryone();
     for (const key of [...audience, SUPERVISORS]) {
-      for (const watch of this.watches.get(key) ?? []) watch.ring();
+      for (const pull of this.held.get(key) ?? []) pull.ring();
     }
   }
 
@@ -91,22 +91,22 @@ export class Wakeups {
   async close(): Promise<void> {
     if (this.closed) return;
     this.closed = true;
-    for (const group of this.watches.values()) for (const watch of group) watch.end();
+    for (const group of this.held.values()) for (const pull of group) pull.end();
     await this.stopListening?.();
   }
 
   private wakeEveryone(): void {
     const draining = this.queued.size > 0;
-    for (const group of this.watches.values()) for (const watch of group) this.queued.add(watch);
+    for (const group of this.held.values()) for (const pull of group) this.queued.add(pull);
     if (!draining) this.drain();
   }
 
   private drain(): void {
     let woken = 0;
-    for (const watch of this.queued) {
+    for (const pull of this.queued) {
       if (woken++ === WAKES_PER_TURN) return void setImmediate(() => this.drain());
-      this.queued.delete(watch);
-      watch.ring();
+      this.queued.delete(pull);
+      pull.ring();
     }
   }
 }

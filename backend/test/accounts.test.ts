@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { ACCOUNT_DISABLED, DAY, WRONG_CREDENTIALS } from '@patrol/core';
-import { renewEpoch } from '../accounts/tokens';
-import { createFirstSupervisor } from '../accounts/users';
+import { renewEpoch } from '../auth/tokens';
+import { createFirstSupervisor } from '../features/accounts/users';
 import { change, signIn, type Caller, type Member } from './support/caller';
 import { startServer, type TestServerOptions } from './support/server';
 

@@ -2,7 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import type { Content } from 'pdfmake/interfaces';
 import { pdfText } from '../../e2e/support/pdfText';
-import { Typesetter } from '../pdf/typesetter';
+import { Typesetter } from '../features/pdf/typesetter';
 
 test('a document that names a local file fails, and the next one still prints', async () => {
   const typesetter = new Typesetter();

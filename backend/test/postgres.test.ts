@@ -34,8 +34,8 @@ describe.skipIf(!TEST_DATABASE_URL)('two servers on PostgreSQL', () => {
     let stamped = false;
     let commit!: () => void;
     const allowed = new Promise<void>((resolve) => (commit = resolve));
-    const slow = transact(company.server.deps, async (ledger) => {
-      ledger.put('client', { ...company.client, id: randomUUID(), name: 'Slow' });
+    const slow = transact(company.server.deps, async (writer) => {
+      writer.put('client', { ...company.client, id: randomUUID(), name: 'Slow' });
       stamped = true;
       await allowed;
     });

@@ -19,7 +19,7 @@ import { confirmDispatch } from '@/lib/services/work/commands/alarms';
 import { isLockedRemark, keepAsPatrolNote } from '@/lib/services/work/commands/lockedRemarks';
 import { settleConflict } from '@/lib/services/work/commands/reportConflicts';
 import { startShift } from '@/lib/services/work/commands/shifts';
-import { createUser } from '../../backend/accounts/users';
+import { createUser } from '../../backend/features/accounts/users';
 import * as actions from './actions';
 import * as audit from './audit';
 import { Device } from './device';

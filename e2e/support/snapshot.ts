@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { renewEpoch } from '../../backend/accounts/tokens';
+import { renewEpoch } from '../../backend/auth/tokens';
 import type { Db } from '../../backend/db/tables';
 
 /** Parents first. */

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { createUser } from '../../backend/accounts/users';
+import { createUser } from '../../backend/features/accounts/users';
 import { openServer, type PatrolServer, type ServerOptions } from '../../backend/server';
 import { SUPERVISOR } from './api';
 

@@ -10,12 +10,12 @@ export async function holdPull(
   signal?: AbortSignal,
 ): Promise<{ reply: Promise<Reply>; released: Promise<unknown> }> {
   const { cursor } = await caller.ok('GET', '/sync');
-  const watching = vi.spyOn(server.deps.wakeups, 'watching');
+  const holding = vi.spyOn(server.deps.wakeups, 'holding');
   const waiting = vi.spyOn(Watch.prototype, 'next');
   const reply = caller.send('GET', `/sync?since=${cursor}&wait=55`, { signal });
   await expect.poll(() => waiting.mock.calls.length, { interval: 5 }).toBeGreaterThan(0);
-  const released = watching.mock.results[0]?.value;
-  watching.mockRestore();
+  const released = holding.mock.results[0]?.value;
+  holding.mockRestore();
   waiting.mockRestore();
   return { reply, released };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import { onTestFinished } from 'vitest';
 import { toInstant, type Role } from '@patrol/core';
-import { createUser } from '../../accounts/users';
+import { createUser } from '../../features/accounts/users';
 import { openServer, type PatrolServer, type ServerOptions } from '../../server';
 import { Caller, signIn, type Member } from './caller';
 import { freshDatabase, TEST_DATABASE_URL } from './database';

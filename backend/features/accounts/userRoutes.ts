@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { inviteInput, recordReply } from '@patrol/core';
+import { showRecord } from '../../access/views';
+import type { Deps } from '../../deps';
+import { idParams, type Api } from '../../http/api';
+import { editBody, editEnvelope } from '../../records/routes';
+import { transact } from '../../records/transact';
+import { accountFields, createUser, editAccount, resetPassword } from './users';
+
+const credentialsReply = z.object({ user: recordReply, password: z.string() });
+
+export function registerUserRoutes(api: Api, deps: Deps): void {
+  api.post(
+    '/users',
+    {
+      config: { access: 'supervisor', reply: credentialsReply },
+      schema: { summary: 'Invite a user. The password is shown once', body: inviteInput },
+    },
+    ({ body }) => createUser(deps, body),
+  );
+
+  api.patch(
+    '/users/:id',
+    {
+      config: { access: 'supervisor', body: editBody(accountFields.shape), reply: recordReply },
+      schema: { summary: 'Change, disable or enable a user', params: idParams, body: editEnvelope },
+    },
+    ({ user, params, body }) =>
+      transact(deps, async (writer) =>
+        showRecord(writer.db, user, 'user', await editAccount(writer, user, params.id, body)),
+      ),
+  );
+
+  api.post(
+    '/users/:id/password',
+    {
+      config: { access: 'supervisor', reply: credentialsReply },
+      schema: { summary: 'Reset a password. The new one is shown once', params: idParams },
+    },
+    ({ params }) => resetPassword(deps, params.id),
+  );
+}

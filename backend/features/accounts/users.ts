@@ -1,0 +1,161 @@
+import { randomUUID } from 'node:crypto';
+import {
+  inviteInput,
+  newPasswordField,
+  parseEdit,
+  parseOrRefuse,
+  Refusal,
+  userInput,
+  type InviteInput,
+  type User,
+} from '@patrol/core';
+import type { Deps } from '../../deps';
+import type { Writer } from '../../records/writer';
+import type { Reader } from '../../records/reader';
+import { changedMeanwhile, type ChangeRule } from '../../records/rule';
+import { transact } from '../../records/transact';
+import { goOffDuty } from '../shifts/duty';
+import { generatePassword } from '../../auth/passwords';
+import { revokeTokens } from '../../auth/tokens';
+
+export interface Credentials {
+  user: User;
+  password: string;
+}
+
+export const accountFields = userInput.omit({ pushToken: true });
+
+/** For someone who is about to be given work. */
+export async function requireActiveUser(reader: Reader, id: string): Promise<void> {
+  const { active, displayName } = await reader.parent('user', id);
+  if (!active) {
+    throw new Refusal('invalid', `The account of ${displayName} is disabled. Choose someone else.`);
+  }
+}
+
+async function requireFreeEmail({ db }: Writer, email: string): Promise<void> {
+  const query = db.selectFrom('accounts').select('user_id').where('email', '=', email);
+  if (await query.executeTakeFirst()) {
+    throw new Refusal('email_taken', 'An account with this e-mail address already exists.');
+  }
+}
+
+const hasAccounts = async ({ db }: Pick<Deps, 'db'>): Promise<boolean> =>
+  (await db.selectFrom('accounts').select('user_id').limit(1).execute()).length > 0;
+
+async function addAccount(writer: Writer, invite: InviteInput, hash: string): Promise<User> {
+  const input = parseOrRefuse(inviteInput, invite);
+  const id = randomUUID();
+  await requireFreeEmail(writer, input.email);
+  await writer.db
+    .insertInto('accounts')
+    .values({ user_id: id, email: input.email, password_hash: hash })
+    .execute();
+  const createdAt = writer.instant;
+  return writer.put('user', {
+    id,
+    ...input,
+    active: true,
+    pushToken: null,
+    createdAt,
+    updatedAt: '',
+  });
+}
+
+/** Creates an account, with a generated password unless one is given. */
+export async function createUser(
+  deps: Deps,
+  invite: InviteInput,
+  password: string = generatePassword(),
+): Promise<Credentials> {
+  const hash = await deps.passwords.hash(parseOrRefuse(newPasswordField, password));
+  return { user: await transact(deps, (writer) => addAccount(writer, invite, hash)), password };
+}
+
+/** Null if the database has an account already. Of processes that start at once, one creates it. */
+export async function createFirstSupervisor(
+  deps: Deps,
+  person: Omit<InviteInput, 'role'>,
+): Promise<Credentials | null> {
+  if (await hasAccounts(deps)) return null;
+  const password = generatePassword();
+  const hash = await deps.passwords.hash(password);
+  return transact(deps, async (writer) => {
+    if (await hasAccounts(writer)) return null;
+    return { user: await addAccount(writer, { ...person, role: 'supervisor' }, hash), password };
+  });
+}
+
+export async function setPasswordHash({ db }: Writer, userId: string, hash: string): Promise<void> {
+  await db
+    .updateTable('accounts')
+    .set({ password_hash: hash })
+    .where('user_id', '=', userId)
+    .execute();
+}
+
+export async function resetPassword(deps: Deps, id: string): Promise<Credentials> {
+  const password = generatePassword();
+  const hash = await deps.passwords.hash(password);
+  return transact(deps, async (writer) => {
+    const user = await writer.found('user', id);
+    await setPasswordHash(writer, id, hash);
+    await revokeTokens(writer, id);
+    return { user: writer.put('user', { ...user, pushToken: null }), password };
+  });
+}
+
+const supervises = ({ active, role }: User): boolean => active && role === 'supervisor';
+
+async function requireAnotherSupervisor(writer: Writer, id: string): Promise<void> {
+  await writer.load('user', 'all', (all) => all);
+  if (!writer.known('user', (other) => other.id !== id && supervises(other)).length) {
+    throw new Refusal('last_supervisor', 'This is the last active supervisor. Add another first.');
+  }
+}
+
+export async function editAccount(
+  writer: Writer,
+  supervisor: User,
+  id: string,
+  fields: { baseUpdatedAt?: string | null },
+): Promise<User> {
+  const current = await writer.found('user', id);
+  const next = { ...current, ...parseEdit(accountFields, current, fields) };
+  if (!writer.alters('user', next)) return current;
+  if ((fields.baseUpdatedAt ?? current.updatedAt) !== current.updatedAt) {
+    throw changedMeanwhile('user');
+  }
+  if (supervises(current) && !supervises(next)) await requireAnotherSupervisor(writer, id);
+
+  if (next.email !== current.email) {
+    await requireFreeEmail(writer, next.email);
+    await writer.db
+      .updateTable('accounts')
+      .set({ email: next.email })
+      .where('user_id', '=', id)
+      .execute();
+  }
+  const disabled = current.active && !next.active;
+  if (disabled) await goOffDuty(writer, current, 'supervisor');
+  // A phone holds what its user's role may see, so a new role starts with a new sign-in.
+  if (disabled || next.role !== current.role) {
+    await revokeTokens(writer, id);
+    next.pushToken = null;
+  }
+  writer.archive('user', { ...current, pushToken: null }, supervisor.displayName);
+  return writer.put('user', next);
+}
+
+/** Through sync a user sets their own push token and nothing else. */
+export const changeUser: ChangeRule = async (writer, user, { id, record }) => {
+  if (id !== user.id || !record) {
+    throw new Refusal('forbidden', 'Accounts are changed by a supervisor, through /users.');
+  }
+  const current = await writer.found('user', id);
+  const { pushToken = current.pushToken } = record;
+  writer.put('user', {
+    ...current,
+    pushToken: parseOrRefuse(userInput.shape.pushToken, pushToken),
+  });
+};

@@ -1,0 +1,111 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  assignmentInput,
+  newAssignment,
+  parseEdit,
+  parseOrRefuse,
+  Refusal,
+  runInput,
+  type Assignment,
+  type AssignmentInput,
+  type Change,
+  type User,
+} from '@patrol/core';
+import { requireActiveUser } from '../accounts/users';
+import type { Writer } from '../../records/writer';
+import { unknownParent } from '../../records/reader';
+import {
+  changedMeanwhile,
+  editedBy,
+  isStale,
+  notYours,
+  requireSupervisor,
+  saveAdminEdit,
+  type ChangeRule,
+} from '../../records/rule';
+import { activeRoute } from '../sites/rules';
+import { addsFacts, recordRun } from './facts';
+import { moveTo, patrolOf, settled } from './runs';
+
+async function create(writer: Writer, change: Change, plan: AssignmentInput): Promise<Assignment> {
+  const property = await writer.parent('property', plan.propertyId);
+  const patrol = newAssignment(change.id, plan, writer.creationTime());
+  await writer.parent('user', plan.officerId);
+  if (change.replay) return patrol;
+  await requireActiveUser(writer, plan.officerId);
+  if (!property.active) throw new Refusal('invalid', 'This property has been retired.');
+  if (!(await activeRoute(writer, property.id)).length) {
+    throw new Refusal('no_checkpoints', 'Add a checkpoint to this property first.');
+  }
+  return patrol;
+}
+
+async function replan(
+  writer: Writer,
+  patrol: Assignment,
+  plan: AssignmentInput,
+): Promise<Assignment> {
+  // The officer may already be walking it offline, and their scans must find their checkpoints.
+  if (plan.propertyId !== patrol.propertyId) {
+    throw new Refusal('invalid', 'A patrol stays at its property. Withdraw it and assign another.');
+  }
+  if (plan.officerId === patrol.officerId) return { ...patrol, ...plan };
+  await requireActiveUser(writer, plan.officerId);
+  return { ...moveTo(patrol, plan.officerId), ...plan };
+}
+
+async function changePlan(
+  writer: Writer,
+  user: User,
+  change: Change,
+  current: Assignment | null,
+): Promise<void> {
+  const fields = change.record ?? { withdrawn: true };
+  const plan = parseEdit(assignmentInput, current, fields);
+  if (current) {
+    if (isDeepStrictEqual({ ...current, ...plan }, current)) return;
+    const takenAway =
+      plan.officerId !== current.officerId || (plan.withdrawn && !current.withdrawn);
+    if (takenAway && current.startedAt && !change.replay) {
+      throw new Refusal('already_started', 'The officer has already started this patrol.');
+    }
+    if (isStale(change, current)) throw changedMeanwhile('assignment');
+  }
+  const next = current ? await replan(writer, current, plan) : await create(writer, change, plan);
+  const edit = { ...change, kind: 'assignment' } as const;
+  saveAdminEdit(writer, user, edit, current, await settled(writer, next));
+}
+
+/** Records the run fields of a change as the user's facts. False if it holds none that are new. */
+async function changeRun(writer: Writer, user: User, { id, record }: Change): Promise<boolean> {
+  const patrol = await writer.get('assignment', id);
+  const walked = patrol && patrolOf(patrol, user.id);
+  if (!patrol || !walked || !record) return false;
+  // A supervisor who once had the patrol also sees its present officer's run, which is not theirs.
+  if (patrol.officerId !== user.id && record.officerId === patrol.officerId) return false;
+  const news = parseOrRefuse(runInput, record);
+  if (!addsFacts(walked, news)) return false;
+  await recordRun(writer, patrol, walked, news);
+  return true;
+}
+
+async function changeAsOfficer(writer: Writer, user: User, change: Change): Promise<void> {
+  const patrol = await writer.get('assignment', change.id);
+  const creates = !patrol && change.baseUpdatedAt === null && !change.record?.startedAt;
+  if (creates || !change.record) requireSupervisor(user);
+  if (!patrol) throw unknownParent('assignment');
+  if (!patrolOf(patrol, user.id)) throw notYours('assignment');
+  await changeRun(writer, user, change);
+}
+
+export const changeAssignment: ChangeRule = async (writer, user, change) => {
+  if (user.role !== 'supervisor') return changeAsOfficer(writer, user, change);
+
+  const current = await editedBy(writer, 'assignment', change);
+  if (!current && !change.record) return;
+  // A supervisor who walks a patrol may send its plan as it was then, along with their facts.
+  const onCurrentVersion = !current || change.baseUpdatedAt === current.updatedAt;
+  if (!onCurrentVersion && (await changeRun(writer, user, change))) return;
+  await changePlan(writer, user, change, current);
+  if (onCurrentVersion) await changeRun(writer, user, change);
+};

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import type { Report } from '@patrol/core';
+import type { Deps } from '../../deps';
+import { idParams, type Api } from '../../http/api';
+import { loggable } from '../../http/errors';
+import { loadDossier } from '../reports/dossier';
+import type { PhotoSource } from './photos';
+import { renderReportPdf } from './render';
+import { timeZoneField } from './timeZone';
+import { Typesetter } from './typesetter';
+
+const PDF = 'application/pdf';
+
+/** Holds nothing that a user typed, so it is safe in a header. */
+const fileName = ({ id, number }: Report): string =>
+  `report-${number ?? `draft-${id.slice(0, 8)}`}.pdf`;
+
+export function registerPdfRoutes(api: Api, deps: Deps): void {
+  const typesetter = new Typesetter();
+  api.addHook('onClose', () => typesetter.close());
+
+  api.get(
+    '/reports/:id/pdf',
+    {
+      compress: false,
+      schema: {
+        summary: 'A report as a PDF for its client',
+        produces: [PDF],
+        params: idParams,
+        querystring: z.object({ timeZone: timeZoneField.optional() }),
+      },
+    },
+    async ({ user, params, query, log }, reply) => {
+      const dossier = await loadDossier(deps, user, params.id);
+      const photos: PhotoSource = {
+        read: (id) => deps.photos.read(id),
+        onUnreadable: (id, error) =>
+          log.error({ failure: loggable(error), photo: id }, 'A stored photo is unreadable'),
+      };
+      const pdf = await renderReportPdf(dossier, {
+        companyName: deps.companyName,
+        timeZone: query.timeZone ?? deps.timeZone,
+        now: deps.now(),
+        photos,
+        typesetter,
+      });
+      return reply
+        .type(PDF)
+        .header('content-disposition', `attachment; filename="${fileName(dossier.report)}"`)
+        .send(pdf);
+    },
+  );
+}

@@ -1,0 +1,149 @@
+import { sql } from 'kysely';
+import {
+  isAccurate,
+  isInFuture,
+  pointInput,
+  toInstant,
+  type Instant,
+  type LocationPoint,
+  type OfficerPosition,
+  type PushReply,
+  type Shift,
+  type User,
+} from '@patrol/core';
+import type { Db, FixColumns, PointRow } from '../../db/tables';
+import { fromNewRow, inserter } from '../../db/prepared';
+import type { Deps } from '../../deps';
+import type { Reader } from '../../records/reader';
+import { textField } from '../../sync/unparsed';
+import { covers, wasCutShortBefore } from './duty';
+
+// Points outnumber all else, so their ids are stored as 16 bytes.
+const packId = (id: string): Buffer => Buffer.from(id.replaceAll('-', ''), 'hex');
+const unpackId = (bytes: Buffer): string =>
+  bytes.toString('hex').replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+
+const FIX_COLUMNS = ['recorded_at', 'lat', 'lng', 'accuracy_m', 'mocked'] as const;
+
+const insertPoints = inserter('points', (taken) => taken.doNothing());
+const advancePosition = inserter('positions', (taken) =>
+  taken
+    .column('shift_id')
+    .doUpdateSet(fromNewRow(...FIX_COLUMNS))
+    .whereRef('excluded.recorded_at', '>', 'positions.recorded_at'),
+);
+
+function faultOf(point: LocationPoint, shift: Shift | undefined, user: User): string | null {
+  if ((point.userId ?? user.id) !== user.id) return 'forbidden';
+  if (!shift) return 'unknown_parent';
+  if (shift.userId !== user.id) return 'forbidden';
+  const kept = covers(shift, point.recordedAt) || wasCutShortBefore(shift, point.recordedAt);
+  return kept ? null : 'outside_shift';
+}
+
+async function saveTrack(
+  db: Db,
+  shiftId: string,
+  points: LocationPoint[],
+  now: number,
+): Promise<void> {
+  const shift_id = packId(shiftId);
+  let latest: FixColumns | undefined;
+  const rows = points.map((point): PointRow => {
+    const row = {
+      shift_id,
+      id: packId(point.id),
+      recorded_at: Date.parse(point.recordedAt),
+      lat: point.lat,
+      lng: point.lng,
+      accuracy_m: point.accuracyM,
+      mocked: point.mocked == null ? null : point.mocked ? 1 : 0,
+      clock_offset_ms: point.clockOffsetMs ?? null,
+    } as const;
+    const newer = !latest || row.recorded_at > latest.recorded_at;
+    if (newer && !isInFuture(row.recorded_at, now)) latest = row;
+    return row;
+  });
+  await insertPoints(db, rows);
+  if (!latest) return;
+  const { recorded_at, lat, lng, accuracy_m, mocked } = latest;
+  await advancePosition(db, [{ shift_id: shiftId, recorded_at, lat, lng, accuracy_m, mocked }]);
+}
+
+/** Stores the good points, each once, and names the others. The reader must be in a transaction. */
+export async function savePoints(
+  reader: Reader,
+  user: User,
+  unparsed: unknown[],
+  now: number,
+): Promise<PushReply['points']> {
+  const rejected: PushReply['points']['rejected'] = [];
+  const points: LocationPoint[] = [];
+  for (const item of unparsed) {
+    const { data } = pointInput.safeParse(item);
+    if (data) points.push(data);
+    else rejected.push({ id: textField(item, 'id'), error: 'invalid' });
+  }
+
+  const shifts = await reader.getAll(
+    'shift',
+    points.map(({ shiftId }) => shiftId),
+  );
+  const tracks = new Map(shifts.map((shift) => [shift.id, { shift, kept: [] as LocationPoint[] }]));
+  for (const point of points) {
+    const track = tracks.get(point.shiftId);
+    const error = faultOf(point, track?.shift, user);
+    if (error) rejected.push({ id: point.id, error });
+    else track?.kept.push(point);
+  }
+  for (const [shiftId, { kept }] of tracks) await saveTrack(reader.db, shiftId, kept, now);
+  return { received: unparsed.length - rejected.length, rejected };
+}
+
+/** Oldest first. */
+export async function trackOf(
+  db: Db,
+  shift: Shift,
+  { from, to }: { from?: Instant; to?: Instant },
+): Promise<LocationPoint[]> {
+  let query = db.selectFrom('points').selectAll().where('shift_id', '=', packId(shift.id));
+  if (from) query = query.where('recorded_at', '>=', Date.parse(from));
+  if (to) query = query.where('recorded_at', '<=', Date.parse(to));
+  const rows = await query.orderBy('recorded_at').execute();
+  return rows.map((row) => ({
+    id: unpackId(row.id),
+    shiftId: shift.id,
+    userId: shift.userId,
+    lat: row.lat,
+    lng: row.lng,
+    accuracyM: row.accuracy_m,
+    recordedAt: toInstant(row.recorded_at),
+    flagged: !isAccurate(row.accuracy_m),
+    ...(row.mocked !== null && { mocked: row.mocked === 1 }),
+    ...(row.clock_offset_ms !== null && { clockOffsetMs: row.clock_offset_ms }),
+  }));
+}
+
+export async function positionsOnDuty({ db, presence }: Deps): Promise<OfficerPosition[]> {
+  const rows = await db
+    .selectFrom('records')
+    .leftJoin('positions', 'positions.shift_id', 'records.id')
+    .leftJoin('contacts', 'contacts.user_id', 'records.owner_id')
+    .select(['id', 'owner_id', 'contacts.at as contact_at', ...FIX_COLUMNS])
+    .where('kind', '=', sql.lit('shift'))
+    .where('open_until', '>', 0)
+    .execute();
+  return rows.map((row) => {
+    const contactAt = Math.max(row.contact_at ?? 0, presence.lastContact(row.owner_id));
+    return {
+      userId: row.owner_id,
+      shiftId: row.id,
+      lat: row.lat,
+      lng: row.lng,
+      accuracyM: row.accuracy_m,
+      mocked: row.mocked === null ? null : row.mocked === 1,
+      recordedAt: row.recorded_at === null ? null : toInstant(row.recorded_at),
+      lastContactAt: contactAt ? toInstant(contactAt) : null,
+    };
+  });
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { pointInput, shiftInput, timestampField } from '@patrol/core';
+import type { Deps } from '../../deps';
+import { idParams, type Api } from '../../http/api';
+import { Reader } from '../../records/reader';
+import { registerEditRoute } from '../../records/routes';
+import { requireOwnerOrSupervisor } from '../../records/rule';
+import { positionsOnDuty, trackOf } from './points';
+
+export function registerShiftRoutes(api: Api, deps: Deps): void {
+  registerEditRoute(api, deps, '/shifts', 'shift', { endedAt: shiftInput.shape.endedAt });
+
+  api.get(
+    '/shifts/:id/points',
+    {
+      config: { reply: z.array(pointInput.extend({ flagged: z.boolean() })) },
+      schema: {
+        summary: "A shift's track, oldest first",
+        params: idParams,
+        querystring: z.object({ from: timestampField.optional(), to: timestampField.optional() }),
+      },
+    },
+    async ({ user, params, query }) => {
+      const shift = await new Reader(deps.db).found('shift', params.id);
+      requireOwnerOrSupervisor(user, 'shift', shift.userId);
+      return trackOf(deps.db, shift, query);
+    },
+  );
+
+  api.get(
+    '/positions',
+    {
+      config: { access: 'supervisor', reply: z.array(z.looseObject({ userId: z.guid() })) },
+      schema: { summary: 'Everyone on shift, with their latest fix and last contact' },
+    },
+    () => positionsOnDuty(deps),
+  );
+}

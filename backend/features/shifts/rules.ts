@@ -1,0 +1,94 @@
+import {
+  isInFuture,
+  joinFlags,
+  parseOrRefuse,
+  Refusal,
+  shiftInput,
+  toInstant,
+  type Shift,
+  type ShiftInput,
+  type User,
+} from '@patrol/core';
+import type { Writer } from '../../records/writer';
+import { unknownParent } from '../../records/reader';
+import {
+  eventFlags,
+  notYours,
+  requireOwnerOrSupervisor,
+  type ChangeRule,
+} from '../../records/rule';
+import { ended, inStartOrder, leaveAlarmsBehind, shiftsAround } from './duty';
+
+type Fields = Record<string, unknown>;
+
+/** Of two shifts that overlap, the earlier ends where the later starts. */
+const yieldTo = (shift: Shift, later: Shift | undefined): Shift =>
+  later && (!shift.endedAt || shift.endedAt > later.startedAt)
+    ? ended(shift, later.startedAt, 'newer_shift')
+    : shift;
+
+/**
+ * A phone whose clock was set forward with no signal dates its shift in the future, where it would
+ * hide all the work that follows. The offset keeps the device's own reading.
+ */
+function startedByNow(input: ShiftInput, now: number): ShiftInput {
+  const startedAt = Date.parse(input.startedAt);
+  if (input.clockOffsetMs === null || input.endedAt || !isInFuture(startedAt, now)) return input;
+  const clockOffsetMs = input.clockOffsetMs + now - startedAt;
+  return { ...input, startedAt: toInstant(now), clockOffsetMs };
+}
+
+async function start(writer: Writer, user: User, id: string, fields: Fields): Promise<void> {
+  const claimed = parseOrRefuse(shiftInput, { userId: user.id, ...fields });
+  if (claimed.userId !== user.id) throw notYours('shift');
+  const input = startedByNow(claimed, writer.now);
+  const shift: Shift = {
+    id,
+    ...input,
+    status: input.endedAt ? 'ended' : 'active',
+    endCause: input.endedAt ? 'officer' : null,
+    flags: eventFlags(input, input.endedAt ?? input.startedAt, writer.now),
+    updatedAt: '',
+  };
+  const others = await shiftsAround(writer, user.id, shift.startedAt);
+  const earlier = others.findLast((other) => inStartOrder(other, shift) < 0);
+  const later = others.find((other) => inStartOrder(other, shift) > 0);
+  if (earlier) writer.put('shift', yieldTo(earlier, shift));
+  writer.put('shift', yieldTo(shift, later));
+  if (shift.endedAt && !later) await leaveAlarmsBehind(writer, user, shift.endedAt);
+}
+
+async function end(writer: Writer, user: User, shift: Shift, fields: Fields): Promise<void> {
+  const { userId, startedAt } = shift;
+  requireOwnerOrSupervisor(user, 'shift', userId);
+  const input = parseOrRefuse(shiftInput, { ...fields, userId, startedAt });
+  if (!input.endedAt) return;
+
+  let next = shift;
+  if (userId !== user.id) {
+    const at = input.endedAt < writer.instant ? input.endedAt : writer.instant;
+    if (!shift.endedAt) next = ended(shift, at, 'supervisor');
+  } else if (!shift.endedAt || input.endedAt < shift.endedAt) {
+    const flags = joinFlags(shift.flags, eventFlags(input, input.endedAt, writer.now));
+    next = { ...ended(shift, input.endedAt, 'officer'), flags };
+  }
+  writer.put('shift', next);
+  if (!shift.endedAt && next.endedAt) {
+    await leaveAlarmsBehind(writer, await writer.parent('user', userId), next.endedAt);
+  }
+}
+
+/** Brought back after a restore, a shift that was dated in the future starts later than it first did. */
+const notBeforeStart = (fields: Fields, { startedAt }: Shift): Fields =>
+  Date.parse(String(fields.endedAt)) < Date.parse(startedAt)
+    ? { ...fields, endedAt: startedAt }
+    : fields;
+
+export const changeShift: ChangeRule = async (writer, user, change) => {
+  const { id, record, baseUpdatedAt, replay } = change;
+  if (!record) throw new Refusal('forbidden', 'A shift cannot be deleted.');
+  const current = await writer.get('shift', id);
+  if (current) return end(writer, user, current, replay ? notBeforeStart(record, current) : record);
+  if (baseUpdatedAt !== null && !('startedAt' in record)) throw unknownParent('shift');
+  return start(writer, user, id, record);
+};

@@ -1,0 +1,76 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { SECOND } from '@patrol/core';
+import { reviewGrants } from '../access/grants';
+import type { Db, GrantRow, RecordRow } from '../db/tables';
+import type { Deps } from '../deps';
+import { settled } from '../features/patrols/runs';
+import type { Writer } from './writer';
+import { transact } from './transact';
+
+const SWEEP_MS = SECOND;
+const SWEEPS_PER_PRESENCE_SAVE = 10;
+
+/** Keeps each turn with the write lock short. */
+const BATCH = 200;
+
+const dueRecords = (db: Db, now: number): Promise<Pick<RecordRow, 'kind' | 'id'>[]> =>
+  db
+    .selectFrom('records')
+    .select(['kind', 'id'])
+    .where('review_at', '<=', now)
+    .limit(BATCH)
+    .execute();
+
+const dueGrants = (db: Db, now: number): Promise<GrantRow[]> =>
+  db.selectFrom('grants').selectAll().where('review_at', '<=', now).limit(BATCH).execute();
+
+async function reviewRecords(deps: Deps, writer: Writer): Promise<void> {
+  for (const { kind, id } of await dueRecords(writer.db, writer.now)) {
+    if (kind === 'assignment') {
+      writer.put(kind, await settled(writer, await writer.found(kind, id)));
+    } else if (kind === 'photo') {
+      await deps.photos.remove(id);
+      await writer.db
+        .updateTable('records')
+        .set({ review_at: null })
+        .where('kind', '=', kind)
+        .where('id', '=', id)
+        .execute();
+    }
+  }
+}
+
+/** Does what time alone calls for: misses patrols, ends grants, and deletes removed photos' files. */
+export async function sweep(deps: Deps): Promise<void> {
+  while ((await dueRecords(deps.db, deps.now())).length) {
+    await transact(deps, (writer) => reviewRecords(deps, writer));
+    await nextTurn();
+  }
+  while ((await dueGrants(deps.db, deps.now())).length) {
+    await transact(deps, async (writer) => {
+      for (const grant of await dueGrants(writer.db, writer.now)) await reviewGrants(writer, grant);
+    });
+    await nextTurn();
+  }
+}
+
+/** Sweeps until the returned function is called. */
+export function startSweeper(deps: Deps, onError: (error: unknown) => void): () => Promise<void> {
+  let sweeps = 0;
+  let running: Promise<void> | null = null;
+  async function turn(): Promise<void> {
+    await sweep(deps);
+    if (++sweeps % SWEEPS_PER_PRESENCE_SAVE === 0) await deps.presence.save(deps.db);
+  }
+  const timer = setInterval(() => {
+    running ??= turn()
+      .catch(onError)
+      .finally(() => (running = null));
+  }, SWEEP_MS).unref();
+
+  return async () => {
+    clearInterval(timer);
+    await running;
+    await deps.presence.save(deps.db).catch(onError);
+  };
+}

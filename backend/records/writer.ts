@@ -1,0 +1,136 @@
+import { isDeepStrictEqual } from 'node:util';
+import { keysOf, toInstant, type Instant, type Kind, type RecordOf } from '@patrol/core';
+import type { Db, HistoryRow, RecordRow, Tables } from '../db/tables';
+import { fromNewRow, inserter } from '../db/prepared';
+import { historyOf } from './history';
+import { Reader, type Entry } from './reader';
+import { NOBODY, parseBody, toRow } from './rows';
+
+/** One write to one record. */
+export type Write = {
+  [K in Kind]: { kind: K; id: string; before: Entry<K> | null; after: Entry<K> };
+}[Kind];
+
+export type Counters = Pick<Tables['meta'], 'epoch' | 'stamp' | 'report_number'>;
+
+const RECORD_UPDATE = fromNewRow(
+  'stamp',
+  'owner_id',
+  'property_id',
+  'parent_id',
+  'at',
+  'status',
+  'type',
+  'open_until',
+  'review_at',
+  'body',
+);
+
+const saveRecords = inserter('records', (taken) =>
+  taken.columns(['kind', 'id']).doUpdateSet(RECORD_UPDATE),
+);
+const saveHistory = inserter('history');
+
+const isActiveShift = (row: RecordRow): number =>
+  +(row.kind === 'shift' && row.status === 'active');
+
+/**
+ * The records as one transaction sees them, under the write lock. Writes gather here and reach the
+ * database together. Nothing outlives the transaction, so a failed commit leaves nothing stale.
+ */
+export class Writer extends Reader {
+  readonly writes: Write[] = [];
+  /** Users whose held pulls must wake though none of their records changed. */
+  readonly alsoWake = new Set<string>();
+  readonly instant: Instant;
+  private readonly history: HistoryRow[] = [];
+
+  constructor(
+    db: Db,
+    readonly now: number,
+    readonly counters: Counters,
+  ) {
+    super(db);
+    this.instant = toInstant(now);
+  }
+
+  /** Unique and rising, whatever the clock does. */
+  nextStamp(): number {
+    return (this.counters.stamp = Math.max(this.counters.stamp + 1, this.now));
+  }
+
+  /** A `createdAt` that orders records as they were made, also within one millisecond. */
+  creationTime(): Instant {
+    return toInstant(Math.max(this.counters.stamp + 1, this.now));
+  }
+
+  /** Whether the record differs from the version that was read. */
+  alters<K extends Kind>(kind: K, record: RecordOf[K]): boolean {
+    const current = this.cache[kind].get(record.id)?.record;
+    return !current || !isDeepStrictEqual(current, { ...record, updatedAt: current.updatedAt });
+  }
+
+  /** Stores a new record, or one that was read here, and stamps it unless nothing changed. */
+  put<K extends Kind>(kind: K, record: RecordOf[K]): RecordOf[K] {
+    const current = this.cache[kind].get(record.id)?.record;
+    if (current && !this.alters(kind, record)) return current;
+    const stamp = this.nextStamp();
+    const stamped = { ...record, updatedAt: toInstant(stamp) };
+    const ownerId = keysOf(kind, record).ownerId ?? NOBODY;
+    this.write(kind, record.id, { record: stamped, ownerId, stamp });
+    return stamped;
+  }
+
+  remove<K extends 'report' | 'photo'>(kind: K, record: RecordOf[K]): void {
+    const ownerId = keysOf(kind, record).ownerId ?? NOBODY;
+    this.write(kind, record.id, { record: null, ownerId, stamp: this.nextStamp() });
+  }
+
+  /** Keeps this version for good. */
+  archive<K extends Kind>(kind: K, record: RecordOf[K], byName: string): void {
+    const { id, updatedAt } = record;
+    const version = { kind, id, stamp: Date.parse(updatedAt), body: JSON.stringify(record) };
+    this.history.push({ ...version, at: this.instant, by_name: byName });
+  }
+
+  async archived<K extends Kind>(kind: K, id: string): Promise<RecordOf[K][]> {
+    const unsaved = this.history.filter((row) => row.kind === kind && row.id === id);
+    const rows = [...(await historyOf(this.db, kind, id)), ...unsaved];
+    return rows.map(({ body }) => parseBody<K>(body));
+  }
+
+  /** Runs one change. If it throws, whatever it wrote here is taken back. */
+  async attempt<Result>(change: () => Promise<Result>): Promise<Result> {
+    const [writes, history] = [this.writes.length, this.history.length];
+    const counters = { ...this.counters };
+    try {
+      return await change();
+    } catch (error) {
+      for (const { kind, id, before } of this.writes.splice(writes).reverse()) {
+        this.cached(kind).set(id, before);
+      }
+      this.history.length = history;
+      Object.assign(this.counters, counters);
+      throw error;
+    }
+  }
+
+  async flush(): Promise<void> {
+    const rows = this.writes
+      .filter(({ kind, id, after }) => this.cache[kind].get(id) === after)
+      .map(({ kind, id, after }) => toRow<Kind>(kind, id, after))
+      // The index that allows one active shift is checked row by row, so the old one ends first.
+      .sort((a, b) => isActiveShift(a) - isActiveShift(b));
+    await saveRecords(this.db, rows);
+    await saveHistory(this.db, this.history);
+  }
+
+  private cached(kind: Kind): Map<string, Entry | null> {
+    return this.cache[kind];
+  }
+
+  private write<K extends Kind>(kind: K, id: string, after: Entry<K>): void {
+    this.writes.push({ kind, id, before: this.cached(kind).get(id) ?? null, after } as Write);
+    this.cached(kind).set(id, after);
+  }
+}
