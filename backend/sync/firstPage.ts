@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { DAY, keysOf, toInstant, type Kind, type RecordKeys, type User } from '@patrol/core';
+import { DAY, keysOf, toInstant, type Kind, type User } from '@patrol/core';
 import { inChunks } from '../db/chunks';
 import type { Db } from '../db/tables';
 import { parseBody, recordsOf, type RecordQuery, type StoredRow } from '../records/rows';
@@ -10,7 +10,7 @@ const OLD_OPEN_REPORTS = 1000;
 
 const idsOf = (rows: StoredRow[]): string[] => rows.map(({ id }) => id);
 
-function keysIn(rows: StoredRow[], key: keyof RecordKeys): string[] {
+function keysIn(rows: StoredRow[], key: 'parentId' | 'propertyId'): string[] {
   const keys = rows.flatMap(({ kind, body }) => (body && keysOf(kind, parseBody(body))[key]) ?? []);
   return [...new Set(keys)];
 }

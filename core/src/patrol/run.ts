@@ -1,3 +1,4 @@
+import { joinFlags } from '../flags';
 import {
   runInput,
   type Assignment,
@@ -35,6 +36,15 @@ export function mergeRun(known: Run, news: Partial<Run>): Run {
     finishReason: finish.completedAt ? (finish.finishReason ?? null) : null,
     clockOffsetMs: known.clockOffsetMs ?? news.clockOffsetMs ?? null,
   };
+}
+
+/** The patrol as one officer walked it, or null if it was never theirs. */
+export function patrolOf(patrol: Assignment, officerId: string): Assignment | null {
+  const { earlierRuns, ...current } = patrol;
+  if (patrol.officerId === officerId) return current;
+  const run = earlierRuns?.find((earlier) => earlier.officerId === officerId);
+  if (!run) return null;
+  return { ...current, ...run, withdrawn: true, flags: joinFlags(run.flags, ['reassigned']) };
 }
 
 /** The earliest counted scan of each checkpoint by the patrol's own officer. */

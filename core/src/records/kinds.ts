@@ -1,8 +1,19 @@
+import { mergeRun, patrolOf } from '../patrol/run';
+import { openUntil } from '../patrol/state';
+import { withUnsentSave } from '../report/rules';
+import { DAY, toInstant } from '../time';
 import type { Alarm } from './alarm';
+import { FOREVER, type KindRow, type RecordKeys } from './kindRow';
 import type { Assignment, Scan } from './patrol';
-import type { Photo, Report } from './report';
+import { photoInput, type Photo, type Report } from './report';
 import type { Shift } from './shift';
-import type { Checkpoint, Client, Property } from './site';
+import {
+  officersClient,
+  officersProperty,
+  type Checkpoint,
+  type Client,
+  type Property,
+} from './site';
 import type { User } from './user';
 
 export interface RecordOf {
@@ -20,71 +31,186 @@ export interface RecordOf {
 export type Kind = keyof RecordOf;
 export type AnyRecord = RecordOf[Kind];
 
-export const KINDS = [
-  'user',
-  'client',
-  'property',
-  'checkpoint',
-  'shift',
-  'assignment',
-  'scan',
-  'alarm',
-  'report',
-  'photo',
-] as const satisfies Kind[];
+const ALL = { records: 'all', fields: 'all' } as const;
+const OWN = { records: 'own', fields: 'all' } as const;
 
-/** What both databases index a record by. */
-export interface RecordKeys {
-  /** The user whose own or assigned record it is. */
-  ownerId: string | null;
-  propertyId: string | null;
-  /** A property's client, a scan's patrol, a report's patrol or alarm, a photo's subject. */
-  parentId: string | null;
-  /** The time that lists of this kind are sorted by. */
-  at: string | null;
-  status: string | null;
-}
-
-const KEYS: { [K in Kind]: (record: RecordOf[K]) => Partial<RecordKeys> } = {
-  user: (r) => ({ ownerId: r.id }),
-  client: () => ({}),
-  property: (r) => ({ propertyId: r.id, parentId: r.clientId }),
-  checkpoint: (r) => ({ propertyId: r.propertyId }),
-  shift: (r) => ({ ownerId: r.userId, at: r.startedAt, status: r.status }),
-  assignment: (r) => ({
-    ownerId: r.officerId,
-    propertyId: r.propertyId,
-    at: r.dueTo,
-    status: r.withdrawn && !r.startedAt ? 'withdrawn' : r.status,
-  }),
-  scan: (r) => ({ ownerId: r.userId, parentId: r.assignmentId, at: r.scannedAt }),
-  alarm: (r) => ({
-    ownerId: r.assignedTo,
-    propertyId: r.propertyId,
-    at: r.createdAt,
-    status: r.status,
-  }),
-  report: (r) => ({
-    ownerId: r.authorId,
-    propertyId: r.propertyId,
-    parentId: r.assignmentId ?? r.alarmId,
-    at: r.occurredAt,
-    status: r.status,
-  }),
-  photo: (r) => ({
-    ownerId: r.userId,
-    parentId: r.reportId ?? r.scanId ?? r.assignmentId,
-    at: r.takenAt,
-  }),
+const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
+  user: {
+    noun: 'user',
+    titles: ['Notification set-up', 'Notification set-up'],
+    keys: (user) => ({ ownerId: user.id }),
+    seenBy: {
+      supervisor: {
+        records: 'all',
+        fields: (other, { user }) => (other.id === user.id ? other : { ...other, pushToken: null }),
+      },
+      officer: OWN,
+    },
+    keep: 'always',
+    comesFirst: true,
+    lane: 'bulk',
+  },
+  client: {
+    noun: 'client',
+    titles: ['New client', 'Change to a client'],
+    keys: () => ({}),
+    seenBy: { supervisor: ALL, officer: { records: 'all', fields: officersClient } },
+    keep: 'always',
+    lane: 'bulk',
+  },
+  property: {
+    noun: 'property',
+    titles: ['New property', 'Change to a property'],
+    keys: ({ id, clientId }) => ({ propertyId: id, parentId: clientId }),
+    parents: ['client'],
+    seenBy: {
+      supervisor: ALL,
+      officer: { records: 'all', fields: officersProperty, variesWith: ['notes', 'retired'] },
+    },
+    keep: 'always',
+    lane: 'bulk',
+  },
+  checkpoint: {
+    noun: 'checkpoint',
+    titles: ['New checkpoint', 'Change to a checkpoint'],
+    keys: ({ propertyId }) => ({ propertyId }),
+    seenBy: { supervisor: ALL, officer: { records: 'route', fields: 'all' } },
+    keep: 'always',
+    lane: 'bulk',
+  },
+  shift: {
+    noun: 'shift',
+    titles: ['Start of shift', 'End of shift'],
+    keys: ({ userId, startedAt, endedAt, status }) => ({
+      ownerId: userId,
+      at: startedAt,
+      status,
+      openUntil: endedAt ? null : FOREVER,
+    }),
+    seenBy: { supervisor: ALL, officer: OWN },
+    keep: 'recent',
+    lane: 'bulk',
+    enclosesWork: true,
+    fieldwork: true,
+    correctedFields: ['startedAt', 'clockOffsetMs'],
+    withFields: (shift, fields) => (shift.status === 'ended' ? shift : { ...shift, ...fields }),
+  },
+  assignment: {
+    noun: 'patrol',
+    titles: ['Patrol assignment', 'Change to a patrol'],
+    keys: (patrol) => ({
+      ownerId: patrol.officerId,
+      propertyId: patrol.propertyId,
+      at: patrol.dueTo,
+      status: patrol.withdrawn && !patrol.startedAt ? 'withdrawn' : patrol.status,
+      openUntil: openUntil(patrol),
+    }),
+    seenBy: {
+      supervisor: ALL,
+      officer: {
+        records: 'own',
+        fields(patrol, { user }) {
+          const own = patrolOf(patrol, user.id);
+          return own && (own.startedAt || !own.withdrawn) ? own : null;
+        },
+      },
+    },
+    keep: 'recent',
+    isPressing: ({ startedAt, dueFrom }, now) => !!startedAt || dueFrom <= toInstant(now + DAY),
+    needs: ['checkpoint'],
+    lane: 'bulk',
+    withFields: (patrol, fields) => ({ ...patrol, ...fields, ...mergeRun(patrol, fields) }),
+  },
+  scan: {
+    noun: 'scan',
+    titles: ['Check-in', 'Note or photo of a check-in'],
+    keys: (scan) => ({ ownerId: scan.userId, parentId: scan.assignmentId, at: scan.scannedAt }),
+    parents: ['assignment'],
+    seenBy: { supervisor: ALL, officer: OWN },
+    keep: 'withParent',
+    lane: 'bulk',
+    followsParent: true,
+    fieldwork: true,
+    // A refused scan stays in sight, and proves nothing.
+    withSave: (server, mine, verdict) =>
+      server ?? (verdict === 'refused' ? { ...mine, counted: false } : mine),
+  },
+  alarm: {
+    noun: 'alarm',
+    titles: ['Alarm dispatch', 'Change to an alarm'],
+    keys: ({ assignedTo, propertyId, createdAt, status }) => ({
+      ownerId: assignedTo,
+      propertyId,
+      at: createdAt,
+      status,
+      openUntil: status === 'cleared' ? null : FOREVER,
+    }),
+    seenBy: { supervisor: ALL, officer: OWN },
+    keep: 'recent',
+    lane: 'urgent',
+  },
+  report: {
+    noun: 'report',
+    titles: ['Report', 'Deletion of a draft'],
+    keys: (report) => ({
+      ownerId: report.authorId,
+      propertyId: report.propertyId,
+      parentId: report.assignmentId ?? report.alarmId,
+      at: report.occurredAt,
+      status: report.status,
+      type: report.type,
+    }),
+    parents: ['assignment', 'alarm'],
+    seenBy: { supervisor: ALL, officer: OWN },
+    keep: 'recent',
+    awaits: { owner: ['draft', 'returned'], supervisor: ['submitted'] },
+    keepsParent: true,
+    lane: 'bulk',
+    followsParent: true,
+    fieldwork: true,
+    savedWhole: { supersededIn: ['draft', 'returned'] },
+    withSave: withUnsentSave,
+  },
+  photo: {
+    noun: 'photo',
+    titles: ['Photo', 'Removal of a photo'],
+    keys: (photo) => ({
+      ownerId: photo.userId,
+      parentId: photo.reportId ?? photo.scanId ?? photo.assignmentId,
+      at: photo.takenAt,
+    }),
+    parents: ['report', 'scan', 'assignment'],
+    seenBy: { supervisor: ALL, officer: OWN },
+    keep: 'withParent',
+    lane: 'file',
+    form: { path: '/photos', fields: Object.keys(photoInput.shape) },
+    fieldwork: true,
+    // Its file is gone, or its draft was deleted on another device.
+    isLost: ({ reportId }, error) =>
+      error === 'photo_missing' || (reportId !== null && error === 'unknown_parent'),
+  },
 };
 
+export const KINDS = Object.keys(KIND_TABLE) as [Kind, ...Kind[]];
+
+export const kindRow = <K extends Kind>(kind: K): KindRow<RecordOf[K], Kind> => KIND_TABLE[kind];
+
+export const kindsWhere = (test: (row: KindRow<AnyRecord, Kind>) => unknown): Kind[] =>
+  KINDS.filter((kind) => test(kindRow(kind)));
+
 export function keysOf<K extends Kind>(kind: K, record: RecordOf[K]): RecordKeys {
-  const keys = KEYS[kind](record);
+  const keys = KIND_TABLE[kind].keys(record);
   return {
     ownerId: keys.ownerId ?? null,
     propertyId: keys.propertyId ?? null,
     parentId: keys.parentId ?? null,
     at: keys.at ?? null,
     status: keys.status ?? null,
+    type: keys.type ?? null,
+    openUntil: keys.openUntil ?? null,
   };
 }
+
+/** Changes in one sequence, such as a patrol with its scans and its report, apply in the order made. */
+export const sequenceOf = <K extends Kind>(kind: K, record: RecordOf[K]): string =>
+  (KIND_TABLE[kind].followsParent && keysOf(kind, record).parentId) || record.id;

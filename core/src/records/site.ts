@@ -10,6 +10,7 @@ import {
   requiredText,
   type Stored,
 } from './fields';
+import type { Viewer } from './kindRow';
 
 export const clientInput = z.object({
   name: requiredText('a name'),
@@ -22,6 +23,10 @@ export interface Client extends Stored, Omit<ClientInput, 'contactNote'> {
   /** Supervisors only. */
   contactNote?: string | null;
   createdAt: Instant;
+}
+
+export function officersClient({ id, name, active, createdAt, updatedAt }: Client): Client {
+  return { id, name, active, createdAt, updatedAt };
 }
 
 export const propertyInput = z.object({
@@ -41,6 +46,13 @@ export interface Property extends Stored, Omit<PropertyInput, 'accessNotes' | 'r
   accessNotes?: string | null;
   /** Supervisors only. */
   regularOfficerIds?: string[];
+}
+
+export function officersProperty(property: Property, viewer: Viewer): Property | null {
+  const { id, clientId, name, address, lat, lng, active, updatedAt, accessNotes } = property;
+  if (!active && !viewer.holds('retired', id)) return null;
+  const listed = { id, clientId, name, address, lat, lng, active, updatedAt };
+  return viewer.holds('notes', id) ? { ...listed, accessNotes } : listed;
 }
 
 export const checkpointInput = z.object({

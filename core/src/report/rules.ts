@@ -1,6 +1,7 @@
 import { v5 as uuidv5 } from 'uuid';
 import { findEvent } from '../alarm/progress';
 import type { Alarm } from '../records/alarm';
+import type { Verdict } from '../records/kindRow';
 import type { Assignment } from '../records/patrol';
 import {
   reportInput,
@@ -31,6 +32,16 @@ export function reportTypeLabel(report: ReportSubject): string {
 
 export const isEditable = ({ status }: Pick<Report, 'status'>): boolean =>
   status === 'draft' || status === 'returned';
+
+/** The server's decisions about a report win over the author's unsent text. */
+export function withUnsentSave(server: Report | null, mine: Report, verdict: Verdict): Report {
+  if (server && (verdict === 'conflict' || !isEditable(server))) return server;
+  const submitted = mine.status === 'submitted' && !verdict;
+  if (!server) return { ...mine, status: submitted ? 'submitted' : 'draft' };
+  const { number, version, reviewComment, reviewedAt, reviewedByName, updatedAt } = server;
+  const decided = { number, version, reviewComment, reviewedAt, reviewedByName, updatedAt };
+  return { ...mine, ...decided, status: submitted ? 'submitted' : server.status };
+}
 
 export const newReport = (id: string, content: ReportInput): Report => ({
   id,
