@@ -34,7 +34,7 @@ export function AlarmsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const now = useSession().clock.now();
   const { data, error, refetch } = useAlarmNews();
-  const { cleared, showMore } = useClearedAlarms();
+  const { items: cleared = [], showMore } = useClearedAlarms();
   const closed = cleared.filter(({ unsent }) => !unsent);
   const dispatch = (): void => navigation.navigate('Dispatch');
   return (

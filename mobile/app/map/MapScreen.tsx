@@ -2,7 +2,7 @@ import type { Property } from '@patrol/core';
 import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OfficerRow } from '@/components/tracking/OfficerRow';
-import { INSET_MAP_HEIGHT, OverviewMap } from '@/components/tracking/OverviewMap';
+import { OverviewMap } from '@/components/tracking/OverviewMap';
 import {
   Button,
   EmptyState,
@@ -14,7 +14,6 @@ import {
   searchItems,
   Section,
 } from '@/components/ui';
-import { size } from '@/constants/theme';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useAtDesk } from '@/lib/hooks/ui/useAtDesk';
 import { useHomeState } from '@/lib/hooks/home/useHomeState';
@@ -32,7 +31,6 @@ interface Heading {
 type Line = { id: string } & (Heading | { officer: OfficerOnDuty } | { property: Property });
 
 const SIDE_LIST_WIDTH = 380;
-const OFFICER_ROW_HEIGHT = 100;
 
 const HeadingLine = memo(function HeadingLine({ title, count, ifNone }: Heading): ReactElement {
   return (
@@ -64,17 +62,17 @@ function Overview({ atDesk }: { atDesk: boolean }): ReactElement {
   const supervises = useIsSupervisor();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed).trim();
-  const { data: held, error, refetch } = useDirectoryQuery('property');
+  const { data: directory, error, refetch } = useDirectoryQuery('property');
   const clients = useDirectory('client');
   const awaited = useHomeState()?.awaitsFirstSync;
   const duty = useOfficersOnDuty();
 
   const active = useMemo(
     () =>
-      Object.values(held ?? {})
+      Object.values(directory ?? {})
         .filter((p) => p.active)
         .sort((a, b) => compareNames(a.name, b.name)),
-    [held],
+    [directory],
   );
   const properties = useMemo(
     () =>
@@ -112,15 +110,11 @@ function Overview({ atDesk }: { atDesk: boolean }): ReactElement {
   };
   const list = (
     <List
-      items={held && !awaited ? lines : undefined}
+      items={directory && !awaited ? lines : undefined}
       error={error}
       onRetry={() => refetch()}
       keyOf={({ id }) => id}
       renderItem={renderLine}
-      heights={{
-        row: officers.length ? OFFICER_ROW_HEIGHT : size.largeTarget,
-        header: atDesk || query ? 0 : INSET_MAP_HEIGHT,
-      }}
       empty={
         <EmptyState icon="search-off" title="No matches" message="Try fewer or other words." />
       }

@@ -15,7 +15,7 @@ export function ShiftsScreen({ navigation }: ScreenProps<'Shifts'>): ReactElemen
   const supervises = useIsSupervisor();
   const users = useDirectory('user');
   const [chosen, setChosen] = useState<string | null>(EVERYONE);
-  const { shifts, error, showMore } = useShiftHistory(
+  const { items, error, showMore } = useShiftHistory(
     chosen && chosen !== EVERYONE ? chosen : undefined,
   );
   const people = Object.values(users)
@@ -25,7 +25,7 @@ export function ShiftsScreen({ navigation }: ScreenProps<'Shifts'>): ReactElemen
     <Screen title="Shifts" subtitle="The last 35 days" scroll={false}>
       <List
         divided
-        items={shifts}
+        items={items}
         error={error}
         onEndReached={showMore}
         keyOf={({ id }) => id}

@@ -11,33 +11,12 @@ import { DemoPosition } from '@/components/patrol/DemoPosition';
 import { ScreenBannerContext } from '@/components/ui';
 import { useTheme } from '@/lib/hooks/ui/useTheme';
 import type { Session } from '@/lib/services/phone';
-import { adminScreens } from '../admin/routes';
-import { alarmScreens } from '../alarms/routes';
-import { mapScreens } from '../map/routes';
-import { patrolScreens } from '../patrol/routes';
 import { useResumePatrol } from '../patrol/useResumePatrol';
-import { profileScreens } from '../profile/routes';
-import { reportScreens } from '../reports/routes';
-import { SignInScreen } from '../signIn/SignInScreen';
 import type { Routes } from './routes';
-import { Tabs } from './Tabs';
+import { SCREENS } from './screens';
 import { useNoticeNavigation } from './useNoticeNavigation';
 
 const Stack = createNativeStackNavigator<Routes>();
-
-const OFFICER_SCREENS = {
-  Tabs,
-  ...patrolScreens,
-  ...alarmScreens,
-  ...reportScreens,
-  ...mapScreens,
-  ...profileScreens,
-};
-const SCREENS = {
-  signedOut: { SignIn: SignInScreen },
-  officer: OFFICER_SCREENS,
-  supervisor: { ...OFFICER_SCREENS, ...adminScreens },
-};
 
 // Screen names are capitalised, so in a browser their addresses never meet the server's routes.
 const LINKING: LinkingOptions<Routes> = {

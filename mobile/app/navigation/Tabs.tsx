@@ -2,7 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import { startTransition, useCallback, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui';
@@ -15,7 +15,6 @@ import { HomeScreen } from '../home/HomeScreen';
 import { MapScreen } from '../map/MapScreen';
 import { ProfileScreen } from '../profile/ProfileScreen';
 import { ReportsScreen } from '../reports/ReportsScreen';
-import { ReadAhead } from './ReadAhead';
 import type { TabRoutes } from './routes';
 import { TabScene } from './TabScene';
 
@@ -35,9 +34,6 @@ export function Tabs(): ReactElement {
   const openAlarms = useOpenAlarmCount();
   const styles = useStyles();
   const atDesk = useAtDesk();
-  // A supervisor's Map is the heaviest tab, so it is drawn ahead, giving way to any tap.
-  const [mapAhead, setMapAhead] = useState(false);
-  const drawMap = useCallback(() => startTransition(() => setMapAhead(true)), []);
   const layout: BottomTabNavigationOptions = atDesk
     ? {
         tabBarPosition: 'left',
@@ -52,40 +48,37 @@ export function Tabs(): ReactElement {
         tabBarStyle: { height: size.tabBar + bottom, borderTopColor: colors.hairline },
       };
   return (
-    <>
-      <Tab.Navigator
-        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
-        screenOptions={({ route }) => ({
-          ...layout,
-          headerShown: false,
-          tabBarAccessibilityLabel: route.name,
-          tabBarActiveTintColor: colors.text,
-          tabBarInactiveTintColor: colors.muted,
-          tabBarAllowFontScaling: false,
-          tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.onDanger },
-          tabBarIcon: ({ focused }) => (
-            <View style={focused && !atDesk && styles.current}>
-              <Icon name={ICONS[route.name]} size={24} tone={focused ? 'text' : 'muted'} />
-            </View>
-          ),
-        })}
-      >
-        <Tab.Screen name="Home" component={HomeScreen} />
-        <Tab.Screen
-          name="Alarms"
-          component={AlarmsScreen}
-          options={
-            openAlarms
-              ? { tabBarBadge: openAlarms, tabBarAccessibilityLabel: `Alarms, ${openAlarms} open` }
-              : {}
-          }
-        />
-        <Tab.Screen name="Reports" component={ReportsScreen} />
-        <Tab.Screen name="Map" component={MapScreen} options={{ lazy: !mapAhead }} />
-        <Tab.Screen name="Profile" component={ProfileScreen} />
-      </Tab.Navigator>
-      <ReadAhead onRead={drawMap} />
-    </>
+    <Tab.Navigator
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenOptions={({ route }) => ({
+        ...layout,
+        headerShown: false,
+        tabBarAccessibilityLabel: route.name,
+        tabBarActiveTintColor: colors.text,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarAllowFontScaling: false,
+        tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.onDanger },
+        tabBarIcon: ({ focused }) => (
+          <View style={focused && !atDesk && styles.current}>
+            <Icon name={ICONS[route.name]} size={24} tone={focused ? 'text' : 'muted'} />
+          </View>
+        ),
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen
+        name="Alarms"
+        component={AlarmsScreen}
+        options={
+          openAlarms
+            ? { tabBarBadge: openAlarms, tabBarAccessibilityLabel: `Alarms, ${openAlarms} open` }
+            : {}
+        }
+      />
+      <Tab.Screen name="Reports" component={ReportsScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
   );
 }
 

@@ -1,28 +1,61 @@
+// Types alone, so that any screen or hook can name a route without importing the other screens.
+import type { PatrolPhase } from '@patrol/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
-import type { AdminRoutes } from '../admin/routes';
-import type { AlarmRoutes } from '../alarms/routes';
-import type { MapRoutes } from '../map/routes';
-import type { PatrolRoutes } from '../patrol/routes';
-import type { ProfileRoutes } from '../profile/routes';
-import type { ReportRoutes } from '../reports/routes';
 
 export type TabRoutes = Record<'Home' | 'Alarms' | 'Reports' | 'Map' | 'Profile', undefined>;
 
 /** Screens open above the tabs, which leaves the bottom edge to their one large button. */
-export type Routes = {
-  SignIn: undefined;
+export type StaffRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-} & PatrolRoutes &
-  AlarmRoutes &
-  ReportRoutes &
-  MapRoutes &
-  ProfileRoutes &
-  AdminRoutes;
+
+  PatrolRun: { id: string };
+  /** The id is the scan's. */
+  PatrolScan: { id: string };
+  PatrolSkip: { id: string; checkpointId: string };
+  PatrolBoard: { phase?: PatrolPhase } | undefined;
+  PatrolDetail: { id: string };
+
+  Alarm: { id: string };
+  ClearAlarm: { id: string };
+  Dispatch: { propertyId?: string } | undefined;
+  ReassignAlarm: { id: string };
+  StandDown: { id: string };
+
+  NewReport: undefined;
+  Report: { id: string };
+  ReviewQueue: undefined;
+  ClientServices: { clientId?: string } | undefined;
+
+  Property: { id: string };
+  Shifts: undefined;
+  ShiftTrail: { id: string };
+
+  SyncDetails: undefined;
+  ChangePassword: undefined;
+};
+
+export type SupervisorRoutes = {
+  Admin: undefined;
+  Clients: { addedId?: string } | undefined;
+  ClientEditor: { id?: string } | undefined;
+  Properties: { clientId?: string } | undefined;
+  PropertyEditor: { id?: string; clientId?: string } | undefined;
+  /** `id` is the property's. */
+  Checkpoints: { id: string };
+  CheckpointEditor: {
+    propertyId: string;
+    id?: string;
+    lat?: string;
+    lng?: string;
+    radiusM?: string;
+  };
+  AssignmentEditor: { id?: string; propertyId?: string } | undefined;
+  Users: undefined;
+  InviteUser: undefined;
+  UserAccount: { id: string };
+};
+
+export type Routes = { SignIn: undefined } & StaffRoutes & SupervisorRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
-
-export type Screens<Group> = {
-  [Name in keyof Group & keyof Routes]: ComponentType<ScreenProps<Name>>;
-};

@@ -61,7 +61,6 @@ export function PatrolBoardScreen({ navigation, route }: ScreenProps<'PatrolBoar
       <List
         items={inPhase(phase)?.sort(inBoardOrder)}
         keyOf={({ patrol }) => patrol.id}
-        heights={{ row: 120, header: 160 }}
         error={error}
         onRetry={refetch}
         search={{

@@ -3,15 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row, Stack } from '@/components/ui/Stack';
 import { DateTimeInput } from './DateTimeInput';
-import { Field, type FieldProps } from './Field';
-
-export interface DateTimeFieldProps extends FieldProps {
-  /** An ISO time. */
-  value: string | null | undefined;
-  onChange: (value: string | null) => void;
-  now?: () => number;
-  hideNow?: boolean;
-}
+import { Field, type DateTimeFieldProps } from './Field';
 
 export function DateTimeField(props: DateTimeFieldProps): ReactElement {
   const { label, optional, disabled, value, onChange, now = Date.now, hideNow } = props;

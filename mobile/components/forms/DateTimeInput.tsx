@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Dialog } from '@/components/ui/Dialog';
 import { useTheme } from '@/lib/hooks/ui/useTheme';
-import type { DateTimeFieldProps } from './DateTimeField';
+import type { DateTimeFieldProps } from './Field';
 import { Opener } from './Opener';
 
 // Android has no combined picker, and its component reopens on every render, so two are chained.

@@ -2,7 +2,7 @@ import { format, isValid } from 'date-fns';
 import type { CSSProperties, ReactElement } from 'react';
 import { fonts, radius, size, space } from '@/constants/theme';
 import { useTheme } from '@/lib/hooks/ui/useTheme';
-import type { DateTimeFieldProps } from './DateTimeField';
+import type { DateTimeFieldProps } from './Field';
 
 export function DateTimeInput({
   label,

@@ -11,6 +11,15 @@ export interface FieldProps {
   disabled?: boolean;
 }
 
+/** Declared here for the field and both twins of its input. */
+export interface DateTimeFieldProps extends FieldProps {
+  /** An ISO time. */
+  value: string | null | undefined;
+  onChange: (value: string | null) => void;
+  now?: () => number;
+  hideNow?: boolean;
+}
+
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   if (!message) return null;
   return (

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { radius } from '@/constants/theme';
-import { useSeen } from '@/lib/hooks/ui/useOnScreen';
 import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { frameAround, isOnEarth } from './geometry';
 import { MapCanvas } from './MapCanvas';
@@ -19,11 +18,9 @@ export function SiteMap({
   const pins = useMemo(() => rest.pins.filter(isOnEarth), [rest.pins]);
   const content = { pins, position, trails, center };
 
-  // The view follows the first content to arrive, then stays where the user leaves it. A map that
-  // was drawn ahead is framed again when it is first seen.
-  const seen = useSeen();
+  // The view follows the first content to arrive, then stays where the user leaves it.
   const subject = [pins.length, trails?.length, center, position].findIndex(Boolean);
-  const key = `${fitKey}|${seen}|${subject}|${Boolean(trails?.length)}`;
+  const key = `${fitKey}|${subject}|${Boolean(trails?.length)}`;
   const [view, setView] = useState(() => ({ key, frame: frameAround(content) }));
   const refit = (): void => setView({ key, frame: frameAround(content) });
   if (view.key !== key) refit();

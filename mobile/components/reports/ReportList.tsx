@@ -38,7 +38,6 @@ export function ReportList({ filter, leading, header, empty }: ReportListProps):
       keyOf={({ id }) => id}
       renderItem={(report) => <ReportCard report={report} />}
       {...{ header, footer, empty, error }}
-      heights={{ row: 120, header: 0 }}
       onRetry={retry}
       onEndReached={showMore}
     />

@@ -12,7 +12,7 @@ interface OverviewMapProps extends Pick<SiteMapProps, 'fill' | 'fitKey'> {
   now: number;
 }
 
-export const INSET_MAP_HEIGHT = 280;
+const INSET_MAP_HEIGHT = 280;
 
 const initialsOf = (name: string): string =>
   name

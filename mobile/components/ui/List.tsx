@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { SearchBox, searchItems } from './SearchBox';
 import { Divider, Stack } from './Stack';
@@ -17,8 +17,6 @@ interface ListProps<T> {
   footer?: ReactNode;
   /** Hairlines between ListRows, in place of gaps between Cards. */
   divided?: boolean;
-  /** The least heights of a row and of the header. The first frame then draws only rows that fit. */
-  heights?: { row: number; header: number };
   error?: unknown;
   onRetry?: () => unknown;
   onRefresh?: () => void;
@@ -37,7 +35,6 @@ export function List<T>({
   header,
   footer,
   divided,
-  heights,
   error,
   onRetry,
   onRefresh,
@@ -46,8 +43,6 @@ export function List<T>({
   listRef,
 }: ListProps<T>): ReactElement {
   const [query, setQuery] = useState('');
-  const { height } = useWindowDimensions();
-  const firstRows = heights ? Math.ceil((height - heights.header) / heights.row) : 12;
   const shown = items && search ? searchItems(items, query, search.textOf) : items;
   const searchable = search && (query !== '' || Boolean(items?.length));
 
@@ -84,7 +79,7 @@ export function List<T>({
       ListFooterComponent={footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={Math.max(1, firstRows)}
+      initialNumToRender={12}
       windowSize={7}
       onRefresh={onRefresh}
       refreshing={refreshing}

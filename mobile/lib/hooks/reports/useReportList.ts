@@ -6,13 +6,11 @@ import {
   type ReportStatus,
 } from '@patrol/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { fetchReportPage, type ReportQuery } from '@/lib/api/reports';
 import { findRecords, type Local } from '@/lib/services/store/records';
 import { useSession } from '../account/useSession';
-import { useStoreQuery } from '../data/useStoreQuery';
-
-const PAGE = 30;
+import { useStorePages } from '../data/useStoreQuery';
 
 export type ReportListFilter = Pick<ReportQuery, 'authorId' | 'status' | 'type' | 'propertyId'>;
 
@@ -30,13 +28,7 @@ export interface ReportList {
 export function useReportList(filter: ReportListFilter, leading: ReportStatus[]): ReportList {
   const { api, clock } = useSession();
   const { authorId: ownerId, status, type, propertyId } = filter;
-  const key = JSON.stringify(filter);
-  // The rows already shown stay while a longer page is read, which keeps the scroll position.
-  const [paging, setPaging] = useState({ key, limit: PAGE, shown: [] as Local<'report'>[] });
-  const grown = paging.key === key && paging.limit > PAGE ? paging : null;
-  const limit = grown?.limit ?? PAGE;
-
-  const held = useStoreQuery(['reportList', key, limit], ['report'], async (tx) => {
+  const onPhone = useStorePages(['reportList', filter], ['report'], async (tx, limit) => {
     const rest = REPORT_STATUSES.filter((other) => !leading.includes(other));
     const found: Local<'report'>[] = [];
     for (const statuses of status ? [[status]] : [leading, rest]) {
@@ -47,7 +39,7 @@ export function useReportList(filter: ReportListFilter, leading: ReportStatus[])
     return found;
   });
   const older = useInfiniteQuery({
-    queryKey: ['olderReports', key],
+    queryKey: ['olderReports', filter],
     queryFn: ({ pageParam: cursor }) =>
       fetchReportPage(api, { ...filter, to: toInstant(clock.now() - RETENTION_MS), cursor }),
     initialPageParam: undefined as string | undefined,
@@ -56,8 +48,7 @@ export function useReportList(filter: ReportListFilter, leading: ReportStatus[])
     retry: false,
   });
 
-  const own = held.data ?? grown?.shown;
-  const allShown = held.data !== undefined && held.data.length < limit;
+  const { items: own, complete: allShown } = onPhone;
   const reports = useMemo(() => {
     if (!own || !older.data) return own;
     const ids = new Set(own.map(({ id }) => id));
@@ -67,11 +58,9 @@ export function useReportList(filter: ReportListFilter, leading: ReportStatus[])
 
   return {
     reports,
-    error: held.error,
-    retry: held.refetch,
-    showMore() {
-      if (held.data && !allShown) setPaging({ key, limit: limit + PAGE, shown: held.data });
-    },
+    error: onPhone.error,
+    retry: onPhone.refetch,
+    showMore: onPhone.showMore,
     older: allShown
       ? {
           exhausted: older.data !== undefined && !older.hasNextPage,

@@ -3,4 +3,4 @@ import { useStoreQuery } from '../data/useStoreQuery';
 
 /** The whole changes with every fix, so a caller that shows only a part selects that part. */
 export const usePending = <Part = Pending>(select?: (pending: Pending) => Part): Part | undefined =>
-  useStoreQuery(['pending'], ['outbox'], readPending, select).data;
+  useStoreQuery(['pending'], ['outbox'], readPending, { select }).data;

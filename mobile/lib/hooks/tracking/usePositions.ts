@@ -6,14 +6,14 @@ import { OUT_OF_SIGHT, useOnScreen } from '../ui/useOnScreen';
 import { useIsSupervisor, useSession } from '../account/useSession';
 
 /** Everyone on shift, for supervisors. A failed refresh sets `error` and keeps the last `data`. */
-export function usePositions(refreshMs: number = 5 * SECOND): UseQueryResult<OfficerPosition[]> {
+export function usePositions(): UseQueryResult<OfficerPosition[]> {
   const { api } = useSession();
   const conditions = [useIsSupervisor(), useOnScreen(), useInForeground()];
   return useQuery({
     queryKey: ['positions'],
     queryFn: () => fetchPositions(api),
     meta: { topics: ['shift'] },
-    refetchInterval: refreshMs,
+    refetchInterval: 5 * SECOND,
     retry: false,
     ...(conditions.every(Boolean) ? {} : OUT_OF_SIGHT),
   });

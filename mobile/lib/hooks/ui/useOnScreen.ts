@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useState, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 
 /** False while the caller's screen is covered or in another tab. Outside a screen it is true. */
 export function useOnScreen(): boolean {
@@ -15,14 +15,6 @@ export function useOnScreen(): boolean {
     [navigation],
   );
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
-
-/** False until the caller's screen has first been in sight. */
-export function useSeen(): boolean {
-  const onScreen = useOnScreen();
-  const [seen, setSeen] = useState(onScreen);
-  if (onScreen && !seen) setSeen(true);
-  return seen;
 }
 
 /** Query options for a caller that is out of sight: it neither asks, nor is drawn for others' answers. */
