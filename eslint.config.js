@@ -7,7 +7,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-const TESTS = ['*/test/**', 'e2e/**', '**/*.test.{ts,tsx}'];
+const TESTS = ['*/test/**', 'e2e/**', 'testkit/**', '**/*.test.{ts,tsx}'];
 
 // The map, camera and date views draw a native component, so they may import its library.
 const DEVICE_VIEWS = [

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { HOUR, KINDS, type Kind } from '@patrol/core';
-import { change, creation, type Caller } from './support/caller';
-import { jpeg, startCompany } from './support/company';
-import { aim, documentedRoutes, oneOfEach } from './support/everything';
+import { change, creation, type Caller } from '../../testkit/api/caller';
+import { jpeg, startCompany } from '../../testkit/api/company';
+import { aim, documentedRoutes, oneOfEach } from '../../testkit/api/everything';
 
 type Who = 'owner' | 'other officer' | 'supervisor' | 'no token' | 'disabled';
 const SUPERVISOR: Who[] = ['supervisor'];

@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { ACCOUNT_DISABLED, DAY, WRONG_CREDENTIALS } from '@patrol/core';
 import { renewEpoch } from '../auth/tokens';
 import { createFirstSupervisor } from '../features/accounts/users';
-import { change, signIn, type Caller, type Member } from './support/caller';
-import { startServer, type TestServerOptions } from './support/server';
+import { change, signIn, type Caller, type Member } from '../../testkit/api/caller';
+import { startServer, type TestServerOptions } from '../../testkit/server/stillServer';
 
 async function withStaff(options?: TestServerOptions) {
   const server = await startServer(options);

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { HOUR, MINUTE, offsetM } from '@patrol/core';
-import { change, creation, type Member } from './support/caller';
-import { SITE, startCompany } from './support/company';
+import { change, creation, type Member } from '../../testkit/api/caller';
+import { SITE, startCompany } from '../../testkit/api/company';
 
 const CLEARED = { outcome: 'secured', narrative: 'Door shut.' };
 const STAND_DOWN = { outcome: 'false_alarm', reason: 'Keyholder called' };

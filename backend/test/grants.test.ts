@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { DAY, HOUR } from '@patrol/core';
-import { change } from './support/caller';
-import { startCompany, type Company } from './support/company';
+import { change } from '../../testkit/api/caller';
+import { startCompany, type Company } from '../../testkit/api/company';
 
 async function siteSeenBy({ officer, property }: Company) {
   const seen = await officer.sees('property', property.id);

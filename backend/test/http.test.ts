@@ -6,9 +6,9 @@ import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { configReply, LIMITS } from '@patrol/core';
-import { Caller } from './support/caller';
-import { jpeg, SITE, startCompany } from './support/company';
-import { startServer } from './support/server';
+import { Caller } from '../../testkit/api/caller';
+import { jpeg, SITE, startCompany } from '../../testkit/api/company';
+import { startServer } from '../../testkit/server/stillServer';
 
 function scratchFolder(): string {
   const dir = mkdtempSync(join(tmpdir(), 'patrol-test-'));

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { errorReply, KINDS } from '@patrol/core';
-import { change, type Reply } from './support/caller';
-import { SITE, startCompany } from './support/company';
-import { aim, documentedRoutes, kindAt, oneOfEach } from './support/everything';
+import { change, type Reply } from '../../testkit/api/caller';
+import { SITE, startCompany } from '../../testkit/api/company';
+import { aim, documentedRoutes, kindAt, oneOfEach } from '../../testkit/api/everything';
 
 const SEED = 20270301;
 

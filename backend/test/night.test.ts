@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { HOUR, MINUTE } from '@patrol/core';
-import { change, creation, signIn } from './support/caller';
-import { jpeg, SITE } from './support/company';
-import { startServer } from './support/server';
+import { change, creation, signIn } from '../../testkit/api/caller';
+import { jpeg, SITE } from '../../testkit/api/company';
+import { startServer } from '../../testkit/server/stillServer';
 
 test('a program that knows only the basic fields can do a whole night of work', async () => {
   const server = await startServer();

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { generatedReportId, HOUR, MINUTE, offsetM } from '@patrol/core';
-import { change, creation } from './support/caller';
-import { SITE, startCompany } from './support/company';
+import { change, creation } from '../../testkit/api/caller';
+import { SITE, startCompany } from '../../testkit/api/company';
 
 async function onPatrol() {
   const company = await startCompany();

@@ -11,10 +11,10 @@ import {
   type Report,
 } from '@patrol/core';
 import { completeService } from '../../core/test/serviceSamples';
-import { pdfPages, pdfText } from '../../e2e/support/pdfText';
-import { change } from './support/caller';
-import { Company, jpeg, SITE } from './support/company';
-import { openTestServer } from './support/server';
+import { pdfPages, pdfText } from '../../testkit/pdfText';
+import { change } from '../../testkit/api/caller';
+import { Company, jpeg, SITE } from '../../testkit/api/company';
+import { openTestServer } from '../../testkit/server/stillServer';
 
 let company: Company;
 

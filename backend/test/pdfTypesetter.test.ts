@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import type { Content } from 'pdfmake/interfaces';
-import { pdfText } from '../../e2e/support/pdfText';
+import { pdfText } from '../../testkit/pdfText';
 import { Typesetter } from '../features/pdf/typesetter';
 
 test('a document that names a local file fails, and the next one still prints', async () => {

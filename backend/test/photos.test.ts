@@ -2,8 +2,8 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { expect, test, vi } from 'vitest';
 import { HOUR, LIMITS } from '@patrol/core';
-import { change } from './support/caller';
-import { jpeg, startCompany } from './support/company';
+import { change } from '../../testkit/api/caller';
+import { jpeg, startCompany } from '../../testkit/api/company';
 
 async function withCamera() {
   const company = await startCompany();

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { HOUR } from '@patrol/core';
 import { transact } from '../records/transact';
-import { Caller } from './support/caller';
-import { Company } from './support/company';
-import { freshDatabase, runSql, TEST_DATABASE_URL } from './support/database';
-import { holdPull } from './support/heldPull';
-import { startServer } from './support/server';
+import { Caller } from '../../testkit/api/caller';
+import { Company } from '../../testkit/api/company';
+import { freshDatabase, runSql, TEST_DATABASE_URL } from '../../testkit/server/database';
+import { holdPull } from '../../testkit/server/heldPull';
+import { startServer } from '../../testkit/server/stillServer';
 
 /** Two servers that share nothing but the database, which they migrate at the same moment. */
 async function twoServers() {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { HOUR, MINUTE, offsetM } from '@patrol/core';
-import { change, creation } from './support/caller';
-import { jpeg, SITE, startCompany } from './support/company';
+import { change, creation } from '../../testkit/api/caller';
+import { jpeg, SITE, startCompany } from '../../testkit/api/company';
 
 describe('what other programs write', () => {
   test('null stands for a field that is left out, and changes nothing in an edit', async () => {

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { DAY, generatedReportId, HOUR, MINUTE, offsetM } from '@patrol/core';
 import { completeService } from '../../core/test/serviceSamples';
-import { pdfText } from '../../e2e/support/pdfText';
-import { change } from './support/caller';
-import { SITE, startCompany, type Company } from './support/company';
+import { pdfText } from '../../testkit/pdfText';
+import { change } from '../../testkit/api/caller';
+import { SITE, startCompany, type Company } from '../../testkit/api/company';
 
 const printed = async ({ supervisor }: Company, id: string) =>
   (await pdfText(await supervisor.ok('GET', `/reports/${id}/pdf`))).replace(/Printed [^.]*/g, '');

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { MINUTE } from '@patrol/core';
-import { startCompany } from './support/company';
+import { startCompany } from '../../testkit/api/company';
 
 test('after a restore a save goes on top of what it descends from, and never of later text', async () => {
   const company = await startCompany();

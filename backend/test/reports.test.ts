@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { generatedReportId, MINUTE } from '@patrol/core';
 import { completeService } from '../../core/test/serviceSamples';
-import { change } from './support/caller';
-import { SITE, startCompany } from './support/company';
+import { change } from '../../testkit/api/caller';
+import { SITE, startCompany } from '../../testkit/api/company';
 
 describe('writing and reviewing', () => {
   test('a narrative takes 5,000 characters of any kind, exactly as typed, and not one more', async () => {

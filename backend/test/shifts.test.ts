@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { HOUR, MINUTE, type Shift } from '@patrol/core';
-import { change, creation } from './support/caller';
-import { SITE, startCompany } from './support/company';
+import { change, creation } from '../../testkit/api/caller';
+import { SITE, startCompany } from '../../testkit/api/company';
 
 const point = ({ id: shiftId, userId }: Shift, recordedAt: string, fields: object = {}) => ({
   id: randomUUID(),

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
 import { DAY, HOUR, MINUTE, pullReply, pushReply } from '@patrol/core';
-import { Caller, change, creation } from './support/caller';
-import { startCompany } from './support/company';
-import { holdPull } from './support/heldPull';
+import { Caller, change, creation } from '../../testkit/api/caller';
+import { startCompany } from '../../testkit/api/company';
+import { holdPull } from '../../testkit/server/heldPull';
 
 describe('sending changes', () => {
   test('one refused change among 20 lets the other 19 through and leaves no trace', async () => {

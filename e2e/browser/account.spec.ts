@@ -1,6 +1,6 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import type { Page } from '@playwright/test';
-import { expect, signIn, tab, test } from '../support/fixtures';
+import { expect, signIn, tab, test } from '../../testkit/browser/fixtures';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const isSync = (url: URL) => url.pathname === '/sync';

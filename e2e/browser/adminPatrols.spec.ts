@@ -1,5 +1,14 @@
-import { answer, button, field, openAdmin, pick, row, tapMap, text } from '../support/admin';
-import { expect, test } from '../support/fixtures';
+import {
+  answer,
+  button,
+  field,
+  openAdmin,
+  pick,
+  row,
+  tapMap,
+  text,
+} from '../../testkit/browser/admin';
+import { expect, test } from '../../testkit/browser/fixtures';
 
 test('a patrol needs a checkpoint, and a window that ends after it starts', async ({
   api,

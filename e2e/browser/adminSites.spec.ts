@@ -1,8 +1,17 @@
 import { distanceM, inRouteOrder } from '@patrol/core';
 import type { Page } from '@playwright/test';
-import { answer, button, field, openAdmin, pick, row, tapMap, text } from '../support/admin';
-import { ORIGIN, type Api } from '../support/api';
-import { expect, test } from '../support/fixtures';
+import {
+  answer,
+  button,
+  field,
+  openAdmin,
+  pick,
+  row,
+  tapMap,
+  text,
+} from '../../testkit/browser/admin';
+import { ORIGIN, type Api } from '../../testkit/api/api';
+import { expect, test } from '../../testkit/browser/fixtures';
 
 async function addFirstClient(page: Page) {
   await button(page, 'Add client').click();

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { answer, button, field, openAdmin, row, text } from '../support/admin';
-import { expect, signIn, tab, test } from '../support/fixtures';
+import { answer, button, field, openAdmin, row, text } from '../../testkit/browser/admin';
+import { expect, signIn, tab, test } from '../../testkit/browser/fixtures';
 
 async function takePassword(page: Page) {
   const password = await page.getByTestId('generated-password').innerText();

@@ -1,7 +1,7 @@
 import { ALARM_STATUSES, MINUTE, offsetM } from '@patrol/core';
 import type { Page } from '@playwright/test';
-import { ORIGIN, type Account, type Api } from '../support/api';
-import { expect, moveTo, tab, test } from '../support/fixtures';
+import { ORIGIN, type Account, type Api } from '../../testkit/api/api';
+import { expect, moveTo, tab, test } from '../../testkit/browser/fixtures';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });

@@ -1,10 +1,10 @@
 import { spawn } from 'node:child_process';
 import { resolve } from 'node:path';
 import type { ConfigReply } from '@patrol/core';
-import { Api } from '../support/api';
-import { projectRoot, untilListening } from '../support/child';
-import { expect, test as base } from '../support/fixtures';
-import { send } from '../support/http';
+import { Api } from '../../testkit/api/api';
+import { projectRoot, untilListening } from '../../testkit/server/child';
+import { expect, test as base } from '../../testkit/browser/fixtures';
+import { send } from '../../testkit/api/http';
 
 const test = base.extend<{ demoUrl: string }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, isAccurate, MINUTE, offsetM, toInstant, type LatLng } from '@patrol/core';
 import type { Page } from '@playwright/test';
-import { ORIGIN, type Api } from '../support/api';
-import { expect, moveTo, tab, test } from '../support/fixtures';
-import { readTrack, TEST_DATA } from '../support/recordedData';
-import { routeAlong } from '../support/trackRoute';
+import { ORIGIN, type Api } from '../../testkit/api/api';
+import { expect, moveTo, tab, test } from '../../testkit/browser/fixtures';
+import { readTrack, TEST_DATA } from '../../testkit/recordedData';
+import { routeAlong } from '../../testkit/trackRoute';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });

@@ -3,8 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { gunzipSync } from 'node:zlib';
 import { DAY, MINUTE, toInstant } from '@patrol/core';
 import { completeService } from '../../core/test/serviceSamples';
-import { expect, tab, test } from '../support/fixtures';
-import { pdfText } from '../support/pdfText';
+import { expect, tab, test } from '../../testkit/browser/fixtures';
+import { pdfText } from '../../testkit/pdfText';
 import {
   answerDialog,
   button,
@@ -16,7 +16,7 @@ import {
   saved,
   shown,
   takePhoto,
-} from '../support/reportSteps';
+} from '../../testkit/browser/reportSteps';
 
 test('8. Offline report: with 2 photos it counts as 1 pending, and reaches the supervisor', async ({
   api,

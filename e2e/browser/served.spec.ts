@@ -1,4 +1,4 @@
-import { expect, tab, test } from '../support/fixtures';
+import { expect, tab, test } from '../../testkit/browser/fixtures';
 
 test('the served web app signs an officer in within its security policy, and survives a reload', async ({
   api,

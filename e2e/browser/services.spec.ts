@@ -11,9 +11,9 @@ import {
 } from '@patrol/core';
 import type { Locator, Page } from '@playwright/test';
 import { completeService } from '../../core/test/serviceSamples';
-import { ORIGIN } from '../support/api';
-import { expect, tab, test } from '../support/fixtures';
-import { pdfText } from '../support/pdfText';
+import { ORIGIN } from '../../testkit/api/api';
+import { expect, tab, test } from '../../testkit/browser/fixtures';
+import { pdfText } from '../../testkit/pdfText';
 import {
   answerDialog,
   button,
@@ -24,7 +24,7 @@ import {
   newReport,
   shown,
   takePhoto,
-} from '../support/reportSteps';
+} from '../../testkit/browser/reportSteps';
 
 test('a routine lock-up takes 10 taps from Home and one for each item, offline', async ({
   api,

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE, offsetM, toInstant, type LocationPoint } from '@patrol/core';
 import type { Page } from '@playwright/test';
-import { ORIGIN } from '../support/api';
-import { expect, moveTo, tab, test } from '../support/fixtures';
+import { ORIGIN } from '../../testkit/api/api';
+import { expect, moveTo, tab, test } from '../../testkit/browser/fixtures';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 

@@ -2,7 +2,7 @@ import { existsSync, readdirSync, readFileSync, rmSync, truncateSync } from 'nod
 import { join } from 'node:path';
 import type { PullReply } from '@patrol/core';
 import { expect, test } from 'vitest';
-import { Api } from '../support/api';
+import { Api } from '../../testkit/api/api';
 import { patrolCommand, scratchFolder } from './patrol';
 import { Uploads } from './uploads';
 

@@ -6,8 +6,8 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { bundleCommand } from '../../scripts/lib/command';
-import { Api, type Credentials } from '../support/api';
-import { projectRoot, untilListening, type Listening } from '../support/child';
+import { Api, type Credentials } from '../../testkit/api/api';
+import { projectRoot, untilListening, type Listening } from '../../testkit/server/child';
 
 interface Launch {
   env?: Record<string, string>;

@@ -1,7 +1,7 @@
 import type { PullReply } from '@patrol/core';
 import { expect, onTestFinished, test } from 'vitest';
-import { freshDatabase, TEST_DATABASE_URL } from '../../backend/test/support/database';
-import { Api } from '../support/api';
+import { freshDatabase, TEST_DATABASE_URL } from '../../testkit/server/database';
+import { Api } from '../../testkit/api/api';
 import { patrolCommand, printedSignIns, scratchFolder } from './patrol';
 import { Uploads } from './uploads';
 

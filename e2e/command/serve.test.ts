@@ -6,8 +6,8 @@ import { distanceM, inRouteOrder, type ConfigReply } from '@patrol/core';
 import Database from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
 import { version } from '../../package.json';
-import { Api } from '../support/api';
-import { send } from '../support/http';
+import { Api } from '../../testkit/api/api';
+import { send } from '../../testkit/api/http';
 import { patrolCommand, printedSignIns, scratchFolder } from './patrol';
 import { Uploads } from './uploads';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { pointId, toInstant, type LocationPoint, type PushReply, type Shift } from '@patrol/core';
 import { expect } from 'vitest';
-import { ORIGIN, type Api } from '../support/api';
-import { noisyJpeg } from '../support/jpeg';
+import { ORIGIN, type Api } from '../../testkit/api/api';
+import { noisyJpeg } from '../../testkit/jpeg';
 
 /** Uploads work, and remembers exactly what the server acknowledged. */
 export class Uploads {

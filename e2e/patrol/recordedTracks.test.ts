@@ -16,11 +16,11 @@ import {
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { systemClock } from '@/lib/services/systemClock';
 import { checkIn } from '@/lib/services/work/commands/patrols';
-import { Api, SUPERVISOR } from '../support/api';
-import { openNodePhone } from '../support/nodePhone';
-import { csvFiles, readCsv, readTrack, TEST_DATA } from '../support/recordedData';
-import { startTestServer } from '../support/testServer';
-import { routeAlong } from '../support/trackRoute';
+import { Api, SUPERVISOR } from '../../testkit/api/api';
+import { openNodePhone } from '../../testkit/phone/nodePhone';
+import { csvFiles, readCsv, readTrack, TEST_DATA } from '../../testkit/recordedData';
+import { startTestServer } from '../../testkit/server/testServer';
+import { routeAlong } from '../../testkit/trackRoute';
 
 const ON_ROUTE = 5;
 

@@ -22,8 +22,8 @@ import * as reports from '@/lib/services/work/commands/reports';
 import { createSetup, editSetup } from '@/lib/services/work/commands/setup';
 import { endOwnShift, endShift, startShift } from '@/lib/services/work/commands/shifts';
 import { recordFixes } from '@/lib/services/work/commands/track';
-import { ORIGIN } from '../support/api';
-import type { Dice } from '../support/dice';
+import { ORIGIN } from '../../testkit/api/api';
+import type { Dice } from '../../testkit/dice';
 import { wordsIn, type Witness } from './witness';
 
 /** What a user does, through the same services as the screens. A killed app never returns. */

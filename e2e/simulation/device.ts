@@ -5,10 +5,10 @@ import type { Notice } from '@/lib/services/device/types';
 import { Phone, type PhonePorts, type Session } from '@/lib/services/phone';
 import { MONITORS } from '@/lib/services/monitors';
 import { runMonitors, type RunningMonitors } from '@/lib/services/monitors/monitor';
-import { memoryVault, sqliteConnection, uploadCall } from '../support/nodePhone';
-import type { Dice } from '../support/dice';
+import { memoryVault, sqliteConnection, uploadCall } from '../../testkit/phone/nodePhone';
+import type { Dice } from '../../testkit/dice';
 import type { Network } from './network';
-import { letPhonesRun, type Time } from '../support/time';
+import { letPhonesRun, type Time } from '../../testkit/time';
 
 export interface Surroundings {
   time: Time;

@@ -2,7 +2,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
-import { noisyJpeg } from '../support/jpeg';
+import { noisyJpeg } from '../../testkit/jpeg';
 import { Night } from './night';
 import { Servers } from './servers';
 

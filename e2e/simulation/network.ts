@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import type { ChangeResult } from '@patrol/core';
 import axios, { AxiosError, type AxiosInstance } from 'axios';
-import type { Call } from '../support/http';
-import type { Dice } from '../support/dice';
+import type { Call } from '../../testkit/api/http';
+import type { Dice } from '../../testkit/dice';
 import type { Answer, Servers } from './servers';
-import { letPhonesRun, type Time } from '../support/time';
+import { letPhonesRun, type Time } from '../../testkit/time';
 
 export const SERVER = 'http://localhost';
 

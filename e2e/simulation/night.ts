@@ -23,11 +23,11 @@ import { createUser } from '../../backend/features/accounts/users';
 import * as actions from './actions';
 import * as audit from './audit';
 import { Device } from './device';
-import { Dice } from '../support/dice';
+import { Dice } from '../../testkit/dice';
 import { Network, SERVER } from './network';
 import type { Servers } from './servers';
-import type { Snapshot } from '../support/snapshot';
-import { letPhonesRun, Time } from '../support/time';
+import type { Snapshot } from '../../testkit/server/snapshot';
+import { letPhonesRun, Time } from '../../testkit/time';
 import { Witness } from './witness';
 
 const PASSWORD = 'only for the simulation';

@@ -4,10 +4,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { openServer, type PatrolServer } from '../../backend/server';
-import { freshDatabase, TEST_DATABASE_URL } from '../../backend/test/support/database';
-import { untilListening, type Listening } from '../support/child';
-import { send, type Call } from '../support/http';
-import { restoreSnapshot, takeSnapshot, type Snapshot } from '../support/snapshot';
+import { freshDatabase, TEST_DATABASE_URL } from '../../testkit/server/database';
+import { untilListening, type Listening } from '../../testkit/server/child';
+import { send, type Call } from '../../testkit/api/http';
+import { restoreSnapshot, takeSnapshot, type Snapshot } from '../../testkit/server/snapshot';
 
 export interface Answer {
   status: number;

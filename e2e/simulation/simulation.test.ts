@@ -1,7 +1,7 @@
 import { toInstant } from '@patrol/core';
 import { afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { Receipts } from '../../backend/sync/receipts';
-import { noisyJpeg } from '../support/jpeg';
+import { noisyJpeg } from '../../testkit/jpeg';
 import { Night } from './night';
 import { Servers } from './servers';
 

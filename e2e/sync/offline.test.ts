@@ -12,7 +12,7 @@ import * as reports from '@/lib/services/work/commands/reports';
 import { createSetup, editSetup } from '@/lib/services/work/commands/setup';
 import { endOwnShift, startShift } from '@/lib/services/work/commands/shifts';
 import { recordFixes } from '@/lib/services/work/commands/track';
-import { PER_SHIFT, workOffline } from '../support/backlog';
+import { PER_SHIFT, workOffline } from '../../testkit/phone/backlog';
 import { fixAt, heldOn, pendingOn, scratchDir, shot, startCompany } from './rig';
 
 const incident = (propertyId: string, narrative = 'The gate stood open.') =>

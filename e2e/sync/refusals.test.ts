@@ -14,7 +14,7 @@ import {
 import { addReportPhoto, createReport, submitReport } from '@/lib/services/work/commands/reports';
 import { endOwnShift, startShift } from '@/lib/services/work/commands/shifts';
 import { recordFixes } from '@/lib/services/work/commands/track';
-import type { StandIn } from '../support/standIn';
+import type { StandIn } from '../../testkit/server/standIn';
 import { clearAlarm, fixAt, heldOn, pendingOn, shot, startCompany } from './rig';
 
 /** Plants a fault that any record holding the text draws. Gives the way to remove it. */

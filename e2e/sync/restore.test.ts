@@ -10,8 +10,8 @@ import { editSetup } from '@/lib/services/work/commands/setup';
 import { endOwnShift, startShift } from '@/lib/services/work/commands/shifts';
 import { recordFixes } from '@/lib/services/work/commands/track';
 import { patrolCommand, scratchFolder } from '../command/patrol';
-import { Api } from '../support/api';
-import { restoreSnapshot, takeSnapshot } from '../support/snapshot';
+import { Api } from '../../testkit/api/api';
+import { restoreSnapshot, takeSnapshot } from '../../testkit/server/snapshot';
 import { clearAlarm, fixAt, heldOn, pendingOn, phoneOf, shot, startCompany } from './rig';
 
 const patrol = patrolCommand();

@@ -8,10 +8,10 @@ import { readPending } from '@/lib/services/work/queries/pending';
 import { findRecords, type RecordFilter } from '@/lib/services/store/records';
 import { systemClock } from '@/lib/services/systemClock';
 import { actOnAlarm } from '@/lib/services/work/commands/alarms';
-import { Api, SUPERVISOR, type Credentials } from '../support/api';
-import { noisyJpeg } from '../support/jpeg';
-import { openNodePhone } from '../support/nodePhone';
-import { startStandIn } from '../support/standIn';
+import { Api, SUPERVISOR, type Credentials } from '../../testkit/api/api';
+import { noisyJpeg } from '../../testkit/jpeg';
+import { openNodePhone } from '../../testkit/phone/nodePhone';
+import { startStandIn } from '../../testkit/server/standIn';
 
 export async function scratchDir() {
   const dir = await mkdtemp(join(tmpdir(), 'patrol-phone-'));

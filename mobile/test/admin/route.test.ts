@@ -1,6 +1,6 @@
 import { inRouteOrder } from '@patrol/core';
-import { SUPERVISOR } from '../../../e2e/support/api';
-import { startServerProcess, type ServerProcess } from '../../../e2e/support/serverProcess';
+import { SUPERVISOR } from '../../../testkit/api/api';
+import { startServerProcess, type ServerProcess } from '../../../testkit/server/serverProcess';
 import { eventually, killApp, startApp } from '../support/app';
 import { load } from '../support/phone';
 

@@ -1,7 +1,7 @@
 import { inRouteOrder, offsetM } from '@patrol/core';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { ORIGIN, SUPERVISOR } from '../../../e2e/support/api';
-import { startServerProcess, type ServerProcess } from '../../../e2e/support/serverProcess';
+import { ORIGIN, SUPERVISOR } from '../../../testkit/api/api';
+import { startServerProcess, type ServerProcess } from '../../../testkit/server/serverProcess';
 import { eventually, killApp, startApp } from '../support/app';
 import { phone } from '../support/phone';
 

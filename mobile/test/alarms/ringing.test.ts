@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@patrol/core';
-import { ORIGIN } from '../../../e2e/support/api';
+import { ORIGIN } from '../../../testkit/api/api';
 import { eventually, killApp, runtime, session, signIn } from '../support/app';
 import { load, phone } from '../support/phone';
 import { after, alarmWork, expectSilence, goOnShift, rings, openCompany } from './support';

@@ -1,7 +1,7 @@
 import type { Alarm, Property } from '@patrol/core';
 import type { Session } from '@/lib/services/phone';
-import { ORIGIN, type Account } from '../../../e2e/support/api';
-import { startServerProcess, type ServerProcess } from '../../../e2e/support/serverProcess';
+import { ORIGIN, type Account } from '../../../testkit/api/api';
+import { startServerProcess, type ServerProcess } from '../../../testkit/server/serverProcess';
 import { eventually, killApp, runtime, startApp } from '../support/app';
 import { load, phone } from '../support/phone';
 

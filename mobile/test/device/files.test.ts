@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { pathOf } from '../fakes/fileSystem';
-import { type HttpStub, startHttpStub } from '../support/httpStub';
+import { type HttpStub, startHttpStub } from '../../../testkit/server/httpStub';
 import { phone } from '../support/phone';
 import { adapter } from './adapters';
 

@@ -2,7 +2,7 @@ import { gunzipSync } from 'node:zlib';
 import { z } from 'zod';
 import { Api } from '@/lib/api/client';
 import { transport } from '@/lib/services/device/http';
-import { startHttpStub, type HttpStub } from '../support/httpStub';
+import { startHttpStub, type HttpStub } from '../../../testkit/server/httpStub';
 
 let stub: HttpStub;
 beforeEach(async () => void (stub = await startHttpStub()));

@@ -1,6 +1,6 @@
 import { HOUR, offsetM, toInstant, type LatLng } from '@patrol/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { startServerProcess, type ServerProcess } from '../../../e2e/support/serverProcess';
+import { startServerProcess, type ServerProcess } from '../../../testkit/server/serverProcess';
 import { world } from '../fakes/state';
 import { eventually, killApp, session, showApp, startApp } from '../support/app';
 import { load, phone } from '../support/phone';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { offsetM, SECOND, toInstant, type LatLng } from '@patrol/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Children, type ReactNode } from 'react';
-import { ORIGIN } from '../../../e2e/support/api';
+import { ORIGIN } from '../../../testkit/api/api';
 import { pointsOf, serverInStep, unsentPoints } from '../shift/support';
 import { eventually, killApp, session, startApp } from '../support/app';
 import { phone } from '../support/phone';

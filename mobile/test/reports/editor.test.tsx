@@ -1,7 +1,7 @@
 import type { Property } from '@patrol/core';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { set, startOfMinute, subDays } from 'date-fns';
-import { startServerProcess } from '../../../e2e/support/serverProcess';
+import { startServerProcess } from '../../../testkit/server/serverProcess';
 import { eventually, killApp, session, showApp, startApp } from '../support/app';
 import { load, phone } from '../support/phone';
 

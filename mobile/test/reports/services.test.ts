@@ -1,6 +1,6 @@
 import { MINUTE, newService, toInstant, type Property } from '@patrol/core';
 import type { Session } from '@/lib/services/phone';
-import { startServerProcess } from '../../../e2e/support/serverProcess';
+import { startServerProcess } from '../../../testkit/server/serverProcess';
 import { eventually, killApp, openApp, session, startApp } from '../support/app';
 import { load, phone } from '../support/phone';
 

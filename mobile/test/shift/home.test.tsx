@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE, newService, offsetM, serviceInput, toInstant } from '@patrol/core';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { ORIGIN } from '../../../e2e/support/api';
+import { ORIGIN } from '../../../testkit/api/api';
 import { eventually, session, startApp } from '../support/app';
 import { load, phone } from '../support/phone';
 import { isTracking, serverInStep, shifts } from './support';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE, toInstant } from '@patrol/core';
-import { ORIGIN, type Site } from '../../../e2e/support/api';
+import { ORIGIN, type Site } from '../../../testkit/api/api';
 import { eventually, killApp, openApp, runtime, session, startApp } from '../support/app';
 import { phone } from '../support/phone';
 import { isTracking, rungTitles, serverInStep, shifts } from './support';

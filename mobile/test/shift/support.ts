@@ -1,8 +1,8 @@
 import { closeSync, openSync, writeSync } from 'node:fs';
 import { join } from 'node:path';
 import type { LocationPoint } from '@patrol/core';
-import type { Api } from '../../../e2e/support/api';
-import { startServerProcess, type ServerProcess } from '../../../e2e/support/serverProcess';
+import type { Api } from '../../../testkit/api/api';
+import { startServerProcess, type ServerProcess } from '../../../testkit/server/serverProcess';
 import { world } from '../fakes/state';
 import { killApp, session } from '../support/app';
 import { load, phone } from '../support/phone';

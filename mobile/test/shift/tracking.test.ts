@@ -7,7 +7,7 @@ import {
   type LocationPoint,
   type OfficerPosition,
 } from '@patrol/core';
-import { ORIGIN } from '../../../e2e/support/api';
+import { ORIGIN } from '../../../testkit/api/api';
 import { eventually, killApp, openApp, session, signIn, startApp } from '../support/app';
 import { phone } from '../support/phone';
 import { isTracking, pointsOf, rungTitles, serverInStep, shifts, unsentPoints } from './support';

@@ -1,7 +1,7 @@
 import { cleanup, configure, render, screen } from '@testing-library/react-native';
 import type { Session } from '@/lib/services/phone';
 import type { Runtime } from '@/lib/services/runtime';
-import type { Credentials } from '../../../e2e/support/api';
+import type { Credentials } from '../../../testkit/api/api';
 import { load, phone } from './phone';
 
 /** Only a failing test waits this long. */

@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { LatLng } from '@patrol/core';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
-import { Api, ORIGIN, SUPERVISOR, type Credentials } from './api';
-import { startTestServer, type TestServer, type TestServerOptions } from './testServer';
+import { Api, ORIGIN, SUPERVISOR, type Credentials } from '../api/api';
+import { startTestServer, type TestServer, type TestServerOptions } from '../server/testServer';
 
 export { expect };
 

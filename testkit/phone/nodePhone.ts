@@ -7,8 +7,8 @@ import Database from 'better-sqlite3';
 import { Phone, type PhonePorts, type Session } from '@/lib/services/phone';
 import type { PhotoFiles, PhotoUpload, SqlConnection, TokenVault } from '@/lib/services/ports';
 import { systemClock } from '@/lib/services/systemClock';
-import type { Credentials } from './api';
-import { multipart, type Call } from './http';
+import type { Credentials } from '../api/api';
+import { multipart, type Call } from '../api/http';
 
 /** The device adapter's part, played by the same SQLite. Like it, this keeps its statements. */
 export function sqliteConnection(db: Database.Database): SqlConnection {

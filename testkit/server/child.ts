@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 
 /** Found from the working folder, since Jest has no `import.meta` and modules no `__dirname`. */
 export function projectRoot(from = process.cwd()): string {
-  if (existsSync(join(from, 'e2e/support'))) return from;
+  if (existsSync(join(from, 'testkit'))) return from;
   if (dirname(from) === from) throw new Error('Run this from inside the project.');
   return projectRoot(dirname(from));
 }

@@ -83,7 +83,7 @@ export class Caller {
   upload(fields: Record<string, string>, bytes: Uint8Array): Promise<Reply> {
     const form = new FormData();
     for (const [name, value] of Object.entries(fields)) form.append(name, value);
-    form.append('file', new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
+    form.append('file', new Blob([new Uint8Array(bytes)], { type: 'image/jpeg' }), 'photo.jpg');
     return this.send('POST', '/photos', { body: form });
   }
 

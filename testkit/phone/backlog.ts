@@ -16,10 +16,10 @@ import { systemClock } from '@/lib/services/systemClock';
 import { checkIn } from '@/lib/services/work/commands/patrols';
 import { createReport, submitReport } from '@/lib/services/work/commands/reports';
 import { endOwnShift, startShift } from '@/lib/services/work/commands/shifts';
-import { ORIGIN, type Account, type Api } from './api';
-import { Dice } from './dice';
+import { ORIGIN, type Account, type Api } from '../api/api';
+import { Dice } from '../dice';
 import { openNodePhone, type NodePhone } from './nodePhone';
-import { proseWriter } from './prose';
+import { proseWriter } from '../prose';
 
 export const PER_SHIFT = { points: 2000, scans: 100, reports: 20 };
 const SHIFT_MS = 12 * HOUR;

@@ -1,7 +1,7 @@
 import { expect, vi } from 'vitest';
-import { Watch } from '../../sync/wakeups';
-import type { Caller, Reply } from './caller';
-import type { TestServer } from './server';
+import { Watch } from '../../backend/sync/wakeups';
+import type { Caller, Reply } from '../api/caller';
+import type { TestServer } from './stillServer';
 
 /** Starts a pull from now on, and resolves once the server has found nothing and holds it. */
 export async function holdPull(

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import { onTestFinished } from 'vitest';
 import { toInstant, type Role } from '@patrol/core';
-import { createUser } from '../../features/accounts/users';
-import { openServer, type PatrolServer, type ServerOptions } from '../../server';
-import { Caller, signIn, type Member } from './caller';
+import { createUser } from '../../backend/features/accounts/users';
+import { openServer, type PatrolServer, type ServerOptions } from '../../backend/server';
+import { Caller, signIn, type Member } from '../api/caller';
 import { freshDatabase, TEST_DATABASE_URL } from './database';
 
 /** A clock that moves only when told to. */
@@ -34,8 +34,8 @@ export interface TestServerOptions extends Partial<ServerOptions> {
 
 /** The real server on loopback, with an empty database. The caller closes it. */
 export async function openTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const own = TEST_DATABASE_URL && !('databaseUrl' in options);
-  const database = own ? await freshDatabase(TEST_DATABASE_URL) : undefined;
+  const host = 'databaseUrl' in options ? undefined : TEST_DATABASE_URL;
+  const database = host ? await freshDatabase(host) : undefined;
   const clock = new TestClock();
   const defaults = { dataDir: null, databaseUrl: database?.url, now: clock.now, cheapHashes: true };
   const settings = { ...defaults, ...options };

@@ -10,7 +10,7 @@ import {
   type Shift,
 } from '@patrol/core';
 import { creation, type Member, type TestChange } from './caller';
-import { startServer, type TestServer, type TestServerOptions } from './server';
+import { startServer, type TestServer, type TestServerOptions } from '../server/stillServer';
 
 export const SITE = { lat: 51.5, lng: -0.12 };
 

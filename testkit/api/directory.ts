@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { LIMITS, type Kind, type LatLng, type PushReply } from '@patrol/core';
-import type { Api } from '../../e2e/support/api';
-import type { Dice } from '../../e2e/support/dice';
-import { proseWriter } from '../../e2e/support/prose';
+import type { Api } from './api';
+import type { Dice } from '../dice';
+import { proseWriter } from '../prose';
 
 export async function createAll(api: Api, kind: Kind, records: object[]): Promise<string[]> {
   const changes = records.map((record) => {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { createUser } from '../../backend/features/accounts/users';
 import { openServer, type PatrolServer, type ServerOptions } from '../../backend/server';
-import { SUPERVISOR } from './api';
+import { SUPERVISOR } from '../api/api';
 
 export interface TestServerOptions extends Partial<Omit<ServerOptions, 'now'>> {
   /** Holds how many milliseconds the clock is ahead, so that another process can move it. */
