@@ -8,8 +8,9 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only on its second try is listed as flaky, and is to be fixed.
+  // The second try only tells a flaky test from a broken one: both fail the run.
   retries: process.env.CI ? 1 : 0,
+  failOnFlakyTests: true,
   reporter: 'list',
   // These only end a hung test; a slow machine must not fail a sound one.
   timeout: 120_000,
