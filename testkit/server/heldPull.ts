@@ -1,5 +1,5 @@
 import { expect, vi } from 'vitest';
-import { Watch } from '../../backend/sync/wakeups';
+import { HeldPull } from '../../backend/sync/wakeups';
 import type { Caller, Reply } from '../api/caller';
 import type { TestServer } from './stillServer';
 
@@ -11,7 +11,7 @@ export async function holdPull(
 ): Promise<{ reply: Promise<Reply>; released: Promise<unknown> }> {
   const { cursor } = await caller.ok('GET', '/sync');
   const holding = vi.spyOn(server.deps.wakeups, 'holding');
-  const waiting = vi.spyOn(Watch.prototype, 'next');
+  const waiting = vi.spyOn(HeldPull.prototype, 'next');
   const reply = caller.send('GET', `/sync?since=${cursor}&wait=55`, { signal });
   await expect.poll(() => waiting.mock.calls.length, { interval: 5 }).toBeGreaterThan(0);
   const released = holding.mock.results[0]?.value;
