@@ -10,7 +10,9 @@ export function run(program: string, args: string[], options: SpawnSyncOptions =
   if (status !== 0) process.exit(status ?? 1);
 }
 
+export const toolPath = (module: string): string => fileURLToPath(import.meta.resolve(module));
+
 /** Runs a library's command through Node itself, which needs no shell on any platform. */
 export function runTool(module: string, args: string[], options?: SpawnSyncOptions): void {
-  run(process.execPath, [fileURLToPath(import.meta.resolve(module)), ...args], options);
+  run(process.execPath, [toolPath(module), ...args], options);
 }

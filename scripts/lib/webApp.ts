@@ -7,6 +7,13 @@ import { ROOT, runTool } from './run';
 const NOT_SOURCE = /^(\.expo|node_modules|test|dist|android|ios)$/;
 const COMPRESSIBLE = /\.(html|js|css|json|wasm|ttf|svg)$/;
 
+/** Where and how Expo's command runs for the web app. */
+export const EXPO_WEB = {
+  cwd: join(ROOT, 'mobile'),
+  // The web app talks to the server that serves it, whatever address the phones are built with.
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', PATROL_SERVER_URL: '' },
+};
+
 function filesUnder(folder: string): string[] {
   return readdirSync(folder, { withFileTypes: true })
     .filter(({ name }) => !NOT_SOURCE.test(name))
@@ -32,11 +39,7 @@ export function exportWebApp(folder: string): void {
     throw new Error(`${folder} holds something other than a web build. Name a new folder.`);
   }
   rmSync(folder, { recursive: true, force: true });
-  runTool('expo/bin/cli', ['export', '--platform', 'web', '--output-dir', folder], {
-    cwd: join(ROOT, 'mobile'),
-    // The web app talks to the server that serves it, whatever address the phones are built with.
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', PATROL_SERVER_URL: '' },
-  });
+  runTool('expo/bin/cli', ['export', '--platform', 'web', '--output-dir', folder], EXPO_WEB);
 }
 
 /** Done once here, so that the server spends no time on it. */
