@@ -1,11 +1,42 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useMapTiles } from '@/components/map';
 import { DialogHost, ErrorState, fontAssets, Screen, ToastHost } from '@/components/ui';
-import { RuntimeContext } from '@/lib/hooks/data/useRuntime';
+import { useServerConfig } from '@/lib/hooks/account/useServerConfig';
+import { SessionContext } from '@/lib/hooks/account/useSession';
+import { useQueryClientFor } from '@/lib/hooks/data/useQueryClientFor';
+import { RuntimeContext, useRuntime } from '@/lib/hooks/data/useRuntime';
 import { openRuntime, type Runtime } from '@/lib/services/runtime';
-import { Shell } from './Shell';
+import { dismissDialogs } from '@/lib/stores/dialog';
+import { Navigator } from './navigation/Navigator';
+
+function CompanyTiles({ server }: { server: string }): null {
+  const tiles = useServerConfig(server)?.tiles;
+  useEffect(() => {
+    useMapTiles.setState(tiles ?? useMapTiles.getInitialState());
+  }, [tiles]);
+  return null;
+}
+
+/** Gives the screens the signed-in user, and leaves the next user nothing of theirs. */
+function Shell(): ReactElement {
+  const session = useStore(useRuntime().phone.state, (state) =>
+    state.session?.signInState === 'signedIn' ? state.session : null,
+  );
+  useEffect(() => dismissDialogs, [session]);
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={useQueryClientFor(session)}>
+        {session && <CompanyTiles server={session.api.server} />}
+        <Navigator session={session} />
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}
 
 type Start = { runtime: Runtime } | { error: unknown };
 

@@ -11,7 +11,7 @@ import { Button, EmptyState, Screen } from '@/components/ui';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
-import { usePropertyOptions } from '@/lib/hooks/admin/usePropertyOptions';
+import { usePropertyOptions } from '@/lib/hooks/data/usePropertyOptions';
 import { useRecord } from '@/lib/hooks/data/useRecords';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { useCheckpointList } from '@/lib/hooks/admin/useSetupLists';

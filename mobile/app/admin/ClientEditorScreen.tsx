@@ -1,18 +1,48 @@
-import { clientInput } from '@patrol/core';
+import { clientInput, type Client } from '@patrol/core';
 import type { ReactElement } from 'react';
-import { ClientProperties } from '@/components/admin/ClientProperties';
+import { PropertyRow } from '@/components/admin/PropertyRow';
 import { RecordGate } from '@/components/admin/RecordGate';
 import { RecordNotices } from '@/components/admin/RecordMarks';
 import { RetireButton } from '@/components/admin/RetireButton';
 import { SaveBar } from '@/components/admin/SaveBar';
 import { Bound, TextField } from '@/components/forms';
-import { Screen } from '@/components/ui';
+import { Button, EmptyState, Screen, Section } from '@/components/ui';
+import { usePropertyList } from '@/lib/hooks/admin/useSetupLists';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
 import type { Local } from '@/lib/services/store/records';
 import { createSetup, editSetup } from '@/lib/services/work/commands/setup';
 import type { ScreenProps } from '../navigation/routes';
+
+const SHOWN = 5;
+
+function ClientProperties({ client }: { client: Client }): ReactElement {
+  const navigation = useAppNavigation();
+  const clientId = client.id;
+  const { data: properties } = usePropertyList(clientId);
+  const add = (): void => navigation.navigate('PropertyEditor', { clientId });
+  return (
+    <Section
+      title="Properties"
+      action={client.active ? { label: 'Add property', icon: 'add', onPress: add } : undefined}
+    >
+      {properties?.length === 0 && (
+        <EmptyState compact icon="apartment" title="No properties yet." />
+      )}
+      {properties?.slice(0, SHOWN).map((property) => (
+        <PropertyRow key={property.id} property={property} detail={property.address} />
+      ))}
+      {properties && properties.length > SHOWN && (
+        <Button
+          variant="plain"
+          label={`All ${properties.length} properties`}
+          onPress={() => navigation.navigate('Properties', { clientId })}
+        />
+      )}
+    </Section>
+  );
+}
 
 function ClientForm({ client }: { client?: Local<'client'> }): ReactElement {
   const navigation = useAppNavigation();

@@ -10,7 +10,7 @@ import { SupervisorActions, UnsentActions } from '@/components/alarms/Supervisor
 import { WithAlarm } from '@/components/alarms/WithAlarm';
 import { Button, Detail, RunningCard, Screen, Section } from '@/components/ui';
 import { useAction } from '@/lib/hooks/ui/useAction';
-import { useAlarmNews } from '@/lib/hooks/alarms/useAlarmNews';
+import { useAlarmNews } from '@/lib/hooks/alarms/useAlarms';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useNow } from '@/lib/hooks/ui/useNow';
 import { useRecords } from '@/lib/hooks/data/useRecords';

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { AlarmCard } from '@/components/alarms/AlarmCard';
 import { NoLinkNotice, OffShiftNotice } from '@/components/alarms/AlarmNotices';
 import { Button, EmptyState, List, Screen, Section } from '@/components/ui';
-import { useAlarmNews } from '@/lib/hooks/alarms/useAlarmNews';
+import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
+import { useAlarmNews, useClearedAlarms } from '@/lib/hooks/alarms/useAlarms';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { useClearedAlarms } from '@/lib/hooks/alarms/useClearedAlarms';
 import { useNow } from '@/lib/hooks/ui/useNow';
 import { useOnScreen } from '@/lib/hooks/ui/useOnScreen';
-import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import type { AlarmView } from '@/lib/services/work/queries/alarms';
 
 const NOT_SENT = 'Not sent';

@@ -15,12 +15,12 @@ import { DOUBLE_TAP_MS, SteadyButton } from '@/components/alarms/SteadyButton';
 import { WithAlarm } from '@/components/alarms/WithAlarm';
 import { Bound, TextField } from '@/components/forms';
 import { EmptyState, Loading, Notice, Screen } from '@/components/ui';
-import { useAction } from '@/lib/hooks/ui/useAction';
-import { useActiveShift } from '@/lib/hooks/shift/useActiveShift';
-import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { useClearingDraft } from '@/lib/hooks/alarms/useClearingDraft';
 import { useSession } from '@/lib/hooks/account/useSession';
+import { useClearingDraft } from '@/lib/hooks/alarms/useAlarms';
+import { useActiveShift } from '@/lib/hooks/shift/useShifts';
 import { useStartShift } from '@/lib/hooks/shift/useStartShift';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import {
   actOnAlarm,
   keepClearingDraft,

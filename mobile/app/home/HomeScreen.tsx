@@ -1,23 +1,73 @@
+import { DAY, spanMs } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { OpenAlarms } from '@/components/alarms/OpenAlarms';
-import { FirstSync } from '@/components/home/FirstSync';
 import { NotificationWarning } from '@/components/home/NotificationWarning';
 import { TeamOverview } from '@/components/home/TeamOverview';
 import { TodaysPatrols } from '@/components/patrol/TodaysPatrols';
 import { OpenReports } from '@/components/reports/OpenReports';
+import { describeEnd } from '@/components/shift/endCauses';
 import { LeaveDutyButton } from '@/components/shift/LeaveDutyButton';
-import { OffShift } from '@/components/shift/OffShift';
 import { RunningShift } from '@/components/shift/RunningShift';
 import { PendingRow } from '@/components/sync/PendingRow';
-import { Button, ErrorState, Notice, Row, Screen, Stack } from '@/components/ui';
-import { useActiveShift } from '@/lib/hooks/shift/useActiveShift';
+import {
+  Button,
+  Card,
+  ErrorState,
+  Icon,
+  Loading,
+  Notice,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '@/components/ui';
+import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
+import { useOpenAlarmCount } from '@/lib/hooks/alarms/useAlarms';
+import { useRecords } from '@/lib/hooks/data/useRecords';
+import { useHomeState } from '@/lib/hooks/home/useHomeState';
+import { useUnfinishedReports } from '@/lib/hooks/reports/useReportCounts';
+import { useActiveShift } from '@/lib/hooks/shift/useShifts';
+import { useStartShift } from '@/lib/hooks/shift/useStartShift';
+import { useSyncStatus } from '@/lib/hooks/sync/useSyncStatus';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useAtDesk } from '@/lib/hooks/ui/useAtDesk';
-import { useHomeState } from '@/lib/hooks/home/useHomeState';
-import { useOpenAlarmCount } from '@/lib/hooks/alarms/useOpenAlarmCount';
-import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
-import { useStartShift } from '@/lib/hooks/shift/useStartShift';
-import { useUnfinishedReports } from '@/lib/hooks/reports/useUnfinishedReports';
+import { dayAndTime } from '@/lib/utils/dates';
+
+function OffShift(): ReactElement {
+  const { user, clock } = useSession();
+  const last = useRecords('shift', { ownerId: user.id, order: 'newest', limit: 1 }).data?.[0];
+  const now = clock.now();
+  return (
+    <Card>
+      <Row gap="md">
+        <Icon name="bedtime" size={28} tone="muted" />
+        <Stack gap="none" grow>
+          <Text variant="title">Off shift</Text>
+          <Text variant="meta" tone="muted">
+            Your position is not recorded.
+          </Text>
+          {last?.endedAt && last.endCause !== 'officer' && spanMs(last.endedAt, now) < DAY ? (
+            <Text variant="label">{`${describeEnd(last)} · ${dayAndTime(last.endedAt, now)}`}</Text>
+          ) : null}
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+function FirstSync(): ReactElement {
+  const { sync } = useSession();
+  const error = useSyncStatus((status) => status.error);
+  return error ? (
+    <ErrorState
+      title="Your work has not arrived yet"
+      error={error}
+      onRetry={() => sync.syncNow()}
+    />
+  ) : (
+    <Loading label="Fetching your patrols and alarms…" />
+  );
+}
 
 export function HomeScreen(): ReactElement {
   const { user } = useSession();

@@ -2,9 +2,9 @@ import { describeSpan, spanMs } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { PickerField } from '@/components/forms';
 import { EmptyState, List, ListRow, Pill, Screen } from '@/components/ui';
-import { useDirectory } from '@/lib/hooks/data/useRecords';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
-import { useShiftHistory } from '@/lib/hooks/shift/useShiftHistory';
+import { useDirectory } from '@/lib/hooks/data/useRecords';
+import { useShiftHistory } from '@/lib/hooks/shift/useShifts';
 import { dayAndTime, dayOf, describeWindow } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';
 

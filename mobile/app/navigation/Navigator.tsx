@@ -3,18 +3,38 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
   type LinkingOptions,
+  type NavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { AlarmBanner } from '@/components/alarms/AlarmBanner';
 import { DemoPosition } from '@/components/patrol/DemoPosition';
 import { ScreenBannerContext } from '@/components/ui';
 import { useTheme } from '@/lib/hooks/ui/useTheme';
+import { onNoticeTap } from '@/lib/services/device/notifications';
 import type { Session } from '@/lib/services/phone';
 import { useResumePatrol } from '../patrol/useResumePatrol';
 import type { Routes } from './routes';
 import { SCREENS } from './screens';
-import { useNoticeNavigation } from './useNoticeNavigation';
+
+const NOTICE_SCREENS = {
+  alarm: 'Alarm',
+  assignment: 'PatrolDetail',
+  report: 'Report',
+  shift: 'ShiftTrail',
+} as const;
+
+/** Opens what a tapped notification is about, also when the tap launched the app. */
+function useNoticeNavigation(navigation: NavigationContainerRef<Routes> | null): void {
+  useEffect(() => {
+    if (!navigation) return;
+    return onNoticeTap(({ kind, id }) => {
+      if (kind === 'home') navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+      else if (kind === 'patrols') navigation.navigate('PatrolBoard');
+      else if (kind !== 'signIn') navigation.navigate(NOTICE_SCREENS[kind], { id });
+    });
+  }, [navigation]);
+}
 
 const Stack = createNativeStackNavigator<Routes>();
 

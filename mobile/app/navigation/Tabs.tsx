@@ -2,13 +2,14 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui';
 import { radius, size, typeScale } from '@/constants/theme';
+import { useOpenAlarmCount } from '@/lib/hooks/alarms/useAlarms';
 import { useAtDesk } from '@/lib/hooks/ui/useAtDesk';
-import { useOpenAlarmCount } from '@/lib/hooks/alarms/useOpenAlarmCount';
+import { useOnScreen } from '@/lib/hooks/ui/useOnScreen';
 import { makeStyles, useTheme } from '@/lib/hooks/ui/useTheme';
 import { AlarmsScreen } from '../alarms/AlarmsScreen';
 import { HomeScreen } from '../home/HomeScreen';
@@ -16,7 +17,16 @@ import { MapScreen } from '../map/MapScreen';
 import { ProfileScreen } from '../profile/ProfileScreen';
 import { ReportsScreen } from '../reports/ReportsScreen';
 import type { TabRoutes } from './routes';
-import { TabScene } from './TabScene';
+
+/** In a browser the other tabs lie beneath the open one, where the Tab key would still reach them. */
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  const reach = { inert: !useOnScreen() };
+  return (
+    <View style={useStyles().scene} {...reach}>
+      {children}
+    </View>
+  );
+}
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -83,6 +93,7 @@ export function Tabs(): ReactElement {
 }
 
 const useStyles = makeStyles((colors) => ({
+  scene: { flex: 1 },
   // Black against grey alone is too faint a sign of the open tab.
   current: {
     width: 52,

@@ -2,24 +2,73 @@ import {
   generatedReportId,
   isEditable,
   isWalkable,
+  patrolFacts,
+  patrolState,
   REPORT_STATUS_LABELS,
+  SECOND,
+  tallyScans,
   unstartedRun,
   type EarlierRun,
+  type Instant,
 } from '@patrol/core';
 import { useMemo, type ReactElement } from 'react';
+import { Cautions } from '@/components/patrol/Cautions';
+import { PHASE_PILLS } from '@/components/patrol/icons';
 import { PatrolAbsent } from '@/components/patrol/PatrolAbsent';
 import { PatrolRecord } from '@/components/patrol/PatrolRecord';
-import { PatrolSummary } from '@/components/patrol/PatrolSummary';
 import { WalkMap } from '@/components/patrol/WalkMap';
-import { Button, Divider, Notice, Screen, Section, type Action } from '@/components/ui';
-import { useAction } from '@/lib/hooks/ui/useAction';
-import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { UploadPill } from '@/components/sync/UploadPill';
+import {
+  Button,
+  Card,
+  Detail,
+  Divider,
+  Notice,
+  Pill,
+  Row,
+  Screen,
+  Section,
+  Stack,
+  Text,
+  type Action,
+} from '@/components/ui';
+import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
+import { useRecord } from '@/lib/hooks/data/useRecords';
 import { useOpenPatrol } from '@/lib/hooks/patrol/useOpenPatrol';
 import { usePatrol, type PatrolData } from '@/lib/hooks/patrol/usePatrol';
-import { useRecord } from '@/lib/hooks/data/useRecords';
-import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useNow } from '@/lib/hooks/ui/useNow';
 import { finishPatrol } from '@/lib/services/work/commands/patrols';
+import { dayAndTime } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';
+
+function PatrolSummary(patrol: PatrolData & { approvedAt: Instant | null }): ReactElement {
+  const { assignment, scans } = patrol;
+  const now = useNow(15 * SECOND, useSession().clock.now);
+  const officer = useRecord('user', assignment.officerId).data;
+  const { phase, label } = patrolState(assignment, tallyScans(assignment, scans), now);
+  const { icon, tone } = PHASE_PILLS[phase];
+  const [result, ...facts] = patrolFacts(patrol, (at) => dayAndTime(at, now), now);
+  const unsent = [assignment, ...scans].find(({ syncState }) => syncState !== 'synced');
+  return (
+    <Card>
+      <Text variant="heading">{officer?.displayName ?? 'Officer'}</Text>
+      <Row wrap>
+        <Pill label={label} icon={icon} tone={tone} />
+        {unsent && <UploadPill state={unsent.syncState} />}
+      </Row>
+      <Cautions cautions={result?.cautions ?? []} />
+      {result?.detail ? <Detail label="Reason for finishing early" value={result.detail} /> : null}
+      {facts.map((fact) => (
+        <Stack key={fact.label} gap="xs">
+          <Detail inline label={fact.label} value={fact.value} />
+          <Cautions cautions={fact.cautions} />
+        </Stack>
+      ))}
+    </Card>
+  );
+}
 
 /** One officer's walk: its result, where they went, and each checkpoint. */
 function Walk({ data }: { data: PatrolData }): ReactElement {

@@ -1,22 +1,61 @@
-import { isWalkable } from '@patrol/core';
+import { FLAG_LABELS, isWalkable } from '@patrol/core';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import type { FlatList } from 'react-native';
+import { useWindowDimensions, type FlatList } from 'react-native';
+import { SiteMap } from '@/components/map';
 import { useLatest } from '@/components/map/useLatest';
 import { PatrolAbsent } from '@/components/patrol/PatrolAbsent';
 import { RunFooter } from '@/components/patrol/RunFooter';
-import { RunMap } from '@/components/patrol/RunMap';
-import { RunNotices } from '@/components/patrol/RunNotices';
 import { RunProgress } from '@/components/patrol/RunProgress';
 import { GpsRow, UploadRow } from '@/components/patrol/RunStatus';
+import { stopPins } from '@/components/patrol/stopPins';
 import { StopRow, stopSummary } from '@/components/patrol/StopRow';
 import { TargetCard } from '@/components/patrol/TargetCard';
 import { Card, EmptyState, List, ListRow, Notice, Screen, Section, Stack } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { GuidanceContext, useLiveGuidance } from '@/lib/hooks/patrol/useGuidance';
-import { usePatrol, type PatrolData } from '@/lib/hooks/patrol/usePatrol';
 import { useSession } from '@/lib/hooks/account/useSession';
+import { GuidanceContext, useGuidance, useLiveGuidance } from '@/lib/hooks/patrol/useGuidance';
+import { usePatrol, type PatrolData } from '@/lib/hooks/patrol/usePatrol';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { routeStops, stopName, type Stop } from '@/lib/utils/patrolStops';
 import type { ScreenProps } from '../navigation/routes';
+
+/** On a small phone this leaves the next checkpoint in sight beneath the map. */
+const SHARE_OF_HEIGHT = 0.3;
+const LEAST_HEIGHT = 180;
+
+function RunMap({
+  stops,
+  onPress,
+}: {
+  stops: Stop[];
+  onPress: (id: string) => void;
+}): ReactElement {
+  const { target, fix, latest } = useGuidance();
+  const pins = useMemo(() => stopPins(stops, target?.id), [stops, target?.id]);
+  const position = fix ?? latest;
+  return (
+    <SiteMap
+      label="Patrol map"
+      pins={pins}
+      position={position}
+      fitKey={String(position !== null)}
+      height={Math.max(LEAST_HEIGHT, Math.round(useWindowDimensions().height * SHARE_OF_HEIGHT))}
+      onPressPin={onPress}
+    />
+  );
+}
+
+/** What changed at the office while the officer was walking. */
+function RunNotices({ assignment, checkpoints }: PatrolData): ReactElement | null {
+  if (!checkpoints.length) {
+    const message =
+      "This property's checkpoints are not on the phone yet. They come with the next sync.";
+    return <Notice tone="warning" message={message} />;
+  }
+  const flag = assignment.flags.find((name) => name === 'reassigned' || name === 'withdrawn');
+  if (!flag) return null;
+  const message = 'What you record is kept. Ask your supervisor whether to go on.';
+  return <Notice tone="warning" title={FLAG_LABELS[flag]} message={message} />;
+}
 
 interface GuidedProps {
   stops: Stop[];

@@ -4,13 +4,13 @@ import { Field, ReasonField } from '@/components/forms';
 import { PatrolAbsent } from '@/components/patrol/PatrolAbsent';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Button, Screen, Text } from '@/components/ui';
+import { useSession } from '@/lib/hooks/account/useSession';
+import { useRecord } from '@/lib/hooks/data/useRecords';
+import { useSkipDraft } from '@/lib/hooks/patrol/usePatrol';
+import { useMayStart } from '@/lib/hooks/patrol/usePatrolActions';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { useMayStart } from '@/lib/hooks/patrol/usePatrolActions';
-import { useRecord } from '@/lib/hooks/data/useRecords';
 import { useSavedAsTyped } from '@/lib/hooks/ui/useSavedAsTyped';
-import { useSession } from '@/lib/hooks/account/useSession';
-import { useSkipDraft } from '@/lib/hooks/patrol/useSkipDraft';
 import { positionNow } from '@/lib/services/positionNow';
 import { skipCheckpoint } from '@/lib/services/work/commands/patrols';
 import {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button, Card, Row, Section, StatusRow, Text } from '@/components/ui';
-import { useDeviceAccess } from '@/lib/hooks/shift/useDeviceAccess';
+import { useDeviceAccess } from '@/lib/hooks/device/useDeviceAccess';
 import { tracksWhileLocked } from '@/lib/services/device/location';
 import {
   canOpenBatterySettings,

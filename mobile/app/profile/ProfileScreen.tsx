@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { LeaveDutyButton } from '@/components/shift/LeaveDutyButton';
 import { SyncSummary } from '@/components/sync/SyncSummary';
 import { Button, ListRow, Pill, Screen, Section, Stack, Text } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { useRecord } from '@/lib/hooks/data/useRecords';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
-import { useSyncNow } from '@/lib/hooks/sync/useSyncNow';
+import { useRecord } from '@/lib/hooks/data/useRecords';
+import { useSyncNow } from '@/lib/hooks/sync/useUnsentWork';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { Permissions } from './Permissions';
 
 export function ProfileScreen(): ReactElement {

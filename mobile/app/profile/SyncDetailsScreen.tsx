@@ -13,11 +13,10 @@ import {
   Section,
   Text,
 } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { usePending } from '@/lib/hooks/sync/usePending';
 import { useSession } from '@/lib/hooks/account/useSession';
-import { useSyncNow } from '@/lib/hooks/sync/useSyncNow';
-import { useRetryRefused, useUnsentWork } from '@/lib/hooks/sync/useUnsentWork';
+import { usePending } from '@/lib/hooks/sync/usePending';
+import { useRetryRefused, useSyncNow, useUnsentWork } from '@/lib/hooks/sync/useUnsentWork';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import type { UnsentItem } from '@/lib/services/work/queries/unsentWork';
 
 function WaitingRow({ item }: { item: UnsentItem }): ReactElement {

@@ -15,8 +15,8 @@ import {
   Text,
   type IconName,
 } from '@/components/ui';
+import { useNearestProperties } from '@/lib/hooks/data/usePropertyOptions';
 import { useAction } from '@/lib/hooks/ui/useAction';
-import { useNearestProperties } from '@/lib/hooks/reports/useNearestProperties';
 import { createReport } from '@/lib/services/work/commands/reports';
 import type { ScreenProps } from '../navigation/routes';
 

@@ -4,9 +4,9 @@ import { ConflictView } from '@/components/reports/ConflictView';
 import { ReportEditor } from '@/components/reports/ReportEditor';
 import { ReportView } from '@/components/reports/ReportView';
 import { ErrorState, Loading, Screen } from '@/components/ui';
-import { useDossier } from '@/lib/hooks/reports/useDossier';
-import { useReportConflict } from '@/lib/hooks/reports/useReportConflict';
 import { useSession } from '@/lib/hooks/account/useSession';
+import { useDossier } from '@/lib/hooks/reports/useDossier';
+import { useReportConflict } from '@/lib/hooks/reports/useReportForm';
 import type { LocalDossier } from '@/lib/services/work/queries/dossier';
 import type { ScreenProps } from '../navigation/routes';
 

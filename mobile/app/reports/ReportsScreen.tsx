@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ReportList } from '@/components/reports/ReportList';
 import { Button, Divider, EmptyState, ListRow, Screen, Stack, Text } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { useAwaitingReview } from '@/lib/hooks/reports/useAwaitingReview';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
+import { useAwaitingReview } from '@/lib/hooks/reports/useReportCounts';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 
 function SupervisorLinks(): ReactElement {
   const navigation = useAppNavigation();

@@ -4,8 +4,8 @@ import { PickerField } from '@/components/forms';
 import { optionsOf } from '@/components/reports/icons';
 import { ReportList } from '@/components/reports/ReportList';
 import { Chips, EmptyState, Screen, Stack } from '@/components/ui';
-import { useAwaitingReview } from '@/lib/hooks/reports/useAwaitingReview';
-import { usePropertyOptions } from '@/lib/hooks/admin/usePropertyOptions';
+import { usePropertyOptions } from '@/lib/hooks/data/usePropertyOptions';
+import { useAwaitingReview } from '@/lib/hooks/reports/useReportCounts';
 
 const STATUSES = optionsOf<ReportStatus | ''>({ '': 'Any status', ...REPORT_STATUS_LABELS });
 const TYPES = optionsOf<ReportType | ''>({

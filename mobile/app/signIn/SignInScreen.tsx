@@ -4,9 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Bound, TextField } from '@/components/forms';
 import { Button, Card, Logo, Notice, Screen, Stack, Text } from '@/components/ui';
-import { useServerAddress } from '@/lib/hooks/account/useServerAddress';
 import { useServerConfig } from '@/lib/hooks/account/useServerConfig';
-import { useSignIn } from '@/lib/hooks/account/useSignIn';
+import { useServerAddress, useSignIn } from '@/lib/hooks/account/useSignIn';
 import { ServerDialog } from './ServerDialog';
 
 export function SignInScreen(): ReactElement {

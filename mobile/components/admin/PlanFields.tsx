@@ -4,7 +4,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { Bound, DateTimeField, PickerField } from '@/components/forms';
 import { Notice } from '@/components/ui';
 import { useSession } from '@/lib/hooks/account/useSession';
-import { useUserOptions } from '@/lib/hooks/admin/useUserOptions';
+import { useUserOptions } from '@/lib/hooks/admin/useSetupLists';
 import type { AssignmentForm } from '@/lib/schemas/setupForms';
 
 const USUAL_WINDOW_MS = 2 * HOUR;

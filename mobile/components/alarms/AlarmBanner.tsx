@@ -4,7 +4,7 @@ import { useContext, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, Stack, Text } from '@/components/ui';
 import { size, space } from '@/constants/theme';
-import { useAlarmNews } from '@/lib/hooks/alarms/useAlarmNews';
+import { useAlarmNews } from '@/lib/hooks/alarms/useAlarms';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useNow } from '@/lib/hooks/ui/useNow';
 import { useOnScreen } from '@/lib/hooks/ui/useOnScreen';

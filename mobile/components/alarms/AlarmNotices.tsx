@@ -8,7 +8,7 @@ import {
 } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui';
-import { useActiveShift } from '@/lib/hooks/shift/useActiveShift';
+import { useActiveShift } from '@/lib/hooks/shift/useShifts';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { useSyncStatus } from '@/lib/hooks/sync/useSyncStatus';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { SiteMap, type MapPin } from '@/components/map';
 import { Card, Detail, StatusRow, Text } from '@/components/ui';
 import { useLivePosition } from '@/lib/hooks/tracking/useLivePosition';
-import { useActiveShift } from '@/lib/hooks/shift/useActiveShift';
+import { useActiveShift } from '@/lib/hooks/shift/useShifts';
 import { useResponders } from '@/lib/hooks/alarms/useResponders';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { officerOf, placeOf, type AlarmView } from '@/lib/services/work/queries/alarms';

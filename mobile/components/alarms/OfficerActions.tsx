@@ -1,11 +1,11 @@
 import { dropOut, LIMITS, officerProgress, owesReport, type Alarm } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui';
-import { useAction } from '@/lib/hooks/ui/useAction';
-import { useActiveShift } from '@/lib/hooks/shift/useActiveShift';
-import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { useClearingDraft } from '@/lib/hooks/alarms/useClearingDraft';
+import { useClearingDraft } from '@/lib/hooks/alarms/useAlarms';
+import { useActiveShift } from '@/lib/hooks/shift/useShifts';
 import { useStartShift } from '@/lib/hooks/shift/useStartShift';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { signal } from '@/lib/services/device/signals';
 import { positionNow } from '@/lib/services/positionNow';
 import { actOnAlarm, openAlarmReport } from '@/lib/services/work/commands/alarms';

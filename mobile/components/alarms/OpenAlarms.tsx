@@ -1,7 +1,7 @@
 import { SECOND } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Button, EmptyState, ErrorState, Section } from '@/components/ui';
-import { useAlarmNews } from '@/lib/hooks/alarms/useAlarmNews';
+import { useAlarmNews } from '@/lib/hooks/alarms/useAlarms';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useNow } from '@/lib/hooks/ui/useNow';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';

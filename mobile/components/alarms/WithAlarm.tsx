@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { EmptyState, ErrorState, Loading, Screen } from '@/components/ui';
-import { useAlarm } from '@/lib/hooks/alarms/useAlarm';
+import { useAlarm } from '@/lib/hooks/alarms/useAlarms';
 import type { AlarmView } from '@/lib/services/work/queries/alarms';
 
 interface WithAlarmProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/ui';
-import { useAccessRequests, useDeviceAccess } from '@/lib/hooks/shift/useDeviceAccess';
+import { useAccessRequests, useDeviceAccess } from '@/lib/hooks/device/useDeviceAccess';
 import { useIsSupervisor } from '@/lib/hooks/account/useSession';
 import { promptForSettings } from '@/lib/services/settingsPrompt';
 

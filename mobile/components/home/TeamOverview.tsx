@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Card, Grid, Icon, Row, Section, Text, type IconName } from '@/components/ui';
-import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { useAwaitingReview } from '@/lib/hooks/reports/useAwaitingReview';
 import { useTeamCounts } from '@/lib/hooks/home/useTeamCounts';
+import { useAwaitingReview } from '@/lib/hooks/reports/useReportCounts';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 
 interface FigureProps {
   label: string;

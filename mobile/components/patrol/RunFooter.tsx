@@ -3,7 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Button, Icon, Row, Text } from '@/components/ui';
 import { radius, size } from '@/constants/theme';
-import { useActiveShift } from '@/lib/hooks/shift/useActiveShift';
+import { useActiveShift } from '@/lib/hooks/shift/useShifts';
 import { useGuidance, type Guidance } from '@/lib/hooks/patrol/useGuidance';
 import { useFinishPatrol, useScanStop } from '@/lib/hooks/patrol/usePatrolActions';
 import { useStartShift } from '@/lib/hooks/shift/useStartShift';

@@ -1,7 +1,7 @@
 import type { Photo } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { PhotoTile, PhotoViewer } from '@/components/ui';
-import { usePhotoUri } from '@/lib/hooks/photos/usePhotoUri';
+import { usePhotoUri } from '@/lib/hooks/data/usePhotoUri';
 import { fullDateTime } from '@/lib/utils/dates';
 
 interface RecordPhotoProps {

@@ -1,9 +1,26 @@
-import { plural } from '@patrol/core';
+import { plural, reportTitle, type Report } from '@patrol/core';
 import type { ReactElement } from 'react';
-import { RunningService } from '@/components/services/RunningService';
-import { ListRow, Section } from '@/components/ui';
+import { Button, ListRow, Section, Stack } from '@/components/ui';
+import { useRecord } from '@/lib/hooks/data/useRecords';
+import { useUnfinishedReports } from '@/lib/hooks/reports/useReportCounts';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { useUnfinishedReports } from '@/lib/hooks/reports/useUnfinishedReports';
+import { ServiceTimer } from '../services/ServiceTimer';
+
+function RunningService({ report }: { report: Report }): ReactElement {
+  const navigation = useAppNavigation();
+  const property = useRecord('property', report.propertyId).data;
+  return (
+    <Stack gap="sm">
+      <ServiceTimer compact report={report} detail={property?.name} />
+      <Button
+        variant="outlined"
+        icon="arrow-forward"
+        label={`Continue ${reportTitle(report)}`}
+        onPress={() => navigation.navigate('Report', { id: report.id })}
+      />
+    </Stack>
+  );
+}
 
 /** For Home: running services, and the reports that still wait for their author. */
 export function OpenReports(): ReactElement | null {

@@ -4,7 +4,7 @@ import { Button, Dialog } from '@/components/ui';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useLooseEnds, type Leaving } from '@/lib/hooks/shift/useLooseEnds';
 import { useRuntime } from '@/lib/hooks/data/useRuntime';
-import { useUnfinishedReports } from '@/lib/hooks/reports/useUnfinishedReports';
+import { useUnfinishedReports } from '@/lib/hooks/reports/useReportCounts';
 import { endOwnShift } from '@/lib/services/work/commands/shifts';
 import { LooseEndsList } from './LooseEndsList';
 

@@ -1,13 +1,33 @@
 import { LONG_SHIFT_MS, spanMs, type Shift } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { describeAccuracy } from '@/components/tracking/fixWords';
-import { NotRecordingHere } from '@/components/tracking/NotRecordingHere';
 import { TrackingNotice } from '@/components/tracking/TrackingNotice';
 import { Icon, Notice, Row, RunningCard, Stack, Text } from '@/components/ui';
 import { useSession } from '@/lib/hooks/account/useSession';
+import { useAccessRequests } from '@/lib/hooks/device/useDeviceAccess';
 import { useTrackingFacts } from '@/lib/hooks/tracking/useTrackingFacts';
+import { useAction } from '@/lib/hooks/ui/useAction';
+import { allowsLocation } from '@/lib/services/device/allowsLocation';
+import { promptForSettings } from '@/lib/services/settingsPrompt';
 import { describeSilence, type TrackingFacts } from '@/lib/services/trackingHealth';
+import { carryShift } from '@/lib/services/work/commands/shifts';
 import { ageOf, timeOfDay } from '@/lib/utils/dates';
+
+function NotRecordingHere({ shiftId }: { shiftId: string }): ReactElement {
+  const { askForLocation } = useAccessRequests();
+  const carry = useAction(carryShift);
+  const recordHere = async (): Promise<void> =>
+    allowsLocation(await askForLocation())
+      ? carry(shiftId)
+      : promptForSettings('Location is needed to record', 'Allow location in settings.');
+  return (
+    <Notice
+      icon="devices"
+      message="The shift was started on another device, so this browser does not record your position."
+      action={{ label: 'Record here too', onPress: recordHere }}
+    />
+  );
+}
 
 function LastPosition({ facts }: { facts: TrackingFacts }): ReactElement {
   const { last, now, hindrance } = facts;

@@ -2,7 +2,7 @@ import { spanMs, TRAIL_GAP_MS, type Property } from '@patrol/core';
 import { useMemo, type ReactElement } from 'react';
 import { SiteMap, type MapPin, type SiteMapProps } from '@/components/map';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { useDeviceAccess } from '@/lib/hooks/shift/useDeviceAccess';
+import { useDeviceAccess } from '@/lib/hooks/device/useDeviceAccess';
 import { useLivePosition } from '@/lib/hooks/tracking/useLivePosition';
 import type { OfficerOnDuty } from '@/lib/hooks/tracking/useOfficersOnDuty';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice, type Action } from '@/components/ui';
-import { useAccessRequests } from '@/lib/hooks/shift/useDeviceAccess';
+import { useAccessRequests } from '@/lib/hooks/device/useDeviceAccess';
 import { useRuntime } from '@/lib/hooks/data/useRuntime';
 import { allowsLocation } from '@/lib/services/device/allowsLocation';
 import {

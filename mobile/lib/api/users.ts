@@ -1,4 +1,4 @@
-import { recordReply, type InviteInput, type User } from '@patrol/core';
+import { recordReply, type InviteInput, type PasswordChangeInput, type User } from '@patrol/core';
 import { z } from 'zod';
 import type { Api } from './client';
 
@@ -16,3 +16,6 @@ export const patchUser = (api: Api, id: string, body: Pick<User, 'active'>): Pro
 
 export const postPasswordReset = (api: Api, id: string): Promise<Credentials> =>
   api.call({ method: 'POST', path: `${pathOf(id)}/password`, body: {}, reply: credentialsReply });
+
+export const changePassword = (api: Api, body: PasswordChangeInput): Promise<object> =>
+  api.call({ method: 'POST', path: '/auth/password', body, reply: z.strictObject({}) });

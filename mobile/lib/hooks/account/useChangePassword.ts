@@ -1,6 +1,6 @@
 import type { PasswordChangeInput } from '@patrol/core';
-import { changePassword } from '@/lib/api/password';
 import { ServerRefusal } from '@/lib/api/errors';
+import { changePassword } from '@/lib/api/users';
 import type { Session } from '@/lib/services/phone';
 import { useAction } from '../ui/useAction';
 

@@ -1,6 +1,9 @@
 import { ACCOUNT_DISABLED, type SignInInput } from '@patrol/core';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useStore } from 'zustand';
+import { defaultServerAddress } from '@/lib/services/device/serverAddress';
+import { savedLastServer } from '@/lib/services/phone';
 import { useRuntime } from '../data/useRuntime';
 
 interface SignIn {
@@ -30,4 +33,15 @@ export function useSignIn(): SignIn {
     problem: error?.message ?? (last && SIGN_IN_MESSAGES[last.signInState]),
     lastEmail: last?.user.email ?? '',
   };
+}
+
+/** The address just typed, else the one last signed in to, else the one built in. */
+export function useServerAddress(): [string | null, (address: string) => void] {
+  const { phone } = useRuntime();
+  const [typed, setTyped] = useState<string | null>(null);
+  const last = useQuery({
+    queryKey: ['lastServer'],
+    queryFn: () => phone.device.read(savedLastServer.read),
+  });
+  return [typed ?? last.data ?? defaultServerAddress(), setTyped];
 }

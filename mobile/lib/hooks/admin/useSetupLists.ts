@@ -1,8 +1,18 @@
 import { inRouteOrder } from '@patrol/core';
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { Option } from '@/components/ui';
 import { byId, findRecords, type Local } from '@/lib/services/store/records';
-import { activeFirst } from '@/lib/utils/activeFirst';
+import { compareNames } from '@/lib/utils/compareNames';
 import { useStoreQuery } from '../data/useStoreQuery';
+
+/** Sorts what is in use first, each part by name. */
+const activeFirst = <T extends { active: boolean }>(
+  records: T[],
+  nameOf: (record: T) => string,
+): T[] =>
+  [...records].sort(
+    (a, b) => Number(b.active) - Number(a.active) || compareNames(nameOf(a), nameOf(b)),
+  );
 
 export type ListedClient = Local<'client'> & { propertyCount: number };
 export type ListedProperty = Local<'property'> & { clientName: string };
@@ -47,3 +57,14 @@ export const useCheckpointList = (propertyId: string): UseQueryResult<PropertyCh
       retired: all.filter(({ active }) => !active),
     };
   });
+
+/** Who can be given work, and those of `named` who have been disabled since. */
+export function useUserOptions(named: string[]): Option[] {
+  return (useUserList().data ?? [])
+    .filter(({ id, active }) => active || named.includes(id))
+    .map(({ id, displayName, email, active }) => ({
+      value: id,
+      label: active ? displayName : `${displayName} (disabled)`,
+      detail: email,
+    }));
+}

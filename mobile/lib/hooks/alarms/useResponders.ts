@@ -1,6 +1,6 @@
 import { isUnderWay, rankResponders, type LatLng, type Responder } from '@patrol/core';
 import { findRecords } from '@/lib/services/store/records';
-import { useAlarmNews } from './useAlarmNews';
+import { useAlarmNews } from './useAlarms';
 import { usePositions } from '../tracking/usePositions';
 import { useSession } from '../account/useSession';
 import { useStoreQuery } from '../data/useStoreQuery';

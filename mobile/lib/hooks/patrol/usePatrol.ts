@@ -1,6 +1,13 @@
 import { useMemo } from 'react';
 import type { Local } from '@/lib/services/store/records';
+import {
+  readSkipDraft,
+  savedSkipDrafts,
+  type SkipDraft,
+  type SkipPlace,
+} from '@/lib/services/work/commands/skipDrafts';
 import { useRecord, useRecords } from '../data/useRecords';
+import { useStoreQuery } from '../data/useStoreQuery';
 
 export interface PatrolData {
   assignment: Local<'assignment'>;
@@ -33,4 +40,14 @@ export function usePatrol(id: string): {
     };
   }, [patrol.data, site.data, route.data, visits.data]);
   return { data, error: patrol.error ?? site.error ?? route.error ?? visits.error };
+}
+
+/** Undefined until it has been read afresh, since a field takes its first value only once. */
+export function useSkipDraft(place: SkipPlace): SkipDraft | undefined {
+  const { data, isFetchedAfterMount, isStale } = useStoreQuery(
+    ['skipDraft', place],
+    [savedSkipDrafts(place.patrolId).topic],
+    (tx) => readSkipDraft(tx, place),
+  );
+  return isFetchedAfterMount || !isStale ? data : undefined;
 }

@@ -1,15 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Report } from '@patrol/core';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { reportForm } from '@/lib/schemas/reportForm';
-import type { ReportContent } from '@/lib/services/work/queries/reports';
 import { contentOf, saveTyping } from '@/lib/services/work/commands/reportTyping';
+import {
+  readConflict,
+  typedContent,
+  type ReportConflict,
+  type ReportContent,
+} from '@/lib/services/work/queries/reports';
 import { errorMessage } from '@/lib/utils/errorMessage';
 import { mergeChanges } from '@/lib/utils/merge';
 import { sameData } from '@/lib/utils/sameData';
 import { singleFlight } from '@/lib/utils/singleFlight';
 import { useSession } from '../account/useSession';
+import { useStoreQuery } from '../data/useStoreQuery';
 
 export interface ReportForm {
   form: UseFormReturn<ReportContent>;
@@ -98,3 +105,8 @@ export function useReportForm(report: Report): ReportForm {
     },
   };
 }
+
+export const useReportConflict = (id: string): UseQueryResult<ReportConflict | null> =>
+  useStoreQuery(['reportConflict', id], ['report', typedContent(id).topic], (tx) =>
+    readConflict(tx, id),
+  );

@@ -2,7 +2,7 @@ import { allowsLocation } from '@/lib/services/device/allowsLocation';
 import { promptForSettings } from '@/lib/services/settingsPrompt';
 import { startShift } from '@/lib/services/work/commands/shifts';
 import { useAction } from '../ui/useAction';
-import { useAccessRequests } from './useDeviceAccess';
+import { useAccessRequests } from '../device/useDeviceAccess';
 
 /** Asks for what a shift needs, then starts it. False if it could not start. */
 export function useStartShift(): () => Promise<boolean> {

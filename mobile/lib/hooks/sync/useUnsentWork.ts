@@ -1,11 +1,31 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import Toast from 'react-native-toast-message';
 import { discardSetAside, retrySetAside } from '@/lib/services/sync/setAside';
-import { readUnsentWork, type UnsentWork } from '@/lib/services/work/queries/unsentWork';
 import { keepAsPatrolNote } from '@/lib/services/work/commands/lockedRemarks';
-import { useAction } from '../ui/useAction';
+import { readPending } from '@/lib/services/work/queries/pending';
+import { readUnsentWork, type UnsentWork } from '@/lib/services/work/queries/unsentWork';
 import { useSession } from '../account/useSession';
 import { useStoreQuery } from '../data/useStoreQuery';
-import { useSyncNow } from './useSyncNow';
+import { useAction } from '../ui/useAction';
+
+/** "Sync now", which ends in a toast that says how it went. */
+export function useSyncNow(): () => Promise<void> {
+  const { sync, store } = useSession();
+  return async () => {
+    await sync.syncNow();
+    const { error } = sync.status.getState();
+    const { reportIds, others, setAside, refusedPoints } = await store.read(readPending);
+    if (error) {
+      Toast.show({ type: 'error', text1: 'Could not sync', text2: error });
+    } else if (setAside.length || refusedPoints) {
+      Toast.show({ type: 'error', text1: 'Some records were refused', text2: 'See Sync details.' });
+    } else if (reportIds.length || others) {
+      Toast.show({ type: 'info', text1: 'Some records still wait', text2: 'See Sync details.' });
+    } else {
+      Toast.show({ type: 'success', text1: 'Everything is synced' });
+    }
+  };
+}
 
 export function useUnsentWork(): UseQueryResult<UnsentWork> {
   const { clock } = useSession();

@@ -3,8 +3,7 @@ import { allowsLocation } from '@/lib/services/device/allowsLocation';
 import { readLocationAccess, watchPosition } from '@/lib/services/device/location';
 import type { DeviceFix } from '@/lib/services/ports';
 import { errorMessage } from '@/lib/utils/errorMessage';
-import { useInForeground } from '../ui/useInForeground';
-import { useOnScreen } from '../ui/useOnScreen';
+import { useInForeground, useOnScreen } from '../ui/useOnScreen';
 
 export interface LivePosition {
   /** The latest fix, however poor or old. */

@@ -1,9 +1,8 @@
 import { SECOND, type OfficerPosition } from '@patrol/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { fetchPositions } from '@/lib/api/tracks';
-import { useInForeground } from '../ui/useInForeground';
-import { OUT_OF_SIGHT, useOnScreen } from '../ui/useOnScreen';
 import { useIsSupervisor, useSession } from '../account/useSession';
+import { OUT_OF_SIGHT, useInForeground, useOnScreen } from '../ui/useOnScreen';
 
 /** Everyone on shift, for supervisors. A failed refresh sets `error` and keeps the last `data`. */
 export function usePositions(): UseQueryResult<OfficerPosition[]> {

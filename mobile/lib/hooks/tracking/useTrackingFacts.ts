@@ -6,7 +6,7 @@ import { recordingSince } from '@/lib/services/shiftTracking';
 import { readRecentTrack, type TrackingFacts } from '@/lib/services/trackingHealth';
 import { savedCarriedShift } from '@/lib/services/work/queries/shifts';
 import { useTrackingFault } from '@/lib/stores/tracking';
-import { useDeviceAccess } from '../shift/useDeviceAccess';
+import { useDeviceAccess } from '../device/useDeviceAccess';
 import { useNow } from '../ui/useNow';
 import { useRuntime } from '../data/useRuntime';
 import { useSession } from '../account/useSession';

@@ -3,11 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { fetchTrack } from '@/lib/api/tracks';
 import { shiftPoints } from '@/lib/services/store/points';
-import { useInForeground } from '../ui/useInForeground';
-import { useOnScreen } from '../ui/useOnScreen';
-import { useRecord } from '../data/useRecords';
 import { useSession } from '../account/useSession';
+import { useRecord } from '../data/useRecords';
 import { useStoreQuery } from '../data/useStoreQuery';
+import { useInForeground, useOnScreen } from '../ui/useOnScreen';
 
 const REFRESH_MS = 15 * SECOND;
 

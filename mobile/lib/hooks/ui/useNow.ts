@@ -1,5 +1,5 @@
 import { useEffect, useReducer } from 'react';
-import { useInForeground } from './useInForeground';
+import { useInForeground } from './useOnScreen';
 
 /** The time in milliseconds, rendering the caller again every `intervalMs` while the app is open. */
 export function useNow(intervalMs: number, now: () => number = Date.now): number {

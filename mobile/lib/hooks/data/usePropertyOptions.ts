@@ -1,8 +1,10 @@
-import { describeDistance, distanceM, type LatLng } from '@patrol/core';
+import { describeDistance, distanceM, SECOND, type LatLng } from '@patrol/core';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Option } from '@/components/ui';
+import { positionNow } from '@/lib/services/positionNow';
 import { compareNames } from '@/lib/utils/compareNames';
-import { useDirectory } from '../data/useRecords';
+import { useDirectory } from './useRecords';
 
 /** Active properties to choose from: nearest first when a position is given, else by name. */
 export function usePropertyOptions(near: LatLng | null = null): Option[] {
@@ -27,4 +29,16 @@ export function usePropertyOptions(near: LatLng | null = null): Option[] {
         })),
     [properties, clients, near],
   );
+}
+
+/** Sorted by one reading of the position, so that the list never moves under a finger. */
+export function useNearestProperties(): { options: Option[]; locating: boolean } {
+  const { data, isPending } = useQuery({
+    queryKey: ['positionForProperties'],
+    queryFn: () => positionNow(1.5 * SECOND),
+    staleTime: Infinity,
+    gcTime: 0,
+    retry: false,
+  });
+  return { options: usePropertyOptions(data ?? null), locating: isPending };
 }

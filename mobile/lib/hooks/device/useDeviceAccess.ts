@@ -1,14 +1,15 @@
 import { SECOND } from '@patrol/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { readCameraAccess } from '@/lib/services/device/camera';
+import { useEffect, useState } from 'react';
+import { onForegroundChange } from '@/lib/services/device/appState';
+import { readCameraAccess, requestCameraAccess } from '@/lib/services/device/camera';
 import { readLocationAccess, requestLocationAccess } from '@/lib/services/device/location';
 import {
   readNotificationAccess,
   requestNotificationAccess,
 } from '@/lib/services/device/notifications';
 import type { Access, LocationAccess } from '@/lib/services/device/types';
-import { useInForeground } from '../ui/useInForeground';
-import { useOnScreen } from '../ui/useOnScreen';
+import { useInForeground, useOnScreen } from '../ui/useOnScreen';
 
 const KEY = ['deviceAccess'];
 /** Quick settings and a browser's site settings change access without the app leaving the screen. */
@@ -49,4 +50,42 @@ export function useAccessRequests(): AccessRequests {
     askForLocation: () => requestLocationAccess().finally(recheck),
     askForNotifications: () => requestNotificationAccess().finally(recheck),
   };
+}
+
+export function useCameraAccess(): { denied: boolean; request: () => Promise<boolean> } {
+  const [denied, setDenied] = useState(false);
+  useEffect(() => {
+    // Some browsers cannot say in advance; the request then tells.
+    const look = (): void =>
+      void readCameraAccess().then(
+        (access) => setDenied(access === 'denied'),
+        () => setDenied(false),
+      );
+    look();
+    return onForegroundChange((active) => active && look());
+  }, []);
+  return {
+    denied,
+    async request() {
+      const granted = (await requestCameraAccess()) === 'granted';
+      setDenied(!granted);
+      return granted;
+    },
+  };
+}
+
+/** Asks for notifications if nobody has yet, and looks again after a visit to the settings. */
+export function useReminderAccess(): { refused: boolean } {
+  const { data: asked } = useQuery({
+    queryKey: ['reminderRequest'],
+    queryFn: async () =>
+      (await readNotificationAccess()) === 'undetermined' ? requestNotificationAccess() : null,
+    staleTime: Infinity,
+  });
+  const { data } = useQuery({
+    queryKey: ['reminderAccess'],
+    queryFn: readNotificationAccess,
+    enabled: useInForeground() && asked !== undefined,
+  });
+  return { refused: data !== undefined && data !== 'granted' };
 }

@@ -22,3 +22,8 @@ export function useUnfinishedReports(): UnfinishedReports {
   }));
   return data ?? NONE;
 }
+
+export const useAwaitingReview = (): number | undefined =>
+  useStoreQuery(['awaitingReview'], ['report'], (tx) =>
+    countRecords(tx, 'report', { status: 'submitted' }),
+  ).data;
