@@ -16,7 +16,8 @@ import { isSetAside, needsConfirming, unsentEntries } from '@/lib/services/store
 import { readPending } from '@/lib/services/work/queries/pending';
 import { canDiscard, discardSetAside } from '@/lib/services/sync/setAside';
 import { confirmDispatch } from '@/lib/services/work/commands/alarms';
-import { isLockedRemark, keepAsPatrolNote } from '@/lib/services/work/commands/lockedRemarks';
+import { keepAsPatrolNote } from '@/lib/services/work/commands/lockedRemarks';
+import { isLockedRemark } from '@/lib/services/work/queries/lockedRemarks';
 import { settleConflict } from '@/lib/services/work/commands/reportConflicts';
 import { startShift } from '@/lib/services/work/commands/shifts';
 import { createUser } from '../../backend/features/accounts/users';

@@ -13,7 +13,7 @@ export interface ReportTrouble {
 }
 
 const SUBJECTS: Partial<Record<Entry['op']['type'], string>> = {
-  review: 'your decision',
+  action: 'your decision',
   delete: 'the deletion',
 };
 

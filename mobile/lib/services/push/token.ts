@@ -20,6 +20,7 @@ export async function keepPushToken(account: Account, pushToken: string): Promis
   if (!(await account.store.read(due))) return;
   await account.store.write(async (tx) => {
     await savedSentToken.write(tx, pushToken);
-    await enqueue(tx, account, { kind: 'user', id, op: { type: 'fact', fields: { pushToken } } });
+    const op = { type: 'fact', fields: { pushToken } } as const;
+    await enqueue(tx, account, 'user', account.user, { op });
   });
 }

@@ -1,4 +1,4 @@
-import { keysOf, type Actor, type Alarm, type AnyRecord, type Kind } from '@patrol/core';
+import { ACTIONS, keysOf, type Actor, type AnyRecord, type Kind } from '@patrol/core';
 import type { SqlValue } from '../ports';
 import { LIST, runForRows, type Tx } from './database';
 import { unsentEntries, type Entry } from './outbox';
@@ -92,6 +92,9 @@ function syncStateOf(entries: Entry[]): SyncState {
   return entries.length ? 'local' : 'synced';
 }
 
+const isMeasured = (kind: Kind): boolean =>
+  Object.values(ACTIONS).some((action) => action.kind === kind && action.measured);
+
 /** Recomputes what screens show for records whose outbox entries or server copy have changed. */
 export async function refresh(tx: Tx, actor: Actor, targets: Refresh[]): Promise<void> {
   if (!targets.length) return;
@@ -111,8 +114,8 @@ export async function refresh(tx: Tx, actor: Actor, targets: Refresh[]): Promise
   for (const [key, { kind, id }] of new Map(targets.map((target) => [refKey(target), target]))) {
     const { record: server = null, updatedAt = '' } = copies.get(key) ?? {};
     const entries = unsent.get(key) ?? [];
-    const alarm = kind === 'alarm' && entries.length ? (server as Alarm | null) : null;
-    const property = alarm && (await getRecord(tx, 'property', alarm.propertyId));
+    const placeId = server && entries.length && isMeasured(kind) && keysOf(kind, server).propertyId;
+    const property = placeId ? await getRecord(tx, 'property', placeId) : null;
     const shown = overlay(server, entries, { actor, property });
     const keyed = shown ?? server;
     tx.touch(kind);

@@ -4,9 +4,9 @@ import { MIGRATIONS } from './migrations';
 
 /**
  * What a transaction touched. Listeners hear of it after the commit. `outbox` is any change to what
- * waits for upload; `queued` means that there is something new to send.
+ * waits for upload; `queued` means that there is something new to send, and `urgent` that it cannot wait.
  */
-export type Topic = Kind | 'outbox' | 'queued' | 'points' | `saved:${string}`;
+export type Topic = Kind | 'outbox' | 'queued' | 'urgent' | 'points' | `saved:${string}`;
 export type Listener = (topics: ReadonlySet<Topic>) => void;
 
 /** One turn at the database, on behalf of one account. */

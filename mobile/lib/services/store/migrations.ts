@@ -75,4 +75,11 @@ export const MIGRATIONS = [
   CREATE INDEX points_by_shift ON points (account, shift_id, recorded_at);
   CREATE INDEX points_unsent ON points (account, recorded_at) WHERE state <> 'done';
   `,
+  `
+  UPDATE outbox SET op = json_object('type', 'action', 'name', 'alarm.' || (op ->> '$.action.name'),
+    'input', json_remove(op -> '$.action', '$.name')) WHERE op ->> '$.type' = 'alarm';
+  UPDATE outbox SET op = json_object('type', 'action', 'name', 'report.review',
+    'input', json_set(op -> '$.review', '$.at', op ->> '$.at', '$.changeId', change_id))
+    WHERE op ->> '$.type' = 'review';
+  `,
 ];

@@ -1,18 +1,28 @@
-import type { AnyRecord, DatedAlarmAction, Instant, Kind, ReviewInput } from '@patrol/core';
+import {
+  actionRow,
+  kindRow,
+  type ActionName,
+  type ActionRow,
+  type AnyRecord,
+  type Dated,
+  type Instant,
+  type Kind,
+  type Lane,
+} from '@patrol/core';
 import type { SqlValue } from '../ports';
 import { LIST, type Tx } from './database';
 
 /** One thing that the user did to one record. */
 export type Op =
-  /** The whole record: any creation, and every save of a report. */
+  /** The whole record: any creation, and every save of a kind that is saved whole. */
   | { type: 'put'; record: AnyRecord }
   /** A supervisor's edit, which conflicts if someone else edited first. */
   | { type: 'patch'; fields: object }
   /** Something that happened, which never conflicts. */
   | { type: 'fact'; fields: object }
   | { type: 'delete' }
-  | { type: 'alarm'; action: DatedAlarmAction }
-  | { type: 'review'; review: ReviewInput; at: Instant };
+  /** A row of the table of actions, which goes through its own route. */
+  | { type: 'action'; name: ActionName; input: Dated<object> };
 
 /**
  * `waiting` has never left the phone and may still be merged with a later edit. `sent` may have
@@ -31,7 +41,7 @@ export interface Entry {
   op: Op;
   /** Records that must be on the server first. */
   parents: string[];
-  /** Entries of one sequence, such as a patrol with its scans and report, go in order. */
+  /** Entries of one sequence go in order. */
   sequence: string;
   /** The server's version that this was made on. */
   base: Instant | null;
@@ -79,6 +89,26 @@ function toColumns(fields: Partial<Entry>): { columns: string[]; values: SqlValu
     columns: pairs.map(([key]) => COLUMNS[key as keyof Entry]),
     values: pairs.map(([, v]) => (v !== null && typeof v === 'object' ? JSON.stringify(v) : v)),
   };
+}
+
+export const actionOf = ({ op }: Pick<Entry, 'op'>): ActionRow | null =>
+  op.type === 'action' ? actionRow(op.name) : null;
+
+export const laneOf = (entry: Pick<Entry, 'kind' | 'op'>): Lane =>
+  (actionOf(entry) ?? kindRow(entry.kind)).lane;
+
+/** Something that happened in the field, as against an instruction. */
+export const isFieldwork = ({ kind, op }: Entry): boolean =>
+  op.type === 'fact' || !!(op.type === 'put' ? kindRow(kind) : actionOf({ op }))?.fieldwork;
+
+/** False for an order that the server's copy does not show, having come too late or not yet. */
+export const tookEffect = ({ op }: Entry, record: AnyRecord): boolean =>
+  op.type !== 'action' || (actionRow(op.name).tookEffect?.(record, op.input) ?? true);
+
+/** Tells the sync engine that these are there to send. */
+export function announce(tx: Tx, entries: Pick<Entry, 'kind' | 'op'>[]): void {
+  tx.touch('queued');
+  if (entries.some((entry) => laneOf(entry) === 'urgent')) tx.touch('urgent');
 }
 
 export const isSetAside = ({ state }: Entry): boolean =>

@@ -1,46 +1,70 @@
-import { KINDS, RETENTION_MS, toInstant, type Actor } from '@patrol/core';
-import type { Tx } from './database';
+import {
+  DEVICE_HISTORY_MS,
+  keysOf,
+  kindRow,
+  kindsWhere,
+  REPLAY_WINDOW_MS,
+  toInstant,
+  type Actor,
+  type AnyRecord,
+  type Kind,
+} from '@patrol/core';
+import { runOnRecords } from './copies';
+import { LIST, type Tx } from './database';
 
-const absent = (kinds: string, match: string): string =>
+/** Whatever keeps another record is judged before it. */
+const PRUNED_KINDS = new Set([
+  ...kindsWhere(({ keep, keepsParent }) => keep !== 'always' && keepsParent),
+  ...kindsWhere(({ keep }) => keep !== 'always'),
+]);
+
+const absent = (match: string): string =>
   `NOT EXISTS (SELECT 1 FROM records other
-     WHERE other.account = records.account AND other.kind IN (${kinds}) AND ${match})`;
-const UNREPORTED = absent(`'report'`, 'other.parent_id = records.id');
-const ORPHANED = absent(`'report', 'scan', 'assignment'`, 'other.id = records.parent_id');
+     WHERE other.account = records.account AND other.kind IN ${LIST} AND ${match})`;
+
+function isOpen(kind: Kind, record: AnyRecord, user: Actor, now: number): boolean {
+  const { ownerId, status, openUntil } = keysOf(kind, record);
+  const { awaits } = kindRow(kind);
+  const awaited = [
+    ...((ownerId === user.id && awaits?.owner) || []),
+    ...((user.role === 'supervisor' && awaits?.supervisor) || []),
+  ];
+  return (openUntil ?? 0) > now || awaited.includes(status ?? '');
+}
+
+async function pruneKind(tx: Tx, kind: Kind, user: Actor, now: number): Promise<void> {
+  const { keep, parents } = kindRow(kind);
+  const horizon = toInstant(now - DEVICE_HISTORY_MS);
+  const old = await tx.all<{ id: string; body: string | null }>(
+    `SELECT id, body FROM records WHERE account = ? AND kind = ? AND sync_state = 'synced'
+     AND ifnull(at, '') < ? AND updated_at < ?
+     AND id NOT IN (SELECT thread FROM outbox WHERE account = records.account AND state <> 'done')
+     AND ${absent('other.id = records.parent_id')} AND ${absent('other.parent_id = records.id')}`,
+    tx.account,
+    kind,
+    horizon,
+    horizon,
+    JSON.stringify(keep === 'withParent' ? parents : []),
+    JSON.stringify(kindsWhere((row) => row.keepsParent && row.parents?.includes(kind))),
+  );
+  const finished = old.filter(({ body }) => !body || !isOpen(kind, JSON.parse(body), user, now));
+  const refs = finished.map(({ id }) => ({ kind, id }));
+  await runOnRecords(tx, 'DELETE FROM records', refs);
+}
 
 /**
- * Drops finished work that is past the retention period and safe on the server. Unsent work is never
- * touched. Gives the ids of photos whose files can go too.
+ * Drops finished work that is past its period and safe on the server. Unsent work is never touched.
+ * Gives the ids of the records whose files can go too.
  */
 export async function prune(tx: Tx, user: Actor, now: number): Promise<string[]> {
-  const horizon = toInstant(now - RETENTION_MS);
-  const drop = (condition: string, ...params: string[]): Promise<void> =>
-    tx.run(
-      `DELETE FROM records WHERE account = ? AND sync_state = 'synced'
-       AND ifnull(at, '') < ? AND updated_at < ? AND ${condition}
-       AND id NOT IN (SELECT thread FROM outbox WHERE account = records.account AND state <> 'done')`,
-      tx.account,
-      horizon,
-      horizon,
-      ...params,
-    );
-  await drop(
-    `kind = 'report' AND NOT iif(status = 'submitted', ? = 'supervisor', status <> 'approved' AND owner_id = ?)`,
-    user.role,
-    user.id,
-  );
-  await drop(`kind = 'report' AND body IS NULL`);
-  await drop(`kind = 'shift' AND status = 'ended'`);
-  await drop(`kind = 'alarm' AND status = 'cleared' AND ${UNREPORTED}`);
-  await drop(`kind = 'assignment' AND ${UNREPORTED}`);
-  await drop(`kind = 'scan' AND ${ORPHANED}`);
-  await drop(`kind = 'photo' AND ${ORPHANED}`);
-  KINDS.forEach((kind) => tx.touch(kind));
+  for (const kind of PRUNED_KINDS) await pruneKind(tx, kind, user, now);
 
   // Of every account, since someone who has left may never sign in on a shared phone again.
-  await tx.run(`DELETE FROM points WHERE state = 'done' AND recorded_at < ?`, horizon);
-  const entries = await tx.all<{ kind: string; id: string }>(
+  const horizon = now - REPLAY_WINDOW_MS;
+  await tx.run(`DELETE FROM points WHERE state = 'done' AND recorded_at < ?`, toInstant(horizon));
+  const entries = await tx.all<{ kind: Kind; id: string }>(
     `DELETE FROM outbox WHERE state = 'done' AND done_at < ? RETURNING kind, id`,
-    now - RETENTION_MS,
+    horizon,
   );
-  return entries.filter(({ kind }) => kind === 'photo').map(({ id }) => id);
+  return entries.filter(({ kind }) => kindRow(kind).lane === 'file').map(({ id }) => id);
 }

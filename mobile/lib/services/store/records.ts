@@ -1,4 +1,4 @@
-import { Refusal, type Instant, type Kind, type RecordOf } from '@patrol/core';
+import { kindRow, Refusal, type Instant, type Kind, type RecordOf } from '@patrol/core';
 import type { SqlValue } from '../ports';
 import { LIMIT, LIST, type Tx } from './database';
 
@@ -13,11 +13,9 @@ export interface RecordFilter {
   ownerId?: string;
   propertyId?: string | string[];
   parentId?: string | string[];
-  /** Has no index: give a parent too. */
-  checkpointId?: string;
   status?: string | string[];
   syncState?: SyncState | SyncState[];
-  /** Of a report or an alarm. It has no index, so narrow by another key or a limit too. */
+  /** It has no index, so narrow by another key or a limit too. */
   type?: string;
   from?: Instant;
   to?: Instant;
@@ -30,7 +28,6 @@ const COLUMNS = {
   ownerId: 'owner_id',
   propertyId: 'property_id',
   parentId: 'parent_id',
-  checkpointId: "json_extract(body, '$.checkpointId')",
   status: 'status',
   syncState: 'sync_state',
 } as const;
@@ -92,8 +89,7 @@ export async function requireRecord<K extends Kind>(
 ): Promise<Local<K>> {
   const record = await getRecord(tx, kind, id);
   if (record) return record;
-  const noun = kind === 'assignment' ? 'patrol' : kind;
-  throw new Refusal('not_found', `This ${noun} is no longer on this phone.`);
+  throw new Refusal('not_found', `This ${kindRow(kind).noun} is no longer on this phone.`);
 }
 
 export const byId = <T extends { id: string }>(records: T[]): Record<string, T> =>

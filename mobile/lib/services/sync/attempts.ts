@@ -22,7 +22,7 @@ export class Attempts {
     lastSuccessAt: null,
     error: null,
   }));
-  readonly backoffs: Record<'urgent' | 'bulk' | 'photo' | 'pull', Backoff>;
+  readonly backoffs: Record<'urgent' | 'bulk' | 'file' | 'pull', Backoff>;
   private successSavedAt = 0;
 
   constructor(
@@ -32,7 +32,7 @@ export class Attempts {
     this.backoffs = {
       urgent: new Backoff(account, 'urgent', URGENT_BACKOFF_MS),
       bulk: new Backoff(account, 'bulk', 2 * MINUTE),
-      photo: new Backoff(account, 'photo', 5 * MINUTE),
+      file: new Backoff(account, 'file', 5 * MINUTE),
       pull: new Backoff(account, 'pull', 12 * SECOND),
     };
   }

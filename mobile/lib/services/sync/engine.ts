@@ -16,8 +16,8 @@ const POLL_AFTER_MS = 12 * SECOND;
 const RIDE_ALONG_MS = SECOND;
 
 /**
- * Moves one account's work to the server and the server's news to the phone, in three lanes: alarm
- * work, the bulk upload with photos last, and the pull. Only the bulk lane waits for another.
+ * Moves one account's work to the server and the server's news to the phone, in three lanes: urgent
+ * work, the bulk upload with files last, and the pull. Only the bulk lane waits for another.
  * Its methods do not reject: a failure shows in `status`, and is retried with backoff.
  */
 export class SyncEngine {
@@ -58,7 +58,7 @@ export class SyncEngine {
     this.running = true;
     const unsubscribe = this.account.store.subscribe((topics) => {
       if (!topics.has('queued')) return;
-      if (topics.has('alarm')) this.attempts.backoffs.urgent.hurry();
+      if (topics.has('urgent')) this.attempts.backoffs.urgent.hurry();
       void this.upload();
     });
     this.stopping.signal.addEventListener('abort', unsubscribe);
@@ -114,19 +114,19 @@ export class SyncEngine {
   });
 
   private readonly drainBulk = singleFlight(async () => {
-    const { bulk, photo } = this.attempts.backoffs;
+    const { bulk, file } = this.attempts.backoffs;
     let sent = true;
     while (sent) {
-      // Alarm work has a weak link to itself, and may unblock a report or the end of a shift.
+      // Urgent work has a weak link to itself, and may unblock what rests on it.
       await this.urgentRun;
       this.timers.bulk.mark();
       sent =
         (await this.sendInSight(bulk, () => this.uploader.bulk(this.pullsWanted > 0))) ||
-        (!bulk.setback && (await this.sendInSight(photo, () => this.uploader.photo())));
+        (!bulk.setback && (await this.sendInSight(file, () => this.uploader.file())));
     }
     this.attempts.publish({ uploading: false });
-    // Photos wait for the bulk lane, so while that is held their own delay does not count.
-    await this.rest(this.timers.bulk, bulk.setback ? bulk : photo);
+    // Files wait for the bulk lane, so while that is held their own delay does not count.
+    await this.rest(this.timers.bulk, bulk.setback ? bulk : file);
   });
 
   private sendInSight(backoff: Backoff, next: () => Promise<Sending | null>): Promise<boolean> {

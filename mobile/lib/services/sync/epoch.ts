@@ -1,3 +1,4 @@
+import { kindRow, kindsWhere } from '@patrol/core';
 import type { Account } from '../account';
 import { refresh } from '../store/copies';
 import type { Tx } from '../store/database';
@@ -7,18 +8,19 @@ import { pullAfresh } from './feed';
 
 const savedEpoch = saved<string>('epoch');
 
-/**
- * The server moves a shift that is dated in the future to the moment it arrives. Sent again as it was
- * made, the shift would start after the work that was done in it.
- */
-const keepShiftStarts = (tx: Tx): Promise<void> =>
-  tx.run(
-    `UPDATE outbox SET op = json_set(op, '$.record.startedAt', body ->> '$.startedAt',
-       '$.record.clockOffsetMs', body ->> '$.clockOffsetMs')
-     FROM records WHERE (records.account, records.kind, records.id) = (outbox.account, 'shift', outbox.id)
-       AND outbox.account = ? AND op ->> '$.type' = 'put'`,
-    tx.account,
-  );
+/** Sent again as it was made, a record would be corrected again, and differently. */
+async function keepCorrections(tx: Tx): Promise<void> {
+  for (const kind of kindsWhere((row) => row.correctedFields)) {
+    const pairs = kindRow(kind).correctedFields?.map((f) => `'$.record.${f}', body ->> '$.${f}'`);
+    await tx.run(
+      `UPDATE outbox SET op = json_set(op, ${pairs?.join()}) FROM records
+       WHERE (records.account, records.kind, records.id) = (outbox.account, ?, outbox.id)
+         AND outbox.account = ? AND op ->> '$.type' = 'put'`,
+      kind,
+      tx.account,
+    );
+  }
+}
 
 /**
  * A new epoch means the server was restored from a backup and may lack what it once acknowledged.
@@ -39,7 +41,7 @@ export async function keepsEpoch(tx: Tx, account: Account, epoch: string): Promi
      WHERE account = ? AND state IN ('done', 'sent', 'waiting')`,
     tx.account,
   );
-  await keepShiftStarts(tx);
+  await keepCorrections(tx);
   await tx.run(`UPDATE points SET state = 'waiting' WHERE account = ?`, tx.account);
   tx.touch('outbox');
   await pullAfresh(tx);

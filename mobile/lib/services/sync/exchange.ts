@@ -1,4 +1,6 @@
 import {
+  actionRow,
+  kindRow,
   MINUTE,
   pullReply,
   pushReply,
@@ -7,24 +9,23 @@ import {
   type AnyRecord,
   type Change,
   type ChangeResult,
-  type Photo,
 } from '@patrol/core';
 import { LinkFailure, ServerRefusal } from '../../api/errors';
 import type { Account } from '../account';
 import { savedClockOffset } from '../serverClock';
 import type { Tx } from '../store/database';
-import { REPLAY, type Entry } from '../store/outbox';
+import { REPLAY, type Entry, type Op } from '../store/outbox';
 import type { QueuedPoint } from '../store/points';
 import { keepsEpoch } from './epoch';
-import { applyPage, savedFeedPosition, finishPage, type Page } from './feed';
+import { applyPage, feedPosition, finishPage, type Page } from './feed';
 import { needsVersion } from './plan';
 import { settleEntries, settlePoints } from './settle';
 
-const PHOTO_TIMEOUT_MS = 3 * MINUTE;
+const FILE_TIMEOUT_MS = 3 * MINUTE;
 
-/** A report needs the mark to be rebased, even if it never left the phone. */
+/** What is saved whole needs the mark to be rebased, even if it never left the phone. */
 const replayMark = ({ kind, replay }: Entry): true | undefined =>
-  (kind === 'report' ? replay !== REPLAY.no : replay === REPLAY.maybeApplied) || undefined;
+  (kindRow(kind).savedWhole ? replay !== REPLAY.no : replay === REPLAY.maybeApplied) || undefined;
 
 function toChange(entry: Entry): Change {
   const { changeId, kind, id, op, base } = entry;
@@ -61,7 +62,7 @@ export class Exchange {
   /** One page of the feed. True if more is waiting. */
   async pull(waitSeconds: number = 0, signal: AbortSignal = this.signal): Promise<boolean> {
     const { api, store, clock } = this.account;
-    const since = (await store.read(savedFeedPosition.read))?.cursor;
+    const since = (await store.read(feedPosition))?.cursor;
     const sentAt = clock.device.now();
     const reply = await api.call({
       method: 'GET',
@@ -107,13 +108,10 @@ export class Exchange {
     if (stored && !more) this.caughtUpAt = sentAt;
   }
 
-  /** An alarm action or a review, through its own route. */
-  act(entry: Entry): Promise<void> {
-    const { id, op, changeId } = entry;
-    const [path, body] =
-      op.type === 'alarm'
-        ? [`/alarms/${id}/${op.action.name}`, { ...op.action, replay: replayMark(entry) }]
-        : [`/reports/${id}/review`, { ...(op.type === 'review' && op.review), changeId }];
+  /** A named action, through its own route. */
+  act(entry: Entry, { name, input }: Extract<Op, { type: 'action' }>): Promise<void> {
+    const path = actionRow(name).path.replace(':id', entry.id);
+    const body = { ...input, replay: replayMark(entry) };
     return this.settleOne(entry, () =>
       this.account.api.call({
         method: 'POST',
@@ -125,18 +123,19 @@ export class Exchange {
     );
   }
 
-  uploadPhoto(entry: Entry): Promise<void> {
+  uploadFile(entry: Entry): Promise<void> {
     const { api, photos, clock } = this.account;
-    const photo = (entry.op.type === 'put' ? entry.op.record : {}) as Photo;
-    const names = ['id', 'reportId', 'scanId', 'assignmentId', 'takenAt', 'lat', 'lng'] as const;
+    const { path = '', fields: names = [] } = kindRow(entry.kind).form ?? {};
     const fields = Object.fromEntries(
-      names.filter((name) => photo[name] !== null).map((name) => [name, String(photo[name])]),
+      Object.entries(entry.op.type === 'put' ? entry.op.record : {})
+        .filter(([name, value]) => names.includes(name) && value !== null)
+        .map(([name, value]) => [name, String(value)]),
     );
     return this.settleOne(entry, async () => {
-      const address = await api.authorize('/photos');
+      const address = await api.authorize(path);
       const upload = new AbortController();
       const abort = (): void => upload.abort();
-      const cancelTimeout = clock.device.after(PHOTO_TIMEOUT_MS, abort);
+      const cancelTimeout = clock.device.after(FILE_TIMEOUT_MS, abort);
       this.signal.addEventListener('abort', abort);
       const response = await photos
         .upload({ id: entry.id, ...address, fields, signal: upload.signal })

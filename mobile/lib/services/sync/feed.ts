@@ -1,16 +1,24 @@
-import { KINDS, type AnyRecord, type Kind, type PullReply } from '@patrol/core';
+import { kindRow, KINDS, type AnyRecord, type Kind, type PullReply } from '@patrol/core';
 import type { Account } from '../account';
 import { refKey, refresh, runOnRecords, storePulled, type RecordRef } from '../store/copies';
 import type { Tx } from '../store/database';
 import { saved } from '../store/saved';
-import { unsentEntries, updateEntries, type Entry } from '../store/outbox';
+import { tookEffect, unsentEntries, updateEntries, type Entry } from '../store/outbox';
 
 export interface FeedPosition {
   cursor: string;
   /** False until the first sync has brought its last page. */
   complete: boolean;
+  /** The kinds that the app knew. Any other was dropped from the pages up to the cursor. */
+  kinds?: string[];
 }
 export const savedFeedPosition = saved<FeedPosition>('feed');
+
+/** Null calls for a first sync, as it does after an upgrade that brought a new kind. */
+export async function feedPosition(tx: Tx): Promise<FeedPosition | null> {
+  const position = await savedFeedPosition.read(tx);
+  return KINDS.every((kind) => position?.kinds?.includes(kind)) ? position : null;
+}
 
 type Pulled = RecordRef & { record: AnyRecord | null };
 const isKnownKind = (change: PullReply['changes'][number]): change is Pulled =>
@@ -29,7 +37,7 @@ async function purgeRemoved(tx: Tx, unsent: Entry[], cursor: string): Promise<vo
   );
   const needed = new Set(unsent.flatMap(({ id, parents }) => [id, ...parents]));
   const spared = ({ kind, id, propertyId }: (typeof removed)[number]): boolean =>
-    needed.has(id) || (kind === 'checkpoint' && needed.has(propertyId ?? ''));
+    needed.has(id) || (kindRow(kind).keep === 'always' && needed.has(propertyId ?? ''));
   const unneeded = removed.filter((record) => !spared(record));
   await runOnRecords(tx, 'DELETE FROM records', unneeded);
 }
@@ -52,12 +60,11 @@ async function storeChanges(
   await refresh(tx, account.user, arrivals);
   await runOnRecords(tx, 'UPDATE records SET removed = 0', beneath);
   await runOnRecords(tx, 'UPDATE records SET removed = 1', removed);
-  // A dispatch that the feed shows has arrived: there is nothing left to ask about.
-  const arrived = new Set(
-    beneath.flatMap(({ record }) => ('timeline' in record ? record.timeline.map((e) => e.id) : [])),
-  );
+  // An order that the feed shows has arrived: there is nothing left to ask about.
   const confirmed = unsent.filter(
-    ({ askAfter, op, id, changeId }) => askAfter && arrived.has(op.type === 'put' ? id : changeId),
+    (entry) =>
+      entry.askAfter &&
+      beneath.some(({ id, record }) => id === entry.id && tookEffect(entry, record)),
   );
   await updateEntries(tx, confirmed, { askAfter: null });
 }
@@ -76,7 +83,7 @@ const RECORDS_AT_A_TIME = 500;
  * it was, and gives what is left.
  */
 export async function applyPage(tx: Tx, account: Account, page: Page): Promise<Page | null> {
-  const position = await savedFeedPosition.read(tx);
+  const position = await feedPosition(tx);
   const { since } = page;
   if (position ? !since || since > position.cursor || page.cursor < position.cursor : since) {
     return null;
@@ -96,7 +103,7 @@ export async function applyPage(tx: Tx, account: Account, page: Page): Promise<P
 
   const complete = (position?.complete ?? false) || !page.more;
   if (page.cursor !== position?.cursor || complete !== position.complete) {
-    await savedFeedPosition.write(tx, { cursor: page.cursor, complete });
+    await savedFeedPosition.write(tx, { cursor: page.cursor, complete, kinds: KINDS });
   }
   if (!page.more) await purgeRemoved(tx, unsent, page.cursor);
   return null;
@@ -106,7 +113,7 @@ export async function applyPage(tx: Tx, account: Account, page: Page): Promise<P
 export async function finishPage(account: Account, left: Page | null): Promise<boolean> {
   if (!left) return true;
   const next = await account.store.write(async (tx) => {
-    const undisturbed = (await savedFeedPosition.read(tx))?.cursor === left.since;
+    const undisturbed = (await feedPosition(tx))?.cursor === left.since;
     return undisturbed && applyPage(tx, account, left);
   });
   return next !== false && finishPage(account, next);

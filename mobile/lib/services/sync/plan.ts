@@ -1,19 +1,17 @@
-import { MINUTE } from '@patrol/core';
-import { isSetAside, needsConfirming, type Entry } from '../store/outbox';
+import { kindRow, MINUTE } from '@patrol/core';
+import { actionOf, isSetAside, laneOf, needsConfirming, type Entry } from '../store/outbox';
 
-/** Alarm steps and reviews have routes of their own; the rest goes in batches. */
-export const hasOwnRoute = ({ op }: Entry): boolean => op.type === 'alarm' || op.type === 'review';
+/** Actions have routes of their own; the rest goes in batches. */
+const hasOwnRoute = ({ op }: Entry): boolean => op.type === 'action';
 
 const creates = ({ op, base }: Entry): boolean => op.type === 'put' && base === null;
 
 /**
  * A change that can conflict needs the version that the change before it made. After a restore only
- * reports keep theirs, since a save replaces all of the text.
+ * whole saves keep theirs, since each replaces all of the text.
  */
 export const needsVersion = ({ kind, op, replay }: Entry): boolean =>
-  op.type !== 'fact' && (!replay || kind === 'report');
-
-const isAlarmStep = ({ op }: Entry): boolean => op.type === 'alarm' && op.action.name === 'status';
+  op.type !== 'fact' && (!replay || !!kindRow(kind).savedWhole);
 
 /** A fault on the server gets this long to pass. */
 const FAULT_PATIENCE_MS = 5 * MINUTE;
@@ -43,7 +41,7 @@ export function planRequest(
   const stalledSequences = new Set<string>();
   /** Sequences that wait for something other than their turn. */
   const stuckSequences = new Set<string>();
-  let stepWaits = false;
+  let actionWaits = false;
   let room = limit;
 
   for (const entry of queue) {
@@ -61,8 +59,8 @@ export function planRequest(
       !needsConfirming(entry, now) &&
       !(needsVersion(entry) && included.has(entry.id)) &&
       !(hasOwnRoute(entry) && entries.length > 0) &&
-      // A shift that ended before its alarm steps arrived would show the alarm as left behind.
-      !(entry.kind === 'shift' && stepWaits);
+      // Ended before the actions taken in it arrived, it would show their work as left behind.
+      !(kindRow(entry.kind).enclosesWork && actionWaits);
 
     if (goes) {
       entries.push(entry);
@@ -70,36 +68,36 @@ export function planRequest(
       room = hasOwnRoute(entry) ? 0 : room - 1;
     } else {
       if (creates(entry)) absent.add(entry.id);
-      if (entry.kind !== 'photo') stalledSequences.add(entry.sequence);
+      if (laneOf(entry) !== 'file') stalledSequences.add(entry.sequence);
       if (orphaned || isStuck(entry, now)) stuckSequences.add(entry.sequence);
-      stepWaits ||= isAlarmStep(entry) && !stuckSequences.has(entry.sequence);
+      actionWaits ||= !!actionOf(entry)?.onShift && !stuckSequences.has(entry.sequence);
     }
   }
   return { entries, absent };
 }
 
-/** Alarm work, and whatever must reach the server before it. */
+/** Urgent work, and whatever must reach the server before it. */
 export function urgentAmong(queue: Entry[]): (entry: Entry) => boolean {
   const urgent = new Set<Entry>();
   const needed = new Set<string>();
   for (const entry of [...queue].reverse()) {
-    const leadsTo = (entry.kind === 'shift' && urgent.size > 0) || needed.has(entry.id);
-    if (entry.kind !== 'alarm' && !leadsTo) continue;
+    const leadsTo = (kindRow(entry.kind).enclosesWork && urgent.size > 0) || needed.has(entry.id);
+    if (laneOf(entry) !== 'urgent' && !leadsTo) continue;
     urgent.add(entry);
     entry.parents.forEach((id) => needed.add(id));
   }
   return (entry) => urgent.has(entry);
 }
 
-export const isBulk = ({ kind }: Entry): boolean => kind !== 'alarm' && kind !== 'photo';
+export const isBulk = (entry: Entry): boolean => laneOf(entry) === 'bulk';
 
-/** The next photo whose report or scan is wholly on the server. One that failed goes last. */
-export function nextPhoto(queue: Entry[], now: number): Entry | undefined {
-  // A refused note says nothing about the photos that its scan already lists.
+/** The next file whose parent is wholly on the server. One that failed goes last. */
+export function nextFile(queue: Entry[], now: number): Entry | undefined {
+  // A refused fact says nothing about the files that its record already lists.
   const awaited = queue.filter((entry) => !isSetAside(entry) || entry.op.type !== 'fact');
   const unsent = new Set(awaited.map(({ id }) => id));
   return queue
-    .filter((entry) => entry.kind === 'photo' && !isSetAside(entry) && entry.notBefore <= now)
+    .filter((entry) => laneOf(entry) === 'file' && !isSetAside(entry) && entry.notBefore <= now)
     .filter(({ parents }) => !parents.some((id) => unsent.has(id)))
     .sort((a, b) => a.tries - b.tries)[0];
 }

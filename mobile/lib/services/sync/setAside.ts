@@ -1,25 +1,29 @@
-import { MINUTE, Refusal } from '@patrol/core';
+import { kindRow, MINUTE, Refusal } from '@patrol/core';
 import type { Account } from '../account';
 import { refKey, refresh, serverCopies } from '../store/copies';
 import type { Tx } from '../store/database';
-import { dropEntries, isSetAside, unsentEntries, updateEntries, type Entry } from '../store/outbox';
+import {
+  announce,
+  dropEntries,
+  isFieldwork,
+  isSetAside,
+  unsentEntries,
+  updateEntries,
+  type Entry,
+} from '../store/outbox';
 
 /** A dispatch that could not leave within this time is not sent without asking again. */
 export const DISPATCH_PATIENCE_MS = 5 * MINUTE;
 
 /** What an officer recorded in the field is never discarded; a supervisor's own instruction may be. */
-export function canDiscard({ kind, op, error }: Entry): boolean {
-  // With its file gone, or its draft deleted on another device, it would count as pending for ever.
-  const orphan = op.type === 'put' && 'reportId' in op.record && op.record.reportId;
-  if (error === 'photo_missing' || (orphan && error === 'unknown_parent')) return true;
-  if (op.type === 'alarm') return op.action.name !== 'status' && op.action.name !== 'decline';
-  if (op.type === 'put') return !['shift', 'scan', 'report', 'photo'].includes(kind);
-  return op.type !== 'fact';
+export function canDiscard(entry: Entry): boolean {
+  const { kind, op, error } = entry;
+  return !isFieldwork(entry) || (op.type === 'put' && !!kindRow(kind).isLost?.(op.record, error));
 }
 
-/** A report in conflict is settled by its author, who is shown both texts. */
+/** A whole save in conflict is settled by its author, who is shown both texts. */
 export const canRetry = ({ kind, op, state }: Entry): boolean =>
-  !(kind === 'report' && op.type === 'put' && state === 'conflict');
+  !(kindRow(kind).savedWhole && op.type === 'put' && state === 'conflict');
 
 /** Sends entries again, as edits of the server's present copy. */
 export async function requeue(tx: Tx, account: Account, entries: Entry[]): Promise<void> {
@@ -31,7 +35,7 @@ export async function requeue(tx: Tx, account: Account, entries: Entry[]): Promi
     const fresh = { tries: 0, notBefore: 0, failedAt: null, error: null, message: null };
     await updateEntries(tx, [entry], { ...fresh, state: 'sent', base, askAfter });
   }
-  tx.touch('queued');
+  announce(tx, entries);
   await refresh(tx, account.user, entries);
 }
 

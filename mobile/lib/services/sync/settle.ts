@@ -1,8 +1,17 @@
-import { DAY, MINUTE, type Alarm, type ChangeResult, type PushReply } from '@patrol/core';
+import { DAY, kindRow, MINUTE, type ChangeResult, type PushReply } from '@patrol/core';
 import type { Account } from '../account';
 import { refKey, refresh, type Refresh } from '../store/copies';
-import type { Tx } from '../store/database';
-import { dropEntries, REPLAY, unsentEntries, updateEntries, type Entry } from '../store/outbox';
+import { LIST, type Tx } from '../store/database';
+import {
+  dropEntries,
+  isFieldwork,
+  laneOf,
+  REPLAY,
+  tookEffect,
+  unsentEntries,
+  updateEntries,
+  type Entry,
+} from '../store/outbox';
 import { markPoints, type QueuedPoint } from '../store/points';
 import { retryDelayMs, URGENT_BACKOFF_MS } from './backoff';
 import { needsVersion } from './plan';
@@ -11,20 +20,16 @@ const LONGEST_DEFERRAL_MS = 5 * MINUTE;
 const FEWEST_TRIES = 8;
 
 /**
- * A missing parent may be on its way, and after a restore each phone brings back its own part in no
- * set order.
+ * Whether the server may only lack something that the entry rests on. That can be on its way from
+ * any device, in no set order after a restore, or be among the batch's `deferred` entries. This phone
+ * let fieldwork be recorded, so the server can forbid it only if it has lost the order for it.
  */
-function mayYetSucceed(entry: Entry, { error }: ChangeResult): boolean {
-  // The server had given this phone the patrol, so it can only have lost the move in a restore.
-  const walked = entry.kind === 'scan' || (entry.kind === 'assignment' && entry.op.type === 'fact');
-  const early = error === 'unknown_parent' || (error === 'forbidden' && walked);
-  return early || error === 'not_stored' || (entry.replay !== REPLAY.no && !entry.askAfter);
-}
+const mayYetSucceed = (entry: Entry, error: string, deferred: Entry[]): boolean =>
+  ['unknown_parent', 'not_stored', isFieldwork(entry) && 'forbidden'].includes(error) ||
+  (entry.replay !== REPLAY.no && !entry.askAfter) ||
+  deferred.some(({ sequence, id }) => sequence === entry.sequence || entry.parents.includes(id));
 
-/**
- * What may yet succeed is deferred, for a day in all; the rest is set aside. `deferred` collects the
- * batch's deferred entries, since what rests on one may have been refused only for the lack of it.
- */
+/** What may yet succeed is deferred, for a day in all; the rest is set aside. */
 async function settleFailure(
   tx: Tx,
   { clock, random }: Account,
@@ -37,12 +42,9 @@ async function settleFailure(
   const { status, error = status, message = null } = result;
   const reason = { tries, failedAt, error, message };
   const hopeless = tries > FEWEST_TRIES && now - failedAt > DAY;
-  const follows = deferred.some(
-    ({ sequence, id }) => sequence === entry.sequence || entry.parents.includes(id),
-  );
-  if (!hopeless && (follows || mayYetSucceed(entry, result))) {
+  if (!hopeless && mayYetSucceed(entry, error, deferred)) {
     deferred.push(entry);
-    const pressing = entry.kind === 'alarm' && error === 'not_stored';
+    const pressing = laneOf(entry) === 'urgent' && error === 'not_stored';
     const notBefore =
       now + retryDelayMs(tries, pressing ? URGENT_BACKOFF_MS : LONGEST_DEFERRAL_MS, random);
     return updateEntries(tx, [entry], { ...reason, notBefore });
@@ -57,22 +59,19 @@ async function settleFailure(
   await updateEntries(tx, behind, { tries, failedAt });
 }
 
-/** Each save of a report holds all of it, so only submissions and the last save need replaying. */
-const dropSupersededSaves = (tx: Tx, { id, seq }: Entry): Promise<void> =>
-  tx.run(
+/** A whole save holds all of its record, so the ones that it supersedes need no replaying. */
+async function dropSupersededSaves(tx: Tx, { kind, id, seq, base }: Entry): Promise<void> {
+  const { savedWhole } = kindRow(kind);
+  if (!savedWhole || !base) return;
+  await tx.run(
     `DELETE FROM outbox WHERE account = ? AND id = ? AND seq < ? AND state = 'done'
-     AND op ->> '$.record.status' IN ('draft', 'returned')`,
+     AND op ->> '$.record.status' IN ${LIST}`,
     tx.account,
     id,
     seq,
+    JSON.stringify(savedWhole.supersededIn),
   );
-
-/** An order that came after the alarm was cleared did nothing, and must do nothing after a restore. */
-const leftNoTrace = ({ op, changeId }: Entry, { record }: ChangeResult): boolean =>
-  op.type === 'alarm' &&
-  // A withdrawn dispatch travels inside its stand-down, and no other entry would bring it back.
-  ((op.action.name === 'stand-down' && !op.action.dispatch) || op.action.name === 'respond') &&
-  !(record as Alarm).timeline.some(({ id }) => id === changeId);
+}
 
 /** Takes the server's verdicts. An entry that the reply does not name stays unsent. */
 export async function settleEntries(
@@ -106,12 +105,13 @@ export async function settleEntries(
       await settleFailure(tx, account, entry, result, deferred);
       continue;
     }
-    if (leftNoTrace(entry, result)) await dropEntries(tx, [entry]);
+    // An order that did nothing must do nothing after a restore either.
+    if (result.record && !tookEffect(entry, result.record)) await dropEntries(tx, [entry]);
     else applied.push(entry);
     const version =
       needsVersion(entry) || !entry.replay ? result.updatedAt : result.record?.updatedAt;
     versions.set(refKey(entry), deleted ? null : (version ?? entry.base));
-    if (entry.kind === 'report' && entry.base) await dropSupersededSaves(tx, entry);
+    await dropSupersededSaves(tx, entry);
   }
   const done = { state: 'done', doneAt: account.clock.now(), error: null, message: null } as const;
   await updateEntries(tx, applied, done);

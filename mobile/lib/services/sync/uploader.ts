@@ -6,8 +6,8 @@ import { saved } from '../store/saved';
 import { unsentEntries, updateEntries, type Entry } from '../store/outbox';
 import { queuedPoints } from '../store/points';
 import type { Exchange } from './exchange';
-import { savedFeedPosition } from './feed';
-import { hasOwnRoute, isBulk, nextPhoto, planRequest, urgentAmong } from './plan';
+import { feedPosition } from './feed';
+import { isBulk, nextFile, planRequest, urgentAmong } from './plan';
 
 /** A request that is ready to go. */
 export type Sending = () => Promise<void>;
@@ -37,7 +37,7 @@ export class Uploader {
     private readonly exchange: Exchange,
   ) {}
 
-  /** Alarm work, and the newest fix if it would otherwise wait behind a bulk upload. */
+  /** Urgent work, and the newest fix if it would otherwise wait behind a bulk upload. */
   urgent(): Promise<Sending | null> {
     const { store, clock } = this.account;
     return store.write(async (tx) => {
@@ -46,7 +46,8 @@ export class Uploader {
       const { entries, absent } = planRequest(queue, urgentAmong(queue), 50, now);
       await freeze(tx, entries);
       const [first] = entries;
-      if (first && hasOwnRoute(first)) return () => this.exchange.act(first);
+      if (first?.op.type === 'action')
+        return this.exchange.act.bind(this.exchange, first, first.op);
 
       const busy = this.pointsInFlight;
       const newest = busy
@@ -69,14 +70,15 @@ export class Uploader {
       const { entries, absent } = planRequest(queue, isBulk, room, now);
       await freeze(tx, entries);
       const [first] = entries;
-      if (first && hasOwnRoute(first)) return () => this.exchange.act(first);
+      if (first?.op.type === 'action')
+        return this.exchange.act.bind(this.exchange, first, first.op);
 
-      // Old fixes wait until every scan and report has gone.
+      // Old fixes wait until every record has gone.
       const limit = entries.length === room ? 1 : fit(LIMITS.pointsPerRequest);
       const points = await queuedPoints(tx, { limit, now, exceptShifts: [...absent] });
       if (!first && !points.length) return null;
       // With records, the page would only repeat what their results say.
-      const since = withPull && !first ? (await savedFeedPosition.read(tx))?.cursor : undefined;
+      const since = withPull && !first ? (await feedPosition(tx))?.cursor : undefined;
 
       return async () => {
         const resize = (to: number): Promise<void> =>
@@ -95,18 +97,18 @@ export class Uploader {
     });
   }
 
-  photo(): Promise<Sending | null> {
+  file(): Promise<Sending | null> {
     const { store, clock } = this.account;
     return store.write(async (tx) => {
-      const entry = nextPhoto(await unsentEntries(tx), clock.now());
+      const entry = nextFile(await unsentEntries(tx), clock.now());
       if (!entry) return null;
       await freeze(tx, [entry]);
       return async () => {
         this.pointsInFlight = new Set();
         try {
-          await this.exchange.uploadPhoto(entry);
+          await this.exchange.uploadFile(entry);
         } catch (error) {
-          // Counted, so that one bad photo cannot keep the others waiting.
+          // Counted, so that one bad file cannot keep the others waiting.
           await store.write((later) => updateEntries(later, [entry], { tries: entry.tries + 1 }));
           throw error;
         } finally {

@@ -18,7 +18,7 @@ import type { Tx } from '../../store/database';
 import { saved, type Saved } from '../../store/saved';
 import { dropEntries, unsentEntries, type Entry } from '../../store/outbox';
 import { requireRecord } from '../../store/records';
-import { enqueue } from '../../sync/enqueue';
+import { enqueue, enqueueAction } from '../../sync/enqueue';
 import { DISPATCH_PATIENCE_MS, requeue } from '../../sync/setAside';
 import { ensureDraft, saveReport } from './reports';
 import { momentOnShift } from './shifts';
@@ -34,13 +34,8 @@ export const dispatchAlarm = (
   account.store.write(async (tx) => {
     const dispatch = parseOrRefuse(dispatchInput, details);
     const record = newAlarm(account.newId(), dispatch, account.user, account.clock.stamp().at);
-    await enqueue(tx, account, {
-      kind: 'alarm',
-      id: record.id,
-      op: { type: 'put', record },
-      parents: [record.propertyId],
-      askAfter: account.clock.now() + DISPATCH_PATIENCE_MS,
-    });
+    const askAfter = account.clock.now() + DISPATCH_PATIENCE_MS;
+    await enqueue(tx, account, 'alarm', record, { askAfter });
     return record.id;
   });
 
@@ -88,11 +83,8 @@ export const actOnAlarm = <Name extends AlarmActionName>(
       return;
     }
 
-    await enqueue(tx, account, {
-      kind: 'alarm',
-      id,
-      op: { type: 'alarm', action },
-      parents: [alarm.propertyId, action.name === 'status' ? action.shiftId : null],
+    await enqueueAction(tx, account, `alarm.${action.name}`, alarm, action, {
+      after: [action.name === 'status' ? action.shiftId : null],
       askAfter: name === 'reassign' ? account.clock.now() + DISPATCH_PATIENCE_MS : undefined,
     });
     if (action.name !== 'status' || action.status !== 'cleared') return;

@@ -1,19 +1,11 @@
 import { Refusal, type Photo, type Scan } from '@patrol/core';
 import type { Account } from '../../account';
 import { refresh } from '../../store/copies';
-import { dropEntries, isSetAside, unsentEntries, type Entry } from '../../store/outbox';
+import { dropEntries, unsentEntries } from '../../store/outbox';
 import { requireRecord } from '../../store/records';
+import { isLockedRemark, scanRemarkedOn } from '../queries/lockedRemarks';
 import { queuePhoto, unqueuePhotos } from './photos';
 import { addDraft } from './reports';
-
-function scanRemarkedOn({ kind, id, op }: Entry): string | null {
-  if (kind === 'photo' && op.type === 'put') return (op.record as Photo).scanId;
-  return kind === 'scan' && op.type === 'fact' ? id : null;
-}
-
-/** A check-in's note or photo that came after the patrol's report was submitted on another device. */
-export const isLockedRemark = (entry: Entry): boolean =>
-  isSetAside(entry) && entry.error === 'report_locked' && scanRemarkedOn(entry) !== null;
 
 /** Moves all that a check-in could not take into a new Patrol note, whose id it gives. */
 export const keepAsPatrolNote = (account: Account, changeId: string): Promise<string> =>

@@ -47,11 +47,9 @@ const recordRun = (
   fields: Partial<Run>,
   shiftId: string,
 ): Promise<void> =>
-  enqueue(tx, account, {
-    kind: 'assignment',
-    id: patrol.id,
+  enqueue(tx, account, 'assignment', patrol, {
     op: { type: 'fact', fields: { ...fields, shiftId } },
-    parents: [shiftId, patrol.propertyId],
+    after: [shiftId],
   });
 
 async function ownPatrol(tx: Tx, { user }: Account, id: string): Promise<Assignment> {
@@ -98,7 +96,7 @@ export const checkIn = (
     if (fault) throw new Refusal('invalid', FIX_FAULT_MESSAGES[fault]);
     const { shiftId, at, clockOffsetMs } = await momentOnShift(tx, account);
     const patrol = await runningPatrol(tx, account, assignmentId);
-    const scans = await findRecords(tx, 'scan', { parentId: assignmentId, checkpointId });
+    const scans = await findRecords(tx, 'scan', { parentId: assignmentId });
     const earlier = countedScans(account.user.id, scans).get(checkpointId);
     if (earlier) return earlier;
 
@@ -114,12 +112,8 @@ export const checkIn = (
 
     const id = account.newId();
     const record: Scan = { id, ...input, ...verdict, userId: account.user.id, updatedAt: '' };
-    await enqueue(tx, account, {
-      kind: 'scan',
-      id,
-      op: { type: 'put', record },
-      parents: [shiftId, assignmentId, checkpointId, patrol.propertyId],
-      sequence: assignmentId,
+    await enqueue(tx, account, 'scan', record, {
+      after: [shiftId, checkpointId, patrol.propertyId],
     });
     return record;
   });
@@ -153,12 +147,8 @@ async function remarkOnScan(
   }
   const wanted = remarks(scan);
   const { note, photoIds } = parseOrRefuse(scanInput, { ...scan, ...wanted });
-  await enqueue(tx, account, {
-    kind: 'scan',
-    id,
+  await enqueue(tx, account, 'scan', scan, {
     op: { type: 'fact', fields: 'note' in wanted ? { note } : { photoIds } },
-    parents: [scan.assignmentId],
-    sequence: scan.assignmentId,
     notBefore: 'note' in wanted ? await supersedeNote(tx, account, id) : 0,
   });
 }

@@ -45,8 +45,7 @@ export function queuePhoto(
     remotePath: null,
     updatedAt: '',
   };
-  const parents = Object.values(subject);
-  return enqueue(tx, account, { kind: 'photo', id: kept.id, op: { type: 'put', record }, parents });
+  return enqueue(tx, account, 'photo', record);
 }
 
 /** Stops uploading photos that their subject no longer lists. The server drops its own copies. */

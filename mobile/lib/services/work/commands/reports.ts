@@ -17,7 +17,7 @@ import { refresh } from '../../store/copies';
 import type { Tx } from '../../store/database';
 import { dropEntries, unsentEntries, type Op } from '../../store/outbox';
 import { getRecord, requireRecord } from '../../store/records';
-import { enqueue } from '../../sync/enqueue';
+import { enqueue, enqueueAction } from '../../sync/enqueue';
 import { typedContent } from '../queries/reports';
 import {
   keepShot,
@@ -51,7 +51,7 @@ export const mapChecks = (
 /** Queues a save or a deletion in place of any save that the server has not taken. */
 async function queueReport(tx: Tx, account: Account, report: Report, op: Op): Promise<void> {
   // A supervisor may have reviewed their own report, which is no version of its text.
-  const earlier = (await unsentEntries(tx, [report.id])).filter((e) => e.op.type !== 'review');
+  const earlier = (await unsentEntries(tx, [report.id])).filter((e) => e.op.type !== 'action');
   const last = earlier.at(-1);
   const replaced = earlier.filter(({ state }) => state === 'waiting' || state === 'refused');
   await dropEntries(tx, replaced);
@@ -64,15 +64,7 @@ async function queueReport(tx: Tx, account: Account, report: Report, op: Op): Pr
   }
   const typing = op.type === 'put' && report.status !== 'submitted' && (last || report.updatedAt);
   const notBefore = replaced.at(-1)?.notBefore ?? account.clock.now() + DRAFT_UPLOAD_EVERY_MS;
-  await enqueue(tx, account, {
-    kind: 'report',
-    id: report.id,
-    op,
-    base,
-    parents: [report.propertyId, subject],
-    sequence: subject,
-    notBefore: typing ? notBefore : 0,
-  });
+  await enqueue(tx, account, 'report', report, { op, base, notBefore: typing ? notBefore : 0 });
 }
 
 export function saveReport(tx: Tx, account: Account, report: Report): Promise<void> {
@@ -202,5 +194,6 @@ export const reviewReport = (
     const review = { status: decision.status, reviewComment, version: read.version };
     const { at } = account.clock.stamp();
     applyReview(current, review, account.user.displayName, at);
-    await enqueue(tx, account, { kind: 'report', id: read.id, op: { type: 'review', review, at } });
+    const input = { ...review, at, changeId: account.newId() };
+    await enqueueAction(tx, account, 'report.review', current, input);
   });

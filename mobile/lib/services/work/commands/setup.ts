@@ -20,7 +20,7 @@ import { refresh } from '../../store/copies';
 import type { Tx } from '../../store/database';
 import { unsentEntries, updateEntries } from '../../store/outbox';
 import { findRecords, requireRecord } from '../../store/records';
-import { enqueue } from '../../sync/enqueue';
+import { enqueue, parentsOf } from '../../sync/enqueue';
 
 const INPUTS = {
   client: clientInput,
@@ -33,22 +33,22 @@ const INPUTS = {
 export type SetupKind = keyof typeof INPUTS;
 export type SetupInput<K extends SetupKind> = z.input<(typeof INPUTS)[K]>;
 
-async function parentsOf(tx: Tx, kind: SetupKind, record: AnyRecord): Promise<(string | null)[]> {
-  const { parentId, propertyId } = keysOf(kind, record as never);
-  if (kind === 'client' || kind === 'property' || !propertyId) return [parentId];
+/** Refuses what the property's route does not allow, and gives the checkpoints that must go first. */
+async function checkRoute(tx: Tx, kind: SetupKind, record: AnyRecord): Promise<string[]> {
+  const { propertyId } = keysOf(kind, record as never);
+  if ((kind !== 'checkpoint' && kind !== 'assignment') || !propertyId) return [];
 
   const checkpoints = await findRecords(tx, 'checkpoint', { propertyId });
   const route = checkpoints.filter(({ active, id }) => active && id !== record.id);
   if (kind === 'checkpoint') {
-    if (route.length < LIMITS.checkpointsPerProperty) return [propertyId];
+    if (route.length < LIMITS.checkpointsPerProperty) return [];
     const message = `A property has at most ${LIMITS.checkpointsPerProperty} checkpoints.`;
     throw new Refusal('too_many_checkpoints', message);
   }
   if (!route.length && !(record as Assignment).withdrawn) {
     throw new Refusal('no_checkpoints', 'Add a checkpoint to this property first.');
   }
-  const unsent = route.filter(({ syncState }) => syncState === 'local');
-  return [propertyId, ...unsent.map(({ id }) => id)];
+  return route.filter(({ syncState }) => syncState === 'local').map(({ id }) => id);
 }
 
 async function addSetup<K extends SetupKind>(
@@ -64,8 +64,7 @@ async function addSetup<K extends SetupKind>(
     kind === 'assignment'
       ? newAssignment(id, fields as AssignmentInput, at)
       : ({ id, ...fields, createdAt: at, updatedAt: '' } as AnyRecord);
-  const parents = await parentsOf(tx, kind, record);
-  await enqueue(tx, account, { kind, id, op: { type: 'put', record }, parents });
+  await enqueue(tx, account, kind, record, { after: await checkRoute(tx, kind, record) });
   return id;
 }
 
@@ -87,7 +86,8 @@ async function changeSetup<K extends SetupKind>(
     throw new Refusal('already_started', 'This patrol has started and can no longer be changed.');
   }
   const fields = Object.fromEntries(differences);
-  const parents = await parentsOf(tx, kind, { ...current, ...fields });
+  const edited = { ...current, ...fields };
+  const after = await checkRoute(tx, kind, edited);
 
   const last = (await unsentEntries(tx, [id])).filter(({ state }) => state !== 'conflict').at(-1);
   const { op } = last ?? {};
@@ -98,14 +98,14 @@ async function changeSetup<K extends SetupKind>(
         op.type === 'put'
           ? { type: 'put', record: { ...op.record, ...fields } }
           : { type: 'patch', fields: { ...(last.state === 'waiting' && op.fields), ...fields } },
-      parents: parents.filter((parent) => parent !== null),
+      parents: parentsOf(kind, edited, after),
       ...{ changeId: account.newId(), state: 'waiting', error: null, message: null },
     });
     tx.touch('queued');
     return refresh(tx, account.user, [{ kind, id }]);
   }
   const base = last ? last.base : current.updatedAt;
-  await enqueue(tx, account, { kind, id, op: { type: 'patch', fields }, parents, base });
+  await enqueue(tx, account, kind, edited, { op: { type: 'patch', fields }, after, base });
 }
 
 export const createSetup = <K extends SetupKind>(

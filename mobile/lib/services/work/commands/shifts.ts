@@ -40,7 +40,7 @@ export const startShift = (account: Account): Promise<Shift> =>
       flags: [],
       updatedAt: '',
     };
-    await enqueue(tx, account, { kind: 'shift', id: record.id, op: { type: 'put', record } });
+    await enqueue(tx, account, 'shift', record);
     await savedCarriedShift.write(tx, { id: record.id, since: at });
     return record;
   });
@@ -55,7 +55,7 @@ async function end(tx: Tx, account: Account, shift: Shift): Promise<void> {
     status: 'ended',
     endCause: shift.userId === account.user.id ? 'officer' : 'supervisor',
   };
-  await enqueue(tx, account, { kind: 'shift', id: shift.id, op: { type: 'fact', fields } });
+  await enqueue(tx, account, 'shift', shift, { op: { type: 'fact', fields } });
 }
 
 export const endOwnShift = (account: Account): Promise<void> =>

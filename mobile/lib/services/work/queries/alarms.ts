@@ -38,7 +38,7 @@ function orderIn(entry: Entry, alarm: Alarm): UnsentOrder[] {
   const { id, op } = entry;
   if (id !== alarm.id) return [];
   if (op.type === 'put') return alarm.sentAt ? [] : [{ kind: 'dispatch', entry }];
-  const kind = op.type === 'alarm' && op.action.name;
+  const kind = op.type === 'action' && op.name.replace('alarm.', '');
   return kind === 'reassign' || kind === 'stand-down' ? [{ kind, entry }] : [];
 }
 

@@ -18,7 +18,7 @@ export interface Pending {
 
 function reportOf({ kind, id, op }: Entry): string | null {
   if (kind === 'photo' && op.type === 'put') return (op.record as Photo).reportId;
-  return kind === 'report' && op.type !== 'review' ? id : null;
+  return kind === 'report' && op.type !== 'action' ? id : null;
 }
 
 /** The push token is the phone's own business: nobody recorded it, or would miss it. */
