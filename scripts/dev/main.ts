@@ -3,7 +3,7 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { createServer, type Server } from 'node:http';
+import { createServer, type IncomingMessage, type Server } from 'node:http';
 import type { AddressInfo, Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -12,9 +12,14 @@ import { createProxyServer } from 'httpxy';
 import { toolPath } from '../lib/run';
 import { EXPO_WEB } from '../lib/webApp';
 
-/** The page, its bundles and assets, and Metro's own routes. All else is the API's. */
-const METRO_PATH =
-  /^\/(\?|$)|^\/(assets|_expo|symbolicate|open-stack-frame|favicon)|^[^?]*\.(bundle|map)(\?|$)/;
+const METRO_PATH = /^\/(assets|_expo|symbolicate|open-stack-frame|favicon)|\.(bundle|map)$/;
+
+/** Metro has the page, at any screen's address, with its bundles and assets. The API has the rest. */
+function isForMetro({ url = '/', headers }: IncomingMessage): boolean {
+  const [path = ''] = url.split('?');
+  const isPage = !!headers.accept?.includes('text/html') && !path.endsWith('.json');
+  return isPage || METRO_PATH.test(path);
+}
 
 const addressAt = (port: number): string => `http://127.0.0.1:${port}`;
 
@@ -37,7 +42,7 @@ const [api, metro] = [addressAt(apiPort), addressAt(metroPort)];
 
 const proxy = createProxyServer();
 const front = createServer((request, response) => {
-  const target = METRO_PATH.test(request.url ?? '/') ? metro : api;
+  const target = isForMetro(request) ? metro : api;
   // To the app a restart is a moment without signal.
   proxy.web(request, response, { target }).catch(() => response.destroy());
 }).on('upgrade', (request, socket: Socket, head) => {
@@ -64,7 +69,11 @@ const children = [
     folder,
     `${apiPort}`,
   ]),
-  start('expo/bin/cli', ['start', '--localhost', '--port', `${metroPort}`], EXPO_WEB),
+  start('expo/bin/cli', ['start', '--localhost', '--port', `${metroPort}`], {
+    ...EXPO_WEB,
+    // Or Expo downloads its desktop debugger, for which a browser has no use.
+    env: { ...EXPO_WEB.env, EXPO_UNSTABLE_HEADLESS: '1' },
+  }),
 ];
 const exits = children.map((child) => once(child, 'exit'));
 
@@ -76,6 +85,8 @@ const signalled = new Promise<0>((resolve) => {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve(0));
 });
 const exitCode = await Promise.race([signalled, Promise.race(exits).then(() => 1)]);
+// Ctrl-C reaches the children too, and they take a second signal as an order to abort.
+await Promise.race([Promise.all(exits), sleep(1000)]);
 for (const child of children) child.kill();
 await Promise.all(exits);
 rmSync(folder, { recursive: true, force: true });
