@@ -1,5 +1,7 @@
 import {
   keysOf,
+  officersClient,
+  officersProperty,
   type AnyRecord,
   type Assignment,
   type Kind,
@@ -50,18 +52,8 @@ function officersPatrol(patrol: Assignment, { user }: Viewer): Assignment | null
 type Views = { [K in Kind]?: (record: RecordOf[K], viewer: Viewer) => RecordOf[K] | null };
 
 const OFFICER_VIEWS: Views = {
-  client: ({ id, name, active, createdAt, updatedAt }) => ({
-    id,
-    name,
-    active,
-    createdAt,
-    updatedAt,
-  }),
-  property: ({ id, clientId, name, address, lat, lng, active, updatedAt, accessNotes }, viewer) => {
-    if (!active && !viewer.holds('retired', id)) return null;
-    const listed = { id, clientId, name, address, lat, lng, active, updatedAt };
-    return viewer.holds('notes', id) ? { ...listed, accessNotes } : listed;
-  },
+  client: officersClient,
+  property: officersProperty,
   checkpoint: (checkpoint, viewer) =>
     viewer.holds('route', checkpoint.propertyId) ? checkpoint : null,
   assignment: officersPatrol,

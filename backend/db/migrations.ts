@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Migrator, sql, type Migration } from 'kysely';
+import { fillFormerValues } from './formerValues';
 import type { Db, Engine } from './tables';
 
 function firstSchema(engine: Engine): string[] {
@@ -85,6 +86,7 @@ const migrationsFor = (engine: Engine): Record<string, Migration> => ({
       await sql`create index alarms_feed on records (kind, stamp) where kind = 'alarm'`.execute(db);
     },
   },
+  '003-former-values': { up: fillFormerValues },
 });
 
 /** Kysely holds a lock meanwhile, so several processes may start at once. */

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { keysOf, toInstant, type Instant, type Kind, type RecordOf } from '@patrol/core';
+import { keysOf, toInstant, withPast, type Instant, type Kind, type RecordOf } from '@patrol/core';
 import type { Db, HistoryRow, RecordRow, Tables } from '../db/tables';
 import { fromNewRow, inserter } from '../db/prepared';
 import { historyOf } from './history';
@@ -67,7 +67,9 @@ export class Writer extends Reader {
   /** Whether the record differs from the version that was read. */
   alters<K extends Kind>(kind: K, record: RecordOf[K]): boolean {
     const current = this.cache[kind].get(record.id)?.record;
-    return !current || !isDeepStrictEqual(current, { ...record, updatedAt: current.updatedAt });
+    if (!current) return true;
+    const next = withPast(kind, current, record, this.instant);
+    return !isDeepStrictEqual(current, { ...next, updatedAt: current.updatedAt });
   }
 
   /** Stores a new record, or one that was read here, and stamps it unless nothing changed. */
@@ -75,7 +77,8 @@ export class Writer extends Reader {
     const current = this.cache[kind].get(record.id)?.record;
     if (current && !this.alters(kind, record)) return current;
     const stamp = this.nextStamp();
-    const stamped = { ...record, updatedAt: toInstant(stamp) };
+    const next = current ? withPast(kind, current, record, this.instant) : record;
+    const stamped = { ...next, updatedAt: toInstant(stamp) };
     const ownerId = keysOf(kind, record).ownerId ?? NOBODY;
     this.write(kind, record.id, { record: stamped, ownerId, stamp });
     return stamped;

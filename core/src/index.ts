@@ -16,6 +16,7 @@ export * from './records/actions';
 export * from './records/alarm';
 export * from './records/fields';
 export * from './records/kindRow';
+export * from './records/formerly';
 export * from './records/kinds';
 export * from './records/patrol';
 export * from './records/report';

@@ -31,7 +31,7 @@ export function registerPdfRoutes(api: Api, deps: Deps): void {
       },
     },
     async ({ user, params, query, log }, reply) => {
-      const dossier = await loadDossier(deps, user, params.id);
+      const dossier = await loadDossier(deps.db, user, params.id);
       const photos: PhotoSource = {
         read: (id) => deps.photos.read(id),
         onUnreadable: (id, error) =>

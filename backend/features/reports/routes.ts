@@ -12,7 +12,6 @@ import type { Deps } from '../../deps';
 import { idParams, type Api } from '../../http/api';
 import { historyOf } from '../../records/history';
 import type { Writer } from '../../records/writer';
-import { Reader } from '../../records/reader';
 import { parseBody } from '../../records/rows';
 import { transact } from '../../records/transact';
 import { Receipts } from '../../sync/receipts';
@@ -52,7 +51,7 @@ export function registerReportRoutes(api: Api, deps: Deps): void {
       config: { reply: z.looseObject({ report: recordReply }) },
       schema: { summary: 'A report with the records that it rests on', params: idParams },
     },
-    ({ user, params }) => loadDossier(deps, user, params.id),
+    ({ user, params }) => loadDossier(deps.db, user, params.id),
   );
 
   api.get(
@@ -64,7 +63,7 @@ export function registerReportRoutes(api: Api, deps: Deps): void {
       schema: { summary: 'Each submission of a report and each decision on it', params: idParams },
     },
     async ({ user, params }): Promise<ReportHistoryEntry[]> => {
-      const { id } = await readableReport(new Reader(deps.db), user, params.id);
+      const { id } = await readableReport(deps.db, user, params.id);
       const rows = await historyOf(deps.db, 'report', id);
       return rows.map(({ at, by_name, body }) => ({
         at,

@@ -102,4 +102,6 @@ export interface Stored {
   id: string;
   /** Issued by the server alone. Empty on a phone until the server has the record. */
   updatedAt: Instant;
+  /** What each edit replaced, oldest first, of the fields that its kind `remembers`. */
+  formerly?: { until: Instant; was: object }[];
 }

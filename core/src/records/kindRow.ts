@@ -54,6 +54,9 @@ export interface KindRow<R, Kind> {
   /** A role that is left out gets nothing of this kind. */
   seenBy: Partial<Record<Role, Sight<R>>>;
 
+  /** The fields that past work shows as they were. An edit leaves their old values in `formerly`. */
+  remembers?: string[];
+
   /** On a device: for good, for `DEVICE_HISTORY_MS` and while it is open, or as long as its parent. */
   keep: 'always' | 'recent' | 'withParent';
   /** The statuses in which it waits for its owner or for a supervisor, who keep it however old. */

@@ -25,8 +25,9 @@ export interface Client extends Stored, Omit<ClientInput, 'contactNote'> {
   createdAt: Instant;
 }
 
-export function officersClient({ id, name, active, createdAt, updatedAt }: Client): Client {
-  return { id, name, active, createdAt, updatedAt };
+export function officersClient(client: Client): Client {
+  const { id, name, active, createdAt, updatedAt, formerly } = client;
+  return { id, name, active, createdAt, updatedAt, formerly };
 }
 
 export const propertyInput = z.object({
@@ -49,10 +50,10 @@ export interface Property extends Stored, Omit<PropertyInput, 'accessNotes' | 'r
 }
 
 export function officersProperty(property: Property, viewer: Viewer): Property | null {
-  const { id, clientId, name, address, lat, lng, active, updatedAt, accessNotes } = property;
+  const { id, clientId, name, address, lat, lng, active, updatedAt, formerly } = property;
   if (!active && !viewer.holds('retired', id)) return null;
-  const listed = { id, clientId, name, address, lat, lng, active, updatedAt };
-  return viewer.holds('notes', id) ? { ...listed, accessNotes } : listed;
+  const listed = { id, clientId, name, address, lat, lng, active, updatedAt, formerly };
+  return viewer.holds('notes', id) ? { ...listed, accessNotes: property.accessNotes } : listed;
 }
 
 export const checkpointInput = z.object({

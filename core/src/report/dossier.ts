@@ -1,9 +1,12 @@
+import { patrolOf } from '../patrol/run';
 import { openUntil } from '../patrol/state';
 import type { Alarm } from '../records/alarm';
+import { asItWas } from '../records/formerly';
+import type { Kind, RecordOf } from '../records/kinds';
 import type { Assignment, Scan } from '../records/patrol';
 import type { Photo, Report } from '../records/report';
 import type { CheckpointListing, Property } from '../records/site';
-import { toInstant, type Instant } from '../time';
+import { DAY, toInstant, type Instant } from '../time';
 
 /** A report with all that it rests on. It never holds access notes. */
 export interface ReportDossier {
@@ -20,7 +23,15 @@ export interface ReportDossier {
   interruptions: Alarm[];
   /** Stored photos of the report, its scans and its skipped checkpoints. */
   photos: Photo[];
+  /** The records that it was made from lack something that the report rests on. */
+  partial: boolean;
 }
+
+/** Finds records by their keys, on the server or on a phone. A list means any of them. */
+export type FindRecords = <K extends Kind>(
+  kind: K,
+  filter: { id?: string[]; parentId?: string[]; ownerId?: string; from?: Instant; to?: Instant },
+) => Promise<RecordOf[K][]>;
 
 /** One submission or one decision. */
 export interface ReportHistoryEntry {
@@ -31,10 +42,7 @@ export interface ReportHistoryEntry {
 }
 
 /** From when to when the reported patrol or service ran. It has no end while it runs. */
-export function workSpan(
-  report: Report,
-  patrol: Assignment | null,
-): [Instant, Instant | null] | null {
+function workSpan(report: Report, patrol: Assignment | null): [Instant, Instant | null] | null {
   if (patrol?.startedAt) {
     return [patrol.startedAt, patrol.completedAt ?? toInstant(openUntil(patrol) ?? 0)];
   }
@@ -46,4 +54,66 @@ export function workSpan(
 export function interrupts(alarm: Alarm, from: Instant, to: Instant | null): boolean {
   const { acknowledged, cleared } = alarm.statusTimes;
   return acknowledged !== undefined && (!to || acknowledged <= to) && (!cleared || cleared >= from);
+}
+
+const inOrderOf = <T extends { id: string }>(time: (record: T) => Instant, records: T[]): T[] =>
+  records.sort((a, b) => (time(a) + a.id < time(b) + b.id ? -1 : 1));
+
+/**
+ * Gathers what a report rests on, for the screen and the PDF alike. What the office has edited since
+ * its approval is given as it was then. Null if the property is not to be found.
+ */
+export async function assembleDossier(
+  report: Report,
+  find: FindRecords,
+): Promise<ReportDossier | null> {
+  const { authorId: ownerId, photoIds } = report;
+  const moment = report.status === 'approved' ? report.reviewedAt : null;
+  let partial = false;
+  async function read<K extends Kind>(kind: K, ...ids: (string | null)[]): Promise<RecordOf[K][]> {
+    const id = [...new Set(ids.flatMap((one) => one ?? []))];
+    const found = id.length ? await find(kind, { id }) : [];
+    partial ||= found.length < id.length;
+    const byId = new Map(found.map((record) => [record.id, asItWas(record, moment)]));
+    return id.flatMap((one) => byId.get(one) ?? []);
+  }
+
+  const [property] = await read('property', report.propertyId);
+  if (!property) return null;
+  const [patrol] = await read('assignment', report.assignmentId);
+  const assignment = patrol ? patrolOf(patrol, ownerId) : null;
+  const own = ({ userId }: Scan | Photo): boolean => userId === ownerId;
+  const scans = (assignment ? await find('scan', { parentId: [assignment.id] }) : []).filter(own);
+  const visits = [...scans, ...(assignment?.skips ?? [])];
+  const named = [...visits, report].map(({ checkpointId }) => checkpointId);
+  const checkpoints = await read('checkpoint', ...(assignment?.checkpointIds ?? []), ...named);
+
+  // A list is only the author's word: it must not bring in a photo that belongs elsewhere.
+  const parentId = [report, ...scans, ...(assignment ? [assignment] : [])].map(({ id }) => id);
+  const listed = new Set([...(photoIds ?? []), ...visits.flatMap((visit) => visit.photoIds)]);
+  const photos = (await find('photo', { parentId }))
+    .filter(own)
+    .filter(({ id, reportId }) => listed.has(id) || (reportId && !photoIds));
+
+  const span = workSpan(report, assignment);
+  const from = span && toInstant(Date.parse(span[0]) - DAY);
+  const alarms = from ? await find('alarm', { ownerId, from, to: span[1] ?? undefined }) : [];
+  const interruptions = alarms.filter((alarm) => span && interrupts(alarm, ...span));
+
+  const { id, clientId, name, address, lat, lng } = property;
+  return {
+    report,
+    authorName: (await read('user', ownerId))[0]?.displayName ?? '',
+    clientName: (await read('client', clientId))[0]?.name ?? '',
+    property: { id, name, address, lat, lng },
+    assignment,
+    checkpoints: checkpoints
+      .filter(({ propertyId }) => propertyId === id)
+      .map(({ id, label, order, active, createdAt }) => ({ id, label, order, active, createdAt })),
+    scans: inOrderOf(({ scannedAt }) => scannedAt, scans),
+    alarm: (await read('alarm', report.alarmId))[0] ?? null,
+    interruptions: inOrderOf(({ createdAt }) => createdAt, interruptions),
+    photos: inOrderOf(({ takenAt }) => takenAt, photos),
+    partial,
+  };
 }

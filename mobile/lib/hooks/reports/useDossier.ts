@@ -6,7 +6,17 @@ import { readDossier, type LocalDossier } from '@/lib/services/work/queries/doss
 import { useSession } from '../account/useSession';
 import { useStoreQuery } from '../data/useStoreQuery';
 
-const TOPICS: Topic[] = ['report', 'photo', 'assignment', 'scan', 'alarm', 'property', 'client'];
+const TOPICS: Topic[] = [
+  'report',
+  'photo',
+  'assignment',
+  'scan',
+  'alarm',
+  'property',
+  'client',
+  'checkpoint',
+  'user',
+];
 
 interface DossierResult {
   dossier: LocalDossier | null;

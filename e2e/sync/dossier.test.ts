@@ -1,0 +1,43 @@
+import { MINUTE, presentReport, type ReportDossier } from '@patrol/core';
+import { expect, test } from 'vitest';
+import type { Session } from '@/lib/services/phone';
+import { checkIn, finishPatrol } from '@/lib/services/work/commands/patrols';
+import { submitReport } from '@/lib/services/work/commands/reports';
+import { startShift } from '@/lib/services/work/commands/shifts';
+import { readDossier } from '@/lib/services/work/queries/dossier';
+import { fixAt, startCompany } from './rig';
+
+const said = (dossier: ReportDossier) => presentReport(dossier, String, 0);
+
+async function onScreen(session: Session, id: string) {
+  const dossier = await session.store.read((tx) => readDossier(tx, id, session.clock.now()));
+  expect(dossier?.partial).toBe(false);
+  return said(dossier!);
+}
+
+test("an approved report reads on every phone as on paper, whatever the office's edits", async () => {
+  const { api, officer, client, property, checkpoints, phone, pass } = await startCompany();
+  const patrol = await api.assignPatrol(property, officer);
+  const [{ session }, { session: desk }] = [await phone(), await phone(api.user)];
+  await startShift(session);
+  for (const stop of checkpoints) await checkIn(session, patrol.id, stop.id, fixAt(session, stop));
+  const id = await finishPatrol(session, patrol.id);
+  await submitReport(session, id);
+  await session.sync.syncNow();
+  await api.post(`/reports/${id}/review`, { status: 'approved' });
+  const onPaper = async () => said(await api.get(`/reports/${id}/dossier`));
+  const approved = await onPaper();
+
+  await pass(MINUTE);
+  await api.patch(`/clients/${client.id}`, { name: 'Renamed' });
+  await api.patch(`/properties/${property.id}`, { name: 'Sold', address: '2 Other Road' });
+  await api.patch(`/properties/${property.id}`, { clientId: (await api.addClient()).id });
+  await api.patch(`/checkpoints/${checkpoints[0]!.id}`, { label: 'Vault' });
+  await api.patch(`/users/${officer.id}`, { displayName: 'Someone else' });
+
+  expect(await onPaper()).toEqual(approved);
+  for (const reader of [session, desk]) {
+    await reader.sync.syncNow();
+    expect(await onScreen(reader, id)).toEqual(approved);
+  }
+});
