@@ -108,7 +108,9 @@ export function CheckpointEditorScreen({ route }: ScreenProps<'CheckpointEditor'
       {(property) =>
         id ? (
           <RecordGate kind="checkpoint" id={id} title="Checkpoint">
-            {(held) => <CheckpointForm property={property} checkpoint={held} initial={held} />}
+            {(stored) => (
+              <CheckpointForm property={property} checkpoint={stored} initial={stored} />
+            )}
           </RecordGate>
         ) : (
           <CheckpointForm property={property} initial={blank} />

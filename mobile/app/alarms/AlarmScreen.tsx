@@ -12,7 +12,7 @@ import { Button, Detail, RunningCard, Screen, Section } from '@/components/ui';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAlarmNews } from '@/lib/hooks/alarms/useAlarms';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { useNow } from '@/lib/hooks/ui/useNow';
+import { useServerNow } from '@/lib/hooks/ui/useNow';
 import { useRecords } from '@/lib/hooks/data/useRecords';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { confirmStandDown } from '@/lib/services/push/news';
@@ -32,7 +32,7 @@ function OfficersReport({ alarmId }: { alarmId: string }): ReactElement | null {
 function AlarmDetail({ view }: { view: AlarmView }): ReactElement {
   const { user, clock } = useSession();
   const supervisor = useIsSupervisor();
-  const now = useNow(SECOND, clock.now);
+  const now = useServerNow(SECOND);
   const understand = useAction(confirmStandDown);
   const { alarm, unsent } = view;
   const { id } = alarm;

@@ -6,7 +6,7 @@ import { Button, EmptyState, List, Screen, Section } from '@/components/ui';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { useAlarmNews, useClearedAlarms } from '@/lib/hooks/alarms/useAlarms';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { useNow } from '@/lib/hooks/ui/useNow';
+import { useServerNow } from '@/lib/hooks/ui/useNow';
 import { useOnScreen } from '@/lib/hooks/ui/useOnScreen';
 import type { AlarmView } from '@/lib/services/work/queries/alarms';
 
@@ -16,7 +16,7 @@ const headingOf = ({ alarm, unsent }: AlarmView): string =>
   unsent ? NOT_SENT : ALARM_EVENT_LABELS[alarm.status];
 
 function LiveSections({ live }: { live: AlarmView[] }): (ReactElement | null)[] {
-  const now = useNow(useOnScreen() ? SECOND : 60 * SECOND, useSession().clock.now);
+  const now = useServerNow(useOnScreen() ? SECOND : 60 * SECOND);
   return HEADINGS.map((heading) => {
     const views = live.filter((view) => headingOf(view) === heading);
     return views.length ? (

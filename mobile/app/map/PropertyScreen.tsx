@@ -2,15 +2,14 @@ import { describeDistance, distanceM, inRouteOrder } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { SiteMap, type MapPin } from '@/components/map';
 import {
+  AbsentScreen,
   Badge,
   Button,
   Card,
   Detail,
   EmptyState,
-  ErrorState,
   List,
   ListRow,
-  Loading,
   Notice,
   Row,
   Screen,
@@ -27,25 +26,23 @@ export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): 
   const supervises = useIsSupervisor();
   const { data: property, error, refetch } = useRecord('property', id);
   const client = useRecord('client', property?.clientId).data;
-  const held = useRecords('checkpoint', { propertyId: id }).data;
+  const stored = useRecords('checkpoint', { propertyId: id }).data;
   const { fix } = useLivePosition();
 
   if (!property) {
     return (
-      <Screen title="Property">
-        {error ? (
-          <ErrorState error={error} onRetry={() => refetch()} />
-        ) : property === null ? (
-          <EmptyState icon="apartment" title="This property is not on this phone." />
-        ) : (
-          <Loading />
-        )}
-      </Screen>
+      <AbsentScreen
+        title="Property"
+        loading={property !== null}
+        error={error}
+        onRetry={refetch}
+        missing={{ icon: 'apartment', title: 'This property is not on this phone.' }}
+      />
     );
   }
 
   const { name, address, lat, lng, accessNotes, active } = property;
-  const checkpoints = held?.filter((checkpoint) => checkpoint.active).sort(inRouteOrder);
+  const checkpoints = stored?.filter((checkpoint) => checkpoint.active).sort(inRouteOrder);
   const pins: MapPin[] = [
     { id, lat, lng, title: name, shape: 'property', tone: 'done' },
     ...(checkpoints ?? []).map((stop, index): MapPin => ({

@@ -16,13 +16,13 @@ import { FixPills } from '@/components/tracking/FixPills';
 import { describeAccuracy } from '@/components/tracking/fixWords';
 import { TrailMap } from '@/components/tracking/TrailMap';
 import {
+  AbsentScreen,
   Button,
   Card,
   Detail,
   EmptyState,
   List,
   ListRow,
-  Loading,
   Notice,
   Pill,
   Row,
@@ -31,7 +31,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useAction } from '@/lib/hooks/ui/useAction';
-import { useNow } from '@/lib/hooks/ui/useNow';
+import { useServerNow } from '@/lib/hooks/ui/useNow';
 import { useRecord } from '@/lib/hooks/data/useRecords';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { useTrail, type ShiftTrail } from '@/lib/hooks/tracking/useTrail';
@@ -71,7 +71,7 @@ function TrailLine({ line }: { line: Line }): ReactElement {
 }
 
 function Summary({ shift, trail }: { shift: Shift; trail: ShiftTrail }): ReactElement {
-  const now = useNow(5 * SECOND, useSession().clock.now);
+  const now = useServerNow(5 * SECOND);
   const { points, gaps } = trail;
   const last = points.at(-1);
   const poor = points.filter(({ accuracyM }) => !isAccurate(accuracyM)).length;
@@ -117,13 +117,11 @@ export function ShiftTrailScreen({ route }: ScreenProps<'ShiftTrail'>): ReactEle
 
   if (!shift) {
     return (
-      <Screen title="Shift">
-        {shift === null ? (
-          <EmptyState icon="history" title="This shift is not on this phone." />
-        ) : (
-          <Loading />
-        )}
-      </Screen>
+      <AbsentScreen
+        title="Shift"
+        loading={shift !== null}
+        missing={{ icon: 'history', title: 'This shift is not on this phone.' }}
+      />
     );
   }
 

@@ -38,14 +38,14 @@ import { useOpenPatrol } from '@/lib/hooks/patrol/useOpenPatrol';
 import { usePatrol, type PatrolData } from '@/lib/hooks/patrol/usePatrol';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { useNow } from '@/lib/hooks/ui/useNow';
+import { useServerNow } from '@/lib/hooks/ui/useNow';
 import { finishPatrol } from '@/lib/services/work/commands/patrols';
 import { dayAndTime } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';
 
 function PatrolSummary(patrol: PatrolData & { approvedAt: Instant | null }): ReactElement {
   const { assignment, scans } = patrol;
-  const now = useNow(15 * SECOND, useSession().clock.now);
+  const now = useServerNow(15 * SECOND);
   const officer = useRecord('user', assignment.officerId).data;
   const { phase, label } = patrolState(assignment, tallyScans(assignment, scans), now);
   const { icon, tone } = PHASE_PILLS[phase];

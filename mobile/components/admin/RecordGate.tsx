@@ -1,6 +1,6 @@
 import type { Kind } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
-import { EmptyState, ErrorState, Loading, Screen } from '@/components/ui';
+import { AbsentScreen } from '@/components/ui';
 import { useRecord } from '@/lib/hooks/data/useRecords';
 import type { Local } from '@/lib/services/store/records';
 
@@ -24,18 +24,16 @@ export function RecordGate<K extends Kind>({
   if (read && data) return children(data);
 
   return (
-    <Screen title={title}>
-      {error ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : read ? (
-        <EmptyState
-          icon="search-off"
-          title="Not on this device"
-          message="If it is new, it appears with the next sync."
-        />
-      ) : (
-        <Loading />
-      )}
-    </Screen>
+    <AbsentScreen
+      title={title}
+      loading={!read}
+      error={error}
+      onRetry={refetch}
+      missing={{
+        icon: 'search-off',
+        title: 'Not on this device',
+        message: 'If it is new, it appears with the next sync.',
+      }}
+    />
   );
 }

@@ -6,7 +6,7 @@ import { Icon, Stack, Text } from '@/components/ui';
 import { size, space } from '@/constants/theme';
 import { useAlarmNews } from '@/lib/hooks/alarms/useAlarms';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { useNow } from '@/lib/hooks/ui/useNow';
+import { useServerNow } from '@/lib/hooks/ui/useNow';
 import { useOnScreen } from '@/lib/hooks/ui/useOnScreen';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { makeStyles } from '@/lib/hooks/ui/useTheme';
@@ -23,11 +23,11 @@ const PROMPTS: Partial<Record<AlarmPush['reason'], string>> = {
 
 function Banner({ news }: { news: AlarmNews }): ReactElement | null {
   const styles = useStyles();
-  const { user, clock } = useSession();
+  const { user } = useSession();
   const navigation = useAppNavigation();
   const params = useContext(NavigationRouteContext)?.params;
   const shownHere = params && 'id' in params ? params.id : null;
-  const now = useNow(SECOND, clock.now);
+  const now = useServerNow(SECOND);
 
   const calls = pushesFor(user, news, now)
     .filter(({ ring }) => ring !== 'quiet')

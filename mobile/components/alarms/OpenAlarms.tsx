@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { Button, EmptyState, ErrorState, Section } from '@/components/ui';
 import { useAlarmNews } from '@/lib/hooks/alarms/useAlarms';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
-import { useNow } from '@/lib/hooks/ui/useNow';
-import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
+import { useServerNow } from '@/lib/hooks/ui/useNow';
+import { useIsSupervisor } from '@/lib/hooks/account/useSession';
 import type { AlarmView } from '@/lib/services/work/queries/alarms';
 import { AlarmCard } from './AlarmCard';
 
 function LiveCards({ live }: { live: AlarmView[] }): ReactElement[] {
-  const now = useNow(SECOND, useSession().clock.now);
+  const now = useServerNow(SECOND);
   return live.map((view) => <AlarmCard key={view.alarm.id} view={view} now={now} />);
 }
 

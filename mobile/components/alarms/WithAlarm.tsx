@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { EmptyState, ErrorState, Loading, Screen } from '@/components/ui';
+import { AbsentScreen } from '@/components/ui';
 import { useAlarm } from '@/lib/hooks/alarms/useAlarms';
 import type { AlarmView } from '@/lib/services/work/queries/alarms';
 
@@ -13,18 +13,16 @@ export function WithAlarm({ id, children }: WithAlarmProps): ReactElement {
   const { data, error, refetch } = useAlarm(id);
   if (data) return children(data);
   return (
-    <Screen title="Alarm">
-      {error ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : data === undefined ? (
-        <Loading />
-      ) : (
-        <EmptyState
-          icon="notifications-none"
-          title="This alarm is not on this phone"
-          message="A new alarm appears here with the next sync."
-        />
-      )}
-    </Screen>
+    <AbsentScreen
+      title="Alarm"
+      loading={data === undefined}
+      error={error}
+      onRetry={refetch}
+      missing={{
+        icon: 'notifications-none',
+        title: 'This alarm is not on this phone',
+        message: 'A new alarm appears here with the next sync.',
+      }}
+    />
   );
 }

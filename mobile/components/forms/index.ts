@@ -5,5 +5,4 @@ export { Field, FieldError } from './Field';
 export { NumberField } from './NumberField';
 export { PickerField } from './PickerField';
 export { ReasonField } from './ReasonField';
-export { SwitchField } from './SwitchField';
 export { TextField } from './TextField';

@@ -1,9 +1,8 @@
 import { SECOND, timeLeft, type Assignment } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Button, ProgressBar, Row, Stack, Text } from '@/components/ui';
-import { useNow } from '@/lib/hooks/ui/useNow';
+import { useServerNow } from '@/lib/hooks/ui/useNow';
 import { useFinishPatrol, useStartPatrol } from '@/lib/hooks/patrol/usePatrolActions';
-import { useSession } from '@/lib/hooks/account/useSession';
 import type { Stop } from '@/lib/utils/patrolStops';
 
 interface RunProgressProps {
@@ -14,7 +13,7 @@ interface RunProgressProps {
 }
 
 export function RunProgress({ patrol, stops, offerFinish }: RunProgressProps): ReactElement {
-  const now = useNow(10 * SECOND, useSession().clock.now);
+  const now = useServerNow(10 * SECOND);
   const start = useStartPatrol(patrol);
   const finish = useFinishPatrol(patrol, stops);
   const scanned = stops.filter(({ state }) => state === 'scanned').length;

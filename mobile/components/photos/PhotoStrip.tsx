@@ -64,7 +64,7 @@ function AddPhoto({ ids, max = LIMITS.photosPerParent, onAdd }: PhotoStripProps)
 /** The photos of a report or a checkpoint. With `onAdd` it offers the camera. */
 export function PhotoStrip(props: PhotoStripProps): ReactElement {
   const { ids, known = [], onAdd, onRemove } = props;
-  const held = useRecords('photo', { id: ids }).data ?? [];
+  const onPhone = useRecords('photo', { id: ids }).data ?? [];
   const remove = async (id: string): Promise<void> => {
     const question = { title: 'Remove this photo?', confirmLabel: 'Remove', danger: true };
     if (await confirm(question)) await onRemove?.(id);
@@ -75,7 +75,7 @@ export function PhotoStrip(props: PhotoStripProps): ReactElement {
         <RecordPhoto
           key={id}
           id={id}
-          photo={[...held, ...known].find((photo) => photo.id === id)}
+          photo={[...onPhone, ...known].find((photo) => photo.id === id)}
           label={`Photo ${index + 1}`}
           onRemove={onRemove && (() => remove(id))}
         />

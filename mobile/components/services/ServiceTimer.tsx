@@ -10,7 +10,7 @@ import {
 import type { ReactElement } from 'react';
 import { reportIcon } from '@/components/reports/icons';
 import { RunningCard, Stack, Text } from '@/components/ui';
-import { useNow } from '@/lib/hooks/ui/useNow';
+import { useServerNow } from '@/lib/hooks/ui/useNow';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { timeOfDay } from '@/lib/utils/dates';
 
@@ -34,7 +34,7 @@ function describeNextRound({ rounds, nextDueAt: due }: RoundsLog, now: number): 
  */
 export function ServiceTimer({ report, detail, compact }: ServiceTimerProps): ReactElement | null {
   const { clock } = useSession();
-  const now = useNow(5 * SECOND, clock.now);
+  const now = useServerNow(5 * SECOND);
   const { service } = report;
   if (!service) return null;
   const { start, end } = service;

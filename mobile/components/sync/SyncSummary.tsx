@@ -1,15 +1,14 @@
 import { SECOND } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Card, StatusRow, Text } from '@/components/ui';
-import { useNow } from '@/lib/hooks/ui/useNow';
+import { useServerNow } from '@/lib/hooks/ui/useNow';
 import { usePending } from '@/lib/hooks/sync/usePending';
-import { useSession } from '@/lib/hooks/account/useSession';
 import { useSyncStatus } from '@/lib/hooks/sync/useSyncStatus';
 import { ageOf } from '@/lib/utils/dates';
 import { describePending, describeRefused } from './pendingWords';
 
 export function SyncSummary(): ReactElement {
-  const now = useNow(5 * SECOND, useSession().clock.now);
+  const now = useServerNow(5 * SECOND);
   const { lastSuccessAt, error } = useSyncStatus((status) => status);
   const pending = usePending();
   const refused = pending && describeRefused(pending);

@@ -72,11 +72,9 @@ interface ProgressBarProps {
   max: number;
   /** What a screen reader says. */
   label: string;
-  /** Inside a RunningCard. */
-  onInk?: boolean;
 }
 
-export function ProgressBar({ value, max, label, onInk }: ProgressBarProps): ReactElement {
+export function ProgressBar({ value, max, label }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const share = max > 0 ? Math.min(1, Math.max(0, value / max)) : 0;
   return (
@@ -87,16 +85,14 @@ export function ProgressBar({ value, max, label, onInk }: ProgressBarProps): Rea
       aria-valuemin={0}
       aria-valuemax={max}
       aria-valuenow={value}
-      style={[styles.track, onInk && styles.trackOnInk]}
+      style={styles.track}
     >
-      <View style={[styles.bar, onInk && styles.barOnInk, { width: `${share * 100}%` }]} />
+      <View style={[styles.bar, { width: `${share * 100}%` }]} />
     </View>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
   track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.tint, overflow: 'hidden' },
-  trackOnInk: { backgroundColor: `${colors.onInk}40` },
   bar: { height: '100%', borderRadius: radius.pill, backgroundColor: colors.ink },
-  barOnInk: { backgroundColor: colors.onInk },
 }));

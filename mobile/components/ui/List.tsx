@@ -19,8 +19,6 @@ interface ListProps<T> {
   divided?: boolean;
   error?: unknown;
   onRetry?: () => unknown;
-  onRefresh?: () => void;
-  refreshing?: boolean;
   onEndReached?: () => void;
   listRef?: Ref<FlatList<T>>;
 }
@@ -37,8 +35,6 @@ export function List<T>({
   divided,
   error,
   onRetry,
-  onRefresh,
-  refreshing = false,
   onEndReached,
   listRef,
 }: ListProps<T>): ReactElement {
@@ -81,8 +77,6 @@ export function List<T>({
       keyboardShouldPersistTaps="handled"
       initialNumToRender={12}
       windowSize={7}
-      onRefresh={onRefresh}
-      refreshing={refreshing}
       onEndReached={onEndReached}
     />
   );

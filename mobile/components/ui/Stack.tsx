@@ -7,7 +7,6 @@ const FLEX = { start: 'flex-start', center: 'center', end: 'flex-end' } as const
 
 interface StackProps extends ViewProps {
   gap?: Space;
-  pad?: Space;
   align?: keyof typeof FLEX;
   justify?: keyof typeof FLEX | 'between';
   /** `true` or a share of the free space. */
@@ -18,7 +17,6 @@ interface StackProps extends ViewProps {
 function Flex({
   direction,
   gap = 'md',
-  pad = 'none',
   align,
   justify,
   grow,
@@ -29,7 +27,6 @@ function Flex({
   const layout: ViewStyle = {
     flexDirection: direction,
     gap: space[gap],
-    padding: space[pad],
     alignItems: align && FLEX[align],
     justifyContent: justify === 'between' ? 'space-between' : justify && FLEX[justify],
     flex: grow ? Number(grow) : undefined,

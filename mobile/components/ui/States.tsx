@@ -9,7 +9,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import type { PressHandler } from './usePress';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   title: string;
   message?: string;

@@ -1,3 +1,4 @@
+export { AbsentScreen } from './AbsentScreen';
 export { Button, type Action, type ButtonProps } from './Button';
 export { Card } from './Card';
 export { Chips } from './Chips';

@@ -9,7 +9,7 @@ import {
   requestNotificationAccess,
 } from '@/lib/services/device/notifications';
 import type { Access, LocationAccess } from '@/lib/services/device/types';
-import { useInForeground, useOnScreen } from '../ui/useOnScreen';
+import { useInForeground, useInSight } from '../ui/useOnScreen';
 
 const KEY = ['deviceAccess'];
 /** Quick settings and a browser's site settings change access without the app leaving the screen. */
@@ -23,7 +23,6 @@ export interface DeviceAccess {
 
 /** What the system allows, read again on each return to the app. */
 export function useDeviceAccess(): DeviceAccess | undefined {
-  const conditions = [useOnScreen(), useInForeground()];
   return useQuery({
     queryKey: KEY,
     queryFn: async () => ({
@@ -32,7 +31,7 @@ export function useDeviceAccess(): DeviceAccess | undefined {
       // Some browsers cannot say before they have asked.
       camera: await readCameraAccess().catch((): Access => 'undetermined'),
     }),
-    enabled: conditions.every(Boolean),
+    enabled: useInSight(),
     refetchInterval: RECHECK_MS,
   }).data;
 }

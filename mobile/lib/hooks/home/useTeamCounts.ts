@@ -2,8 +2,7 @@ import { belongsToDay, DAY, MINUTE, patrolState, toInstant } from '@patrol/core'
 import { startOfDay } from 'date-fns';
 import { countRecords, findRecords } from '@/lib/services/store/records';
 import { supervisedDay } from '@/lib/services/work/queries/patrols';
-import { useNow } from '../ui/useNow';
-import { useSession } from '../account/useSession';
+import { useServerNow } from '../ui/useNow';
 import { useStoreQuery } from '../data/useStoreQuery';
 
 interface TeamCounts {
@@ -14,7 +13,7 @@ interface TeamCounts {
 
 /** Patrols are counted as today's board counts them. */
 export function useTeamCounts(): TeamCounts | undefined {
-  const now = useNow(MINUTE, useSession().clock.now);
+  const now = useServerNow(MINUTE);
   const today = supervisedDay(now, now);
   const from = toInstant(+startOfDay(now) - DAY);
   const { data } = useStoreQuery(['teamCounts', from], ['shift', 'assignment'], async (tx) => ({

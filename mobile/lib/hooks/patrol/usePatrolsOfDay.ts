@@ -2,7 +2,7 @@ import { MINUTE, patrolState, SECOND, type PatrolState } from '@patrol/core';
 import { startOfDay } from 'date-fns';
 import { useEffect, useRef } from 'react';
 import { readPatrolsOfDay, type ListedPatrol } from '@/lib/services/work/queries/patrols';
-import { useNow } from '../ui/useNow';
+import { useServerNow } from '../ui/useNow';
 import { useSession } from '../account/useSession';
 import { useStoreQuery } from '../data/useStoreQuery';
 
@@ -24,7 +24,7 @@ export function usePatrolsOfDay({
   officerId?: string;
 }): PatrolsOfDay {
   const session = useSession();
-  const now = useNow(15 * SECOND, session.clock.now);
+  const now = useServerNow(15 * SECOND);
   const { data, error, refetch } = useStoreQuery(
     ['patrolsOfDay', day && +startOfDay(day), officerId],
     ['assignment', 'scan', 'alarm', 'property'],

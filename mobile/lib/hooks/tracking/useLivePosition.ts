@@ -3,7 +3,7 @@ import { allowsLocation } from '@/lib/services/device/allowsLocation';
 import { readLocationAccess, watchPosition } from '@/lib/services/device/location';
 import type { DeviceFix } from '@/lib/services/ports';
 import { errorMessage } from '@/lib/utils/errorMessage';
-import { useInForeground, useOnScreen } from '../ui/useOnScreen';
+import { useInSight } from '../ui/useOnScreen';
 
 export interface LivePosition {
   /** The latest fix, however poor or old. */
@@ -14,7 +14,7 @@ export interface LivePosition {
 /** Follows the phone while the screen is in sight. It never asks for permission; `key` looks again. */
 export function useLivePosition(key?: unknown): LivePosition {
   const [position, setPosition] = useState<LivePosition>({ fix: null, error: null });
-  const inSight = [useOnScreen(), useInForeground()].every(Boolean);
+  const inSight = useInSight();
   useEffect(() => {
     if (!inSight) return;
     let stop: (() => void) | null = () => {};

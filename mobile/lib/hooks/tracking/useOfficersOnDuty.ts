@@ -1,9 +1,8 @@
 import { SECOND, silenceMs, SILENT_AFTER_MS, type OfficerPosition } from '@patrol/core';
 import { compareNames } from '@/lib/utils/compareNames';
-import { useNow } from '../ui/useNow';
+import { useServerNow } from '../ui/useNow';
 import { usePositions } from './usePositions';
 import { useDirectory, useRecords } from '../data/useRecords';
-import { useSession } from '../account/useSession';
 
 export interface OfficerOnDuty extends OfficerPosition {
   name: string;
@@ -19,7 +18,7 @@ interface OfficersOnDuty {
 }
 
 export function useOfficersOnDuty(): OfficersOnDuty {
-  const now = useNow(5 * SECOND, useSession().clock.now);
+  const now = useServerNow(5 * SECOND);
   const { data, error } = usePositions();
   const users = useDirectory('user');
   const shifts = useRecords('shift', { status: 'active' }).data;

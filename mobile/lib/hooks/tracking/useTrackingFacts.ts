@@ -7,7 +7,7 @@ import { readRecentTrack, type TrackingFacts } from '@/lib/services/trackingHeal
 import { savedCarriedShift } from '@/lib/services/work/queries/shifts';
 import { useTrackingFault } from '@/lib/stores/tracking';
 import { useDeviceAccess } from '../device/useDeviceAccess';
-import { useNow } from '../ui/useNow';
+import { useServerNow } from '../ui/useNow';
 import { useRuntime } from '../data/useRuntime';
 import { useSession } from '../account/useSession';
 import { useStoreQuery } from '../data/useStoreQuery';
@@ -22,7 +22,7 @@ const HINDRANCE = tracksWhileLocked ? PHONE_HINDRANCE : 'browser';
 export function useTrackingFacts(shift: Shift): TrackingFacts | 'elsewhere' | null {
   const { clock } = useSession();
   const runtime = useRuntime();
-  const now = useNow(5 * SECOND, clock.now);
+  const now = useServerNow(5 * SECOND);
   const access = useDeviceAccess()?.location;
   const fault = useTrackingFault((state) => state.fault);
   const track = useStoreQuery(

@@ -6,7 +6,7 @@ import { shiftPoints } from '@/lib/services/store/points';
 import { useSession } from '../account/useSession';
 import { useRecord } from '../data/useRecords';
 import { useStoreQuery } from '../data/useStoreQuery';
-import { useInForeground, useOnScreen } from '../ui/useOnScreen';
+import { useInSight } from '../ui/useOnScreen';
 
 const REFRESH_MS = 15 * SECOND;
 
@@ -30,7 +30,7 @@ export interface ShiftTrail extends Trail {
 export function useTrail({ shiftId, from, to }: TrailSpan): ShiftTrail {
   const { api } = useSession();
   const shift = useRecord('shift', shiftId).data;
-  const conditions = [Boolean(shiftId), useOnScreen(), useInForeground()];
+  const conditions = [Boolean(shiftId), useInSight()];
   const stored = useQuery({
     queryKey: ['track', shiftId, from, to],
     queryFn: () => fetchTrack(api, shiftId ?? '', { from: from ?? undefined, to: to ?? undefined }),

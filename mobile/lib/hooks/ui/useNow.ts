@@ -1,4 +1,5 @@
 import { useEffect, useReducer } from 'react';
+import { useSession } from '../account/useSession';
 import { useInForeground } from './useOnScreen';
 
 /** The time in milliseconds, rendering the caller again every `intervalMs` while the app is open. */
@@ -13,3 +14,7 @@ export function useNow(intervalMs: number, now: () => number = Date.now): number
   // Read on each render, so that a record made between two ticks never lies in the future.
   return now();
 }
+
+/** By the server's clock, which the times in records follow. */
+export const useServerNow = (intervalMs: number): number =>
+  useNow(intervalMs, useSession().clock.now);

@@ -24,3 +24,6 @@ export const OUT_OF_SIGHT = { enabled: false, notifyOnChangeProps: [] };
 /** During a shift the app keeps running in a pocket, where screens must not spend data. */
 export const useInForeground = (): boolean =>
   useSyncExternalStore(onForegroundChange, isInForeground);
+
+/** Somebody can be looking: the app is open, and on the caller's screen. */
+export const useInSight = (): boolean => [useOnScreen(), useInForeground()].every(Boolean);
