@@ -42,6 +42,10 @@ const NO_PLUMBING = {
   allowTypeImports: true,
   message: 'Screens and components reach the database and the server through a hook.',
 };
+const NO_COMMANDS = {
+  regex: '(^|/)commands/',
+  message: 'Queries only read: commands import them, never the reverse.',
+};
 
 const forbid = (...patterns) => ({
   '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
@@ -110,5 +114,9 @@ export default defineConfig(
     rules: forbid(NO_BACKEND, NO_NODE, NO_DEVICE, NO_PLUMBING),
   },
   { files: DEVICE_VIEWS, rules: forbid(NO_BACKEND, NO_NODE, NO_PLUMBING) },
+  {
+    files: ['mobile/lib/services/work/queries/**'],
+    rules: forbid(NO_BACKEND, NO_NODE, NO_DEVICE, NO_COMMANDS),
+  },
   { files: ['mobile/lib/services/device/**'], rules: forbid(NO_BACKEND, NO_NODE) },
 );
