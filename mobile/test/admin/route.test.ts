@@ -12,7 +12,7 @@ afterAll(async () => {
 });
 
 const setup = () =>
-  load<typeof import('@/lib/services/work/commands/setup')>('@/lib/services/work/setup');
+  load<typeof import('@/lib/services/work/commands/setup')>('@/lib/services/work/commands/setup');
 
 test('checkpoints that share a place number can still be reordered', async () => {
   const checkpoints = ['A', 'B', 'C'].map((label) => ({ label, order: 1 }));

@@ -178,7 +178,7 @@ test('the local gateway rings for a push that is ahead of its alarm, however oft
     '@/lib/services/push/gateway',
   );
   const { ringThrough } = load<typeof import('@/lib/services/monitors/alarms')>(
-    '@/lib/services/watches/alarms',
+    '@/lib/services/monitors/alarms',
   );
   const gateway = new LocalGateway();
   const notifier = { show: jest.fn(), schedule: jest.fn(), cancel: jest.fn() };

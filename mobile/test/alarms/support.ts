@@ -36,11 +36,11 @@ export function openCompany() {
 }
 
 export const alarmWork = () =>
-  load<typeof import('@/lib/services/work/commands/alarms')>('@/lib/services/work/alarms');
+  load<typeof import('@/lib/services/work/commands/alarms')>('@/lib/services/work/commands/alarms');
 
 export async function goOnShift(session: Session): Promise<void> {
   const shifts = load<typeof import('@/lib/services/work/commands/shifts')>(
-    '@/lib/services/work/shifts',
+    '@/lib/services/work/commands/shifts',
   );
   await shifts.startShift(session);
   await eventually(() => expect(phone.state.registeredTasks.size).toBe(1));

@@ -201,7 +201,7 @@ test("a deleted draft is made again from the patrol's record", async () => {
     });
   const [draft] = await reports(1);
   const { deleteReport } = load<typeof import('@/lib/services/work/commands/reports')>(
-    '@/lib/services/work/reports',
+    '@/lib/services/work/commands/reports',
   );
   await act(async () => deleteReport(await session(), draft!.id));
   await reports(0);

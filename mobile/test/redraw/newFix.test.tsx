@@ -35,7 +35,10 @@ jest.mock('react-native-maps', () => {
   };
 });
 // Clocks do not tick here, so whatever is drawn is drawn for the fix.
-jest.mock('@/lib/hooks/ui/useNow', () => ({ useNow: (_ms: number, now = Date.now) => now() }));
+jest.mock('@/lib/hooks/ui/useNow', () => ({
+  useNow: (_ms: number, now = Date.now) => now(),
+  useServerNow: () => jest.requireActual('@/lib/hooks/account/useSession').useSession().clock.now(),
+}));
 
 const server = serverInStep();
 afterEach(() => {

@@ -9,10 +9,14 @@ let property: Property;
 let account: Session;
 
 const work = () => ({
-  ...load<typeof import('@/lib/services/work/commands/reports')>('@/lib/services/work/reports'),
-  ...load<typeof import('@/lib/services/work/commands/services')>('@/lib/services/work/services'),
+  ...load<typeof import('@/lib/services/work/commands/reports')>(
+    '@/lib/services/work/commands/reports',
+  ),
+  ...load<typeof import('@/lib/services/work/commands/services')>(
+    '@/lib/services/work/commands/services',
+  ),
   ...load<typeof import('@/lib/services/work/commands/reportTyping')>(
-    '@/lib/services/work/reportTyping',
+    '@/lib/services/work/commands/reportTyping',
   ),
   ...load<typeof import('@/lib/services/store/records')>('@/lib/services/store/records'),
 });

@@ -12,7 +12,9 @@ const press = async (name: string | RegExp) =>
   fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
 const linking = () => load<typeof import('react-native')>('react-native').Linking;
 const reports = () =>
-  load<typeof import('@/lib/services/work/commands/reports')>('@/lib/services/work/reports');
+  load<typeof import('@/lib/services/work/commands/reports')>(
+    '@/lib/services/work/commands/reports',
+  );
 const ownShift = async () => {
   const { store, user } = await session();
   return store.read((tx) => shifts().activeShift(tx, user.id));
@@ -135,7 +137,7 @@ test('End shift asks for the finish of a running service, and the badge counts i
   const account = await session();
   const { createReport } = reports();
   const services = load<typeof import('@/lib/services/work/commands/services')>(
-    '@/lib/services/work/services',
+    '@/lib/services/work/commands/services',
   );
   const id = await createReport(account, {
     type: 'service',
@@ -203,7 +205,7 @@ test('a supervisor opens an officer from the Map, and can discard an edit that l
 
   phone.setNetwork('none');
   const { editSetup } = load<typeof import('@/lib/services/work/commands/setup')>(
-    '@/lib/services/work/setup',
+    '@/lib/services/work/commands/setup',
   );
   await editSetup(desk, 'client', client.id, { name: 'Mine' });
   await server.api.patch(`/clients/${client.id}`, { name: 'Theirs' });

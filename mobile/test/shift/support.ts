@@ -29,7 +29,7 @@ export function serverInStep(): ServerProcess {
 }
 
 export const shifts = () =>
-  load<typeof import('@/lib/services/work/commands/shifts')>('@/lib/services/work/shifts');
+  load<typeof import('@/lib/services/work/commands/shifts')>('@/lib/services/work/commands/shifts');
 
 export const isTracking = () => phone.state.registeredTasks.size > 0;
 
@@ -40,7 +40,7 @@ export const pointsOf = (api: Api, { id }: { id: string }) =>
 
 export async function unsentPoints() {
   const { readPending } = load<typeof import('@/lib/services/work/queries/pending')>(
-    '@/lib/services/store/pending',
+    '@/lib/services/work/queries/pending',
   );
   return (await (await session()).store.read(readPending)).points;
 }
