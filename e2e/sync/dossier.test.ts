@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import type { Session } from '@/lib/services/phone';
 import { checkIn, finishPatrol } from '@/lib/services/work/commands/patrols';
 import { submitReport } from '@/lib/services/work/commands/reports';
+import { editSetup } from '@/lib/services/work/commands/setup';
 import { startShift } from '@/lib/services/work/commands/shifts';
 import { readDossier } from '@/lib/services/work/queries/dossier';
 import { fixAt, startCompany } from './rig';
@@ -40,4 +41,6 @@ test("an approved report reads on every phone as on paper, whatever the office's
     await reader.sync.syncNow();
     expect(await onScreen(reader, id)).toEqual(approved);
   }
+  await editSetup(desk, 'checkpoint', checkpoints[1]!.id, { label: 'Renamed offline' });
+  expect(await onScreen(desk, id)).toEqual(approved);
 });

@@ -1,5 +1,15 @@
-import { actionRow, kindRow, Refusal, type ActionContext, type AnyRecord } from '@patrol/core';
+import {
+  actionRow,
+  kindRow,
+  Refusal,
+  withPast,
+  type ActionContext,
+  type AnyRecord,
+} from '@patrol/core';
 import type { Entry } from './outbox';
+
+/** An unsent edit takes effect after all that has happened so far. */
+const NOT_YET = '9999';
 
 function overlayEntry(
   record: AnyRecord | null,
@@ -12,7 +22,8 @@ function overlayEntry(
   if (verdict) return record;
   if (op.type === 'delete') return null;
   if (op.type !== 'action') {
-    return record && (withFields?.(record, op.fields) ?? { ...record, ...op.fields });
+    const edited = record && (withFields?.(record, op.fields) ?? { ...record, ...op.fields });
+    return record && edited && withPast(kind, record, edited, NOT_YET);
   }
   const { apply, carried } = actionRow(op.name);
   const subject = record ?? carried?.(id, op.input, context.actor);
