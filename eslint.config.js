@@ -23,6 +23,10 @@ const NO_APP = {
   regex: '^@/|^@patrol/mobile|(^|/)mobile(/|$)',
   message: 'The app and the server share code only through @patrol/core.',
 };
+const NO_FEATURES = {
+  regex: '(^|/)features(/|$)|^\\.\\./(routes|server)$',
+  message: 'Plumbing lies below the features, and learns of them through backend/feature.ts.',
+};
 const NO_IO = {
   regex: '^(?!\\.|zod$|uuid$)|(^|/)(backend|mobile)(/|$)',
   message: 'Core holds rules alone: no I/O and no React.',
@@ -104,6 +108,10 @@ export default defineConfig(
   // Import directions. Of the entries that match a file, the last one counts.
   { files: ['core/src/**'], rules: forbid(NO_IO) },
   { files: ['backend/**'], rules: forbid(NO_APP) },
+  {
+    files: ['backend/{access,auth,db,http,records,sync}/**', 'backend/{deps,feature}.ts'],
+    rules: forbid(NO_APP, NO_FEATURES),
+  },
   {
     files: ['mobile/**/*.{ts,tsx}'],
     ignores: [...TESTS, 'mobile/*.config.ts'],

@@ -2,10 +2,12 @@ import type { Passwords } from './auth/passwords';
 import type { Presence } from './auth/presence';
 import type { Db } from './db/tables';
 import type { PhotoStore } from './db/photoStore';
+import type { Rules } from './records/rule';
 import type { Wakeups } from './sync/wakeups';
 
 /** All that a route or a rule needs from outside. */
 export interface Deps {
+  rules: Rules;
   db: Db;
   now: () => number;
   photos: PhotoStore;

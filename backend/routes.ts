@@ -1,19 +1,15 @@
 import rateLimit from '@fastify/rate-limit';
 import { z } from 'zod';
 import { configReply, type ConfigReply } from '@patrol/core';
-import { registerSessionRoutes } from './features/accounts/sessionRoutes';
 import { authenticate } from './auth/tokens';
-import { registerUserRoutes } from './features/accounts/userRoutes';
-import { registerAlarmRoutes } from './features/alarms/routes';
 import type { Deps } from './deps';
+import { FEATURES } from './features';
+import { savePoints } from './features/shifts/points';
 import type { Api } from './http/api';
 import { describeApi } from './http/openapi';
-import { registerPdfRoutes } from './features/pdf/routes';
-import { registerPhotoRoutes } from './features/photos/routes';
-import { registerAdminRoutes } from './records/routes';
+import { registerActionRoutes } from './records/actions';
+import { registerRecordRoutes } from './records/routes';
 import { requireSupervisor } from './records/rule';
-import { registerReportRoutes } from './features/reports/routes';
-import { registerShiftRoutes } from './features/shifts/routes';
 import { readHead } from './sync/pull';
 import { registerSyncRoutes } from './sync/routes';
 
@@ -56,13 +52,8 @@ export async function registerApi(api: Api, deps: Deps, config: ConfigReply): Pr
     async () => config,
   );
 
-  registerSessionRoutes(api, deps);
-  registerUserRoutes(api, deps);
-  registerSyncRoutes(api, deps);
-  registerAdminRoutes(api, deps);
-  registerShiftRoutes(api, deps);
-  registerAlarmRoutes(api, deps);
-  registerReportRoutes(api, deps);
-  registerPdfRoutes(api, deps);
-  registerPhotoRoutes(api, deps);
+  registerSyncRoutes(api, deps, savePoints);
+  registerRecordRoutes(api, deps);
+  registerActionRoutes(api, deps);
+  FEATURES.routes(api, deps);
 }

@@ -4,6 +4,7 @@ import { LIMITS, MINUTE, type ConfigReply } from '@patrol/core';
 import { openPasswords } from './auth/passwords';
 import { Presence } from './auth/presence';
 import type { Deps } from './deps';
+import { FEATURES } from './features';
 import { handleBodies } from './http/bodies';
 import { loggable, sendError } from './http/errors';
 import { noSuchRoute, serveWebApp } from './http/web';
@@ -73,6 +74,7 @@ export async function openServer(options: ServerOptions): Promise<PatrolServer> 
 
   const storage = await openStorage(options, logFailure);
   const deps: Deps = {
+    rules: FEATURES,
     db: storage.db,
     photos: storage.photos,
     now: () => Math.floor(now()),

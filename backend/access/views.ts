@@ -1,21 +1,64 @@
+import { sql, type RawBuilder } from 'kysely';
 import {
   keysOf,
-  officersClient,
-  officersProperty,
+  kindRow,
+  KINDS,
   type AnyRecord,
-  type Assignment,
+  type GrantScope,
   type Kind,
   type RecordOf,
+  type Role,
+  type Sight,
   type User,
+  type Viewer,
 } from '@patrol/core';
 import { prepared } from '../db/prepared';
-import type { Db, GrantScope } from '../db/tables';
-import { patrolOf } from '../features/patrols/runs';
+import type { Db } from '../db/tables';
+import { NOBODY, recordsOf, type RecordQuery, type StoredRow } from '../records/rows';
 
-/** A user, and the grants they hold at the properties in question. */
-export interface Viewer {
-  user: User;
-  holds(scope: GrantScope, propertyId: string): boolean;
+export const sightOf = <K extends Kind>(role: Role, kind: K): Sight<RecordOf[K]> | undefined =>
+  kindRow(kind).seenBy[role];
+
+/** The grant without which a role sees no record of a kind. */
+export function scopeOf(role: Role, kind: Kind): GrantScope | undefined {
+  const records = sightOf(role, kind)?.records;
+  return records === 'all' || records === 'own' ? undefined : records;
+}
+
+/** The grants at a record's property that decide whether and how a role sees it. */
+export const scopesOf = (role: Role, kind: Kind): GrantScope[] =>
+  [scopeOf(role, kind) ?? [], sightOf(role, kind)?.variesWith ?? []].flat();
+
+const isGranted = (scope: GrantScope, userId: string): RawBuilder<boolean> =>
+  sql`exists (select 1 from grants where grants.property_id = records.property_id
+    and user_id = ${userId} and scope = ${sql.lit(scope)} and held = 1)`;
+
+/** The records of one kind that a user may see. */
+export function visibleTo(db: Db, { id, role }: User, kind: Kind): RecordQuery {
+  const all = recordsOf(db, kind);
+  const records = sightOf(role, kind)?.records;
+  if (records === 'all') return all;
+  if (records === 'own') return all.where('owner_id', '=', id);
+  return all.where(records ? isGranted(records, id) : sql.lit(false));
+}
+
+/** Whether an officer shares a row. As a `case`, it tempts no database to search by kind. */
+export function isSharedWith(userId: string): RawBuilder<boolean> {
+  const cases = KINDS.map((kind) => {
+    const scope = scopeOf('officer', kind);
+    // A deleted record no longer says where it was.
+    const test = scope
+      ? sql`(body is null or ${isGranted(scope, userId)})`
+      : sql.lit(sightOf('officer', kind)?.records === 'all');
+    return sql`when ${sql.lit(kind)} then ${test}`;
+  });
+  return sql`case kind ${sql.join(cases, sql` `)} else false end`;
+}
+
+/** False for a row of which the user must not even hear that it is gone. */
+export function concerns({ id, role }: User, row: Pick<StoredRow, 'kind' | 'owner_id'>): boolean {
+  const sight = sightOf(role, row.kind);
+  return !!sight && (sight.records !== 'own' || row.owner_id === id || !!sight.alsoThrough);
 }
 
 const heldAt = prepared((db, userId: string, propertyId: string) =>
@@ -36,7 +79,7 @@ const heldAnywhere = prepared((db, userId: string) =>
 );
 
 export async function viewerAt(db: Db, user: User, propertyIds: string[]): Promise<Viewer> {
-  const [first, second] = user.role === 'supervisor' ? [] : new Set(propertyIds);
+  const [first, second] = new Set(propertyIds);
   const grants = !first
     ? []
     : await (second ? heldAnywhere(db, user.id) : heldAt(db, user.id, first));
@@ -44,30 +87,9 @@ export async function viewerAt(db: Db, user: User, propertyIds: string[]): Promi
   return { user, holds: (scope, propertyId) => held.has(scope + propertyId) };
 }
 
-function officersPatrol(patrol: Assignment, { user }: Viewer): Assignment | null {
-  const own = patrolOf(patrol, user.id);
-  return own && (own.startedAt || !own.withdrawn) ? own : null;
-}
-
-type Views = { [K in Kind]?: (record: RecordOf[K], viewer: Viewer) => RecordOf[K] | null };
-
-const OFFICER_VIEWS: Views = {
-  client: officersClient,
-  property: officersProperty,
-  checkpoint: (checkpoint, viewer) =>
-    viewer.holds('route', checkpoint.propertyId) ? checkpoint : null,
-  assignment: officersPatrol,
-};
-
-const SUPERVISOR_VIEWS: Views = {
-  user: (other, { user }) => (other.id === user.id ? other : { ...other, pushToken: null }),
-};
-
-const viewsFor = (user: User): Views =>
-  user.role === 'supervisor' ? SUPERVISOR_VIEWS : OFFICER_VIEWS;
-
-/** Whether a record of this kind, if the user may see it at all, is shown just as it is stored. */
-export const isShownWhole = (user: User, kind: Kind): boolean => !viewsFor(user)[kind];
+/** Whether a record that concerns the user is shown just as it is stored. */
+export const isShownWhole = ({ role }: User, kind: Kind): boolean =>
+  sightOf(role, kind)?.fields === 'all' && !scopeOf(role, kind);
 
 /** A record as a user may see it, or null if it is hidden from them. */
 export function viewOf<K extends Kind>(
@@ -76,15 +98,17 @@ export function viewOf<K extends Kind>(
   record: RecordOf[K],
 ): RecordOf[K] | null {
   const { user } = viewer;
-  const view = viewsFor(user)[kind];
-  if (view) return view(record, viewer);
-  return user.role === 'supervisor' || keysOf(kind, record).ownerId === user.id ? record : null;
+  const [sight, scope] = [sightOf(user.role, kind), scopeOf(user.role, kind)];
+  const { ownerId, propertyId } = keysOf(kind, record);
+  if (!sight || !concerns(user, { kind, owner_id: ownerId ?? NOBODY })) return null;
+  if (scope && !(propertyId && viewer.holds(scope, propertyId))) return null;
+  return sight.fields === 'all' ? record : sight.fields(record, viewer);
 }
 
 /** The property whose grants decide how a record is shown. */
-export const grantedBy = (kind: Kind, record: AnyRecord | null): string[] => {
-  const propertyId = record && keysOf(kind, record).propertyId;
-  return propertyId && (kind === 'property' || kind === 'checkpoint') ? [propertyId] : [];
+export const grantedBy = ({ role }: User, kind: Kind, record: AnyRecord): string[] => {
+  const propertyId = scopesOf(role, kind).length ? keysOf(kind, record).propertyId : null;
+  return propertyId ? [propertyId] : [];
 };
 
 export async function showRecord<K extends Kind>(
@@ -93,5 +117,5 @@ export async function showRecord<K extends Kind>(
   kind: K,
   record: RecordOf[K] | null,
 ): Promise<RecordOf[K] | null> {
-  return record && viewOf(await viewerAt(db, user, grantedBy(kind, record)), kind, record);
+  return record && viewOf(await viewerAt(db, user, grantedBy(user, kind, record)), kind, record);
 }

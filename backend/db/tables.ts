@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import type { Kind } from '@patrol/core';
+import type { GrantScope, Kind } from '@patrol/core';
 
 // Times are milliseconds since 1970, except `at`, which is copied from the record.
 
@@ -7,26 +7,20 @@ export interface RecordRow {
   kind: Kind;
   id: string;
   stamp: number;
-  /** Empty for the records that belong to nobody: clients, properties and checkpoints. */
+  /** Whose feed it is in. Empty for a record that has no owner, or that officers share. */
   owner_id: string;
   property_id: string | null;
   parent_id: string | null;
   at: string | null;
   status: string | null;
   type: string | null;
-  /** Until when a shift, patrol or alarm is open work. */
+  /** Until when it is open work. */
   open_until: number | null;
   /** When the sweeper must look at it. */
   review_at: number | null;
   /** The record as JSON. Null once it is deleted. */
   body: string | null;
 }
-
-/**
- * What an officer may see beyond their own records: a property's access `notes`, its `route` of
- * checkpoints, the property itself though `retired`, or a `patrol` that was moved to someone else.
- */
-export type GrantScope = 'notes' | 'route' | 'retired' | 'patrol';
 
 export interface GrantRow {
   user_id: string;
@@ -39,6 +33,8 @@ export interface GrantRow {
   stamp: number;
   review_at: number | null;
 }
+
+export type Place = Pick<GrantRow, 'user_id' | 'property_id'>;
 
 export interface HistoryRow {
   kind: Kind;

@@ -1,22 +1,22 @@
-import { KINDS, keysOf, Refusal, type Kind, type RecordOf } from '@patrol/core';
+import { KINDS, keysOf, kindRow, Refusal, type Kind, type RecordOf } from '@patrol/core';
 import type { Db } from '../db/tables';
-import { parseBody, recordsOf, rowsById, type RecordQuery, type StoredRow } from './rows';
-
-/** A null record with an owner and a stamp is a deleted one. */
-export interface Entry<K extends Kind = Kind> {
-  record: RecordOf[K] | null;
-  ownerId: string;
-  stamp: number;
-}
+import {
+  parseBody,
+  recordsOf,
+  rowsById,
+  type Entry,
+  type RecordQuery,
+  type StoredRow,
+} from './rows';
 
 /** Null is an id that the database is known not to have. */
 type Cache = { [K in Kind]: Map<string, Entry<K> | null> };
 
-const NOUNS: Partial<Record<Kind, string>> = { assignment: 'patrol' };
-export const nounOf = (kind: Kind): string => NOUNS[kind] ?? kind;
-
 export const unknownParent = (kind: Kind): Refusal =>
-  new Refusal('unknown_parent', `The server does not have that ${nounOf(kind)} yet. Try again.`);
+  new Refusal(
+    'unknown_parent',
+    `The server does not have that ${kindRow(kind).noun} yet. Try again.`,
+  );
 
 /** Reads records for one request, and asks the database for each only once. */
 export class Reader {
@@ -57,7 +57,7 @@ export class Reader {
   /** The record that a route names. */
   async found<K extends Kind>(kind: K, id: string): Promise<RecordOf[K]> {
     const record = await this.get(kind, id);
-    if (!record) throw new Refusal('not_found', `There is no such ${nounOf(kind)}.`);
+    if (!record) throw new Refusal('not_found', `There is no such ${kindRow(kind).noun}.`);
     return record;
   }
 
@@ -84,11 +84,9 @@ export class Reader {
   }
 
   /** Retired ones too. */
-  async checkpointsAt(propertyId: string): Promise<RecordOf['checkpoint'][]> {
-    await this.load('checkpoint', `at ${propertyId}`, (all) =>
-      all.where('property_id', '=', propertyId),
-    );
-    return this.known('checkpoint', (checkpoint) => checkpoint.propertyId === propertyId);
+  async atProperty<K extends Kind>(kind: K, propertyId: string): Promise<RecordOf[K][]> {
+    await this.load(kind, `at ${propertyId}`, (all) => all.where('property_id', '=', propertyId));
+    return this.known(kind, (record) => keysOf(kind, record).propertyId === propertyId);
   }
 
   private remember<K extends Kind>(kind: K, rows: StoredRow[]): void {

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import {
-  assignmentInput,
   changeIdField,
-  checkpointInput,
-  clientInput,
   idField,
-  propertyInput,
+  kindRow,
+  KINDS,
   recordReply,
   timestampField,
   type AnyRecord,
@@ -20,7 +18,6 @@ import { idParams, type Api } from '../http/api';
 import { applyChange } from '../sync/changes';
 import { Receipts } from '../sync/receipts';
 import type { Writer } from './writer';
-import { nounOf } from './reader';
 import { transact } from './transact';
 
 // Only the envelope is checked at the door. The fields are judged by the same rules as in a sync.
@@ -38,6 +35,7 @@ export const editBody = (fields: z.ZodRawShape): z.ZodType =>
 
 /** A change that came without an id can never be repeated, so it needs no receipt. */
 async function applyAlone(
+  { rules }: Deps,
   writer: Writer,
   user: User,
   changeId: string | undefined,
@@ -45,12 +43,12 @@ async function applyAlone(
 ): Promise<AnyRecord | null> {
   const receipts = await Receipts.load(writer.db, user, changeId ? [changeId] : []);
   const id = change.id ?? (changeId && receipts.recordIdOf(changeId)) ?? randomUUID();
-  await applyChange(writer, user, { ...change, id, changeId: changeId ?? id }, receipts);
+  await applyChange(rules, writer, user, { ...change, id, changeId: changeId ?? id }, receipts);
   if (changeId) await receipts.save();
   return showRecord(writer.db, user, change.kind, await writer.get(change.kind, id));
 }
 
-export function registerCreateRoute(
+function registerCreateRoute(
   api: Api,
   deps: Deps,
   path: string,
@@ -65,16 +63,16 @@ export function registerCreateRoute(
         body: z.object({ ...fields, ...createEnvelope.shape }),
         reply: recordReply,
       },
-      schema: { summary: `Create the ${nounOf(kind)}`, body: createEnvelope },
+      schema: { summary: `Create the ${kindRow(kind).noun}`, body: createEnvelope },
     },
     ({ user, body }) => {
       const change = { kind, id: body.id, baseUpdatedAt: null, record: body };
-      return transact(deps, (writer) => applyAlone(writer, user, body.changeId, change));
+      return transact(deps, (writer) => applyAlone(deps, writer, user, body.changeId, change));
     },
   );
 }
 
-export function registerEditRoute(
+function registerEditRoute(
   api: Api,
   deps: Deps,
   path: string,
@@ -85,25 +83,21 @@ export function registerEditRoute(
     `${path}/:id`,
     {
       config: { access: 'supervisor', body: editBody(fields), reply: recordReply },
-      schema: { summary: `Change the ${nounOf(kind)}`, params: idParams, body: editEnvelope },
+      schema: { summary: `Change the ${kindRow(kind).noun}`, params: idParams, body: editEnvelope },
     },
     ({ user, params: { id }, body }) =>
       transact(deps, async (writer) => {
         const { updatedAt } = await writer.found(kind, id);
         const change = { kind, id, baseUpdatedAt: body.baseUpdatedAt ?? updatedAt, record: body };
-        return applyAlone(writer, user, body.changeId, change);
+        return applyAlone(deps, writer, user, body.changeId, change);
       }),
   );
 }
 
-export function registerAdminRoutes(api: Api, deps: Deps): void {
-  for (const [path, kind, { shape }] of [
-    ['/clients', 'client', clientInput],
-    ['/properties', 'property', propertyInput],
-    ['/checkpoints', 'checkpoint', checkpointInput],
-    ['/assignments', 'assignment', assignmentInput],
-  ] as const) {
-    registerCreateRoute(api, deps, path, kind, shape);
-    registerEditRoute(api, deps, path, kind, shape);
+export function registerRecordRoutes(api: Api, deps: Deps): void {
+  for (const kind of KINDS) {
+    const { rest } = deps.rules.kinds[kind];
+    if (rest?.create) registerCreateRoute(api, deps, rest.path, kind, rest.create);
+    if (rest) registerEditRoute(api, deps, rest.path, kind, rest.edit);
   }
 }

@@ -1,22 +1,25 @@
 import { sql, type SelectQueryBuilder } from 'kysely';
-import {
-  HOUR,
-  keysOf,
-  KINDS,
-  openUntil,
-  type Assignment,
-  type Kind,
-  type RecordOf,
-} from '@patrol/core';
+import { keysOf, kindRow, KINDS, type Kind, type RecordOf } from '@patrol/core';
 import { inChunks } from '../db/chunks';
 import { prepared } from '../db/prepared';
 import type { Db, RecordRow, Tables } from '../db/tables';
 
 export const NOBODY = '';
-export const FOREVER = Number.MAX_SAFE_INTEGER;
 
-/** A backup that is under way may still need the file of a photo that was just removed. */
-const PHOTO_FILE_GRACE_MS = HOUR;
+/** A null record with an owner and a stamp is a deleted one. */
+export interface Entry<K extends Kind = Kind> {
+  record: RecordOf[K] | null;
+  ownerId: string;
+  stamp: number;
+}
+
+export type Timers = { [K in Kind]: { dueAt?(entry: Entry<K>): number | null } };
+
+/** The feed finds what officers share under no owner, whoever made it. */
+export function feedOwner<K extends Kind>(kind: K, record: RecordOf[K]): string {
+  const shared = (kindRow(kind).seenBy.officer?.records ?? 'own') !== 'own';
+  return (shared ? null : keysOf(kind, record).ownerId) ?? NOBODY;
+}
 
 const STORED_COLUMNS = ['kind', 'id', 'stamp', 'owner_id', 'body'] as const;
 export type StoredRow = Pick<RecordRow, (typeof STORED_COLUMNS)[number]>;
@@ -43,32 +46,15 @@ export const rowsById = (db: Db, kind: Kind, ids: string[]): Promise<StoredRow[]
 export const parseBody = <K extends Kind>(body: string): RecordOf[K] =>
   JSON.parse(body) as RecordOf[K];
 
-/** The moment at which time alone will make the patrol missed, for any of its officers. */
-function missedAt(patrol: Assignment): number | null {
-  const waiting = patrol.status === 'assigned' && !patrol.withdrawn;
-  const running = [patrol, ...(patrol.earlierRuns ?? [])].some(
-    ({ status }) => status === 'in_progress',
-  );
-  return waiting || running ? Date.parse(patrol.dueTo) : null;
-}
-
-type ServerKeys = Partial<Pick<RecordRow, 'type' | 'open_until' | 'review_at'>>;
-const SERVER_KEYS: { [K in Kind]?: (record: RecordOf[K]) => ServerKeys } = {
-  shift: (shift) => ({ open_until: shift.endedAt ? null : FOREVER }),
-  assignment: (patrol) => ({ open_until: openUntil(patrol), review_at: missedAt(patrol) }),
-  alarm: (alarm) => ({ open_until: alarm.status === 'cleared' ? null : FOREVER }),
-  report: (report) => ({ type: report.type }),
-};
-
 /** The row of a record, or the tombstone of a deleted one. */
 export function toRow<K extends Kind>(
+  timers: Timers,
   kind: K,
   id: string,
-  { record, stamp, ownerId }: { record: RecordOf[K] | null; stamp: number; ownerId: string },
+  entry: Entry<K>,
 ): RecordRow {
+  const { record, stamp, ownerId } = entry;
   const keys = record && keysOf(kind, record);
-  const more = record && SERVER_KEYS[kind]?.(record);
-  const removedPhoto = kind === 'photo' && !record;
   return {
     kind,
     id,
@@ -78,9 +64,9 @@ export function toRow<K extends Kind>(
     parent_id: keys?.parentId ?? null,
     at: keys?.at ?? null,
     status: keys?.status ?? null,
-    type: more?.type ?? null,
-    open_until: more?.open_until ?? null,
-    review_at: removedPhoto ? stamp + PHOTO_FILE_GRACE_MS : (more?.review_at ?? null),
+    type: keys?.type ?? null,
+    open_until: keys?.openUntil ?? null,
+    review_at: timers[kind].dueAt?.(entry) ?? null,
     body: record && JSON.stringify(record),
   };
 }

@@ -3,7 +3,6 @@ import { SECOND } from '@patrol/core';
 import { reviewGrants } from '../access/grants';
 import type { Db, GrantRow, RecordRow } from '../db/tables';
 import type { Deps } from '../deps';
-import { settled } from '../features/patrols/runs';
 import type { Writer } from './writer';
 import { transact } from './transact';
 
@@ -26,21 +25,20 @@ const dueGrants = (db: Db, now: number): Promise<GrantRow[]> =>
 
 async function reviewRecords(deps: Deps, writer: Writer): Promise<void> {
   for (const { kind, id } of await dueRecords(writer.db, writer.now)) {
-    if (kind === 'assignment') {
-      writer.put(kind, await settled(writer, await writer.found(kind, id)));
-    } else if (kind === 'photo') {
-      await deps.photos.remove(id);
-      await writer.db
-        .updateTable('records')
-        .set({ review_at: null })
-        .where('kind', '=', kind)
-        .where('id', '=', id)
-        .execute();
-    }
+    const { length } = writer.writes;
+    await deps.rules.kinds[kind].whenDue?.(writer, id, deps.photos);
+    // A new version brings its own time.
+    if (writer.writes.slice(length).some((write) => write.id === id)) continue;
+    await writer.db
+      .updateTable('records')
+      .set({ review_at: null })
+      .where('kind', '=', kind)
+      .where('id', '=', id)
+      .execute();
   }
 }
 
-/** Does what time alone calls for: misses patrols, ends grants, and deletes removed photos' files. */
+/** Does what time alone calls for: each kind's work that is due, and the end of grants. */
 export async function sweep(deps: Deps): Promise<void> {
   while ((await dueRecords(deps.db, deps.now())).length) {
     await transact(deps, (writer) => reviewRecords(deps, writer));
@@ -48,7 +46,8 @@ export async function sweep(deps: Deps): Promise<void> {
   }
   while ((await dueGrants(deps.db, deps.now())).length) {
     await transact(deps, async (writer) => {
-      for (const grant of await dueGrants(writer.db, writer.now)) await reviewGrants(writer, grant);
+      for (const grant of await dueGrants(writer.db, writer.now))
+        await reviewGrants(deps.rules, writer, grant);
     });
     await nextTurn();
   }

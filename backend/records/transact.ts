@@ -1,14 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { Refusal } from '@patrol/core';
-import { routeHolders, updateGrants } from '../access/grants';
+import { keysOf, kindRow, Refusal, type GrantScope } from '@patrol/core';
+import { holdersOf, updateGrants } from '../access/grants';
 import { isDiskFull } from '../db/diskFull';
 import { onlyRow, prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import type { Deps } from '../deps';
 import type { Audience } from '../sync/wakeups';
 import { Writer } from './writer';
-import { NOBODY } from './rows';
 
 const takeLock = prepared((db) =>
   db
@@ -21,15 +20,23 @@ const saveCounters = prepared((db, stamp: number, report_number: number) =>
   db.updateTable('meta').set({ stamp, report_number }),
 );
 
-async function audienceOf(writer: Writer): Promise<Audience> {
-  const routes = new Set<string>();
-  for (const { kind, after } of writer.writes) {
-    if (kind === 'client' || kind === 'property') return 'everyone';
-    if (kind === 'checkpoint' && after.record) routes.add(after.record.propertyId);
+async function audienceOf({ db, writes, alsoWake }: Writer): Promise<Audience> {
+  const users = new Set(alsoWake);
+  const granted = new Map<GrantScope, Set<string>>();
+  for (const { kind, before, after } of writes) {
+    const records = kindRow(kind).seenBy.officer?.records;
+    if (records === 'all') return 'everyone';
+    if (records === 'own') users.add(after.ownerId);
+    else if (records) {
+      const record = after.record ?? before?.record;
+      const propertyId = record && keysOf(kind, record).propertyId;
+      if (propertyId) granted.set(records, (granted.get(records) ?? new Set()).add(propertyId));
+    }
   }
-  const owners = writer.writes.map(({ after }) => after.ownerId).filter((id) => id !== NOBODY);
-  const holders = await routeHolders(writer.db, [...routes]);
-  return [...new Set([...owners, ...holders, ...writer.alsoWake])];
+  for (const [scope, propertyIds] of granted) {
+    for (const id of await holdersOf(db, scope, [...propertyIds])) users.add(id);
+  }
+  return [...users];
 }
 
 export const NOT_STORED = 'The server failed to store this. Try again.';
@@ -50,7 +57,7 @@ async function blame(db: Db, error: unknown): Promise<never> {
  * lasts until the commit, so stamps rise in commit order across all processes.
  */
 export async function transact<Result>(
-  { db, now, wakeups }: Deps,
+  { db, rules, now, wakeups }: Deps,
   work: (writer: Writer) => Promise<Result>,
 ): Promise<Result> {
   const committing = db.transaction().execute(async (trx) => {
@@ -59,8 +66,8 @@ export async function transact<Result>(
     const result = await work(writer);
     if (!writer.writes.length && !writer.alsoWake.size) return { result, audience: null };
 
-    await writer.flush();
-    await updateGrants(writer);
+    await writer.flush(rules.kinds);
+    await updateGrants(rules, writer);
     await saveCounters(trx, counters.stamp, counters.report_number);
     const audience = await audienceOf(writer);
     await wakeups.tellOtherProcesses(trx, audience);

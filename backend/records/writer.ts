@@ -1,15 +1,23 @@
 import { isDeepStrictEqual } from 'node:util';
-import { keysOf, toInstant, withPast, type Instant, type Kind, type RecordOf } from '@patrol/core';
+import { toInstant, withPast, type Instant, type Kind, type RecordOf } from '@patrol/core';
 import type { Db, HistoryRow, RecordRow, Tables } from '../db/tables';
 import { fromNewRow, inserter } from '../db/prepared';
 import { historyOf } from './history';
-import { Reader, type Entry } from './reader';
-import { NOBODY, parseBody, toRow } from './rows';
+import { Reader } from './reader';
+import { feedOwner, parseBody, toRow, type Entry, type Timers } from './rows';
 
 /** One write to one record. */
-export type Write = {
-  [K in Kind]: { kind: K; id: string; before: Entry<K> | null; after: Entry<K> };
-}[Kind];
+export interface Write<K extends Kind = Kind> {
+  kind: K;
+  id: string;
+  before: Entry<K> | null;
+  after: Entry<K>;
+}
+
+export const ownersIn = ({ before, after }: Write): (string | undefined)[] => [
+  before?.ownerId,
+  after.ownerId,
+];
 
 export type Counters = Pick<Tables['meta'], 'epoch' | 'stamp' | 'report_number'>;
 
@@ -31,8 +39,7 @@ const saveRecords = inserter('records', (taken) =>
 );
 const saveHistory = inserter('history');
 
-const isActiveShift = (row: RecordRow): number =>
-  +(row.kind === 'shift' && row.status === 'active');
+const isActive = (row: RecordRow): number => +(row.status === 'active');
 
 /**
  * The records as one transaction sees them, under the write lock. Writes gather here and reach the
@@ -79,13 +86,13 @@ export class Writer extends Reader {
     const stamp = this.nextStamp();
     const next = current ? withPast(kind, current, record, this.instant) : record;
     const stamped = { ...next, updatedAt: toInstant(stamp) };
-    const ownerId = keysOf(kind, record).ownerId ?? NOBODY;
+    const ownerId = feedOwner(kind, record);
     this.write(kind, record.id, { record: stamped, ownerId, stamp });
     return stamped;
   }
 
-  remove<K extends 'report' | 'photo'>(kind: K, record: RecordOf[K]): void {
-    const ownerId = keysOf(kind, record).ownerId ?? NOBODY;
+  remove<K extends Kind>(kind: K, record: RecordOf[K]): void {
+    const ownerId = feedOwner(kind, record);
     this.write(kind, record.id, { record: null, ownerId, stamp: this.nextStamp() });
   }
 
@@ -118,12 +125,12 @@ export class Writer extends Reader {
     }
   }
 
-  async flush(): Promise<void> {
+  async flush(timers: Timers): Promise<void> {
     const rows = this.writes
       .filter(({ kind, id, after }) => this.cache[kind].get(id) === after)
-      .map(({ kind, id, after }) => toRow<Kind>(kind, id, after))
-      // The index that allows one active shift is checked row by row, so the old one ends first.
-      .sort((a, b) => isActiveShift(a) - isActiveShift(b));
+      .map(({ kind, id, after }) => toRow(timers, kind, id, after))
+      // An index that allows one active record is checked row by row, so the old one ends first.
+      .sort((a, b) => isActive(a) - isActive(b));
     await saveRecords(this.db, rows);
     await saveHistory(this.db, this.history);
   }
@@ -133,7 +140,7 @@ export class Writer extends Reader {
   }
 
   private write<K extends Kind>(kind: K, id: string, after: Entry<K>): void {
-    this.writes.push({ kind, id, before: this.cached(kind).get(id) ?? null, after } as Write);
+    this.writes.push({ kind, id, before: this.cached(kind).get(id) ?? null, after });
     this.cached(kind).set(id, after);
   }
 }

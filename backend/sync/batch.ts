@@ -1,6 +1,7 @@
 import {
   changeInput,
   idField,
+  KINDS,
   parseOrRefuse,
   Refusal,
   type Change,
@@ -11,6 +12,7 @@ import {
   type User,
 } from '@patrol/core';
 import { showRecord } from '../access/views';
+import type { Rules } from '../records/rule';
 import type { Writer } from '../records/writer';
 import { applyChange } from './changes';
 import { Receipts } from './receipts';
@@ -19,11 +21,8 @@ import { textField } from './unparsed';
 /** The version that a change made, or why it made none. */
 type Outcome = Instant | Refusal;
 
-const REFERENCES: [field: string, kind: Kind][] = [
-  ['propertyId', 'property'],
-  ['checkpointId', 'checkpoint'],
-  ['assignmentId', 'assignment'],
-];
+/** A field such as `propertyId` names a record of that kind. */
+const REFERENCES = KINDS.map((kind) => [`${kind}Id`, kind] as const);
 
 /** Refusals that a later change of the same batch may lift. */
 const TOO_EARLY: RefusalCode[] = [
@@ -63,6 +62,7 @@ function parseChange(item: unknown): Change | Refusal {
 
 /** In order, except that a change which came ahead of what it needs is tried again after it. */
 async function applyInTurn(
+  rules: Rules,
   writer: Writer,
   user: User,
   changes: Change[],
@@ -73,7 +73,13 @@ async function applyInTurn(
   async function apply(change: Change): Promise<Instant> {
     const version = `${change.kind} ${change.id} ${change.baseUpdatedAt}`;
     const baseUpdatedAt = successors.get(version) ?? change.baseUpdatedAt;
-    const updatedAt = await applyChange(writer, user, { ...change, baseUpdatedAt }, receipts);
+    const updatedAt = await applyChange(
+      rules,
+      writer,
+      user,
+      { ...change, baseUpdatedAt },
+      receipts,
+    );
     if (change.record && baseUpdatedAt !== undefined) successors.set(version, updatedAt);
     else successors.delete(version);
     return updatedAt;
@@ -103,6 +109,7 @@ function verdictOn(outcome: Outcome | undefined): Omit<ChangeResult, 'changeId'>
 
 /** Each change stands or falls alone, and gets its result in the order sent. */
 export async function applyBatch(
+  rules: Rules,
   writer: Writer,
   user: User,
   unparsed: unknown[],
@@ -115,7 +122,7 @@ export async function applyBatch(
     changes.map(({ changeId }) => changeId),
   );
   await preload(writer, changes);
-  const outcomes = await applyInTurn(writer, user, changes, receipts);
+  const outcomes = await applyInTurn(rules, writer, user, changes, receipts);
   await receipts.save();
 
   const results: ChangeResult[] = [];

@@ -1,30 +1,11 @@
-import { Refusal, toInstant, type Change, type Instant, type Kind, type User } from '@patrol/core';
-import { changeUser } from '../features/accounts/users';
-import { changeAlarm } from '../features/alarms/rules';
-import { changeAssignment } from '../features/patrols/rules';
-import { changeScan } from '../features/patrols/scans';
+import { toInstant, type Change, type Instant, type User } from '@patrol/core';
+import type { Rules } from '../records/rule';
 import type { Writer } from '../records/writer';
-import type { ChangeRule } from '../records/rule';
-import { changeReport } from '../features/reports/rules';
-import { changeShift } from '../features/shifts/rules';
-import { changeCheckpoint, changeClient, changeProperty } from '../features/sites/rules';
 import type { Receipts } from './receipts';
-
-const RULES: Record<Kind, ChangeRule> = {
-  user: changeUser,
-  client: changeClient,
-  property: changeProperty,
-  checkpoint: changeCheckpoint,
-  shift: changeShift,
-  assignment: changeAssignment,
-  scan: changeScan,
-  alarm: changeAlarm,
-  report: changeReport,
-  photo: () => Promise.reject(new Refusal('forbidden', 'Upload photos through POST /photos.')),
-};
 
 /** Applies a change unless it was applied before, and gives the version that it made. */
 export async function applyChange(
+  { kinds }: Rules,
   writer: Writer,
   user: User,
   change: Change,
@@ -32,7 +13,7 @@ export async function applyChange(
 ): Promise<Instant> {
   const earlier = receipts.find(change);
   if (earlier) return earlier;
-  await writer.attempt(() => RULES[change.kind](writer, user, change));
+  await writer.attempt(() => kinds[change.kind].change(writer, user, change));
   const entry = await writer.entry(change.kind, change.id);
   const updatedAt = toInstant(entry?.stamp ?? writer.counters.stamp);
   receipts.add(change, updatedAt);

@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { User } from '@patrol/core';
+import { keysOf, KINDS, type GrantScope, type User } from '@patrol/core';
+import { isSharedWith, scopeOf, scopesOf, sightOf } from '../access/views';
 import { inChunks } from '../db/chunks';
 import { prepared } from '../db/prepared';
 import type { Db, GrantRow } from '../db/tables';
@@ -31,12 +32,6 @@ export interface FeedPart {
   cursor: number;
 }
 
-/** Narrows a query to the checkpoints that an officer holds, and lets other kinds pass. */
-export const onOwnRoutes = (query: RecordQuery, userId: string): RecordQuery =>
-  query.where(sql<boolean>`(kind <> 'checkpoint' or exists (
-    select 1 from grants where grants.property_id = records.property_id
-      and user_id = ${userId} and scope = 'route' and held = 1))`);
-
 type Bounds = [after: number, head: number, limit: number];
 
 /** SQLite plans a query again at each run if its limit is a bare parameter. */
@@ -52,7 +47,7 @@ const ownRecords = prepared((db, userId: string, ...bounds: Bounds) =>
 );
 
 const sharedRecords = prepared((db, userId: string, ...bounds: Bounds) =>
-  within(onOwnRoutes(allRecords(db).where('owner_id', '=', NOBODY), userId), ...bounds),
+  within(allRecords(db).where('owner_id', '=', NOBODY).where(isSharedWith(userId)), ...bounds),
 );
 
 const changedGrants = prepared((db, userId: string, ...[after, head, limit]: Bounds) =>
@@ -82,25 +77,30 @@ function cut(rows: StoredRow[], upTo: number, limit: number): FeedPart {
   return { rows: kept, cursor: upTo };
 }
 
+/** The officer never saw a record that was made after they lost the grant for it. */
+function madeAfterLoss({ kind, body }: StoredRow, lost: GrantRow[]): boolean {
+  if (!body || !lost.length) return false;
+  const record = parseBody(body);
+  const grant = lost.find(({ property_id }) => property_id === keysOf(kind, record).propertyId);
+  return !!grant && 'createdAt' in record && Date.parse(record.createdAt ?? '') >= grant.stamp;
+}
+
 /** The records that changed grants reveal or hide. */
 async function regranted(db: Db, grants: GrantRow[]): Promise<StoredRow[]> {
-  const subjects = (...scopes: GrantRow['scope'][]): string[] =>
+  const subjects = (...scopes: (GrantScope | undefined)[]): string[] =>
     grants.filter(({ scope }) => scopes.includes(scope)).map((grant) => grant.subject_id);
-  const properties = await rowsById(db, 'property', subjects('notes', 'retired'));
-  const patrols = await rowsById(db, 'assignment', subjects('patrol'));
-  const checkpoints = await inChunks(subjects('route'), (ids) =>
-    recordsOf(db, 'checkpoint').where('property_id', 'in', ids),
-  );
-
-  // The officer never saw a checkpoint that was added after they lost the route.
-  const lost = grants.filter(({ scope, held }) => scope === 'route' && !held);
-  const lostAt = new Map(lost.map((grant) => [grant.property_id, grant.stamp]));
-  const wasSeen = ({ body }: StoredRow): boolean => {
-    if (!body || !lostAt.size) return true;
-    const { propertyId, createdAt } = parseBody<'checkpoint'>(body);
-    return Date.parse(createdAt) < (lostAt.get(propertyId) ?? Infinity);
-  };
-  return [...properties, ...checkpoints.filter(wasSeen), ...patrols];
+  const parts: StoredRow[][] = [];
+  for (const kind of grants.length ? KINDS : []) {
+    const lost = grants.filter(({ scope, held }) => !held && scope === scopeOf('officer', kind));
+    const rows = await inChunks(subjects(...scopesOf('officer', kind)), (ids) =>
+      recordsOf(db, kind).where('property_id', 'in', ids),
+    );
+    parts.push(
+      rows.filter((row) => !madeAfterLoss(row, lost)),
+      await rowsById(db, kind, subjects(sightOf('officer', kind)?.alsoThrough)),
+    );
+  }
+  return parts.flat();
 }
 
 async function officerFeed(db: Db, userId: string, stretch: Stretch): Promise<FeedPart> {

@@ -1,94 +1,124 @@
 import { sql } from 'kysely';
-import { DAY, keysOf, toInstant, type Kind, type User } from '@patrol/core';
+import {
+  keysOf,
+  kindRow,
+  KINDS,
+  kindsWhere,
+  type Kind,
+  type RecordKeys,
+  type User,
+} from '@patrol/core';
+import { concerns, visibleTo } from '../access/views';
 import { inChunks } from '../db/chunks';
 import type { Db } from '../db/tables';
 import { parseBody, recordsOf, type RecordQuery, type StoredRow } from '../records/rows';
-import { onOwnRoutes } from './feed';
 
-/** Of each status. A company that never reviews finds the rest through `GET /reports`. */
-const OLD_OPEN_REPORTS = 1000;
+/** Of each status. A company that never reviews finds the rest through the kind's own list. */
+const OLD_AWAITING = 1000;
 
-const idsOf = (rows: StoredRow[]): string[] => rows.map(({ id }) => id);
+const NEWEST_URGENT = 20;
 
-function keysIn(rows: StoredRow[], key: 'parentId' | 'propertyId'): string[] {
+function keysIn(rows: StoredRow[], key: keyof RecordKeys & `${string}Id`): string[] {
   const keys = rows.flatMap(({ kind, body }) => (body && keysOf(kind, parseBody(body))[key]) ?? []);
   return [...new Set(keys)];
 }
 
-/** Queries for one user's first sync, narrowed to what that user may see. */
+async function ofEach(
+  kinds: Kind[],
+  read: (kind: Kind) => Promise<StoredRow[]>,
+): Promise<StoredRow[]> {
+  const parts: StoredRow[][] = [];
+  for (const kind of kinds) parts.push(await read(kind));
+  return parts.flat();
+}
+
+/** Queries for one user, narrowed to what concerns that user. */
 class Selection {
   constructor(
     private readonly db: Db,
-    private readonly user: User,
+    readonly user: User,
   ) {}
 
   of(kind: Kind): RecordQuery {
-    const all = recordsOf(this.db, kind);
-    if (this.user.role === 'supervisor' || kind === 'client' || kind === 'property') return all;
-    if (kind === 'checkpoint') return onOwnRoutes(all, this.user.id);
-    return all.where(kind === 'user' ? 'id' : 'owner_id', '=', this.user.id);
+    return visibleTo(this.db, this.user, kind);
   }
 
   /** Rows are narrowed here and not in SQL, which would tempt it to search by owner. */
   async where(
     kind: Kind,
-    column: 'id' | 'parent_id' | 'property_id',
-    values: string[],
+    column?: 'id' | 'parent_id' | 'property_id',
+    values: string[] = [],
   ): Promise<StoredRow[]> {
     const all = recordsOf(this.db, kind);
-    const rows = await inChunks(values, (chunk) => all.where(column, 'in', chunk));
-    const { id, role } = this.user;
-    const owned = kind === 'scan' || kind === 'photo';
-    return owned && role !== 'supervisor' ? rows.filter((row) => row.owner_id === id) : rows;
+    const rows = await (column
+      ? inChunks(values, (chunk) => all.where(column, 'in', chunk))
+      : all.execute());
+    return rows.filter((row) => concerns(this.user, row));
   }
 
-  open(kind: 'shift' | 'assignment' | 'alarm', now: number): Promise<StoredRow[]> {
-    return this.of(kind).where('open_until', '>', now).execute();
+  /** Those of one kind among the parents of these rows. */
+  parents(kind: Kind, rows: StoredRow[]): Promise<StoredRow[]> {
+    const children = rows.filter((row) => kindRow(row.kind).parents?.includes(kind));
+    return this.where(kind, 'id', keysIn(children, 'parentId'));
+  }
+
+  /** The properties that these rows are at. */
+  properties(rows: StoredRow[]): Promise<StoredRow[]> {
+    return this.where('property', 'id', keysIn(rows, 'propertyId'));
   }
 }
 
-function isPressing({ body }: StoredRow, now: number): boolean {
-  const patrol = body ? parseBody<'assignment'>(body) : null;
-  return patrol !== null && (patrol.startedAt !== null || patrol.dueFrom <= toInstant(now + DAY));
+/** Open records and those that wait for the user, with the parents that these cannot be read without. */
+async function workInHand(select: Selection, open: StoredRow[]): Promise<StoredRow[]> {
+  const awaiting = await ofEach(
+    kindsWhere((row) => row.awaits?.owner.length),
+    (kind) =>
+      select
+        .of(kind)
+        .where('owner_id', '=', select.user.id)
+        .where('status', 'in', kindRow(kind).awaits?.owner.map(sql.lit) ?? [])
+        .execute(),
+  );
+  const dependent = [...open, ...awaiting].filter(({ kind }) => kindRow(kind).keepsParent);
+  const urgentFirst = new Set([...kindsWhere((row) => row.lane === 'urgent'), ...KINDS]);
+  return ofEach([...urgentFirst], async (kind) => [
+    ...[...open, ...awaiting].filter((row) => row.kind === kind),
+    ...(await select.parents(kind, dependent)),
+  ]);
 }
 
 /** Work that Home shows, with everything needed to carry it on. */
-async function openWork(
-  select: Selection,
-  user: User,
-  openPatrols: StoredRow[],
-  now: number,
-): Promise<StoredRow[]> {
-  const drafts = await select
-    .of('report')
-    .where('owner_id', '=', user.id)
-    .where('status', 'in', [sql.lit('draft'), sql.lit('returned')])
-    .execute();
-  const subjectIds = keysIn(drafts, 'parentId');
-  const patrols = [
-    ...openPatrols.filter((row) => isPressing(row, now)),
-    ...(await select.where('assignment', 'id', subjectIds)),
-  ];
-  const alarms = [
-    ...(await select.open('alarm', now)),
-    ...(await select.where('alarm', 'id', subjectIds)),
-  ];
-  const work = [...alarms, ...patrols, ...drafts];
-  const properties = await select.where('property', 'id', keysIn(work, 'propertyId'));
-  const scans = await select.where('scan', 'parent_id', idsOf(patrols));
-  return [
-    ...(await select.of('user').execute()),
-    ...(await select.open('shift', now)),
-    ...(await select.where('client', 'id', keysIn(properties, 'parentId'))),
+async function openWork(select: Selection, open: StoredRow[]): Promise<StoredRow[]> {
+  const work = await workInHand(select, open);
+  const properties = await select.properties(work);
+  const rows = [
+    ...(await ofEach(
+      kindsWhere((row) => row.comesFirst),
+      (kind) => select.where(kind),
+    )),
+    ...work.filter(({ kind }) => kindRow(kind).enclosesWork),
+    ...(await ofEach(KINDS, (kind) => select.parents(kind, properties))),
     ...properties,
-    ...(await select.where('checkpoint', 'property_id', keysIn(patrols, 'propertyId'))),
+    ...(await ofEach(KINDS, (needed) => {
+      const needy = work.filter(({ kind }) => kindRow(kind).needs?.includes(needed));
+      return select.where(needed, 'property_id', keysIn(needy, 'propertyId'));
+    })),
     ...work,
-    ...scans,
-    ...(await select.where('photo', 'parent_id', idsOf([...drafts, ...scans, ...patrols]))),
   ];
+  return withChildren(select, rows);
 }
 
-/** What a new phone needs at once, and what it needs though the feed after the horizon lacks it. */
+/** These rows, and after them all that a device keeps with them. */
+async function withChildren(select: Selection, parents: StoredRow[]): Promise<StoredRow[]> {
+  let rows = parents;
+  for (const child of kindsWhere((row) => row.keep === 'withParent')) {
+    const ids = rows.flatMap(({ kind, id }) => (kindRow(child).parents?.includes(kind) ? id : []));
+    rows = rows.concat(await select.where(child, 'parent_id', ids));
+  }
+  return rows;
+}
+
+/** What a new phone needs at once, and what it keeps though the feed after the horizon lacks it. */
 export async function firstRows(
   db: Db,
   user: User,
@@ -96,20 +126,55 @@ export async function firstRows(
   horizon: number,
 ): Promise<StoredRow[]> {
   const select = new Selection(db, user);
-  const openPatrols = await select.open('assignment', now);
-  const parts = [await openWork(select, user, openPatrols, now)];
+  const open = await ofEach(
+    kindsWhere((row) => row.keep !== 'always'),
+    (kind) => select.of(kind).where('open_until', '>', now).execute(),
+  );
+  const pressing = open.filter(
+    ({ kind, body }) => body && (kindRow(kind).isPressing?.(parseBody(body), now) ?? true),
+  );
+  const parts = [await openWork(select, pressing)];
 
   // The sum keeps the database from walking the whole feed to find a few old records.
-  const isOld = sql<boolean>`stamp + 0 <= ${horizon}`;
-  for (const kind of ['client', 'property', 'checkpoint'] as const) {
-    parts.push(await select.of(kind).where(isOld).execute());
-  }
-  parts.push(openPatrols.filter(({ stamp }) => stamp <= horizon));
-  for (const status of ['submitted', 'returned', 'draft']) {
-    const reports = select.of('report').where('status', '=', sql.lit(status)).where(isOld);
-    parts.push(
-      await reports.where('at', '>', '').orderBy('at', 'desc').limit(OLD_OPEN_REPORTS).execute(),
-    );
+  const old = (kind: Kind): RecordQuery =>
+    select.of(kind).where(sql<boolean>`stamp + 0 <= ${horizon}`);
+  parts.push(
+    await ofEach(
+      KINDS.filter((kind) => isKeptAlways(kind) && !kindRow(kind).comesFirst),
+      (kind) => old(kind).execute(),
+    ),
+  );
+  parts.push(open.filter(({ stamp }) => stamp <= horizon));
+  for (const kind of KINDS) {
+    const { supervisor = [], owner = [] } = kindRow(kind).awaits ?? {};
+    for (const status of [...supervisor, ...owner]) {
+      const awaiting = old(kind).where('status', '=', sql.lit(status)).where('at', '>', '');
+      parts.push(await awaiting.orderBy('at', 'desc').limit(OLD_AWAITING).execute());
+    }
   }
   return parts.flat();
+}
+
+function isKeptAlways(kind: Kind): boolean {
+  const { keep, parents = [] } = kindRow(kind);
+  return keep === 'always' || (keep === 'withParent' && parents.some(isKeptAlways));
+}
+
+/**
+ * The latest urgent changes that lie beyond a page of the feed, with their properties. They ride on
+ * that page, so that a phone which is catching up on history does not keep an alarm waiting.
+ */
+export async function urgentAhead(db: Db, user: User, after: number): Promise<StoredRow[]> {
+  const select = new Selection(db, user);
+  const rows = await ofEach(
+    kindsWhere((row) => row.lane === 'urgent'),
+    (kind) =>
+      select
+        .of(kind)
+        .where('stamp', '>', after)
+        .orderBy('stamp', 'desc')
+        .limit(NEWEST_URGENT)
+        .execute(),
+  );
+  return [...(await select.properties(rows)), ...rows];
 }

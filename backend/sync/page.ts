@@ -1,11 +1,11 @@
 import type { AnyRecord, User } from '@patrol/core';
-import { grantedBy, isShownWhole, viewerAt, viewOf } from '../access/views';
+import { concerns, grantedBy, isShownWhole, viewerAt, viewOf } from '../access/views';
 import type { Db } from '../db/tables';
 import { parseBody, type StoredRow } from '../records/rows';
 
 /**
  * Turns rows into the feed's entries as JSON text, each record once. A stored body is passed on
- * unparsed wherever the user sees it whole. For those kinds the rows must be ones the user may see.
+ * unparsed wherever the user sees it whole.
  */
 export async function toEntries(
   db: Db,
@@ -13,12 +13,14 @@ export async function toEntries(
   rows: StoredRow[],
   removals: 'with removals' | 'without removals',
 ): Promise<string[]> {
-  const unique = [...new Map(rows.map((row) => [row.kind + row.id, row])).values()];
+  const unique = [...new Map(rows.map((row) => [row.kind + row.id, row])).values()].filter((row) =>
+    concerns(user, row),
+  );
   const parsed = new Map<StoredRow, AnyRecord>();
   for (const row of unique) {
     if (row.body && !isShownWhole(user, row.kind)) parsed.set(row, parseBody(row.body));
   }
-  const propertyIds = [...parsed].flatMap(([{ kind }, record]) => grantedBy(kind, record));
+  const propertyIds = [...parsed].flatMap(([{ kind }, record]) => grantedBy(user, kind, record));
   const viewer = await viewerAt(db, user, propertyIds);
 
   const entries: string[] = [];

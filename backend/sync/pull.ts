@@ -1,10 +1,9 @@
-import { HOUR, RETENTION_MS, toInstant, type User } from '@patrol/core';
+import { DEVICE_HISTORY_MS, HOUR, toInstant, type User } from '@patrol/core';
 import { onlyRow, prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
 import type { Deps } from '../deps';
-import { alarmsAhead } from './alarmsAhead';
 import { readFeed } from './feed';
-import { firstRows } from './firstPage';
+import { firstRows, urgentAhead } from './firstPage';
 import { toEntries } from './page';
 
 /** A phone stores a page in one turn, for which a check-in may have to wait. */
@@ -13,7 +12,7 @@ const PAGE_RECORDS = 1500;
 /** Small, so that Home is usable before the history arrives. */
 const FIRST_STRETCH_RECORDS = 500;
 
-/** An alarm that last changed before this can wait its turn. */
+/** Urgent work that last changed before this can wait its turn. */
 const NEWS_MS = HOUR;
 
 export interface Page {
@@ -35,12 +34,12 @@ export async function pull({ db, now }: Deps, user: User, since: number | null):
   if (since !== null) {
     const { rows, cursor } = await readFeed(db, user, { after: since, head, limit: PAGE_RECORDS });
     const more = cursor < head;
-    const ahead = more ? await alarmsAhead(db, user, Math.max(cursor, now() - NEWS_MS)) : [];
+    const ahead = more ? await urgentAhead(db, user, Math.max(cursor, now() - NEWS_MS)) : [];
     const entries = await toEntries(db, user, [...ahead, ...rows], 'with removals');
     return { entries, cursor, more, epoch };
   }
 
-  const horizon = now() - RETENTION_MS;
+  const horizon = now() - DEVICE_HISTORY_MS;
   const first = await firstRows(db, user, now(), horizon);
   const stretch = { after: horizon, head, limit: FIRST_STRETCH_RECORDS };
   const { rows, cursor } = await readFeed(db, user, stretch);

@@ -15,7 +15,7 @@ import type { Deps } from '../deps';
 import type { Api } from '../http/api';
 import { loggable } from '../http/errors';
 import { pageJson, pull, readHead, type Page } from './pull';
-import { pusher } from './push';
+import { pusher, type SavePoints } from './push';
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 
@@ -57,8 +57,8 @@ function pullWhenNew(
   });
 }
 
-export function registerSyncRoutes(api: Api, deps: Deps): void {
-  const push = pusher(deps, (fault) =>
+export function registerSyncRoutes(api: Api, deps: Deps, savePoints: SavePoints): void {
+  const push = pusher(deps, savePoints, (fault) =>
     api.log.error({ failure: loggable(fault) }, 'A change could not be stored'),
   );
 

@@ -16,7 +16,7 @@ import type { Writer } from '../../records/writer';
 import { eventFlags } from '../../records/rule';
 import { approvalFlags, generateDraft } from '../reports/generated';
 import { dutyFlags } from '../shifts/duty';
-import { activeRoute } from '../sites/rules';
+import { activeRoute } from '../sites';
 import { runOf, settled, withRun } from './runs';
 
 /** What had changed at the office by the time the officer's work arrived. */
@@ -48,7 +48,9 @@ async function freezeRoute(
   const atStart = route.filter(({ createdAt }) => createdAt <= startedAt).map(({ id }) => id);
   const phoneIds = listed ?? atStart;
 
-  const here = new Set((await writer.checkpointsAt(patrol.propertyId)).map(({ id }) => id));
+  const here = new Set(
+    (await writer.atProperty('checkpoint', patrol.propertyId)).map(({ id }) => id),
+  );
   const required = route.filter(({ createdAt }) => createdAt <= patrol.createdAt);
   const needed = new Set([
     ...phoneIds.filter((id) => here.has(id)),

@@ -4,6 +4,7 @@ import {
   newAssignment,
   parseEdit,
   parseOrRefuse,
+  patrolOf,
   Refusal,
   runInput,
   type Assignment,
@@ -23,9 +24,9 @@ import {
   saveAdminEdit,
   type ChangeRule,
 } from '../../records/rule';
-import { activeRoute } from '../sites/rules';
+import { activeRoute } from '../sites';
 import { addsFacts, recordRun } from './facts';
-import { moveTo, patrolOf, settled } from './runs';
+import { moveTo, settled } from './runs';
 
 async function create(writer: Writer, change: Change, plan: AssignmentInput): Promise<Assignment> {
   const property = await writer.parent('property', plan.propertyId);

@@ -1,5 +1,5 @@
 import {
-  joinFlags,
+  patrolOf,
   patrolState,
   tallyScans,
   unstartedRun,
@@ -18,15 +18,6 @@ export function runOf(source: Run): Run {
 function toEarlierRun(patrol: Assignment): EarlierRun {
   const { officerId, status, tally, flags } = patrol;
   return { ...runOf(patrol), officerId, status, tally, flags };
-}
-
-/** The patrol as one officer walked it, or null if it was never theirs. */
-export function patrolOf(patrol: Assignment, officerId: string): Assignment | null {
-  const { earlierRuns, ...current } = patrol;
-  if (patrol.officerId === officerId) return current;
-  const run = earlierRuns?.find((earlier) => earlier.officerId === officerId);
-  if (!run) return null;
-  return { ...current, ...run, withdrawn: true, flags: joinFlags(run.flags, ['reassigned']) };
 }
 
 /** Puts back what `patrolOf` took out. */

@@ -4,6 +4,7 @@ import {
   judgeScan,
   parseEdit,
   parseOrRefuse,
+  patrolOf,
   Refusal,
   scanInput,
   type Checkpoint,
@@ -19,7 +20,6 @@ import { eventFlags, notYours, type ChangeRule } from '../../records/rule';
 import { reportOn } from '../reports/generated';
 import { dutyFlags } from '../shifts/duty';
 import { overtakenFlags, recordRun } from './facts';
-import { patrolOf } from './runs';
 
 const annotationInput = scanInput.pick({ note: true, photoIds: true });
 

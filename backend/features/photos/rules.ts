@@ -2,13 +2,13 @@ import {
   isEditable,
   keysOf,
   LIMITS,
+  patrolOf,
   Refusal,
   type Photo,
   type PhotoInput,
   type User,
 } from '@patrol/core';
 import type { Deps } from '../../deps';
-import { patrolOf } from '../patrols/runs';
 import { annotateScan } from '../patrols/scans';
 import { Reader } from '../../records/reader';
 import { notYours } from '../../records/rule';

@@ -5,6 +5,7 @@ import {
   joinFlags,
   newReport,
   parseEdit,
+  patrolOf,
   Refusal,
   REPORT_STATUS_LABELS,
   reportInput,
@@ -15,7 +16,6 @@ import {
   type Report,
   type User,
 } from '@patrol/core';
-import { patrolOf } from '../patrols/runs';
 import type { Writer } from '../../records/writer';
 import { unknownParent } from '../../records/reader';
 import {

@@ -14,7 +14,7 @@ import {
 import type { Db, FixColumns, PointRow } from '../../db/tables';
 import { fromNewRow, inserter } from '../../db/prepared';
 import type { Deps } from '../../deps';
-import type { Reader } from '../../records/reader';
+import type { SavePoints } from '../../sync/push';
 import { textField } from '../../sync/unparsed';
 import { covers, wasCutShortBefore } from './duty';
 
@@ -70,13 +70,7 @@ async function saveTrack(
   await advancePosition(db, [{ shift_id: shiftId, recorded_at, lat, lng, accuracy_m, mocked }]);
 }
 
-/** Stores the good points, each once, and names the others. The reader must be in a transaction. */
-export async function savePoints(
-  reader: Reader,
-  user: User,
-  unparsed: unknown[],
-  now: number,
-): Promise<PushReply['points']> {
+export const savePoints: SavePoints = async (reader, user, unparsed, now) => {
   const rejected: PushReply['points']['rejected'] = [];
   const points: LocationPoint[] = [];
   for (const item of unparsed) {
@@ -98,7 +92,7 @@ export async function savePoints(
   }
   for (const [shiftId, { kept }] of tracks) await saveTrack(reader.db, shiftId, kept, now);
   return { received: unparsed.length - rejected.length, rejected };
-}
+};
 
 /** Oldest first. */
 export async function trackOf(

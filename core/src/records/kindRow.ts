@@ -35,6 +35,8 @@ export interface Sight<R> {
   fields: 'all' | ((record: R, viewer: Viewer) => R | null);
   /** The grants that `fields` asks about. The record is sent again when one is gained or lost. */
   variesWith?: GrantScope[];
+  /** A grant on one record that sends it to others than its owner. `fields` must hide it from the rest. */
+  alsoThrough?: GrantScope;
 }
 
 /** Urgent work waits for nothing, the rest goes in batches, and files go last, one at a time. */

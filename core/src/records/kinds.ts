@@ -113,6 +113,7 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
       supervisor: ALL,
       officer: {
         records: 'own',
+        alsoThrough: 'patrol',
         fields(patrol, { user }) {
           const own = patrolOf(patrol, user.id);
           return own && (own.startedAt || !own.withdrawn) ? own : null;

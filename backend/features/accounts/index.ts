@@ -2,14 +2,18 @@ import { z } from 'zod';
 import { inviteInput, recordReply } from '@patrol/core';
 import { showRecord } from '../../access/views';
 import type { Deps } from '../../deps';
+import type { Feature } from '../../feature';
 import { idParams, type Api } from '../../http/api';
 import { editBody, editEnvelope } from '../../records/routes';
 import { transact } from '../../records/transact';
-import { accountFields, createUser, editAccount, resetPassword } from './users';
+import { registerSessionRoutes } from './sessionRoutes';
+import { accountFields, changeUser, createUser, editAccount, resetPassword } from './users';
 
 const credentialsReply = z.object({ user: recordReply, password: z.string() });
 
-export function registerUserRoutes(api: Api, deps: Deps): void {
+function routes(api: Api, deps: Deps): void {
+  registerSessionRoutes(api, deps);
+
   api.post(
     '/users',
     {
@@ -40,3 +44,5 @@ export function registerUserRoutes(api: Api, deps: Deps): void {
     ({ params }) => resetPassword(deps, params.id),
   );
 }
+
+export const accounts = { kinds: { user: { change: changeUser } }, routes } satisfies Feature;

@@ -2,6 +2,7 @@ import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import {
+  HOUR,
   LIMITS,
   parseDecimal,
   parseOrRefuse,
@@ -10,6 +11,7 @@ import {
   Refusal,
 } from '@patrol/core';
 import type { Deps } from '../../deps';
+import type { Feature } from '../../feature';
 import { idParams, type Api } from '../../http/api';
 import { Reader } from '../../records/reader';
 import { requireOwnerOrSupervisor } from '../../records/rule';
@@ -18,6 +20,9 @@ import { storePhoto } from './rules';
 
 const FORM_LIMITS = { fileSize: LIMITS.photoBytes, files: 1, fields: 20, fieldSize: 1000 };
 const FORM_OVERHEAD_BYTES = 64 * 1024;
+
+/** A backup that is under way may still need the file of a photo that was just removed. */
+const FILE_GRACE_MS = HOUR;
 
 /** What a form holds for a field that has no value. */
 const BLANKS = ['', 'null'];
@@ -53,7 +58,7 @@ async function readForm(
   return { fields, bytes };
 }
 
-export function registerPhotoRoutes(api: Api, deps: Deps): void {
+function routes(api: Api, deps: Deps): void {
   api.register(multipart, { limits: FORM_LIMITS });
 
   api.post(
@@ -83,3 +88,14 @@ export function registerPhotoRoutes(api: Api, deps: Deps): void {
     },
   );
 }
+
+export const photos = {
+  kinds: {
+    photo: {
+      change: () => Promise.reject(new Refusal('forbidden', 'Upload photos through POST /photos.')),
+      dueAt: ({ record, stamp }) => (record ? null : stamp + FILE_GRACE_MS),
+      whenDue: (_writer, id, files) => files.remove(id),
+    },
+  },
+  routes,
+} satisfies Feature;

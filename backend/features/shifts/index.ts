@@ -1,15 +1,14 @@
 import { z } from 'zod';
 import { pointInput, shiftInput, timestampField } from '@patrol/core';
 import type { Deps } from '../../deps';
+import type { Feature } from '../../feature';
 import { idParams, type Api } from '../../http/api';
 import { Reader } from '../../records/reader';
-import { registerEditRoute } from '../../records/routes';
 import { requireOwnerOrSupervisor } from '../../records/rule';
 import { positionsOnDuty, trackOf } from './points';
+import { changeShift } from './rules';
 
-export function registerShiftRoutes(api: Api, deps: Deps): void {
-  registerEditRoute(api, deps, '/shifts', 'shift', { endedAt: shiftInput.shape.endedAt });
-
+function routes(api: Api, deps: Deps): void {
   api.get(
     '/shifts/:id/points',
     {
@@ -36,3 +35,13 @@ export function registerShiftRoutes(api: Api, deps: Deps): void {
     () => positionsOnDuty(deps),
   );
 }
+
+export const shifts = {
+  kinds: {
+    shift: {
+      change: changeShift,
+      rest: { path: '/shifts', edit: { endedAt: shiftInput.shape.endedAt } },
+    },
+  },
+  routes,
+} satisfies Feature;

@@ -1,41 +1,17 @@
 import { z } from 'zod';
-import {
-  applyReview,
-  recordReply,
-  reviewInput,
-  type Report,
-  type ReportHistoryEntry,
-  type ReviewInput,
-  type User,
-} from '@patrol/core';
+import { recordReply, type ReportHistoryEntry } from '@patrol/core';
 import type { Deps } from '../../deps';
+import type { Feature } from '../../feature';
 import { idParams, type Api } from '../../http/api';
+import { plainAction } from '../../records/actions';
 import { historyOf } from '../../records/history';
-import type { Writer } from '../../records/writer';
 import { parseBody } from '../../records/rows';
-import { transact } from '../../records/transact';
-import { Receipts } from '../../sync/receipts';
+import { ownersIn } from '../../records/writer';
 import { loadDossier, readableReport } from './dossier';
 import { listReports, reportFilter } from './list';
+import { changeReport } from './rules';
 
-async function review(writer: Writer, user: User, id: string, input: ReviewInput): Promise<Report> {
-  const { changeId } = input;
-  const report = await writer.parent('report', id);
-  const receipts = await Receipts.load(writer.db, user, changeId ? [changeId] : []);
-  const change = changeId ? ({ changeId, kind: 'report', id } as const) : null;
-  if (change && receipts.find(change)) return report;
-
-  const reviewed = writer.put(
-    'report',
-    applyReview(report, input, user.displayName, writer.instant),
-  );
-  writer.archive('report', reviewed, user.displayName);
-  if (change) receipts.add(change, reviewed.updatedAt);
-  await receipts.save();
-  return reviewed;
-}
-
-export function registerReportRoutes(api: Api, deps: Deps): void {
+function routes(api: Api, deps: Deps): void {
   api.get(
     '/reports',
     {
@@ -72,13 +48,24 @@ export function registerReportRoutes(api: Api, deps: Deps): void {
       }));
     },
   );
-
-  api.post(
-    '/reports/:id/review',
-    {
-      config: { access: 'supervisor', reply: recordReply },
-      schema: { summary: 'Approve or return a report', params: idParams, body: reviewInput },
-    },
-    ({ user, params, body }) => transact(deps, (writer) => review(writer, user, params.id, body)),
-  );
 }
+
+export const reports = {
+  kinds: {
+    report: {
+      change: changeReport,
+      // A retired property stays with the officers who have a record there.
+      async regrant(writer, write) {
+        const ids = [write.before, write.after].flatMap((entry) => entry?.record?.propertyId ?? []);
+        const properties = await writer.getAll('property', ids);
+        return properties.some(({ active }) => !active) ? ownersIn(write) : [];
+      },
+    },
+  },
+  actions: {
+    'report.review': plainAction('report.review', (writer, user, report) =>
+      writer.archive('report', report, user.displayName),
+    ),
+  },
+  routes,
+} satisfies Feature;

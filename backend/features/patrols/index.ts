@@ -1,0 +1,30 @@
+import { assignmentInput, type Assignment } from '@patrol/core';
+import type { Feature } from '../../feature';
+import { patrolGrants, regrantPatrol } from './grants';
+import { changeAssignment } from './rules';
+import { settled } from './runs';
+import { changeScan } from './scans';
+
+/** The moment at which time alone will make the patrol missed, for any of its officers. */
+function missedAt(patrol: Assignment): number | null {
+  const waiting = patrol.status === 'assigned' && !patrol.withdrawn;
+  const running = [patrol, ...(patrol.earlierRuns ?? [])].some(
+    ({ status }) => status === 'in_progress',
+  );
+  return waiting || running ? Date.parse(patrol.dueTo) : null;
+}
+
+export const patrols = {
+  kinds: {
+    assignment: {
+      change: changeAssignment,
+      rest: { path: '/assignments', create: assignmentInput.shape, edit: assignmentInput.shape },
+      dueAt: ({ record }) => record && missedAt(record),
+      whenDue: async (writer, id) =>
+        writer.put('assignment', await settled(writer, await writer.found('assignment', id))),
+      regrant: regrantPatrol,
+    },
+    scan: { change: changeScan },
+  },
+  grants: patrolGrants,
+} satisfies Feature;

@@ -1,0 +1,78 @@
+import {
+  checkpointInput,
+  clientInput,
+  FOREVER,
+  inRouteOrder,
+  LIMITS,
+  propertyInput,
+  Refusal,
+  type Checkpoint,
+} from '@patrol/core';
+import { holdersOf, ownersAt } from '../../access/grants';
+import type { Feature } from '../../feature';
+import type { Reader } from '../../records/reader';
+import { supervisorEdited, type KindRules } from '../../records/rule';
+
+export async function activeRoute(reader: Reader, propertyId: string): Promise<Checkpoint[]> {
+  const checkpoints = await reader.atProperty('checkpoint', propertyId);
+  return checkpoints.filter(({ active }) => active).sort(inRouteOrder);
+}
+
+const client = supervisorEdited(
+  'client',
+  '/clients',
+  clientInput,
+  async (input, writer, current) => ({
+    ...input,
+    createdAt: current?.createdAt ?? writer.instant,
+  }),
+);
+
+const property: KindRules<'property'> = {
+  ...supervisorEdited('property', '/properties', propertyInput, async (input, writer) => {
+    await writer.parent('client', input.clientId);
+    await writer.preload('user', input.regularOfficerIds);
+    for (const id of input.regularOfficerIds) await writer.parent('user', id);
+    return input;
+  }),
+  async regrant({ db }, write) {
+    const [before, after] = [write.before?.record, write.after.record];
+    const regulars = [...(before?.regularOfficerIds ?? []), ...(after?.regularOfficerIds ?? [])];
+    if (!before || before.active === after?.active) return regulars;
+    return [
+      ...regulars,
+      ...(await holdersOf(db, 'route', [write.id])),
+      ...(await ownersAt(db, write.id)),
+    ];
+  },
+};
+
+const checkpoint = supervisorEdited(
+  'checkpoint',
+  '/checkpoints',
+  checkpointInput,
+  async (input, writer, current) => {
+    if (current && current.propertyId !== input.propertyId) {
+      throw new Refusal(
+        'invalid',
+        'A checkpoint stays at its property. Retire it and add another.',
+      );
+    }
+    await writer.parent('property', input.propertyId);
+    const most = LIMITS.checkpointsPerProperty;
+    const added = input.active && !current?.active;
+    if (added && (await activeRoute(writer, input.propertyId)).length >= most) {
+      throw new Refusal('too_many_checkpoints', `A property can have at most ${most} checkpoints.`);
+    }
+    return { ...input, createdAt: current?.createdAt ?? writer.creationTime() };
+  },
+);
+
+export const sites = {
+  kinds: { client, property, checkpoint },
+  async grants(writer, { user_id, property_id }) {
+    const { active, regularOfficerIds } = await writer.parent('property', property_id);
+    if (active) return { notes: regularOfficerIds?.includes(user_id) ? FOREVER : 0 };
+    return { retired: (await ownersAt(writer.db, property_id)).includes(user_id) ? FOREVER : 0 };
+  },
+} satisfies Feature;
