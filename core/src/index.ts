@@ -46,8 +46,6 @@ export * from './time';
 export * from './patrol/offer';
 export * from './trail';
 export * from './alarm/concerns';
-export * from './alarm/stage';
-export * from './alarm/clearing';
 export * from './coordinates';
 export * from './patrol/repeat';
 export * from './alarm/responders';

@@ -1,12 +1,17 @@
+import { z } from 'zod';
 import { CLOCK_TOLERANCE_MS, deviceFlags, joinFlags, type Flag } from '../flags';
 import { distanceM, FAR_FROM_PROPERTY_M, roundMetres, type LatLng } from '../geo';
+import { LIMITS } from '../limits';
 import {
+  ALARM_ACTION_INPUTS,
   ALARM_STATUSES,
+  outcomeField,
   type Alarm,
   type AlarmAction,
   type AlarmEvent,
   type AlarmOutcome,
 } from '../records/alarm';
+import { requiredText } from '../records/fields';
 import { Refusal } from '../refusal';
 import { spanMs, type Instant } from '../time';
 import { ALARM_EVENT_LABELS } from './labels';
@@ -155,3 +160,12 @@ export function leaveBehind(alarm: Alarm, officer: Actor, id: string, at: Instan
   const { id: by, displayName: byName } = officer;
   return append(alarm, { id, type: 'left_behind', at, by, byName, flags: [] });
 }
+
+/** What the officer gives to clear an alarm. */
+export const clearingInput = z.object({
+  outcome: outcomeField,
+  narrative: requiredText('what you found and did', LIMITS.narrativeCharacters),
+  policeReference: ALARM_ACTION_INPUTS.status.shape.policeReference,
+});
+export type ClearingInput = z.output<typeof clearingInput>;
+export type ClearingDraft = Partial<z.input<typeof clearingInput>>;

@@ -61,3 +61,24 @@ export const statusAfter = (status: AlarmStatus): AlarmStatus | undefined =>
 /** An officer who reached the scene writes a report, however the alarm ended. */
 export const owesReport = (alarm: Alarm): boolean =>
   alarm.status === 'cleared' && findEvent(alarm, 'on_scene') !== undefined;
+
+/** A status told more finely: how far a dispatch has got, and how the alarm ended. */
+export type AlarmStage =
+  | 'not_sent'
+  | 'sent'
+  | 'received'
+  | Exclude<AlarmStatus, 'dispatched'>
+  | 'stood_down'
+  | 'reassigned';
+
+export function alarmStage(alarm: Alarm): { stage: AlarmStage; since: Instant } {
+  const { status, statusTimes, sentAt, createdAt } = alarm;
+  const ending = callOff(alarm);
+  if (ending) {
+    return { stage: ending.type === 'reassigned' ? 'reassigned' : 'stood_down', since: ending.at };
+  }
+  if (status !== 'dispatched') return { stage: status, since: statusTimes[status] ?? createdAt };
+  if (!sentAt) return { stage: 'not_sent', since: createdAt };
+  const receipt = findEvent(alarm, 'received') ?? findEvent(alarm, 'declined');
+  return receipt ? { stage: 'received', since: receipt.at } : { stage: 'sent', since: sentAt };
+}
