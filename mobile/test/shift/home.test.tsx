@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ORIGIN } from '../../../testkit/api/api';
 import { eventually, session, startApp } from '../support/app';
 import { load, phone } from '../support/phone';
-import { isTracking, serverInStep, shifts } from './support';
+import { isTracking, serverInStep } from './support';
 
 const server = serverInStep();
 
@@ -17,7 +17,10 @@ const reports = () =>
   );
 const ownShift = async () => {
   const { store, user } = await session();
-  return store.read((tx) => shifts().activeShift(tx, user.id));
+  const { activeShift } = load<typeof import('@/lib/services/work/queries/shifts')>(
+    '@/lib/services/work/queries/shifts',
+  );
+  return store.read((tx) => activeShift(tx, user.id));
 };
 const gone = (text: string | RegExp) =>
   eventually(() => expect(screen.queryByText(text)).toBeNull());
@@ -155,9 +158,10 @@ test('End shift asks for the finish of a running service, and the badge counts i
   expect(await ownShift()).not.toBeNull();
   await press('Finish now');
   await screen.findByText('Off shift');
-  expect(await account.store.read((tx) => services.runningServices(tx, account.user.id))).toEqual(
-    [],
+  const { runningServices } = load<typeof import('@/lib/services/work/queries/reports')>(
+    '@/lib/services/work/queries/reports',
   );
+  expect(await account.store.read((tx) => runningServices(tx, account.user.id))).toEqual([]);
 });
 
 test('a running service that is in conflict does not keep the officer on shift', async () => {
