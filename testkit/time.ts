@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { toInstant } from '@patrol/core';
 
 /** Phones do no real I/O here, so one turn of the event loop lets them all run until they must wait. */
 export const letPhonesRun = () => nextTurn();
@@ -9,6 +10,11 @@ export class Time {
   private readonly timers = new Set<{ at: number; callback: () => void }>();
 
   readonly now = () => this.ms;
+
+  /** The time this long from now. */
+  at(offsetMs = 0): string {
+    return toInstant(this.ms + offsetMs);
+  }
 
   after(ms: number, callback: () => void): () => void {
     const timer = { at: this.ms + ms, callback };

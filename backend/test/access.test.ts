@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { HOUR, KINDS, type Kind } from '@patrol/core';
 import { change, creation, type Caller } from '../../testkit/api/caller';
-import { jpeg, startCompany } from '../../testkit/api/company';
+import { startCompany } from '../../testkit/api/company';
 import { aim, documentedRoutes, oneOfEach } from '../../testkit/api/everything';
+import { jpeg } from '../../testkit/jpeg';
 
 type Who = 'owner' | 'other officer' | 'supervisor' | 'no token' | 'disabled';
 const SUPERVISOR: Who[] = ['supervisor'];

@@ -3,9 +3,10 @@ import { ACCOUNT_DISABLED, DAY, WRONG_CREDENTIALS } from '@patrol/core';
 import { renewEpoch } from '../auth/tokens';
 import { createFirstSupervisor } from '../features/accounts/users';
 import { change, signIn, type Caller, type Member } from '../../testkit/api/caller';
-import { startServer, type TestServerOptions } from '../../testkit/server/stillServer';
+import { startServer } from '../../testkit/server/stillServer';
+import type { ListenOptions } from '../../testkit/server/listen';
 
-async function withStaff(options?: TestServerOptions) {
+async function withStaff(options?: ListenOptions) {
   const server = await startServer(options);
   const [supervisor, officer] = [await server.join('supervisor'), await server.join('officer')];
   const attempt = (

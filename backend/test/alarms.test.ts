@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { HOUR, MINUTE, offsetM } from '@patrol/core';
 import { change, creation, type Member } from '../../testkit/api/caller';
-import { SITE, startCompany } from '../../testkit/api/company';
+import { startCompany } from '../../testkit/api/company';
+import { ORIGIN } from '../../testkit/api/api';
 
 const CLEARED = { outcome: 'secured', narrative: 'Door shut.' };
 const STAND_DOWN = { outcome: 'false_alarm', reason: 'Keyholder called' };
@@ -62,7 +63,7 @@ test('a step needs a shift, but confirming receipt and declining do not', async 
 test('arriving far from the property is flagged and not refused', async () => {
   const { step } = await onCall();
   for (const status of ['acknowledged', 'en_route']) await step(status);
-  const { body } = await step('on_scene', offsetM(SITE, 900, 0));
+  const { body } = await step('on_scene', offsetM(ORIGIN, 900, 0));
   expect(body.timeline.at(-1)).toMatchObject({ distanceM: 900, flags: ['far_from_property'] });
 });
 

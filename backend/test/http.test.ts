@@ -1,20 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { configReply, LIMITS } from '@patrol/core';
 import { Caller } from '../../testkit/api/caller';
-import { jpeg, SITE, startCompany } from '../../testkit/api/company';
+import { startCompany } from '../../testkit/api/company';
 import { startServer } from '../../testkit/server/stillServer';
-
-function scratchFolder(): string {
-  const dir = mkdtempSync(join(tmpdir(), 'patrol-test-'));
-  onTestFinished(() => rmSync(dir, { recursive: true }));
-  return dir;
-}
+import { scratchFolder } from '../../testkit/scratch';
+import { jpeg } from '../../testkit/jpeg';
+import { ORIGIN } from '../../testkit/api/api';
 
 const GZIP = { 'content-type': 'application/json', 'content-encoding': 'gzip' };
 
@@ -37,7 +33,7 @@ describe('the API', () => {
   test('takes a request that is at every limit', async () => {
     const company = await startCompany();
     const { id: shiftId, userId } = await company.startShift();
-    const fix = { shiftId, userId, recordedAt: company.at(), ...SITE };
+    const fix = { shiftId, userId, recordedAt: company.at(), ...ORIGIN };
     const json = JSON.stringify({
       changes: Array.from({ length: 500 }, () => company.report()),
       points: Array.from({ length: 5000 }, () => ({ id: randomUUID(), ...fix })),
@@ -120,7 +116,7 @@ describe('storage on SQLite', () => {
     const fix = {
       shiftId: shift.id,
       userId: officer.id,
-      ...SITE,
+      ...ORIGIN,
       lat: 51.987654,
       recordedAt: company.at(),
     };

@@ -3,8 +3,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { errorReply, KINDS } from '@patrol/core';
 import { change, type Reply } from '../../testkit/api/caller';
-import { SITE, startCompany } from '../../testkit/api/company';
+import { startCompany } from '../../testkit/api/company';
 import { aim, documentedRoutes, kindAt, oneOfEach } from '../../testkit/api/everything';
+import { ORIGIN } from '../../testkit/api/api';
 
 const SEED = 20270301;
 
@@ -112,7 +113,13 @@ test('no malformed change or point gives a 5xx, and each gets its own answer', a
         change(kind, fresh ? randomUUID() : records[kind].id, record, base),
       ),
   );
-  const fix = { ...SITE, accuracyM: 5, recordedAt: company.at(), mocked: false, clockOffsetMs: 0 };
+  const fix = {
+    ...ORIGIN,
+    accuracyM: 5,
+    recordedAt: company.at(),
+    mocked: false,
+    clockOffsetMs: 0,
+  };
   const point = { id: randomUUID(), shiftId: records.shift.id, userId: company.officer.id, ...fix };
   const batch = fc.record({
     changes: fc.array(fc.oneof(oddValue, ...changes), { minLength: 30, maxLength: 30 }),

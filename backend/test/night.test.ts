@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { HOUR, MINUTE } from '@patrol/core';
 import { change, creation, signIn } from '../../testkit/api/caller';
-import { jpeg, SITE } from '../../testkit/api/company';
 import { startServer } from '../../testkit/server/stillServer';
+import { jpeg } from '../../testkit/jpeg';
+import { ORIGIN } from '../../testkit/api/api';
 
 test('a program that knows only the basic fields can do a whole night of work', async () => {
   const server = await startServer();
@@ -18,9 +19,9 @@ test('a program that knows only the basic fields can do a whole night of work', 
   const officer = await signIn(server.url, 'NIGHT.guard@example.com', password);
 
   const client = await supervisor.ok('POST', '/clients', { name: 'Example Storage' });
-  const site = { clientId: client.id, name: 'Depot', address: '1 Example Road', ...SITE };
+  const site = { clientId: client.id, name: 'Depot', address: '1 Example Road', ...ORIGIN };
   const { id: propertyId } = await supervisor.ok('POST', '/properties', site);
-  const gate = { propertyId, label: 'Gate', radiusM: 30, order: 1, ...SITE };
+  const gate = { propertyId, label: 'Gate', radiusM: 30, order: 1, ...ORIGIN };
   const checkpoint = await supervisor.ok('POST', '/checkpoints', gate);
   const plan = { propertyId, officerId: officer.id, dueFrom: clock.at(), dueTo: clock.at(HOUR) };
   const { id: assignmentId } = await supervisor.ok('POST', '/assignments', plan);
@@ -31,7 +32,7 @@ test('a program that knows only the basic fields can do a whole night of work', 
   );
   expect(shift.status).toBe('active');
   clock.ms += MINUTE;
-  const fix = { ...SITE, accuracyM: 8, recordedAt: clock.at() };
+  const fix = { ...ORIGIN, accuracyM: 8, recordedAt: clock.at() };
   const point = { id: randomUUID(), shiftId: shift.id, userId, ...fix };
   const sent = await officer.ok('POST', '/sync', { points: [{ ...point, synced: false }] });
   expect(sent.points).toEqual({ received: 1, rejected: [] });
@@ -40,7 +41,7 @@ test('a program that knows only the basic fields can do a whole night of work', 
   ]);
   expect(await supervisor.ok('GET', `/shifts/${shift.id}/points`)).toMatchObject([point]);
 
-  const checkIn = { assignmentId, checkpointId: checkpoint.id, scannedAt: clock.at(), ...SITE };
+  const checkIn = { assignmentId, checkpointId: checkpoint.id, scannedAt: clock.at(), ...ORIGIN };
   await officer.apply(creation('scan', { ...checkIn, distanceM: 0, photoIds: [] }));
   const patrol = await officer.sees('assignment', assignmentId);
   const finish = { ...patrol, completedAt: clock.at() };

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { generatedReportId, HOUR, MINUTE, offsetM } from '@patrol/core';
 import { change, creation } from '../../testkit/api/caller';
-import { SITE, startCompany } from '../../testkit/api/company';
+import { startCompany } from '../../testkit/api/company';
+import { ORIGIN } from '../../testkit/api/api';
 
 async function onPatrol() {
   const company = await startCompany();
@@ -119,7 +120,7 @@ describe('walking', () => {
 
   test('the server measures the distance, and keeps a scan out of range without counting it', async () => {
     const { company, officer, patrol } = await onPatrol();
-    const far = offsetM(SITE, 0, 80);
+    const far = offsetM(ORIGIN, 0, 80);
     const forged = { ...far, distanceM: 1, checkedAgainst: { ...far, radiusM: 30 }, mocked: true };
     expect(await officer.apply(company.scan(patrol, 0, forged))).toMatchObject({
       distanceM: 80,
@@ -132,7 +133,7 @@ describe('walking', () => {
   test('a scan against a checkpoint that has since moved counts, marked', async () => {
     const { company, officer, patrol, route } = await onPatrol();
     const scan = company.scan(patrol, 0, { checkedAgainst: company.checkpoints[0] });
-    await company.supervisor.ok('PATCH', `/checkpoints/${route[0]}`, offsetM(SITE, 0, 500));
+    await company.supervisor.ok('PATCH', `/checkpoints/${route[0]}`, offsetM(ORIGIN, 0, 500));
     expect(await officer.apply(scan)).toMatchObject({ counted: true, flags: ['checkpoint_moved'] });
   });
 

@@ -13,14 +13,16 @@ import {
 import { completeService } from '../../core/test/serviceSamples';
 import { pdfPages, pdfText } from '../../testkit/pdfText';
 import { change } from '../../testkit/api/caller';
-import { Company, jpeg, SITE } from '../../testkit/api/company';
-import { openTestServer } from '../../testkit/server/stillServer';
+import { Company } from '../../testkit/api/company';
+import { openStillServer } from '../../testkit/server/stillServer';
+import { jpeg } from '../../testkit/jpeg';
+import { ORIGIN } from '../../testkit/api/api';
 
 let company: Company;
 
 beforeAll(async () => {
   company = await Company.on(
-    await openTestServer({ timeZone: 'Europe/Berlin', companyName: 'Example Security' }),
+    await openStillServer({ timeZone: 'Europe/Berlin', companyName: 'Example Security' }),
   );
   await company.startShift();
 });
@@ -47,7 +49,7 @@ test.each(SERVICE_KINDS)('an approved $label holds every answer and check', asyn
     const service = completeService(
       kind.key,
       company.server.clock.ms - HOUR,
-      SITE,
+      ORIGIN,
       Object.fromEntries(given),
     );
     const [faulty, ...sound] = kind.checklist;
@@ -121,7 +123,7 @@ test("an alarm prints its response times, and not the dispatcher's note", async 
     await company.pass(3 * MINUTE);
     await company.officer.ok('POST', `/alarms/${alarm.id}/status`, {
       status,
-      ...SITE,
+      ...ORIGIN,
       ...clearing,
     });
   }
@@ -193,7 +195,7 @@ describe('what was typed', () => {
   });
 
   test('is all there when one row is taller than a page', async () => {
-    const service = completeService('lock_up', company.server.clock.ms - HOUR, SITE);
+    const service = completeService('lock_up', company.server.clock.ms - HOUR, ORIGIN);
     Object.assign(service.checklist.areas!, { state: 'problem', note: 'Ж\n'.repeat(150) });
     const text = await textOf((await submit({ type: 'service', service })).id);
     expect(occurrences(text, 'Ж')).toBe(150);

@@ -3,7 +3,8 @@ import { existsSync } from 'node:fs';
 import { expect, test, vi } from 'vitest';
 import { HOUR, LIMITS } from '@patrol/core';
 import { change } from '../../testkit/api/caller';
-import { jpeg, startCompany } from '../../testkit/api/company';
+import { startCompany } from '../../testkit/api/company';
+import { jpeg } from '../../testkit/jpeg';
 
 async function withCamera() {
   const company = await startCompany();

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { HOUR, MINUTE, offsetM } from '@patrol/core';
 import { change, creation } from '../../testkit/api/caller';
-import { jpeg, SITE, startCompany } from '../../testkit/api/company';
+import { startCompany } from '../../testkit/api/company';
+import { jpeg } from '../../testkit/jpeg';
+import { ORIGIN } from '../../testkit/api/api';
 
 describe('what other programs write', () => {
   test('null stands for a field that is left out, and changes nothing in an edit', async () => {
@@ -168,7 +170,7 @@ describe('a patrol that is walked with the basic fields', () => {
     const { officer } = company;
     const patrol = await company.assign();
     await company.startShift();
-    const far = offsetM(SITE, 0, 80);
+    const far = offsetM(ORIGIN, 0, 80);
     await officer.push(...[far, {}, {}].map((place, index) => company.scan(patrol, index, place)));
     const finish = change('assignment', patrol.id, { completedAt: company.at() });
     expect(await officer.outcome(finish)).toBe('reason_required');

@@ -4,7 +4,8 @@ import { DAY, generatedReportId, HOUR, MINUTE, offsetM } from '@patrol/core';
 import { completeService } from '../../core/test/serviceSamples';
 import { pdfText } from '../../testkit/pdfText';
 import { change } from '../../testkit/api/caller';
-import { SITE, startCompany, type Company } from '../../testkit/api/company';
+import { startCompany, type Company } from '../../testkit/api/company';
+import { ORIGIN } from '../../testkit/api/api';
 
 const printed = async ({ supervisor }: Company, id: string) =>
   (await pdfText(await supervisor.ok('GET', `/reports/${id}/pdf`))).replace(/Printed [^.]*/g, '');
@@ -54,7 +55,7 @@ describe('an approved report', () => {
     const { officer, supervisor } = company;
     await company.startShift();
     const alarm = await company.dispatch();
-    const clearing = { outcome: 'secured', narrative: 'Shut.', ...SITE };
+    const clearing = { outcome: 'secured', narrative: 'Shut.', ...ORIGIN };
     for (const status of ['acknowledged', 'en_route', 'on_scene', 'cleared']) {
       await officer.ok('POST', `/alarms/${alarm.id}/status`, { status, ...clearing });
     }
@@ -95,7 +96,7 @@ describe('work is not shown as more than it was', () => {
     await company.pass(HOUR);
     const alarm = await company.dispatch();
     const step = (status: string, fields: object = {}) =>
-      company.officer.ok('POST', `/alarms/${alarm.id}/status`, { status, ...SITE, ...fields });
+      company.officer.ok('POST', `/alarms/${alarm.id}/status`, { status, ...ORIGIN, ...fields });
     for (const status of ['acknowledged', 'en_route']) await step(status);
     await step('on_scene', { at: company.at(-30 * MINUTE) });
     await step('cleared', { outcome: 'secured', narrative: 'Shut.' });
@@ -114,7 +115,7 @@ describe('work is not shown as more than it was', () => {
 
   test('a time that is still to come is kept and flagged, typed or stamped', async () => {
     const company = await startCompany();
-    const service = completeService('lock_up', company.server.clock.ms, SITE);
+    const service = completeService('lock_up', company.server.clock.ms, ORIGIN);
     for (const fields of [
       { occurredAt: company.at(HOUR), timeTyped: true },
       { type: 'service', service },
@@ -143,7 +144,7 @@ describe('an officer cannot help themselves to', () => {
   test("a checkpoint's place and instruction, by naming it in a draft", async () => {
     const company = await startCompany();
     const { id: checkpointId } = company.checkpoints[0]!;
-    const secret = { instruction: 'Key under the mat', ...offsetM(SITE, 77, 0) };
+    const secret = { instruction: 'Key under the mat', ...offsetM(ORIGIN, 77, 0) };
     await company.supervisor.ok('PATCH', `/checkpoints/${checkpointId}`, secret);
     const { id } = await company.officer.apply(company.report({ checkpointId }));
     const dossier = JSON.stringify(await company.officer.ok('GET', `/reports/${id}/dossier`));

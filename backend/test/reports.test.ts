@@ -3,7 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { generatedReportId, MINUTE } from '@patrol/core';
 import { completeService } from '../../core/test/serviceSamples';
 import { change } from '../../testkit/api/caller';
-import { SITE, startCompany } from '../../testkit/api/company';
+import { startCompany } from '../../testkit/api/company';
+import { ORIGIN } from '../../testkit/api/api';
 
 describe('writing and reviewing', () => {
   test('a narrative takes 5,000 characters of any kind, exactly as typed, and not one more', async () => {
@@ -18,7 +19,7 @@ describe('writing and reviewing', () => {
 
   test('a service is held to the rules of its kind at submission, not before', async () => {
     const company = await startCompany();
-    const service = completeService('lock_up', company.server.clock.ms - 20 * MINUTE, SITE);
+    const service = completeService('lock_up', company.server.clock.ms - 20 * MINUTE, ORIGIN);
     const backward = { ...service, start: service.end, end: service.start };
     const { id } = await company.officer.apply(
       company.report({ type: 'service', narrative: '', service: backward }),

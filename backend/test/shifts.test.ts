@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { HOUR, MINUTE, type Shift } from '@patrol/core';
 import { change, creation } from '../../testkit/api/caller';
-import { SITE, startCompany } from '../../testkit/api/company';
+import { startCompany } from '../../testkit/api/company';
+import { ORIGIN } from '../../testkit/api/api';
 
 const point = ({ id: shiftId, userId }: Shift, recordedAt: string, fields: object = {}) => ({
   id: randomUUID(),
-  ...{ shiftId, userId, recordedAt, accuracyM: 5, ...SITE },
+  ...{ shiftId, userId, recordedAt, accuracyM: 5, ...ORIGIN },
   ...fields,
 });
 

@@ -1,8 +1,7 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
-import type { Page } from '@playwright/test';
 import { expect, signIn, tab, test } from '../../testkit/browser/fixtures';
+import { button } from '../../testkit/browser/locators';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const isSync = (url: URL) => url.pathname === '/sync';
 
 test('sign-in tells a wrong password from a disabled account', async ({ api, newPhone }) => {

@@ -1,14 +1,6 @@
-import {
-  answer,
-  button,
-  field,
-  openAdmin,
-  pick,
-  row,
-  tapMap,
-  text,
-} from '../../testkit/browser/admin';
+import { field, openAdmin, pick, row, tapMap, text } from '../../testkit/browser/admin';
 import { expect, test } from '../../testkit/browser/fixtures';
+import { answerDialog, button } from '../../testkit/browser/locators';
 
 test('a patrol needs a checkpoint, and a window that ends after it starts', async ({
   api,
@@ -90,7 +82,7 @@ test('an unstarted patrol is moved to another officer, then withdrawn', async ({
 
   await button(page, 'Edit patrol').click();
   await button(page, 'Withdraw patrol').click();
-  await answer(page, 'Withdraw');
+  await answerDialog(page, 'Withdraw');
   await expect(text(phone, 'No patrols assigned today.')).toBeVisible();
   expect(await api.all('assignment')).toMatchObject([{ withdrawn: true }]);
 });

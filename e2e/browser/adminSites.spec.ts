@@ -1,17 +1,9 @@
 import { distanceM, inRouteOrder } from '@patrol/core';
 import type { Page } from '@playwright/test';
-import {
-  answer,
-  button,
-  field,
-  openAdmin,
-  pick,
-  row,
-  tapMap,
-  text,
-} from '../../testkit/browser/admin';
+import { field, openAdmin, pick, row, tapMap, text } from '../../testkit/browser/admin';
 import { ORIGIN, type Api } from '../../testkit/api/api';
 import { expect, test } from '../../testkit/browser/fixtures';
+import { answerDialog, button } from '../../testkit/browser/locators';
 
 async function addFirstClient(page: Page) {
   await button(page, 'Add client').click();
@@ -82,7 +74,7 @@ test('2. Property setup: the Patrol run shows 3 tapped checkpoints of 30 m in th
 
   const phone = await phoneOf(officer);
   await row(phone, 'North Depot').click();
-  await answer(phone, 'Start shift');
+  await answerDialog(phone, 'Start shift');
   const pins = phone.getByRole('group', { name: /map/i }).getByLabel(/^\d+\. /);
   await expect(pins).toHaveCount(3);
   for (const [index, name] of ['1. Gate', '2. Dock', '3. Yard'].entries()) {
@@ -107,7 +99,7 @@ test('bad input gets a message at its field, and the form keeps its contents', a
   await expect(text(page, 'Latitude must be a number from -90 to 90.')).toBeVisible();
 
   await button(page, 'Back').click();
-  await answer(page, 'Stay');
+  await answerDialog(page, 'Stay');
   await expect(field(page, 'Address')).toHaveValue('1 Quay Road');
   await expect(field(page, 'Latitude')).toHaveValue('91');
   await expect(field(page, 'Longitude')).toHaveValue('-0.12');
@@ -125,7 +117,7 @@ test('bad input gets a message at its field, and the form keeps its contents', a
   await expect(text(page, 'Radius must be from 10 to 200 m.')).toBeVisible();
   await expect(field(page, 'Label')).toHaveValue('Gate');
   await button(page, 'Back').click();
-  await answer(page, 'Discard');
+  await answerDialog(page, 'Discard');
 
   await expect(page.getByRole('heading', { name: 'Checkpoints' })).toBeVisible();
   await expect.poll(() => api.all('property')).toMatchObject([{ lat: 51.5, lng: -0.125 }]);
@@ -188,7 +180,7 @@ test('an edit sends only what was changed, and one that came second shows as a c
   await expect(text(page, '2 checkpoints')).toBeVisible();
   await button(page, 'Save property').click();
   await expect(text(page, 'Replace the newer change?')).toBeVisible();
-  await answer(page, 'Cancel');
+  await answerDialog(page, 'Cancel');
   await field(page, 'Address').fill('2 New Road');
 
   await page.context().setOffline(true);
@@ -207,7 +199,7 @@ test('what is retired stays listed, and can be restored', async ({ api, phoneOf 
   const page = await phoneOf(api.user);
   await openAdmin(page, 'Clients', 'Test Client', 'Test Warehouse', 'Checkpoints', 'Checkpoint 2');
   await button(page, 'Retire checkpoint').click();
-  await answer(page, 'Retire');
+  await answerDialog(page, 'Retire');
   await expect.poll(() => labelsOf(api)).toEqual(['Checkpoint 1', 'Checkpoint 3']);
   await button(page, 'Back').click();
   await expect(row(page, 'Checkpoint 2')).toContainText('Retired');
@@ -220,7 +212,7 @@ test('what is retired stays listed, and can be restored', async ({ api, phoneOf 
   for (const kind of ['property', 'client'] as const) {
     await button(page, 'Back').click();
     await button(page, `Retire ${kind}`).click();
-    await answer(page, 'Retire');
+    await answerDialog(page, 'Retire');
     await expect.poll(() => api.all(kind)).toMatchObject([{ active: false }]);
   }
 });

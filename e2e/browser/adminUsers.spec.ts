@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
-import { answer, button, field, openAdmin, row, text } from '../../testkit/browser/admin';
+import { field, openAdmin, row, text } from '../../testkit/browser/admin';
 import { expect, signIn, tab, test } from '../../testkit/browser/fixtures';
+import { answerDialog, button } from '../../testkit/browser/locators';
 
 async function takePassword(page: Page) {
   const password = await page.getByTestId('generated-password').innerText();
-  await answer(page, 'Done');
+  await answerDialog(page, 'Done');
   await expect(page.getByText(password)).toHaveCount(0);
   return password;
 }
@@ -31,7 +32,7 @@ test('a user is invited, disabled without losing unsent work, enabled and reset'
 
   await row(desk, 'New Officer').click();
   await button(desk, 'Disable account').click();
-  await answer(desk, 'Disable');
+  await answerDialog(desk, 'Disable');
   await expect(button(desk, 'Enable account')).toBeVisible();
   await button(desk, 'Back').click();
   await expect(row(desk, 'New Officer')).toContainText('Disabled');
@@ -46,7 +47,7 @@ test('a user is invited, disabled without losing unsent work, enabled and reset'
   await expect.poll(() => api.all('shift')).toHaveLength(1);
 
   await button(desk, 'Reset password').click();
-  await answer(desk, 'Reset');
+  await answerDialog(desk, 'Reset');
   const renewed = await takePassword(desk);
   await signIn(phone, { email, password });
   await expect(text(phone, 'Wrong e-mail or password')).toBeVisible();
@@ -62,7 +63,7 @@ test("the server's refusals and a missing connection are shown, with the form ke
   await openAdmin(page, 'Users', 'Test Supervisor');
   await expect(button(page, 'Reset password')).toBeHidden();
   await button(page, 'Disable account').click();
-  await answer(page, 'Disable');
+  await answerDialog(page, 'Disable');
   await expect(text(page, 'This is the last active supervisor. Add another first.')).toBeVisible();
 
   await button(page, 'Back').click();

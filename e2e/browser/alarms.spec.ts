@@ -2,9 +2,8 @@ import { ALARM_STATUSES, MINUTE, offsetM } from '@patrol/core';
 import type { Page } from '@playwright/test';
 import { ORIGIN, type Account, type Api } from '../../testkit/api/api';
 import { expect, moveTo, tab, test } from '../../testkit/browser/fixtures';
+import { button } from '../../testkit/browser/locators';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const radio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name });
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first();

@@ -5,9 +5,8 @@ import { ORIGIN, type Api } from '../../testkit/api/api';
 import { expect, moveTo, tab, test } from '../../testkit/browser/fixtures';
 import { readTrack, TEST_DATA } from '../../testkit/recordedData';
 import { routeAlong } from '../../testkit/trackRoute';
+import { button } from '../../testkit/browser/locators';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first();
 const confirmation = (page: Page) => page.getByRole('status', { name: 'Checked in' });

@@ -6,8 +6,6 @@ import { completeService } from '../../core/test/serviceSamples';
 import { expect, tab, test } from '../../testkit/browser/fixtures';
 import { pdfText } from '../../testkit/pdfText';
 import {
-  answerDialog,
-  button,
   cards,
   chip,
   cutLink,
@@ -17,6 +15,7 @@ import {
   shown,
   takePhoto,
 } from '../../testkit/browser/reportSteps';
+import { answerDialog, button } from '../../testkit/browser/locators';
 
 test('8. Offline report: with 2 photos it counts as 1 pending, and reaches the supervisor', async ({
   api,

@@ -15,8 +15,6 @@ import { ORIGIN } from '../../testkit/api/api';
 import { expect, tab, test } from '../../testkit/browser/fixtures';
 import { pdfText } from '../../testkit/pdfText';
 import {
-  answerDialog,
-  button,
   cards,
   chip,
   cutLink,
@@ -25,6 +23,7 @@ import {
   shown,
   takePhoto,
 } from '../../testkit/browser/reportSteps';
+import { answerDialog, button } from '../../testkit/browser/locators';
 
 test('a routine lock-up takes 10 taps from Home and one for each item, offline', async ({
   api,

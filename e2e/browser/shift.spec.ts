@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE, offsetM, toInstant, type LocationPoint } from '@patrol/core';
-import type { Page } from '@playwright/test';
 import { ORIGIN } from '../../testkit/api/api';
 import { expect, moveTo, tab, test } from '../../testkit/browser/fixtures';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { button } from '../../testkit/browser/locators';
 
 test('11. Permission denied: Start shift shows the settings prompt and no shift is created', async ({
   api,

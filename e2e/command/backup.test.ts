@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import type { PullReply } from '@patrol/core';
 import { expect, test } from 'vitest';
 import { Api } from '../../testkit/api/api';
-import { patrolCommand, scratchFolder } from './patrol';
+import { scratchFolder } from '../../testkit/scratch';
+import { patrolCommand } from './patrol';
 import { Uploads } from './uploads';
 
 const patrol = patrolCommand();

@@ -1,24 +1,17 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { bundleCommand } from '../../scripts/lib/command';
 import { Api, type Credentials } from '../../testkit/api/api';
 import { projectRoot, untilListening, type Listening } from '../../testkit/server/child';
+import { scratchFolder } from '../../testkit/scratch';
 
 interface Launch {
   env?: Record<string, string>;
   stdin?: string;
-}
-
-/** A folder that is removed after the test. */
-export function scratchFolder(): string {
-  const folder = mkdtempSync(join(tmpdir(), 'patrol-test-'));
-  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
-  return folder;
 }
 
 export const printedSignIns = (output: string): Credentials[] =>

@@ -2,7 +2,8 @@ import type { PullReply } from '@patrol/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { freshDatabase, TEST_DATABASE_URL } from '../../testkit/server/database';
 import { Api } from '../../testkit/api/api';
-import { patrolCommand, printedSignIns, scratchFolder } from './patrol';
+import { scratchFolder } from '../../testkit/scratch';
+import { patrolCommand, printedSignIns } from './patrol';
 import { Uploads } from './uploads';
 
 const patrol = patrolCommand();

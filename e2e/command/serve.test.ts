@@ -8,7 +8,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { version } from '../../package.json';
 import { Api } from '../../testkit/api/api';
 import { send } from '../../testkit/api/http';
-import { patrolCommand, printedSignIns, scratchFolder } from './patrol';
+import { scratchFolder } from '../../testkit/scratch';
+import { patrolCommand, printedSignIns } from './patrol';
 import { Uploads } from './uploads';
 
 const patrol = patrolCommand();

@@ -1,6 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import {
   distanceM,
   fixesToRecord,
@@ -21,18 +18,18 @@ import { openNodePhone } from '../../testkit/phone/nodePhone';
 import { csvFiles, readCsv, readTrack, TEST_DATA } from '../../testkit/recordedData';
 import { startTestServer } from '../../testkit/server/testServer';
 import { routeAlong } from '../../testkit/trackRoute';
+import { scratchFolder } from '../../testkit/scratch';
 
 const ON_ROUTE = 5;
 
 async function officerOn(track: Fix[]) {
   const server = await startTestServer();
-  const dir = await mkdtemp(join(tmpdir(), 'patrol-track-'));
+  const dir = scratchFolder();
   const time = { now: Date.now() };
   const device = await openNodePhone(dir, { clock: { ...systemClock, now: () => time.now } });
   onTestFinished(async () => {
     device.close();
     await server.stop();
-    await rm(dir, { recursive: true });
   });
   const api = await Api.signIn(server.url, SUPERVISOR);
   const officer = await api.addUser();

@@ -10,9 +10,9 @@ import { systemClock } from '@/lib/services/systemClock';
 import type { SkipPlace } from '@/lib/services/work/commands/skipDrafts';
 import { Caller } from '../../testkit/api/caller';
 import { memoryVault, openNodePhone } from '../../testkit/phone/nodePhone';
-import { scratchDir } from '../../testkit/scratch';
 import { freshDatabase, runSql, TEST_DATABASE_URL } from '../../testkit/server/database';
 import { startServer } from '../../testkit/server/stillServer';
+import { scratchFolder } from '../../testkit/scratch';
 
 export const fixturePath = (...parts: string[]) =>
   join(fileURLToPath(new URL('.', import.meta.url)), '0.1.0', ...parts);
@@ -50,7 +50,7 @@ export const answers: Answers = JSON.parse(readFileSync(fixturePath('answers.jso
 const now = () => Date.parse(answers.server.now);
 
 async function copyOf(folder: string) {
-  const dir = await scratchDir();
+  const dir = scratchFolder();
   await cp(fixturePath(folder), dir, { recursive: true });
   return dir;
 }

@@ -13,14 +13,15 @@ import { createSetup, editSetup } from '@/lib/services/work/commands/setup';
 import { endOwnShift, startShift } from '@/lib/services/work/commands/shifts';
 import { recordFixes } from '@/lib/services/work/commands/track';
 import { PER_SHIFT, workOffline } from '../../testkit/phone/backlog';
-import { fixAt, heldOn, pendingOn, scratchDir, shot, startCompany } from './rig';
+import { scratchFolder } from '../../testkit/scratch';
+import { fixAt, heldOn, pendingOn, shot, startCompany } from './rig';
 
 const incident = (propertyId: string, narrative = 'The gate stood open.') =>
   ({ type: 'incident', propertyId, narrative }) as const;
 
 test('a 12-hour backlog uploads in at most 2 requests and 120 kB', async () => {
   const { server, api } = await startCompany();
-  const { session, device } = await workOffline(api, { dir: await scratchDir() });
+  const { session, device } = await workOffline(api, { dir: scratchFolder() });
   onTestFinished(device.close);
 
   // On a busy machine the pull would tire of waiting for the upload, and race it for the same page.

@@ -9,9 +9,10 @@ import * as reports from '@/lib/services/work/commands/reports';
 import { editSetup } from '@/lib/services/work/commands/setup';
 import { endOwnShift, startShift } from '@/lib/services/work/commands/shifts';
 import { recordFixes } from '@/lib/services/work/commands/track';
-import { patrolCommand, scratchFolder } from '../command/patrol';
+import { patrolCommand } from '../command/patrol';
 import { Api } from '../../testkit/api/api';
 import { restoreSnapshot, takeSnapshot } from '../../testkit/server/snapshot';
+import { scratchFolder } from '../../testkit/scratch';
 import { clearAlarm, fixAt, heldOn, pendingOn, phoneOf, shot, startCompany } from './rig';
 
 const patrol = patrolCommand();

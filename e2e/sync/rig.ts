@@ -1,5 +1,4 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Kind, LatLng } from '@patrol/core';
 import { onTestFinished } from 'vitest';
@@ -12,16 +11,11 @@ import { Api, SUPERVISOR, type Credentials } from '../../testkit/api/api';
 import { noisyJpeg } from '../../testkit/jpeg';
 import { openNodePhone } from '../../testkit/phone/nodePhone';
 import { startStandIn } from '../../testkit/server/standIn';
-
-export async function scratchDir() {
-  const dir = await mkdtemp(join(tmpdir(), 'patrol-phone-'));
-  onTestFinished(() => rm(dir, { recursive: true, force: true }));
-  return dir;
-}
+import { scratchFolder } from '../../testkit/scratch';
 
 /** The real engine, signed in and up to date. It sends only when the test says so. */
 export async function phoneOf(url: string, user: Credentials, clock = systemClock) {
-  let device = await openNodePhone(await scratchDir(), { clock });
+  let device = await openNodePhone(scratchFolder(), { clock });
   onTestFinished(() => device.close());
   await (await device.signIn(url, user)).sync.pull();
   return {
@@ -58,7 +52,7 @@ export const fixAt = (session: Session, { lat, lng }: LatLng) => ({
 });
 
 export async function shot() {
-  const uri = join(await scratchDir(), 'shot.jpg');
+  const uri = join(scratchFolder(), 'shot.jpg');
   await writeFile(uri, await noisyJpeg());
   return { uri, fix: null };
 }

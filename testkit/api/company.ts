@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import {
   HOUR,
   offsetM,
@@ -10,14 +9,9 @@ import {
   type Shift,
 } from '@patrol/core';
 import { creation, type Member, type TestChange } from './caller';
-import { startServer, type TestServer, type TestServerOptions } from '../server/stillServer';
-
-export const SITE = { lat: 51.5, lng: -0.12 };
-
-export const jpeg = (width = 64, height = 48): Promise<Buffer> =>
-  sharp({ create: { width, height, channels: 3, background: '#47a' } })
-    .jpeg()
-    .toBuffer();
+import { startServer, type StillServer } from '../server/stillServer';
+import { ORIGIN } from './api';
+import type { ListenOptions } from '../server/listen';
 
 /** A supervisor, two officers, and a property with three checkpoints 200 m apart. */
 export class Company {
@@ -28,9 +22,9 @@ export class Company {
   property!: Property;
   checkpoints: Checkpoint[] = [];
 
-  private constructor(readonly server: TestServer) {}
+  private constructor(readonly server: StillServer) {}
 
-  static async on(server: TestServer): Promise<Company> {
+  static async on(server: StillServer): Promise<Company> {
     const company = new Company(server);
     const supervisor = (company.supervisor = await server.join('supervisor'));
     company.officer = await server.join('officer');
@@ -44,7 +38,7 @@ export class Company {
       name: 'North depot',
       address: '1 Example Road',
       accessNotes: 'Gate code 4711',
-      ...SITE,
+      ...ORIGIN,
     });
     for (const order of [0, 1, 2]) company.checkpoints.push(await company.addCheckpoint(order));
     return company;
@@ -66,7 +60,7 @@ export class Company {
       label: `Door ${order + 1}`,
       radiusM: 30,
       order,
-      ...offsetM(SITE, 200 * order, 0),
+      ...offsetM(ORIGIN, 200 * order, 0),
     });
   }
 
@@ -106,5 +100,5 @@ export class Company {
   }
 }
 
-export const startCompany = async (options?: TestServerOptions): Promise<Company> =>
+export const startCompany = async (options?: ListenOptions): Promise<Company> =>
   Company.on(await startServer(options));

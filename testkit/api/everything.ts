@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Kind } from '@patrol/core';
 import type { Caller } from './caller';
-import { jpeg, type Company } from './company';
+import { type Company } from './company';
+import { jpeg } from '../jpeg';
 
 /** One record of every kind. Those that have an owner are the first officer's. */
 export async function oneOfEach(company: Company): Promise<Record<Kind, { id: string }>> {

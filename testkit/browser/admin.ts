@@ -1,17 +1,14 @@
 import type { Page } from '@playwright/test';
 import { tab } from './fixtures';
+import { button } from './locators';
 
 /** Screens beneath the open one stay in the page, hidden. */
 export const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 export const text = (page: Page, words: string) =>
   page.getByText(words, { exact: true }).filter({ visible: true });
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const row = (page: Page, title: string) =>
   page.getByRole('button').filter({ has: page.getByText(title, { exact: true }) });
-
-export const answer = (page: Page, name: string) =>
-  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
 export async function pick(page: Page, label: string, option: string) {
   await button(page, label).click();

@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, tab } from './fixtures';
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+import { button } from './locators';
 
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
@@ -18,9 +16,6 @@ export const shown = (page: Page, text: string | RegExp) =>
 export const cards = (page: Page) => page.getByTestId('report-card').filter({ visible: true });
 
 export const saved = (page: Page) => expect(shown(page, /^Saved on this phone$/)).toBeVisible();
-
-export const answerDialog = (page: Page, name: string) =>
-  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
 /** `type` is Incident, Patrol note or a kind of service. */
 export async function newReport(page: Page, type: string, property = 'Test Warehouse') {

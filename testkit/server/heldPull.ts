@@ -1,11 +1,11 @@
 import { expect, vi } from 'vitest';
 import { HeldPull } from '../../backend/sync/wakeups';
 import type { Caller, Reply } from '../api/caller';
-import type { TestServer } from './stillServer';
+import type { StillServer } from './stillServer';
 
 /** Starts a pull from now on, and resolves once the server has found nothing and holds it. */
 export async function holdPull(
-  server: TestServer,
+  server: StillServer,
   caller: Caller,
   signal?: AbortSignal,
 ): Promise<{ reply: Promise<Reply>; released: Promise<unknown> }> {

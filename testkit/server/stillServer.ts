@@ -1,57 +1,36 @@
 import { randomUUID } from 'node:crypto';
-import type { FastifyInstance } from 'fastify';
 import { onTestFinished } from 'vitest';
-import { toInstant, type Role } from '@patrol/core';
+import { type Role } from '@patrol/core';
 import { createUser } from '../../backend/features/accounts/users';
-import { openServer, type PatrolServer, type ServerOptions } from '../../backend/server';
 import { Caller, signIn, type Member } from '../api/caller';
 import { freshDatabase, TEST_DATABASE_URL } from './database';
+import { type ListenOptions, listen, type ListeningServer } from './listen';
+import { Time } from '../time';
 
-/** A clock that moves only when told to. */
-class TestClock {
-  ms = Date.parse('2027-03-01T22:00:00Z');
-  readonly now = (): number => this.ms;
-
-  /** The time this long from now. */
-  at(offsetMs = 0): string {
-    return toInstant(this.ms + offsetMs);
-  }
-}
-
-export interface TestServer extends PatrolServer {
-  url: string;
+export interface StillServer extends ListeningServer {
   databaseUrl: string | undefined;
-  clock: TestClock;
+  clock: Time;
   stranger: Caller;
   /** A new account, signed in. */
   join(role: Role, displayName?: string): Promise<Member>;
 }
 
-export interface TestServerOptions extends Partial<ServerOptions> {
-  /** Runs before the server listens, to add hooks. */
-  prepare?(app: FastifyInstance): void;
-}
-
-/** The real server on loopback, with an empty database. The caller closes it. */
-export async function openTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+/** The real server with no users and a clock that stands still. The caller closes it. */
+export async function openStillServer(options: ListenOptions = {}): Promise<StillServer> {
   const host = 'databaseUrl' in options ? undefined : TEST_DATABASE_URL;
   const database = host ? await freshDatabase(host) : undefined;
-  const clock = new TestClock();
-  const defaults = { dataDir: null, databaseUrl: database?.url, now: clock.now, cheapHashes: true };
-  const settings = { ...defaults, ...options };
-  const server = await openServer(settings);
-  options.prepare?.(server.app);
-  const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
+  const clock = new Time();
+  const settings = { databaseUrl: database?.url, now: clock.now, ...options };
+  const server = await listen(settings);
   return {
     ...server,
-    url,
     databaseUrl: settings.databaseUrl,
     clock,
-    stranger: new Caller(url),
+    stranger: new Caller(server.url),
     async join(role, displayName = `Test ${role}`) {
       const email = `${randomUUID()}@example.com`;
       const { password } = await createUser(server.deps, { email, displayName, role });
-      return signIn(url, email, password);
+      return signIn(server.url, email, password);
     },
     async close() {
       await server.close();
@@ -61,8 +40,8 @@ export async function openTestServer(options: TestServerOptions = {}): Promise<T
 }
 
 /** The same, closed when the running test ends. */
-export async function startServer(options?: TestServerOptions): Promise<TestServer> {
-  const server = await openTestServer(options);
+export async function startServer(options?: ListenOptions): Promise<StillServer> {
+  const server = await openStillServer(options);
   onTestFinished(() => server.close());
   return server;
 }

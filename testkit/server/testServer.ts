@@ -1,13 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { createUser } from '../../backend/features/accounts/users';
-import { openServer, type PatrolServer, type ServerOptions } from '../../backend/server';
+import { type PatrolServer } from '../../backend/server';
 import { SUPERVISOR } from '../api/api';
+import { listen, type ListenOptions } from './listen';
 
-export interface TestServerOptions extends Partial<Omit<ServerOptions, 'now'>> {
+export interface TestServerOptions extends Omit<ListenOptions, 'now'> {
   /** Holds how many milliseconds the clock is ahead, so that another process can move it. */
   clockFile?: string;
-  /** Runs before the server listens, to add hooks. */
-  prepare?(app: PatrolServer['app']): void;
 }
 
 export interface TestServer {
@@ -18,24 +17,21 @@ export interface TestServer {
   stop(): Promise<void>;
 }
 
-/** The real server in this process, on a free loopback port, with SUPERVISOR as its first user. */
+/** The real server on a running clock, with SUPERVISOR as its first user. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const { clockFile } = options;
   let aheadMs = 0;
-  const server = await openServer({
-    dataDir: null,
-    cheapHashes: true,
+  const server = await listen({
     timeZone: 'UTC',
     logger: { level: 'error' },
     ...options,
     now: () => Date.now() + aheadMs + (clockFile ? Number(readFileSync(clockFile, 'utf8')) : 0),
   });
-  options.prepare?.(server.app);
   const { password, ...person } = SUPERVISOR;
   const account = await server.deps.db.selectFrom('accounts').select('email').executeTakeFirst();
   if (!account) await createUser(server.deps, { ...person, role: 'supervisor' }, password);
   return {
-    url: await server.app.listen({ host: '127.0.0.1', port: 0 }),
+    url: server.url,
     deps: server.deps,
     advanceClock(ms) {
       aheadMs += ms;
