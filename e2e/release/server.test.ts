@@ -1,14 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
-import type { Photo } from '@patrol/core';
-import { byId } from '@/lib/services/store/records';
 import { change, creation, signIn } from '../../testkit/api/caller';
 import { pdfText } from '../../testkit/pdfText';
 import { answers, expectKept, fixturePath, idsOf, recordsSeenBy, upgradeServer } from './fixture';
-
-/** A dossier's photos are looked up by id. The order that a reader sees is checked in the PDFs. */
-const withPhotosById = (reply: object) =>
-  'photos' in reply ? { ...reply, photos: byId(reply.photos as Photo[]) } : reply;
 
 describe('a server upgraded from 0.1.0', () => {
   it('gives every record with every field', async () => {
@@ -23,7 +17,7 @@ describe('a server upgraded from 0.1.0', () => {
   it('gives the same dossiers, histories, tracks and positions', async () => {
     const supervisor = (await upgradeServer()).as('supervisor');
     for (const [path, reply] of Object.entries(answers.replies)) {
-      expectKept(withPhotosById(await supervisor.ok('GET', path)), withPhotosById(reply), path);
+      expectKept(await supervisor.ok('GET', path), reply, path);
     }
   });
 

@@ -83,17 +83,19 @@ export async function assembleDossier(
   const [patrol] = await read('assignment', report.assignmentId);
   const assignment = patrol ? patrolOf(patrol, ownerId) : null;
   const own = ({ userId }: Scan | Photo): boolean => userId === ownerId;
-  const scans = (assignment ? await find('scan', { parentId: [assignment.id] }) : []).filter(own);
+  const allScans = assignment ? await find('scan', { parentId: [assignment.id] }) : [];
+  const scans = inOrderOf(({ scannedAt }) => scannedAt, allScans.filter(own));
   const visits = [...scans, ...(assignment?.skips ?? [])];
   const named = [...visits, report].map(({ checkpointId }) => checkpointId);
   const checkpoints = await read('checkpoint', ...(assignment?.checkpointIds ?? []), ...named);
 
   // A list is only the author's word: it must not bring in a photo that belongs elsewhere.
   const parentId = [report, ...scans, ...(assignment ? [assignment] : [])].map(({ id }) => id);
-  const listed = new Set([...(photoIds ?? []), ...visits.flatMap((visit) => visit.photoIds)]);
+  const listed = [...(photoIds ?? []), ...visits.flatMap((visit) => visit.photoIds)];
   const photos = (await find('photo', { parentId }))
     .filter(own)
-    .filter(({ id, reportId }) => listed.has(id) || (reportId && !photoIds));
+    .filter(({ id, reportId }) => listed.includes(id) || (reportId && !photoIds));
+  const asListed = (a: Photo, b: Photo): number => listed.indexOf(a.id) - listed.indexOf(b.id);
 
   const span = workSpan(report, assignment);
   const from = span && toInstant(Date.parse(span[0]) - DAY);
@@ -110,10 +112,10 @@ export async function assembleDossier(
     checkpoints: checkpoints
       .filter(({ propertyId }) => propertyId === id)
       .map(({ id, label, order, active, createdAt }) => ({ id, label, order, active, createdAt })),
-    scans: inOrderOf(({ scannedAt }) => scannedAt, scans),
+    scans,
     alarm: (await read('alarm', report.alarmId))[0] ?? null,
     interruptions: inOrderOf(({ createdAt }) => createdAt, interruptions),
-    photos: inOrderOf(({ takenAt }) => takenAt, photos),
+    photos: inOrderOf(({ takenAt }) => takenAt, photos).sort(asListed),
     partial,
   };
 }
