@@ -1,24 +1,13 @@
 import { z } from 'zod';
 import { Refusal } from './refusal';
 
-const defaultedKeys = new WeakMap<z.ZodType, string[]>();
-
-/** The fields that can be left out but cannot hold null. */
-function keysWithoutNull(schema: z.ZodType): string[] {
-  let keys = defaultedKeys.get(schema);
-  if (!keys) {
-    keys = Object.entries<z.ZodType>(schema instanceof z.ZodObject ? schema.shape : {})
-      .filter(([, field]) => field.safeParse(undefined).success && !field.safeParse(null).success)
-      .map(([key]) => key);
-    defaultedKeys.set(schema, keys);
-  }
-  return keys;
-}
-
-/** Many programs write null for a field that they have no value for. */
+/** Many programs write null for a field that they have no value for. It counts as left out. */
 function withoutBlanks<Input>(schema: z.ZodType, input: Input): Input {
-  if (typeof input !== 'object' || !input) return input;
-  const blank = keysWithoutNull(schema).filter((key) => Reflect.get(input, key) === null);
+  if (typeof input !== 'object' || !input || !(schema instanceof z.ZodObject)) return input;
+  const blank = Object.entries<z.ZodType>(schema.shape)
+    .filter(([key, field]) => Reflect.get(input, key) === null && !field.safeParse(null).success)
+    .filter(([, field]) => field.safeParse(undefined).success)
+    .map(([key]) => key);
   if (!blank.length) return input;
   return Object.fromEntries(Object.entries(input).filter(([key]) => !blank.includes(key))) as Input;
 }

@@ -10,14 +10,8 @@ export const ROBOTO = { normal: readFont('Regular'), bold: readFont('Medium') };
 
 const faces = Object.values(ROBOTO).map((file) => create(file) as Font);
 
-export interface Printable<Data> {
-  data: Data;
-  /** Whether any character had to be given as its code point. */
-  substituted: boolean;
-}
-
 /** A copy of plain data in which each character that the font lacks reads like `[U+1F600]`. */
-export function printable<Data>(original: Data): Printable<Data> {
+export function printable<Data>(original: Data): { data: Data; substituted: boolean } {
   let substituted = false;
   const spell = (character: string): string => {
     const code = character.codePointAt(0) ?? 0;

@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import type { Report } from '@patrol/core';
+import { presentReport, toInstant, type Report } from '@patrol/core';
 import type { Deps } from '../../deps';
 import { idParams, type Api } from '../../http/api';
 import { loggable } from '../../http/errors';
 import { loadDossier } from '../reports/dossier';
-import type { PhotoSource } from './photos';
-import { renderReportPdf } from './render';
-import { timeZoneField } from './timeZone';
+import { layOutProof, photosOf } from './document';
+import { printPhotos } from './photos';
+import { timeFormatter, timeZoneField } from './timeZone';
 import { Typesetter } from './typesetter';
 
 const PDF = 'application/pdf';
@@ -32,18 +32,20 @@ export function registerPdfRoutes(api: Api, deps: Deps): void {
     },
     async ({ user, params, query, log }, reply) => {
       const dossier = await loadDossier(deps.db, user, params.id);
-      const photos: PhotoSource = {
+      const { companyName } = deps;
+      const timeZone = query.timeZone ?? deps.timeZone;
+      const formatTime = timeFormatter(timeZone);
+      const now = deps.now();
+      const presentation = presentReport(dossier, formatTime, now);
+      const stored = photosOf(presentation).flatMap(({ id, awaited }) => (awaited ? [] : id));
+      const photos = await printPhotos(stored, {
         read: (id) => deps.photos.read(id),
         onUnreadable: (id, error) =>
           log.error({ failure: loggable(error), photo: id }, 'A stored photo is unreadable'),
-      };
-      const pdf = await renderReportPdf(dossier, {
-        companyName: deps.companyName,
-        timeZone: query.timeZone ?? deps.timeZone,
-        now: deps.now(),
-        photos,
-        typesetter,
       });
+      const printedAt = formatTime(toInstant(now));
+      const proof = { ...presentation, companyName, timeZone, printedAt };
+      const pdf = await typesetter.typeset(layOutProof(proof, photos));
       return reply
         .type(PDF)
         .header('content-disposition', `attachment; filename="${fileName(dossier.report)}"`)

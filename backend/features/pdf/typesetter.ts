@@ -46,7 +46,7 @@ export class Typesetter {
   private queue: Promise<unknown> = Promise.resolve();
 
   /** Starts the thread if none is running. */
-  start(): Worker {
+  private start(): Worker {
     if (this.thread) return this.thread;
     const library = createRequire(import.meta.url).resolve('pdfmake');
     const thread = new Worker(THREAD, {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Flag } from '../flags';
-import { HOUR, type Instant } from '../time';
+import { HOUR } from '../time';
 import {
   clockOffsetField,
   idField,
@@ -54,16 +54,17 @@ export const pointId = (shiftId: string, deviceTimestamp: number): string =>
   shiftId.slice(0, 24) + Math.round(deviceTimestamp).toString(16).padStart(12, '0');
 
 /** An officer on duty. The fix's fields are null until the first one arrives. */
-export interface OfficerPosition {
-  userId: string;
-  shiftId: string;
-  lat: number | null;
-  lng: number | null;
-  accuracyM: number | null;
-  mocked: boolean | null;
-  recordedAt: Instant | null;
-  lastContactAt: Instant | null;
-}
+export const officerPosition = z.object({
+  userId: z.string(),
+  shiftId: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+  mocked: z.boolean().nullable(),
+  recordedAt: z.string().nullable(),
+  lastContactAt: z.string().nullable(),
+});
+export type OfficerPosition = z.output<typeof officerPosition>;
 
 /** After this long the officer is asked whether they forgot to end the shift. */
 export const LONG_SHIFT_MS = 12 * HOUR;

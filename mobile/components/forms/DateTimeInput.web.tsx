@@ -4,13 +4,7 @@ import { fonts, radius, size, space } from '@/constants/theme';
 import { useTheme } from '@/lib/hooks/ui/useTheme';
 import type { DateTimeFieldProps } from './Field';
 
-export function DateTimeInput({
-  label,
-  error,
-  disabled,
-  value,
-  onChange,
-}: DateTimeFieldProps): ReactElement {
+export function DateTimeInput({ label, error, value, onChange }: DateTimeFieldProps): ReactElement {
   const { colors, dark } = useTheme();
   const style: CSSProperties = {
     boxSizing: 'border-box',
@@ -19,7 +13,7 @@ export function DateTimeInput({
     padding: `0 ${space.md}px`,
     border: error ? `2px solid ${colors.danger}` : `1px solid ${colors.border}`,
     borderRadius: radius.input,
-    background: disabled ? colors.surface : colors.background,
+    background: colors.background,
     color: value ? colors.text : colors.muted,
     colorScheme: dark ? 'dark' : 'light',
     font: `15px ${fonts.regular}, sans-serif`,
@@ -29,7 +23,6 @@ export function DateTimeInput({
       type="datetime-local"
       aria-label={label}
       aria-invalid={Boolean(error)}
-      disabled={disabled}
       // Without a maximum the year takes six digits before the caret moves on.
       max="9999-12-31T23:59"
       value={value ? format(value, "yyyy-MM-dd'T'HH:mm") : ''}

@@ -1,18 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { Meta, Text } from '@/components/ui/Text';
 
 export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
   optional?: boolean;
-  disabled?: boolean;
 }
 
 /** Declared here for the field and both twins of its input. */
-export interface DateTimeFieldProps extends FieldProps {
+export interface DateTimeFieldProps extends Omit<FieldProps, 'optional'> {
   /** An ISO time. */
   value: string | null | undefined;
   onChange: (value: string | null) => void;
@@ -51,19 +50,11 @@ export function Field({
     <Stack gap="xs">
       <Row justify="between">
         <Text variant="label">{label}</Text>
-        {aside ? (
-          <Text variant="meta" tone="muted">
-            {aside}
-          </Text>
-        ) : null}
+        <Meta>{aside}</Meta>
       </Row>
       {children}
       <FieldError message={error} />
-      {hint && !error ? (
-        <Text variant="meta" tone="muted">
-          {hint}
-        </Text>
-      ) : null}
+      {!error && <Meta>{hint}</Meta>}
     </Stack>
   );
 }

@@ -18,7 +18,6 @@ interface OpenerProps extends FieldProps {
 export function Opener({
   label,
   error,
-  disabled,
   text,
   placeholder,
   icon,
@@ -31,13 +30,12 @@ export function Opener({
       aria-label={label}
       aria-valuetext={text || placeholder}
       accessibilityHint={error}
-      disabled={disabled}
       onPress={onPress}
       style={({ pressed }) => [
         input.box,
         styles.opener,
         error ? input.invalid : null,
-        (pressed || disabled) && input.locked,
+        pressed && input.pressed,
       ]}
     >
       <Text grow tone={text ? 'text' : 'muted'} numberOfLines={3}>

@@ -14,7 +14,6 @@ const KEYPADS = {
   name: { autoCapitalize: 'words', autoCorrect: false },
   email: { ...VERBATIM, keyboardType: 'email-address' },
   url: { ...VERBATIM, keyboardType: 'url' },
-  phone: { keyboardType: 'phone-pad' },
   integer: { keyboardType: 'number-pad' },
   decimal: { keyboardType: 'decimal-pad' },
   // The decimal pad of iOS has no minus sign.
@@ -33,7 +32,7 @@ export interface TextFieldProps
     FieldProps,
     Pick<
       TextInputProps,
-      'placeholder' | 'autoFocus' | 'autoComplete' | 'returnKeyType' | 'multiline' | 'testID'
+      'placeholder' | 'autoFocus' | 'autoComplete' | 'returnKeyType' | 'multiline'
     > {
   value: string | null | undefined;
   onChange: (text: string) => void;
@@ -56,7 +55,6 @@ export function TextField({
   hint,
   error,
   optional,
-  disabled,
   value,
   onChange,
   onSubmit,
@@ -87,7 +85,6 @@ export function TextField({
         aria-label={label}
         accessibilityHint={error ?? hint}
         invalid={Boolean(error)}
-        readOnly={disabled}
         value={text}
         onChangeText={onChange}
         onSubmitEditing={onSubmit && (() => onSubmit())}

@@ -127,17 +127,17 @@ function Layers({
     return addLayer(map, L.tileLayer(url, { maxZoom: MAX_ZOOM, maxNativeZoom: 19, className }));
   }, [map, url, dark]);
 
-  const pinLayer = useMemo(
+  const showPins = useMemo(
     () => createPinLayer(map, { colors, anchorLng, onPress }),
     [map, colors, anchorLng, onPress],
   );
-  useEffect(() => () => pinLayer.show([]), [pinLayer]);
+  useEffect(() => () => showPins([]), [showPins]);
   useEffect(() => {
-    const show = (): void => pinLayer.show(pins);
+    const show = (): void => showPins(pins);
     show();
     map.on('moveend', show);
     return () => void map.off('moveend', show);
-  }, [map, pinLayer, pins]);
+  }, [map, showPins, pins]);
 
   useEffect(() => {
     if (!trails?.length) return;

@@ -1,6 +1,6 @@
 import type { LatLng } from '@patrol/core';
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Circle, Path, Polyline } from 'react-native-svg';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -14,11 +14,7 @@ interface OnPlan {
   view: PlanView;
 }
 
-function square(
-  view: PlanView,
-  point: LatLng,
-  side: number,
-): { left: number; top: number; width: number; height: number } {
+function square(view: PlanView, point: LatLng, side: number): ViewStyle {
   const { x, y } = project(view, point);
   return { left: x - side / 2, top: y - side / 2, width: side, height: side };
 }

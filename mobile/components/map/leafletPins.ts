@@ -22,9 +22,7 @@ interface DrawnPin {
   ring: L.Circle | null;
 }
 
-export interface PinLayer {
-  show(pins: readonly MapPin[]): void;
-}
+type ShowPins = (pins: readonly MapPin[]) => void;
 
 function drawPin(map: L.Map, pin: MapPin, { colors, anchorLng, onPress }: PinContext): DrawnPin {
   const look = pinLook(pin, colors);
@@ -72,10 +70,10 @@ function drawPin(map: L.Map, pin: MapPin, { colors, anchorLng, onPress }: PinCon
 }
 
 /** Keeps the map's pins in step with a list, touching only those that changed. */
-export function createPinLayer(map: L.Map, context: PinContext): PinLayer {
+export function createPinLayer(map: L.Map, context: PinContext): ShowPins {
   const drawn = new Map<string, DrawnPin>();
 
-  function show(all: readonly MapPin[]): void {
+  return (all) => {
     const { x: width, y: height } = map.getSize();
     const project = (pin: MapPin): L.Point =>
       map.latLngToContainerPoint(toLeaflet(pin, context.anchorLng));
@@ -95,7 +93,5 @@ export function createPinLayer(map: L.Map, context: PinContext): PinLayer {
       if (element && following && element.nextSibling !== following) following.before(element);
       following = element;
     }
-  }
-
-  return { show };
+  };
 }

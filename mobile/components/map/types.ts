@@ -42,10 +42,7 @@ export interface Frame {
 }
 
 /** What each back end draws from. */
-export interface CanvasProps extends Pick<
-  SiteMapProps,
-  'pins' | 'position' | 'trails' | 'onPressPin' | 'onPressMap' | 'fill'
-> {
+export interface CanvasProps extends SiteMapProps {
   frame: Frame;
   onRecentre: () => void;
 }

@@ -29,7 +29,6 @@ export interface ButtonProps extends Action {
   /** `true` or a share of a row. */
   grow?: boolean | number;
   accessibilityLabel?: string;
-  testID?: string;
 }
 
 export function Button({
@@ -42,7 +41,6 @@ export function Button({
   busy = false,
   grow,
   accessibilityLabel,
-  testID,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -56,7 +54,6 @@ export function Button({
       aria-busy={working}
       disabled={disabled || working}
       onPress={press}
-      testID={testID}
       style={({ pressed }) => [
         styles.base,
         styles[variant],

@@ -14,11 +14,10 @@ export type ChipsProps<V extends string> = Choice<V> & {
   scroll?: boolean;
   /** Shares out the line, which gives a short word such as OK a target fit for a glove. */
   fill?: boolean;
-  disabled?: boolean;
 };
 
 export function Chips<V extends string>(props: ChipsProps<V>): ReactElement {
-  const { label, options, multiple, scroll, fill, disabled } = props;
+  const { label, options, multiple, scroll, fill } = props;
   const styles = useStyles();
   const group = (
     <View
@@ -35,13 +34,12 @@ export function Chips<V extends string>(props: ChipsProps<V>): ReactElement {
             role={multiple ? 'checkbox' : 'radio'}
             aria-label={option.label}
             aria-checked={chosen}
-            disabled={disabled}
             onPress={() => choose(props, option.value)}
             style={({ pressed }) => [
               styles.chip,
               fill && styles.fill,
               chosen && styles.chosen,
-              (pressed || disabled) && styles.dimmed,
+              pressed && styles.dimmed,
             ]}
           >
             {option.icon && <Icon name={option.icon} size={18} tone={tone} />}

@@ -36,16 +36,8 @@ interface TextQuestionProps {
 }
 
 function TextQuestion({ options, answer }: TextQuestionProps): ReactElement {
-  const {
-    label,
-    placeholder,
-    initial = '',
-    choices,
-    maxLength,
-    requiredMessage,
-    ...dialog
-  } = options;
-  const [text, setText] = useState(initial);
+  const { label, placeholder, initial, choices, maxLength, requiredMessage, ...dialog } = options;
+  const [text, setText] = useState(initial ?? '');
   const [tried, setTried] = useState(false);
   const trimmed = text.trim();
   return (

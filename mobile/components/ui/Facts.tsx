@@ -5,7 +5,7 @@ import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './Stack';
-import { Text } from './Text';
+import { Meta, Text } from './Text';
 
 interface StatusRowProps {
   icon: IconName;
@@ -26,9 +26,7 @@ export function StatusRow({
   return (
     <Row>
       <Icon name={icon} size={18} tone={tone} />
-      <Text variant="meta" tone="muted">
-        {label}
-      </Text>
+      <Meta>{label}</Meta>
       <Text variant="label" tone={tone} align="right" grow>
         {value}
       </Text>
@@ -49,9 +47,7 @@ export function Detail({ label, value, inline, children }: DetailProps): ReactEl
   const Layout = inline ? Row : Stack;
   return (
     <Layout gap={inline ? 'md' : 'none'}>
-      <Text variant="meta" tone="muted">
-        {label}
-      </Text>
+      <Meta>{label}</Meta>
       {value !== undefined && (
         <Text
           selectable

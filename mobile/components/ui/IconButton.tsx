@@ -3,7 +3,6 @@ import { Pressable } from 'react-native';
 import { radius, size } from '@/constants/theme';
 import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { Icon, type IconName } from './Icon';
-import type { Tone } from './Text';
 import { usePress, type PressHandler } from './usePress';
 
 interface IconButtonProps {
@@ -11,7 +10,6 @@ interface IconButtonProps {
   /** What a screen reader says. */
   label: string;
   onPress: PressHandler;
-  tone?: Tone;
   outlined?: boolean;
   disabled?: boolean;
 }
@@ -20,7 +18,6 @@ export function IconButton({
   icon,
   label,
   onPress,
-  tone,
   outlined,
   disabled,
 }: IconButtonProps): ReactElement {
@@ -40,7 +37,7 @@ export function IconButton({
         off && styles.off,
       ]}
     >
-      <Icon name={icon} size={24} tone={tone} />
+      <Icon name={icon} size={24} />
     </Pressable>
   );
 }

@@ -24,14 +24,7 @@ export function Input({
   const { colors, dark } = useTheme();
   const [focused, setFocused] = useState(false);
   return (
-    <View
-      style={[
-        styles.box,
-        focused && styles.focused,
-        invalid && styles.invalid,
-        rest.readOnly && styles.locked,
-      ]}
-    >
+    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
       {leading}
       <TextInput
         placeholderTextColor={colors.muted}
@@ -68,7 +61,7 @@ export const useInputStyles = makeStyles((colors) => ({
   },
   focused: { borderColor: colors.ink, boxShadow: `0 0 0 1px ${colors.ink}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
-  locked: { backgroundColor: colors.surface },
+  pressed: { backgroundColor: colors.surface },
   input: {
     flex: 1,
     minWidth: 0,

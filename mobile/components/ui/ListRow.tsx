@@ -4,7 +4,7 @@ import { radius, size, space } from '@/constants/theme';
 import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
-import { Text } from './Text';
+import { Meta, Text } from './Text';
 import { usePress, type PressHandler } from './usePress';
 
 interface ListRowProps {
@@ -55,11 +55,7 @@ export function ListRow({
       )}
       <Stack gap="none" grow>
         <Text variant="strong">{title}</Text>
-        {detail ? (
-          <Text variant="meta" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Meta>{detail}</Meta>
         {children}
       </Stack>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import mark from '@/assets/mark.json';
 import { useTheme } from '@/lib/hooks/ui/useTheme';
 
-export function Logo({ size = 72 }: { size?: number }): ReactElement {
+export function Logo({ size }: { size: number }): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>

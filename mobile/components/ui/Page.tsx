@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/constants/theme';
 import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { FormScroll } from './FormScroll';
-import { Text } from './Text';
+import { Meta, Text } from './Text';
 import { PageToast } from './ToastHost';
 
 export interface PageProps {
@@ -75,11 +75,9 @@ export function Page({
                 <Text role="heading" variant="header" numberOfLines={2} maxFontSizeMultiplier={1.4}>
                   {title}
                 </Text>
-                {subtitle ? (
-                  <Text variant="meta" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-                    {subtitle}
-                  </Text>
-                ) : null}
+                <Meta numberOfLines={1} maxFontSizeMultiplier={1.4}>
+                  {subtitle}
+                </Meta>
               </View>
               {action ? <View style={styles.action}>{action}</View> : null}
             </View>

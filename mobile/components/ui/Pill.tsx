@@ -30,23 +30,18 @@ export function Pill({ label, icon, tone = 'normal' }: PillProps): ReactElement 
 }
 
 interface BadgeProps {
-  label?: string | number;
-  icon?: IconName;
+  label: string | number;
   tone?: PillTone;
 }
 
-/** A round number or icon: a checkpoint's place in the order, or a count. */
-export function Badge({ label, icon, tone = 'normal' }: BadgeProps): ReactElement {
+/** A round number: a checkpoint's place in the order, or a count. */
+export function Badge({ label, tone = 'normal' }: BadgeProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.badge, styles[tone]]}>
-      {icon ? (
-        <Icon name={icon} size={18} tone={INK[tone]} />
-      ) : (
-        <Text variant="label" tone={INK[tone]}>
-          {label}
-        </Text>
-      )}
+      <Text variant="label" tone={INK[tone]}>
+        {label}
+      </Text>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button, type Action } from './Button';
 import { Row, Stack } from './Stack';
-import { Text } from './Text';
+import { Meta, Text } from './Text';
 
 interface SectionProps {
   title: string;
@@ -18,11 +18,7 @@ export function Section({ title, meta, action, children }: SectionProps): ReactE
         <Text role="heading" variant="heading" grow>
           {title}
         </Text>
-        {meta ? (
-          <Text variant="meta" tone="muted">
-            {meta}
-          </Text>
-        ) : null}
+        <Meta>{meta}</Meta>
         {action && <Button variant="plain" {...action} />}
       </Row>
       {children}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { space, type Space } from '@/constants/theme';
-import { makeStyles } from '@/lib/hooks/ui/useTheme';
+import { useTheme } from '@/lib/hooks/ui/useTheme';
 
 const FLEX = { start: 'flex-start', center: 'center', end: 'flex-end' } as const;
 
@@ -44,9 +44,5 @@ export function Row(props: StackProps): ReactElement {
 }
 
 export function Divider(): ReactElement {
-  return <View style={useStyles().divider} />;
+  return <View style={{ height: 1, backgroundColor: useTheme().colors.hairline }} />;
 }
-
-const useStyles = makeStyles((colors) => ({
-  divider: { height: 1, backgroundColor: colors.hairline },
-}));

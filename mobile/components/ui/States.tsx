@@ -6,7 +6,7 @@ import { errorMessage } from '@/lib/utils/errorMessage';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
-import { Text } from './Text';
+import { Meta, Text } from './Text';
 import type { PressHandler } from './usePress';
 
 export interface EmptyStateProps {
@@ -57,9 +57,7 @@ export function Loading({ label = 'Loading…' }: { label?: string }): ReactElem
   return (
     <View style={styles.state}>
       <ActivityIndicator aria-label={label} size="large" color={colors.ink} />
-      <Text variant="meta" tone="muted" align="center">
-        {label}
-      </Text>
+      <Meta align="center">{label}</Meta>
     </View>
   );
 }

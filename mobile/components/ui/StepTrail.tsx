@@ -4,7 +4,7 @@ import { radius, space } from '@/constants/theme';
 import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
-import { Text } from './Text';
+import { Meta, Text } from './Text';
 
 const SPOKEN = { done: 'done', current: 'next', todo: 'to do', skipped: 'skipped' } as const;
 
@@ -50,17 +50,9 @@ export function StepTrail({ steps }: { steps: readonly Step[] }): ReactElement {
                 <Text variant={reached ? 'strong' : 'body'} tone={reached ? 'text' : 'muted'} grow>
                   {label}
                 </Text>
-                {time ? (
-                  <Text variant="meta" tone="muted">
-                    {time}
-                  </Text>
-                ) : null}
+                <Meta>{time}</Meta>
               </Row>
-              {detail ? (
-                <Text variant="meta" tone="muted">
-                  {detail}
-                </Text>
-              ) : null}
+              <Meta>{detail}</Meta>
             </View>
           </View>
         );

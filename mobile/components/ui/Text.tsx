@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { typeScale, type TextVariant } from '@/constants/theme';
-import { makeStyles } from '@/lib/hooks/ui/useTheme';
+import { useTheme } from '@/lib/hooks/ui/useTheme';
 
 export type Tone = 'text' | 'muted' | 'danger' | 'onInk' | 'onInkMuted' | 'onDanger';
 
@@ -21,7 +21,7 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactElement {
-  const tones = useTones();
+  const { colors } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
@@ -29,8 +29,8 @@ export function Text({
       style={[
         styles.base,
         styles[variant],
-        tones[tone],
-        align && styles[align],
+        { color: colors[tone] },
+        align && { textAlign: align },
         grow && styles.grow,
         style,
       ]}
@@ -38,19 +38,13 @@ export function Text({
   );
 }
 
+/** A quiet line beside or beneath other text. With nothing to say, it takes no room. */
+export function Meta(props: TextProps): ReactElement | null {
+  return props.children ? <Text variant="meta" tone="muted" {...props} /> : null;
+}
+
 const styles = StyleSheet.create({
   ...typeScale,
   base: { flexShrink: 1, includeFontPadding: false },
-  center: { textAlign: 'center' },
-  right: { textAlign: 'right' },
   grow: { flex: 1 },
 });
-
-const useTones = makeStyles((colors) => ({
-  text: { color: colors.text },
-  muted: { color: colors.muted },
-  danger: { color: colors.danger },
-  onInk: { color: colors.onInk },
-  onInkMuted: { color: colors.onInkMuted },
-  onDanger: { color: colors.onDanger },
-}));

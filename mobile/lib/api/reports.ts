@@ -20,11 +20,6 @@ export type ReportQuery = {
   to?: Instant;
 };
 
-export interface ReportPage {
-  reports: Report[];
-  next: string | null;
-}
-
 const LARGEST_PAGE = 500;
 
 const report = recordReply.transform((record) => record as Report);
@@ -38,7 +33,7 @@ export const fetchReportPage = (
   api: Api,
   params: ReportQuery & { cursor?: string; limit?: number },
   signal?: AbortSignal,
-): Promise<ReportPage> =>
+): Promise<z.output<typeof pageReply>> =>
   api.call({ method: 'GET', path: '/reports', params, signal, reply: pageReply });
 
 export async function fetchAllReports(

@@ -1,19 +1,14 @@
-import { pointInput, type Instant, type LocationPoint, type OfficerPosition } from '@patrol/core';
+import {
+  officerPosition,
+  pointInput,
+  type Instant,
+  type LocationPoint,
+  type OfficerPosition,
+} from '@patrol/core';
 import { z } from 'zod';
 import type { Api } from './client';
 
-const positionsReply = z.array(
-  z.object({
-    userId: z.string(),
-    shiftId: z.string(),
-    lat: z.number().nullable(),
-    lng: z.number().nullable(),
-    accuracyM: z.number().nullable(),
-    mocked: z.boolean().nullable(),
-    recordedAt: z.string().nullable(),
-    lastContactAt: z.string().nullable(),
-  }),
-);
+const positionsReply = z.array(officerPosition);
 const trackReply = z.array(pointInput.extend({ flagged: z.boolean().optional() }));
 
 export const fetchPositions = (api: Api): Promise<OfficerPosition[]> =>

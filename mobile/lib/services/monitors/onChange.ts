@@ -1,4 +1,3 @@
-import type { Topic } from '../store/database';
 import type { MakeMonitor, Monitor } from './monitor';
 
 /** For a monitor that has nothing to say until records change: the ticks in between cost nothing. */
@@ -7,7 +6,7 @@ export const onlyOnChange =
   (session, notifier): Monitor => {
     const monitor = make(session, notifier);
     let stale = true;
-    const unsubscribe = session.store.subscribe((topics: ReadonlySet<Topic>) => {
+    const unsubscribe = session.store.subscribe((topics) => {
       stale ||= monitor.topics.some((topic) => topics.has(topic));
     });
     return {

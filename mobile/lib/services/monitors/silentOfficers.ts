@@ -1,10 +1,4 @@
-import {
-  describeSpan,
-  MINUTE,
-  silenceMs,
-  SILENT_AFTER_MS,
-  type OfficerPosition,
-} from '@patrol/core';
+import { describeSpan, MINUTE, silenceMs, SILENT_AFTER_MS } from '@patrol/core';
 import { LinkFailure, ServerRefusal } from '../../api/errors';
 import { fetchPositions } from '../../api/tracks';
 import { ageOf } from '../../utils/dates';
@@ -43,9 +37,7 @@ export const silentOfficers: MakeMonitor = ({ store, clock, api, user }, notifie
     });
     if (!due) return;
 
-    const positions: OfficerPosition[] | null = due.shifts.length
-      ? await fetchPositions(api).catch(unanswered)
-      : [];
+    const positions = due.shifts.length ? await fetchPositions(api).catch(unanswered) : [];
     const now = clock.now();
     const shifts = byId(due.shifts);
     const told: Record<string, string> = {};

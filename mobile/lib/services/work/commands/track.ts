@@ -9,6 +9,7 @@ import {
   type Fix,
   type LocationPoint,
   type Shift,
+  type Skip,
 } from '@patrol/core';
 import type { Account } from '../../account';
 import type { DeviceFix } from '../../ports';
@@ -19,12 +20,7 @@ import { findRecords } from '../../store/records';
 /** How far back to look for the last accurate point that movement is measured from. */
 const LOOK_BACK_MS = 10 * MINUTE;
 
-export interface Whereabouts {
-  lat: number | null;
-  lng: number | null;
-  accuracyM: number | null;
-  mocked: boolean | null;
-}
+type Whereabouts = Pick<Skip, 'lat' | 'lng' | 'accuracyM' | 'mocked'>;
 
 /** A fix as records keep it. With no fix, every field is null. */
 export function whereabouts(fix: DeviceFix | null): Whereabouts {
