@@ -1,5 +1,3 @@
-import { DAY } from './time';
-
 export const LIMITS = {
   changesPerRequest: 500,
   pointsPerRequest: 5000,
@@ -15,6 +13,3 @@ export const LIMITS = {
   maxRadiusM: 200,
   waitSeconds: 55,
 } as const;
-
-/** How long a phone keeps finished work that the server already has. */
-export const RETENTION_MS = 35 * DAY;

@@ -20,8 +20,9 @@ import { findEvent, officerProgress, statusAfter, type Actor } from './progress'
 export type DatedAlarmAction = AlarmAction & { changeId: string; at: Instant };
 type Step = Extract<DatedAlarmAction, { name: 'status' }>;
 
-export interface AlarmContext {
+export interface ActionContext {
   actor: Actor;
+  /** The record's property, for an action that is `measured`. */
   property: LatLng | null;
   /** What only the server knows, such as a shift that someone else ended. */
   flags?: Flag[];
@@ -105,7 +106,7 @@ function takeStep(alarm: Alarm, step: Step, bare: AlarmEvent, property: LatLng |
 export function applyAlarmAction(
   alarm: Alarm,
   action: DatedAlarmAction,
-  { actor, property, flags = [] }: AlarmContext,
+  { actor, property, flags = [] }: ActionContext,
 ): Alarm {
   const assignee = alarm.assignedTo === actor.id;
   const supervisor = actor.role === 'supervisor';

@@ -1,9 +1,7 @@
 import type { z } from 'zod';
-import { applyAlarmAction, type DatedAlarmAction } from '../alarm/actions';
+import { applyAlarmAction, type ActionContext, type DatedAlarmAction } from '../alarm/actions';
 import { ALARM_EVENT_LABELS } from '../alarm/labels';
 import { newAlarm, type Actor } from '../alarm/progress';
-import type { Flag } from '../flags';
-import type { LatLng } from '../geo';
 import { applyReview } from '../report/rules';
 import type { Instant } from '../time';
 import { ALARM_ACTION_INPUTS, type Alarm, type AlarmActionName } from './alarm';
@@ -13,14 +11,6 @@ import { reviewInput } from './report';
 
 /** An action's input once it has its id and its time, from the device or else from the server. */
 export type Dated<Input> = Input & { changeId: string; at: Instant };
-
-export interface ActionContext {
-  actor: Actor;
-  /** The record's property, for an action that is `measured`. */
-  property: LatLng | null;
-  /** What only the server knows, such as a shift that someone else ended. */
-  flags?: Flag[];
-}
 
 /** Something done to a record that is more than an edit of its fields. */
 export interface ActionRow<K extends Kind = Kind, Schema extends z.ZodType = z.ZodType> {

@@ -1,4 +1,4 @@
-import { DAY, RETENTION_MS, type ReportStatus } from '@patrol/core';
+import { DAY, DEVICE_HISTORY_MS, type ReportStatus } from '@patrol/core';
 import type { ReactElement, ReactNode } from 'react';
 import { FieldError } from '@/components/forms';
 import { Button, List, Text } from '@/components/ui';
@@ -25,7 +25,7 @@ export function ReportList({ filter, leading, header, empty }: ReportListProps):
         <Button
           variant="plain"
           icon="history"
-          label={`Show older than ${RETENTION_MS / DAY} days`}
+          label={`Show older than ${DEVICE_HISTORY_MS / DAY} days`}
           onPress={older.fetch}
         />
         <FieldError message={older.error?.message} />

@@ -1,6 +1,6 @@
 import {
   REPORT_STATUSES,
-  RETENTION_MS,
+  DEVICE_HISTORY_MS,
   toInstant,
   type Report,
   type ReportStatus,
@@ -41,7 +41,7 @@ export function useReportList(filter: ReportListFilter, leading: ReportStatus[])
   const older = useInfiniteQuery({
     queryKey: ['olderReports', filter],
     queryFn: ({ pageParam: cursor }) =>
-      fetchReportPage(api, { ...filter, to: toInstant(clock.now() - RETENTION_MS), cursor }),
+      fetchReportPage(api, { ...filter, to: toInstant(clock.now() - DEVICE_HISTORY_MS), cursor }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     enabled: false,
