@@ -1,10 +1,9 @@
 import { FOREVER, keysOf, type GrantScope, type Kind } from '@patrol/core';
-import { inChunks } from '../db/chunks';
 import type { Db, GrantRow, Place } from '../db/tables';
 import { fromNewRow, inserter, prepared } from '../db/prepared';
-import type { Write, Writer } from '../records/writer';
+import type { Writer } from '../records/writer';
 import { NOBODY } from '../records/rows';
-import type { GrantTerms, Rules } from '../records/rule';
+import type { GrantTerms, KindRules, Rules } from '../records/rule';
 
 const PROPERTY_SCOPES: GrantScope[] = ['notes', 'route', 'retired'];
 
@@ -14,12 +13,16 @@ export const saveGrants = inserter('grants', (taken) =>
     .doUpdateSet(fromNewRow('held', 'stamp', 'review_at')),
 );
 
-const grantsAt = prepared((db, userId: string, propertyId: string) =>
+export const grantsAt = prepared((db, userId: string, propertyId: string) =>
   db
     .selectFrom('grants')
     .selectAll()
     .where('property_id', '=', propertyId)
     .where('user_id', '=', userId),
+);
+
+export const heldBy = prepared((db, userId: string) =>
+  db.selectFrom('grants').selectAll().where('user_id', '=', userId).where('held', '=', 1),
 );
 
 export const ownersAt = async (db: Db, propertyId: string): Promise<string[]> => {
@@ -49,17 +52,12 @@ export async function reviewGrants(rules: Rules, writer: Writer, place: Place): 
   await saveGrants(db, changed);
 }
 
-const usersAffected = async <K extends Kind>(
-  { kinds }: Rules,
-  writer: Writer,
-  write: Write<K>,
-): Promise<(string | undefined)[]> => (await kinds[write.kind].regrant?.(writer, write)) ?? [];
-
 /** Brings grants into step with the records that a transaction has flushed. */
 export async function updateGrants(rules: Rules, writer: Writer): Promise<void> {
   const places = new Map<string, Place>();
   for (const write of writer.writes) {
-    for (const user_id of await usersAffected(rules, writer, write)) {
+    const { regrant }: KindRules<Kind> = rules.kinds[write.kind];
+    for (const user_id of (await regrant?.(writer, write)) ?? []) {
       for (const record of [write.before?.record, write.after.record]) {
         const property_id = record && keysOf(write.kind, record).propertyId;
         if (user_id && property_id) places.set(user_id + property_id, { user_id, property_id });
@@ -69,19 +67,9 @@ export async function updateGrants(rules: Rules, writer: Writer): Promise<void> 
   for (const place of places.values()) await reviewGrants(rules, writer, place);
 }
 
-/** The officers who hold a grant at any of these properties. */
-export async function holdersOf(
-  db: Db,
-  scope: GrantScope,
-  propertyIds: string[],
-): Promise<string[]> {
-  const rows = await inChunks(propertyIds, (chunk) =>
-    db
-      .selectFrom('grants')
-      .select('user_id')
-      .where('property_id', 'in', chunk)
-      .where('scope', '=', scope)
-      .where('held', '=', 1),
-  );
+/** The officers who hold a grant at a property. */
+export async function holdersOf(db: Db, scope: GrantScope, propertyId: string): Promise<string[]> {
+  const here = db.selectFrom('grants').select('user_id').where('property_id', '=', propertyId);
+  const rows = await here.where('scope', '=', scope).where('held', '=', 1).execute();
   return rows.map((row) => row.user_id);
 }

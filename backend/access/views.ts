@@ -12,9 +12,9 @@ import {
   type User,
   type Viewer,
 } from '@patrol/core';
-import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { NOBODY, recordsOf, type RecordQuery, type StoredRow } from '../records/rows';
+import { grantsAt, heldBy } from './grants';
 
 export const sightOf = <K extends Kind>(role: Role, kind: K): Sight<RecordOf[K]> | undefined =>
   kindRow(kind).seenBy[role];
@@ -61,29 +61,12 @@ export function concerns({ id, role }: User, row: Pick<StoredRow, 'kind' | 'owne
   return !!sight && (sight.records !== 'own' || row.owner_id === id || !!sight.alsoThrough);
 }
 
-const heldAt = prepared((db, userId: string, propertyId: string) =>
-  db
-    .selectFrom('grants')
-    .select(['scope', 'property_id'])
-    .where('property_id', '=', propertyId)
-    .where('user_id', '=', userId)
-    .where('held', '=', 1),
-);
-
-const heldAnywhere = prepared((db, userId: string) =>
-  db
-    .selectFrom('grants')
-    .select(['scope', 'property_id'])
-    .where('user_id', '=', userId)
-    .where('held', '=', 1),
-);
-
-export async function viewerAt(db: Db, user: User, propertyIds: string[]): Promise<Viewer> {
-  const [first, second] = new Set(propertyIds);
-  const grants = !first
-    ? []
-    : await (second ? heldAnywhere(db, user.id) : heldAt(db, user.id, first));
-  const held = new Set(grants.map((grant) => grant.scope + grant.property_id));
+/** The user with the grants that decide how these records are shown. */
+export async function viewerOf(db: Db, user: User, records: [Kind, AnyRecord][]): Promise<Viewer> {
+  const granted = records.filter(([kind]) => scopesOf(user.role, kind).length);
+  const [first, second] = new Set(granted.flatMap((pair) => keysOf(...pair).propertyId ?? []));
+  const grants = first ? await (second ? heldBy(db, user.id) : grantsAt(db, user.id, first)) : [];
+  const held = new Set(grants.flatMap((row) => (row.held ? row.scope + row.property_id : [])));
   return { user, holds: (scope, propertyId) => held.has(scope + propertyId) };
 }
 
@@ -105,17 +88,11 @@ export function viewOf<K extends Kind>(
   return sight.fields === 'all' ? record : sight.fields(record, viewer);
 }
 
-/** The property whose grants decide how a record is shown. */
-export const grantedBy = ({ role }: User, kind: Kind, record: AnyRecord): string[] => {
-  const propertyId = scopesOf(role, kind).length ? keysOf(kind, record).propertyId : null;
-  return propertyId ? [propertyId] : [];
-};
-
 export async function showRecord<K extends Kind>(
   db: Db,
   user: User,
   kind: K,
   record: RecordOf[K] | null,
 ): Promise<RecordOf[K] | null> {
-  return record && viewOf(await viewerAt(db, user, grantedBy(user, kind, record)), kind, record);
+  return record && viewOf(await viewerOf(db, user, [[kind, record]]), kind, record);
 }

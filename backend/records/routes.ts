@@ -9,13 +9,12 @@ import {
   timestampField,
   type AnyRecord,
   type Change,
-  type Kind,
   type User,
 } from '@patrol/core';
 import { showRecord } from '../access/views';
 import type { Deps } from '../deps';
 import { idParams, type Api } from '../http/api';
-import { applyChange } from '../sync/changes';
+import { applyChange } from '../sync/batch';
 import { Receipts } from '../sync/receipts';
 import type { Writer } from './writer';
 import { transact } from './transact';
@@ -48,56 +47,36 @@ async function applyAlone(
   return showRecord(writer.db, user, change.kind, await writer.get(change.kind, id));
 }
 
-function registerCreateRoute(
-  api: Api,
-  deps: Deps,
-  path: string,
-  kind: Kind,
-  fields: z.ZodRawShape,
-): void {
-  api.post(
-    path,
-    {
-      config: {
-        access: 'supervisor',
-        body: z.object({ ...fields, ...createEnvelope.shape }),
-        reply: recordReply,
-      },
-      schema: { summary: `Create the ${kindRow(kind).noun}`, body: createEnvelope },
-    },
-    ({ user, body }) => {
-      const change = { kind, id: body.id, baseUpdatedAt: null, record: body };
-      return transact(deps, (writer) => applyAlone(deps, writer, user, body.changeId, change));
-    },
-  );
-}
-
-function registerEditRoute(
-  api: Api,
-  deps: Deps,
-  path: string,
-  kind: Kind,
-  fields: z.ZodRawShape,
-): void {
-  api.patch(
-    `${path}/:id`,
-    {
-      config: { access: 'supervisor', body: editBody(fields), reply: recordReply },
-      schema: { summary: `Change the ${kindRow(kind).noun}`, params: idParams, body: editEnvelope },
-    },
-    ({ user, params: { id }, body }) =>
-      transact(deps, async (writer) => {
-        const { updatedAt } = await writer.found(kind, id);
-        const change = { kind, id, baseUpdatedAt: body.baseUpdatedAt ?? updatedAt, record: body };
-        return applyAlone(deps, writer, user, body.changeId, change);
-      }),
-  );
-}
-
 export function registerRecordRoutes(api: Api, deps: Deps): void {
   for (const kind of KINDS) {
     const { rest } = deps.rules.kinds[kind];
-    if (rest?.create) registerCreateRoute(api, deps, rest.path, kind, rest.create);
-    if (rest) registerEditRoute(api, deps, rest.path, kind, rest.edit);
+    if (!rest) continue;
+    const { noun } = kindRow(kind);
+    const config = { access: 'supervisor', reply: recordReply } as const;
+    api.patch(
+      `${rest.path}/:id`,
+      {
+        config: { ...config, body: editBody(rest.edit) },
+        schema: { summary: `Change the ${noun}`, params: idParams, body: editEnvelope },
+      },
+      ({ user, params: { id }, body }) =>
+        transact(deps, async (writer) => {
+          const { updatedAt } = await writer.found(kind, id);
+          const change = { kind, id, baseUpdatedAt: body.baseUpdatedAt ?? updatedAt, record: body };
+          return applyAlone(deps, writer, user, body.changeId, change);
+        }),
+    );
+    if (!rest.create) continue;
+    api.post(
+      rest.path,
+      {
+        config: { ...config, body: z.object({ ...rest.create, ...createEnvelope.shape }) },
+        schema: { summary: `Create the ${noun}`, body: createEnvelope },
+      },
+      ({ user, body }) => {
+        const change = { kind, id: body.id, baseUpdatedAt: null, record: body };
+        return transact(deps, (writer) => applyAlone(deps, writer, user, body.changeId, change));
+      },
+    );
   }
 }

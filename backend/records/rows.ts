@@ -2,7 +2,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { keysOf, kindRow, KINDS, type Kind, type RecordOf } from '@patrol/core';
 import { inChunks } from '../db/chunks';
 import { prepared } from '../db/prepared';
-import type { Db, RecordRow, Tables } from '../db/tables';
+import type { Db, HistoryRow, RecordRow, Tables } from '../db/tables';
 
 export const NOBODY = '';
 
@@ -38,10 +38,26 @@ const ONE_RECORD = Object.fromEntries(
   ]),
 ) as Record<Kind, (db: Db, id: string) => Promise<StoredRow[]>>;
 
+export const rowsWhere = (
+  db: Db,
+  kind: Kind,
+  column: 'id' | 'parent_id' | 'property_id',
+  values: string[],
+): Promise<StoredRow[]> =>
+  inChunks(values, (chunk) => recordsOf(db, kind).where(column, 'in', chunk));
+
 export const rowsById = (db: Db, kind: Kind, ids: string[]): Promise<StoredRow[]> =>
-  ids[0] && ids.length === 1
-    ? ONE_RECORD[kind](db, ids[0])
-    : inChunks(ids, (chunk) => recordsOf(db, kind).where('id', 'in', chunk));
+  ids[0] && ids.length === 1 ? ONE_RECORD[kind](db, ids[0]) : rowsWhere(db, kind, 'id', ids);
+
+/** Oldest first. */
+export const historyOf = (db: Db, kind: Kind, id: string): Promise<HistoryRow[]> =>
+  db
+    .selectFrom('history')
+    .selectAll()
+    .where('kind', '=', kind)
+    .where('id', '=', id)
+    .orderBy('stamp')
+    .execute();
 
 export const parseBody = <K extends Kind>(body: string): RecordOf[K] =>
   JSON.parse(body) as RecordOf[K];

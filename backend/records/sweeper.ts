@@ -1,9 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SECOND } from '@patrol/core';
 import { reviewGrants } from '../access/grants';
-import type { Db, GrantRow, RecordRow } from '../db/tables';
+import type { Db, GrantRow } from '../db/tables';
 import type { Deps } from '../deps';
 import type { Writer } from './writer';
+import { allRecords, type StoredRow } from './rows';
 import { transact } from './transact';
 
 const SWEEP_MS = SECOND;
@@ -12,13 +13,8 @@ const SWEEPS_PER_PRESENCE_SAVE = 10;
 /** Keeps each turn with the write lock short. */
 const BATCH = 200;
 
-const dueRecords = (db: Db, now: number): Promise<Pick<RecordRow, 'kind' | 'id'>[]> =>
-  db
-    .selectFrom('records')
-    .select(['kind', 'id'])
-    .where('review_at', '<=', now)
-    .limit(BATCH)
-    .execute();
+const dueRecords = (db: Db, now: number): Promise<StoredRow[]> =>
+  allRecords(db).where('review_at', '<=', now).limit(BATCH).execute();
 
 const dueGrants = (db: Db, now: number): Promise<GrantRow[]> =>
   db.selectFrom('grants').selectAll().where('review_at', '<=', now).limit(BATCH).execute();
@@ -29,12 +25,8 @@ async function reviewRecords(deps: Deps, writer: Writer): Promise<void> {
     await deps.rules.kinds[kind].whenDue?.(writer, id, deps.photos);
     // A new version brings its own time.
     if (writer.writes.slice(length).some((write) => write.id === id)) continue;
-    await writer.db
-      .updateTable('records')
-      .set({ review_at: null })
-      .where('kind', '=', kind)
-      .where('id', '=', id)
-      .execute();
+    const cleared = writer.db.updateTable('records').set({ review_at: null });
+    await cleared.where('kind', '=', kind).where('id', '=', id).execute();
   }
 }
 

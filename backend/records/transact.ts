@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { keysOf, kindRow, Refusal, type GrantScope } from '@patrol/core';
+import { keysOf, kindRow, Refusal } from '@patrol/core';
 import { holdersOf, updateGrants } from '../access/grants';
 import { isDiskFull } from '../db/diskFull';
 import { onlyRow, prepared } from '../db/prepared';
@@ -22,19 +22,17 @@ const saveCounters = prepared((db, stamp: number, report_number: number) =>
 
 async function audienceOf({ db, writes, alsoWake }: Writer): Promise<Audience> {
   const users = new Set(alsoWake);
-  const granted = new Map<GrantScope, Set<string>>();
+  const granted = new Set<string>();
   for (const { kind, before, after } of writes) {
     const records = kindRow(kind).seenBy.officer?.records;
     if (records === 'all') return 'everyone';
+    const record = after.record ?? before?.record;
+    const propertyId = record && keysOf(kind, record).propertyId;
     if (records === 'own') users.add(after.ownerId);
-    else if (records) {
-      const record = after.record ?? before?.record;
-      const propertyId = record && keysOf(kind, record).propertyId;
-      if (propertyId) granted.set(records, (granted.get(records) ?? new Set()).add(propertyId));
+    else if (records && propertyId && !granted.has(records + propertyId)) {
+      granted.add(records + propertyId);
+      for (const id of await holdersOf(db, records, propertyId)) users.add(id);
     }
-  }
-  for (const [scope, propertyIds] of granted) {
-    for (const id of await holdersOf(db, scope, [...propertyIds])) users.add(id);
   }
   return [...users];
 }

@@ -2,9 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { toInstant, withPast, type Instant, type Kind, type RecordOf } from '@patrol/core';
 import type { Db, HistoryRow, RecordRow, Tables } from '../db/tables';
 import { fromNewRow, inserter } from '../db/prepared';
-import { historyOf } from './history';
 import { Reader } from './reader';
-import { feedOwner, parseBody, toRow, type Entry, type Timers } from './rows';
+import { feedOwner, historyOf, parseBody, toRow, type Entry, type Timers } from './rows';
 
 /** One write to one record. */
 export interface Write<K extends Kind = Kind> {

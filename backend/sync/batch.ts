@@ -4,25 +4,21 @@ import {
   KINDS,
   parseOrRefuse,
   Refusal,
+  toInstant,
   type Change,
   type ChangeResult,
   type Instant,
-  type Kind,
   type RefusalCode,
   type User,
 } from '@patrol/core';
 import { showRecord } from '../access/views';
 import type { Rules } from '../records/rule';
 import type { Writer } from '../records/writer';
-import { applyChange } from './changes';
 import { Receipts } from './receipts';
 import { textField } from './unparsed';
 
 /** The version that a change made, or why it made none. */
 type Outcome = Instant | Refusal;
-
-/** A field such as `propertyId` names a record of that kind. */
-const REFERENCES = KINDS.map((kind) => [`${kind}Id`, kind] as const);
 
 /** Refusals that a later change of the same batch may lift. */
 const TOO_EARLY: RefusalCode[] = [
@@ -32,19 +28,34 @@ const TOO_EARLY: RefusalCode[] = [
   'reason_required',
 ];
 
-/** Reads in a few queries what the rules would otherwise ask for one by one. */
+/** Reads in a few queries the records that changes name, by `id` or by a field such as `propertyId`. */
 async function preload(writer: Writer, changes: Change[]): Promise<void> {
-  const wanted = new Map<Kind, string[]>();
-  const want = (kind: Kind, id: string): unknown =>
-    wanted.get(kind)?.push(id) ?? wanted.set(kind, [id]);
-  for (const { kind, id, record } of changes) {
-    want(kind, id);
-    for (const [field, parentKind] of REFERENCES) {
-      const parentId = record?.[field] ? idField.safeParse(record[field]).data : undefined;
-      if (parentId) want(parentKind, parentId);
-    }
+  for (const kind of KINDS) {
+    const ids = changes.flatMap((it) =>
+      it.kind === kind ? it.id : (it.record?.[`${kind}Id`] ?? []),
+    );
+    await writer.preload(
+      kind,
+      [...new Set(ids)].flatMap((id) => idField.safeParse(id).data ?? []),
+    );
   }
-  for (const [kind, ids] of wanted) await writer.preload(kind, ids);
+}
+
+/** Applies a change unless it was applied before, and gives the version that it made. */
+export async function applyChange(
+  { kinds }: Rules,
+  writer: Writer,
+  user: User,
+  change: Change,
+  receipts: Receipts,
+): Promise<Instant> {
+  const earlier = receipts.find(change);
+  if (earlier) return earlier;
+  await writer.attempt(() => kinds[change.kind].change(writer, user, change));
+  const entry = await writer.entry(change.kind, change.id);
+  const updatedAt = toInstant(entry?.stamp ?? writer.counters.stamp);
+  receipts.add(change, updatedAt);
+  return updatedAt;
 }
 
 function asRefusal(error: unknown): Refusal {

@@ -1,14 +1,13 @@
 import { sql, type RawBuilder } from 'kysely';
 import { keysOf, KINDS, type GrantScope, type User } from '@patrol/core';
 import { isSharedWith, scopeOf, scopesOf, sightOf } from '../access/views';
-import { inChunks } from '../db/chunks';
 import { prepared } from '../db/prepared';
 import type { Db, GrantRow } from '../db/tables';
 import {
   allRecords,
   NOBODY,
   parseBody,
-  recordsOf,
+  rowsWhere,
   rowsById,
   type RecordQuery,
   type StoredRow,
@@ -92,9 +91,7 @@ async function regranted(db: Db, grants: GrantRow[]): Promise<StoredRow[]> {
   const parts: StoredRow[][] = [];
   for (const kind of grants.length ? KINDS : []) {
     const lost = grants.filter(({ scope, held }) => !held && scope === scopeOf('officer', kind));
-    const rows = await inChunks(subjects(...scopesOf('officer', kind)), (ids) =>
-      recordsOf(db, kind).where('property_id', 'in', ids),
-    );
+    const rows = await rowsWhere(db, kind, 'property_id', subjects(...scopesOf('officer', kind)));
     parts.push(
       rows.filter((row) => !madeAfterLoss(row, lost)),
       await rowsById(db, kind, subjects(sightOf('officer', kind)?.alsoThrough)),

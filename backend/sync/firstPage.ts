@@ -1,158 +1,57 @@
 import { sql } from 'kysely';
-import {
-  keysOf,
-  kindRow,
-  KINDS,
-  kindsWhere,
-  type Kind,
-  type RecordKeys,
-  type User,
-} from '@patrol/core';
-import { concerns, visibleTo } from '../access/views';
-import { inChunks } from '../db/chunks';
+import { keysOf, kindRow, KINDS, kindsWhere, type Kind, type User } from '@patrol/core';
+import { visibleTo } from '../access/views';
 import type { Db } from '../db/tables';
-import { parseBody, recordsOf, type RecordQuery, type StoredRow } from '../records/rows';
+import {
+  parseBody,
+  recordsOf,
+  rowsById,
+  rowsWhere,
+  type RecordQuery,
+  type StoredRow,
+} from '../records/rows';
+
+// Related rows are not narrowed to the user in SQL, which would tempt it to search by owner.
+// `toEntries` leaves out those that the user may not see.
 
 /** Of each status. A company that never reviews finds the rest through the kind's own list. */
 const OLD_AWAITING = 1000;
-
 const NEWEST_URGENT = 20;
 
-function keysIn(rows: StoredRow[], key: keyof RecordKeys & `${string}Id`): string[] {
+function keysIn(rows: StoredRow[], key: 'parentId' | 'propertyId'): string[] {
   const keys = rows.flatMap(({ kind, body }) => (body && keysOf(kind, parseBody(body))[key]) ?? []);
   return [...new Set(keys)];
 }
 
-async function ofEach(
-  kinds: Kind[],
-  read: (kind: Kind) => Promise<StoredRow[]>,
-): Promise<StoredRow[]> {
+type Rows = Promise<StoredRow[]>;
+
+async function ofEach(kinds: Kind[], read: (kind: Kind) => Rows): Rows {
   const parts: StoredRow[][] = [];
   for (const kind of kinds) parts.push(await read(kind));
   return parts.flat();
 }
 
-/** Queries for one user, narrowed to what concerns that user. */
-class Selection {
-  constructor(
-    private readonly db: Db,
-    readonly user: User,
-  ) {}
+const parentsOf = (db: Db, rows: StoredRow[]): Rows =>
+  ofEach(KINDS, (parent) => {
+    const children = rows.filter(({ kind }) => kindRow(kind).parents?.includes(parent));
+    return rowsById(db, parent, keysIn(children, 'parentId'));
+  });
 
-  of(kind: Kind): RecordQuery {
-    return visibleTo(this.db, this.user, kind);
-  }
-
-  /** Rows are narrowed here and not in SQL, which would tempt it to search by owner. */
-  async where(
-    kind: Kind,
-    column?: 'id' | 'parent_id' | 'property_id',
-    values: string[] = [],
-  ): Promise<StoredRow[]> {
-    const all = recordsOf(this.db, kind);
-    const rows = await (column
-      ? inChunks(values, (chunk) => all.where(column, 'in', chunk))
-      : all.execute());
-    return rows.filter((row) => concerns(this.user, row));
-  }
-
-  /** Those of one kind among the parents of these rows. */
-  parents(kind: Kind, rows: StoredRow[]): Promise<StoredRow[]> {
-    const children = rows.filter((row) => kindRow(row.kind).parents?.includes(kind));
-    return this.where(kind, 'id', keysIn(children, 'parentId'));
-  }
-
-  /** The properties that these rows are at. */
-  properties(rows: StoredRow[]): Promise<StoredRow[]> {
-    return this.where('property', 'id', keysIn(rows, 'propertyId'));
-  }
-}
-
-/** Open records and those that wait for the user, with the parents that these cannot be read without. */
-async function workInHand(select: Selection, open: StoredRow[]): Promise<StoredRow[]> {
-  const awaiting = await ofEach(
-    kindsWhere((row) => row.awaits?.owner.length),
-    (kind) =>
-      select
-        .of(kind)
-        .where('owner_id', '=', select.user.id)
-        .where('status', 'in', kindRow(kind).awaits?.owner.map(sql.lit) ?? [])
-        .execute(),
-  );
-  const dependent = [...open, ...awaiting].filter(({ kind }) => kindRow(kind).keepsParent);
-  const urgentFirst = new Set([...kindsWhere((row) => row.lane === 'urgent'), ...KINDS]);
-  return ofEach([...urgentFirst], async (kind) => [
-    ...[...open, ...awaiting].filter((row) => row.kind === kind),
-    ...(await select.parents(kind, dependent)),
-  ]);
-}
-
-/** Work that Home shows, with everything needed to carry it on. */
-async function openWork(select: Selection, open: StoredRow[]): Promise<StoredRow[]> {
-  const work = await workInHand(select, open);
-  const properties = await select.properties(work);
-  const rows = [
-    ...(await ofEach(
-      kindsWhere((row) => row.comesFirst),
-      (kind) => select.where(kind),
-    )),
-    ...work.filter(({ kind }) => kindRow(kind).enclosesWork),
-    ...(await ofEach(KINDS, (kind) => select.parents(kind, properties))),
-    ...properties,
-    ...(await ofEach(KINDS, (needed) => {
-      const needy = work.filter(({ kind }) => kindRow(kind).needs?.includes(needed));
-      return select.where(needed, 'property_id', keysIn(needy, 'propertyId'));
-    })),
-    ...work,
-  ];
-  return withChildren(select, rows);
-}
-
-/** These rows, and after them all that a device keeps with them. */
-async function withChildren(select: Selection, parents: StoredRow[]): Promise<StoredRow[]> {
-  let rows = parents;
+/** The work that Home shows, with everything needed to carry it on. */
+async function withContext(db: Db, inHand: StoredRow[]): Rows {
+  const dependent = inHand.filter(({ kind }) => kindRow(kind).keepsParent);
+  const work = [...inHand, ...(await parentsOf(db, dependent))];
+  const properties = await rowsById(db, 'property', keysIn(work, 'propertyId'));
+  const needed = await ofEach(KINDS, (need) => {
+    const needy = work.filter(({ kind }) => kindRow(kind).needs?.includes(need));
+    return rowsWhere(db, need, 'property_id', keysIn(needy, 'propertyId'));
+  });
+  let rows = [...(await parentsOf(db, properties)), ...properties, ...needed, ...work];
   for (const child of kindsWhere((row) => row.keep === 'withParent')) {
     const ids = rows.flatMap(({ kind, id }) => (kindRow(child).parents?.includes(kind) ? id : []));
-    rows = rows.concat(await select.where(child, 'parent_id', ids));
+    rows = rows.concat(await rowsWhere(db, child, 'parent_id', ids));
   }
   return rows;
-}
-
-/** What a new phone needs at once, and what it keeps though the feed after the horizon lacks it. */
-export async function firstRows(
-  db: Db,
-  user: User,
-  now: number,
-  horizon: number,
-): Promise<StoredRow[]> {
-  const select = new Selection(db, user);
-  const open = await ofEach(
-    kindsWhere((row) => row.keep !== 'always'),
-    (kind) => select.of(kind).where('open_until', '>', now).execute(),
-  );
-  const pressing = open.filter(
-    ({ kind, body }) => body && (kindRow(kind).isPressing?.(parseBody(body), now) ?? true),
-  );
-  const parts = [await openWork(select, pressing)];
-
-  // The sum keeps the database from walking the whole feed to find a few old records.
-  const old = (kind: Kind): RecordQuery =>
-    select.of(kind).where(sql<boolean>`stamp + 0 <= ${horizon}`);
-  parts.push(
-    await ofEach(
-      KINDS.filter((kind) => isKeptAlways(kind) && !kindRow(kind).comesFirst),
-      (kind) => old(kind).execute(),
-    ),
-  );
-  parts.push(open.filter(({ stamp }) => stamp <= horizon));
-  for (const kind of KINDS) {
-    const { supervisor = [], owner = [] } = kindRow(kind).awaits ?? {};
-    for (const status of [...supervisor, ...owner]) {
-      const awaiting = old(kind).where('status', '=', sql.lit(status)).where('at', '>', '');
-      parts.push(await awaiting.orderBy('at', 'desc').limit(OLD_AWAITING).execute());
-    }
-  }
-  return parts.flat();
 }
 
 function isKeptAlways(kind: Kind): boolean {
@@ -160,21 +59,43 @@ function isKeptAlways(kind: Kind): boolean {
   return keep === 'always' || (keep === 'withParent' && parents.some(isKeptAlways));
 }
 
+/** What a new phone needs at once, and what it keeps though the feed after the horizon lacks it. */
+export async function firstRows(db: Db, user: User, now: number, horizon: number): Rows {
+  const first: StoredRow[][] = [];
+  const inHand: StoredRow[][] = [];
+  const old: StoredRow[][] = [];
+  for (const kind of KINDS) {
+    const { comesFirst, isPressing, awaits: { supervisor = [], owner = [] } = {} } = kindRow(kind);
+    const visible = visibleTo(db, user, kind);
+    const open = await visible.where('open_until', '>', now).execute();
+    inHand.push(open.filter(({ body }) => body && (isPressing?.(parseBody(body), now) ?? true)));
+    old.push(open.filter(({ stamp }) => stamp <= horizon));
+
+    // The sum keeps the database from walking the whole feed to find a few old records.
+    const beyond = visible.where(sql<boolean>`stamp + 0 <= ${horizon}`);
+    if (comesFirst) first.push(await recordsOf(db, kind).execute());
+    else if (isKeptAlways(kind)) old.push(await beyond.execute());
+    for (const status of [...supervisor, ...owner]) {
+      const awaiting = (query: RecordQuery): RecordQuery =>
+        query.where('status', '=', sql.lit(status)).where('at', '>', '').orderBy('at', 'desc');
+      if (owner.includes(status)) {
+        inHand.push(await awaiting(visible).where('owner_id', '=', user.id).execute());
+      }
+      old.push(await awaiting(beyond).limit(OLD_AWAITING).execute());
+    }
+  }
+  return [...first, await withContext(db, inHand.flat()), ...old].flat();
+}
+
 /**
  * The latest urgent changes that lie beyond a page of the feed, with their properties. They ride on
  * that page, so that a phone which is catching up on history does not keep an alarm waiting.
  */
-export async function urgentAhead(db: Db, user: User, after: number): Promise<StoredRow[]> {
-  const select = new Selection(db, user);
-  const rows = await ofEach(
-    kindsWhere((row) => row.lane === 'urgent'),
-    (kind) =>
-      select
-        .of(kind)
-        .where('stamp', '>', after)
-        .orderBy('stamp', 'desc')
-        .limit(NEWEST_URGENT)
-        .execute(),
-  );
-  return [...(await select.properties(rows)), ...rows];
+export async function urgentAhead(db: Db, user: User, after: number): Rows {
+  const urgent = kindsWhere((row) => row.lane === 'urgent');
+  const rows = await ofEach(urgent, (kind) => {
+    const changed = visibleTo(db, user, kind).where('stamp', '>', after);
+    return changed.orderBy('stamp', 'desc').limit(NEWEST_URGENT).execute();
+  });
+  return [...(await rowsById(db, 'property', keysIn(rows, 'propertyId'))), ...rows];
 }

@@ -1,5 +1,5 @@
 import type { AnyRecord, User } from '@patrol/core';
-import { concerns, grantedBy, isShownWhole, viewerAt, viewOf } from '../access/views';
+import { concerns, isShownWhole, viewerOf, viewOf } from '../access/views';
 import type { Db } from '../db/tables';
 import { parseBody, type StoredRow } from '../records/rows';
 
@@ -20,8 +20,11 @@ export async function toEntries(
   for (const row of unique) {
     if (row.body && !isShownWhole(user, row.kind)) parsed.set(row, parseBody(row.body));
   }
-  const propertyIds = [...parsed].flatMap(([{ kind }, record]) => grantedBy(user, kind, record));
-  const viewer = await viewerAt(db, user, propertyIds);
+  const viewer = await viewerOf(
+    db,
+    user,
+    [...parsed].map(([{ kind }, record]) => [kind, record]),
+  );
 
   const entries: string[] = [];
   for (const row of unique) {

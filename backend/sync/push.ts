@@ -1,7 +1,6 @@
 import type { z } from 'zod';
 import {
   changeInput,
-  kindRow,
   Refusal,
   sequenceOf,
   type AnyRecord,
@@ -32,36 +31,12 @@ function asFault(error: unknown): Refusal {
   throw error;
 }
 
-/** The sequence of a change whose kind follows its parent. A partial change does not name the parent. */
-async function placeOf(
-  reader: Reader,
-  item: unknown,
-): Promise<{ sequence: string; whole: boolean } | null> {
+/** A partial change does not name its parent, so the stored record is asked too. */
+async function sequenceIn(reader: Reader, item: unknown): Promise<unknown> {
   const change = changeInput.safeParse(item).data;
-  if (!change || !kindRow(change.kind).followsParent) return null;
-  const { kind, id } = change;
-  const record = { id, ...change.record, ...(await reader.get(kind, id)) } as AnyRecord;
-  return { sequence: sequenceOf(kind, record), whole: !!kindRow(kind).savedWhole };
-}
-
-/**
- * Sent again later, a change would undo a newer one to its record, or find itself locked out by a
- * whole save in its sequence, as a check-in's note is by its patrol's report.
- */
-async function mustFollow(
-  reader: Reader,
-  changes: unknown[],
-  faulted: unknown[],
-): Promise<boolean> {
-  for (const earlier of faulted) {
-    const first = await placeOf(reader, earlier);
-    for (const change of changes) {
-      if (textField(change, 'id') === textField(earlier, 'id')) return true;
-      const next = first && (await placeOf(reader, change));
-      if (next?.whole && next.sequence === first?.sequence) return true;
-    }
-  }
-  return false;
+  if (!change) return item;
+  const { kind, id, record } = change;
+  return sequenceOf(kind, { ...record, id, ...(await reader.get(kind, id)) } as AnyRecord);
 }
 
 /** Stores what phones send. `onFault` hears of each change that could not be stored. */
@@ -78,13 +53,16 @@ export function pusher(
       ? together((trx) => savePoints(new Reader(trx), user, points, deps.now()))
       : { received: 0, rejected: [] };
 
-  /** Halves a batch that draws a fault until the change behind it stands alone. */
+  /** Halves a batch that draws a fault until the change behind it stands alone. Its sequence then waits. */
   async function isolating(
     user: User,
     changes: unknown[],
-    faulted: unknown[],
+    held: Set<unknown>,
   ): Promise<ChangeResult[]> {
-    if (!(await mustFollow(new Reader(deps.db), changes, faulted))) {
+    const reader = new Reader(deps.db);
+    const sequences: unknown[] = [];
+    for (const change of changes) sequences.push(await sequenceIn(reader, change));
+    if (!sequences.some((sequence) => held.has(sequence))) {
       const done = await transact(deps, (writer) =>
         applyBatch(deps.rules, writer, user, changes),
       ).catch(asFault);
@@ -92,13 +70,13 @@ export function pusher(
       if (changes.length === 1) onFault(done);
     }
     if (changes.length === 1) {
-      faulted.push(changes[0]);
+      held.add(sequences[0]);
       const changeId = textField(changes[0], 'changeId');
       return [{ changeId, status: 'rejected', error: 'not_stored', message: NOT_STORED }];
     }
     const half = changes.length >> 1;
-    const first = await isolating(user, changes.slice(0, half), faulted);
-    return [...first, ...(await isolating(user, changes.slice(half), faulted))];
+    const first = await isolating(user, changes.slice(0, half), held);
+    return [...first, ...(await isolating(user, changes.slice(half), held))];
   }
 
   return async (user, { changes, points }) => {
@@ -108,6 +86,9 @@ export function pusher(
       points: await savePoints(writer, user, points, writer.now),
     })).catch(asFault);
     if (!(whole instanceof Refusal)) return whole;
-    return { results: await isolating(user, changes, []), points: await pointsAlone(user, points) };
+    return {
+      results: await isolating(user, changes, new Set()),
+      points: await pointsAlone(user, points),
+    };
   };
 }

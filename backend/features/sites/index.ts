@@ -31,7 +31,6 @@ const client = supervisorEdited(
 const property: KindRules<'property'> = {
   ...supervisorEdited('property', '/properties', propertyInput, async (input, writer) => {
     await writer.parent('client', input.clientId);
-    await writer.preload('user', input.regularOfficerIds);
     for (const id of input.regularOfficerIds) await writer.parent('user', id);
     return input;
   }),
@@ -39,11 +38,7 @@ const property: KindRules<'property'> = {
     const [before, after] = [write.before?.record, write.after.record];
     const regulars = [...(before?.regularOfficerIds ?? []), ...(after?.regularOfficerIds ?? [])];
     if (!before || before.active === after?.active) return regulars;
-    return [
-      ...regulars,
-      ...(await holdersOf(db, 'route', [write.id])),
-      ...(await ownersAt(db, write.id)),
-    ];
+    return regulars.concat(await holdersOf(db, 'route', write.id), await ownersAt(db, write.id));
   },
 };
 
