@@ -17,7 +17,8 @@ export interface Surroundings {
   jpeg: Buffer;
 }
 
-const never = new Promise<never>(() => {});
+/** A new one each time: a shared one would keep every killed app in memory. */
+const never = () => new Promise<never>(() => {});
 
 /** One phone: storage that lasts, and an app that can be killed at any await. */
 export class Device {
@@ -62,6 +63,11 @@ export class Device {
     if (this.db.inTransaction) this.db.exec('ROLLBACK');
   }
 
+  close() {
+    this.kill();
+    this.db.close();
+  }
+
   async launch() {
     const life = (this.life = { alive: true, awaitsLeft: Infinity });
     const phone = await Phone.open(this.ports(life));
@@ -90,9 +96,9 @@ export class Device {
     };
     /** The app can die before the call takes effect, or before it hears the outcome. */
     const mortal = <T>(call: () => Promise<T>): Promise<T> => {
-      if (!survives()) return never;
+      if (!survives()) return never();
       const outcome = call();
-      const heard = () => (survives() ? outcome : never);
+      const heard = () => (survives() ? outcome : never());
       return outcome.then(heard, heard);
     };
     const mortalPort = <Port extends object>(port: Port): Port =>

@@ -8,6 +8,10 @@ import { Servers } from './servers';
 
 const [count = 10_000, first = 1, stride = 0] = process.argv.slice(2).map(Number);
 const workers = Math.min(Number(process.env.PATROL_WORKERS ?? availableParallelism()), count);
+// Every core has a worker, so collecting garbage seldom and on its own thread costs least. The
+// stacks of a night's many planned failures are shown only for a seed that runs alone.
+const execArgv = ['--min-semi-space-size=32', '--max-semi-space-size=32', '--single-threaded-gc'];
+if (count > 1) execArgv.push('--stack-trace-limit=0');
 
 async function runSeeds() {
   const [servers, jpeg] = await Promise.all([Servers.open(), noisyJpeg(8)]);
@@ -27,7 +31,11 @@ async function runSeeds() {
 async function shareOutSeeds() {
   let [passed, failed] = [0, 0];
   const exits = Array.from({ length: workers }, (_, worker) => {
-    const child = fork(import.meta.filename, [count - worker, first + worker, workers].map(String));
+    const child = fork(
+      import.meta.filename,
+      [count - worker, first + worker, workers].map(String),
+      { execArgv },
+    );
     child.on('message', ({ seed, failure }: { seed: number; failure: string | null }) => {
       if (failure) console.log(`Seed ${seed}: ${failure}`);
       if ((failure ? ++failed + passed : ++passed + failed) % 500 === 0)

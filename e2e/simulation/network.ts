@@ -62,11 +62,13 @@ export class Network {
         const { data, timeout = 0, signal } = config;
         const call = {
           method: config.method!.toUpperCase(),
-          headers: JSON.parse(JSON.stringify(config.headers)),
+          headers: { ...config.headers.toJSON(true) } as Record<string, string>,
           body: data instanceof ArrayBuffer ? Buffer.from(data) : data,
         };
         if (!data) delete call.headers['Content-Type'];
-        const url = axios.getUri(config);
+        // `axios.getUri` would merge the whole configuration a second time.
+        const params = Object.entries<string>(config.params ?? {}).filter(([, value]) => value);
+        const url = `${config.url}?${new URLSearchParams(params)}`;
         const { status, text } = await through(() =>
           this.send(url, call, timeout, signal as AbortSignal),
         );

@@ -88,7 +88,7 @@ export class Night {
         await dice.weighted(events)(dice.pick(this.devices)!);
       await this.settleAndAudit();
     } finally {
-      this.devices.forEach((device) => device.kill());
+      this.devices.forEach((device) => device.close());
     }
   }
 
