@@ -17,7 +17,7 @@ import type { Tx } from '../store/database';
 import { REPLAY, type Entry, type Op } from '../store/outbox';
 import type { QueuedPoint } from '../store/points';
 import { keepsEpoch } from './epoch';
-import { applyPage, feedPosition, finishPage, type Page } from './feed';
+import { applyPage, finishPage, resumable, savedFeedPosition, type Page } from './feed';
 import { needsVersion } from './plan';
 import { settleEntries, settlePoints } from './settle';
 
@@ -62,7 +62,7 @@ export class Exchange {
   /** One page of the feed. True if more is waiting. */
   async pull(waitSeconds: number = 0, signal: AbortSignal = this.signal): Promise<boolean> {
     const { api, store, clock } = this.account;
-    const since = (await store.read(feedPosition))?.cursor;
+    const since = resumable(await store.read(savedFeedPosition.read))?.cursor;
     const sentAt = clock.device.now();
     const reply = await api.call({
       method: 'GET',

@@ -15,10 +15,8 @@ export interface FeedPosition {
 export const savedFeedPosition = saved<FeedPosition>('feed');
 
 /** Null calls for a first sync, as it does after an upgrade that brought a new kind. */
-export async function feedPosition(tx: Tx): Promise<FeedPosition | null> {
-  const position = await savedFeedPosition.read(tx);
-  return KINDS.every((kind) => position?.kinds?.includes(kind)) ? position : null;
-}
+export const resumable = (position: FeedPosition | null): FeedPosition | null =>
+  KINDS.every((kind) => position?.kinds?.includes(kind)) ? position : null;
 
 type Pulled = RecordRef & { record: AnyRecord | null };
 const isKnownKind = (change: PullReply['changes'][number]): change is Pulled =>
@@ -83,7 +81,7 @@ const RECORDS_AT_A_TIME = 500;
  * it was, and gives what is left.
  */
 export async function applyPage(tx: Tx, account: Account, page: Page): Promise<Page | null> {
-  const position = await feedPosition(tx);
+  const position = resumable(await savedFeedPosition.read(tx));
   const { since } = page;
   if (position ? !since || since > position.cursor || page.cursor < position.cursor : since) {
     return null;
@@ -113,7 +111,7 @@ export async function applyPage(tx: Tx, account: Account, page: Page): Promise<P
 export async function finishPage(account: Account, left: Page | null): Promise<boolean> {
   if (!left) return true;
   const next = await account.store.write(async (tx) => {
-    const undisturbed = (await feedPosition(tx))?.cursor === left.since;
+    const undisturbed = resumable(await savedFeedPosition.read(tx))?.cursor === left.since;
     return undisturbed && applyPage(tx, account, left);
   });
   return next !== false && finishPage(account, next);

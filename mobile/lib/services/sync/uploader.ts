@@ -6,7 +6,7 @@ import { saved } from '../store/saved';
 import { unsentEntries, updateEntries, type Entry } from '../store/outbox';
 import { queuedPoints } from '../store/points';
 import type { Exchange } from './exchange';
-import { feedPosition } from './feed';
+import { resumable, savedFeedPosition } from './feed';
 import { isBulk, nextFile, planRequest, urgentAmong } from './plan';
 
 /** A request that is ready to go. */
@@ -78,7 +78,8 @@ export class Uploader {
       const points = await queuedPoints(tx, { limit, now, exceptShifts: [...absent] });
       if (!first && !points.length) return null;
       // With records, the page would only repeat what their results say.
-      const since = withPull && !first ? (await feedPosition(tx))?.cursor : undefined;
+      const since =
+        withPull && !first ? resumable(await savedFeedPosition.read(tx))?.cursor : undefined;
 
       return async () => {
         const resize = (to: number): Promise<void> =>
