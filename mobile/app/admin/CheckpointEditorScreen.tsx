@@ -7,7 +7,7 @@ import { RecordNotices } from '@/components/admin/RecordMarks';
 import { RetireButton } from '@/components/admin/RetireButton';
 import { SaveBar } from '@/components/admin/SaveBar';
 import { sitePins } from '@/components/admin/sitePins';
-import { Bound, NumberField, TextField } from '@/components/forms';
+import { BoundNumber, BoundText } from '@/components/forms';
 import { Screen } from '@/components/ui';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
@@ -48,22 +48,21 @@ function CheckpointForm({ property, checkpoint, initial }: CheckpointFormProps):
       footer={<SaveBar label="Save checkpoint" errors={form.formState.errors} onPress={save} />}
     >
       {checkpoint && <RecordNotices record={checkpoint} />}
-      <Bound control={form.control} name="label">
-        {(field) => (
-          <TextField label="Label" placeholder="Main gate" autoFocus={!checkpoint} {...field} />
-        )}
-      </Bound>
-      <Bound control={form.control} name="radiusM">
-        {(field) => (
-          <NumberField
-            label="Radius"
-            hint={`How close an officer must be: ${LIMITS.minRadiusM} to ${LIMITS.maxRadiusM} m.`}
-            keypad="integer"
-            unit="m"
-            {...field}
-          />
-        )}
-      </Bound>
+      <BoundText
+        control={form.control}
+        name="label"
+        label="Label"
+        placeholder="Main gate"
+        autoFocus={!checkpoint}
+      />
+      <BoundNumber
+        control={form.control}
+        name="radiusM"
+        label="Radius"
+        hint={`How close an officer must be: ${LIMITS.minRadiusM} to ${LIMITS.maxRadiusM} m.`}
+        keypad="integer"
+        unit="m"
+      />
       <FormProvider {...form}>
         <PinField
           pin={{
@@ -76,18 +75,15 @@ function CheckpointForm({ property, checkpoint, initial }: CheckpointFormProps):
           around={sitePins(property, route).filter(({ id }) => id !== checkpoint?.id)}
         />
       </FormProvider>
-      <Bound control={form.control} name="instruction">
-        {(field) => (
-          <TextField
-            label="Instruction"
-            hint="What the officer should check here."
-            optional
-            multiline
-            lines={2}
-            {...field}
-          />
-        )}
-      </Bound>
+      <BoundText
+        control={form.control}
+        name="instruction"
+        label="Instruction"
+        hint="What the officer should check here."
+        optional
+        multiline
+        lines={2}
+      />
       {checkpoint && <RetireButton kind="checkpoint" record={checkpoint} />}
     </Screen>
   );

@@ -5,7 +5,7 @@ import { RecordGate } from '@/components/admin/RecordGate';
 import { RecordNotices } from '@/components/admin/RecordMarks';
 import { RetireButton } from '@/components/admin/RetireButton';
 import { SaveBar } from '@/components/admin/SaveBar';
-import { Bound, TextField } from '@/components/forms';
+import { BoundText } from '@/components/forms';
 import { Button, EmptyState, Screen, Section } from '@/components/ui';
 import { usePropertyList } from '@/lib/hooks/admin/useSetupLists';
 import { useAction } from '@/lib/hooks/ui/useAction';
@@ -65,21 +65,22 @@ function ClientForm({ client }: { client?: Local<'client'> }): ReactElement {
       footer={<SaveBar label="Save client" errors={form.formState.errors} onPress={save} />}
     >
       {client && <RecordNotices record={client} />}
-      <Bound control={form.control} name="name">
-        {(field) => <TextField label="Name" keypad="name" autoFocus={!client} {...field} />}
-      </Bound>
-      <Bound control={form.control} name="contactNote">
-        {(field) => (
-          <TextField
-            label="Contact note"
-            hint="Only supervisors see this."
-            optional
-            multiline
-            lines={3}
-            {...field}
-          />
-        )}
-      </Bound>
+      <BoundText
+        control={form.control}
+        name="name"
+        label="Name"
+        keypad="name"
+        autoFocus={!client}
+      />
+      <BoundText
+        control={form.control}
+        name="contactNote"
+        label="Contact note"
+        hint="Only supervisors see this."
+        optional
+        multiline
+        lines={3}
+      />
       {client && <ClientProperties client={client} />}
       {client && <RetireButton kind="client" record={client} />}
     </Screen>

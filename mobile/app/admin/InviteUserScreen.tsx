@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { PasswordDialog } from '@/components/admin/PasswordDialog';
 import { ROLE_LABELS } from '@/components/admin/roles';
 import { SaveBar } from '@/components/admin/SaveBar';
-import { Bound, ChipsField, TextField } from '@/components/forms';
-import { Notice, Screen, Text } from '@/components/ui';
+import { BoundChips, BoundText } from '@/components/forms';
+import { Meta, Notice, Screen } from '@/components/ui';
 import type { Credentials } from '@/lib/api/users';
 import { useAccountAttempts } from '@/lib/hooks/admin/useAccountAttempts';
 import { useAction } from '@/lib/hooks/ui/useAction';
@@ -34,18 +34,16 @@ export function InviteUserScreen(): ReactElement {
       }
     >
       {failure ? <Notice tone="danger" message={failure} /> : null}
-      <Bound control={form.control} name="displayName">
-        {(field) => <TextField label="Name" keypad="name" autoFocus {...field} />}
-      </Bound>
-      <Bound control={form.control} name="email">
-        {(field) => <TextField label="E-mail" keypad="email" autoComplete="off" {...field} />}
-      </Bound>
-      <Bound control={form.control} name="role">
-        {(field) => <ChipsField label="Role" options={ROLE_OPTIONS} {...field} />}
-      </Bound>
-      <Text variant="meta" tone="muted">
-        Inviting needs a connection. No e-mail is sent: you get a password to pass on.
-      </Text>
+      <BoundText control={form.control} name="displayName" label="Name" keypad="name" autoFocus />
+      <BoundText
+        control={form.control}
+        name="email"
+        label="E-mail"
+        keypad="email"
+        autoComplete="off"
+      />
+      <BoundChips control={form.control} name="role" label="Role" options={ROLE_OPTIONS} />
+      <Meta>Inviting needs a connection. No e-mail is sent: you get a password to pass on.</Meta>
       <PasswordDialog
         credentials={credentials}
         onDone={() => {

@@ -6,7 +6,7 @@ import { RecordGate } from '@/components/admin/RecordGate';
 import { RecordNotices } from '@/components/admin/RecordMarks';
 import { RetireButton } from '@/components/admin/RetireButton';
 import { SaveBar } from '@/components/admin/SaveBar';
-import { Bound, PickerField, TextField } from '@/components/forms';
+import { Bound, BoundPicker, BoundText, PickerField } from '@/components/forms';
 import { Card, ListRow, Screen } from '@/components/ui';
 import { useCheckpointList, useClientList, useUserOptions } from '@/lib/hooks/admin/useSetupLists';
 import { useAction } from '@/lib/hooks/ui/useAction';
@@ -68,37 +68,27 @@ function PropertyForm({
     >
       {property && <RecordNotices record={property} />}
       {property && <CheckpointsLink id={property.id} />}
-      <Bound control={form.control} name="clientId">
-        {(field) => (
-          <PickerField
-            label="Client"
-            options={clients}
-            emptyText="Add a client first, under Admin."
-            {...field}
-          />
-        )}
-      </Bound>
-      <Bound control={form.control} name="name">
-        {(field) => <TextField label="Name" keypad="name" {...field} />}
-      </Bound>
-      <Bound control={form.control} name="address">
-        {(field) => <TextField label="Address" keypad="name" {...field} />}
-      </Bound>
+      <BoundPicker
+        control={form.control}
+        name="clientId"
+        label="Client"
+        options={clients}
+        emptyText="Add a client first, under Admin."
+      />
+      <BoundText control={form.control} name="name" label="Name" keypad="name" />
+      <BoundText control={form.control} name="address" label="Address" keypad="name" />
       <FormProvider {...form}>
         <PinField pin={{ title: 'Property pin', shape: 'property', tone: 'next' }} />
       </FormProvider>
-      <Bound control={form.control} name="accessNotes">
-        {(field) => (
-          <TextField
-            label="Access notes"
-            hint="Gates, keys and hazards. Officers see this while they have work here."
-            optional
-            multiline
-            lines={3}
-            {...field}
-          />
-        )}
-      </Bound>
+      <BoundText
+        control={form.control}
+        name="accessNotes"
+        label="Access notes"
+        hint="Gates, keys and hazards. Officers see this while they have work here."
+        optional
+        multiline
+        lines={3}
+      />
       <Bound control={form.control} name="regularOfficerIds">
         {(field) => (
           <PickerField

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { PasswordDialog } from '@/components/admin/PasswordDialog';
 import { RecordGate } from '@/components/admin/RecordGate';
 import { ROLE_LABELS } from '@/components/admin/roles';
-import { Button, Card, Detail, Notice, Screen, Text } from '@/components/ui';
+import { Button, Card, Detail, Meta, Notice, Screen } from '@/components/ui';
 import type { Credentials } from '@/lib/api/users';
 import { useAccountAttempts } from '@/lib/hooks/admin/useAccountAttempts';
 import { useAction } from '@/lib/hooks/ui/useAction';
@@ -58,9 +58,9 @@ function Account({ user }: { user: User }): ReactElement {
         label={active ? 'Disable account' : 'Enable account'}
         onPress={toggle}
       />
-      <Text variant="meta" tone="muted">
+      <Meta>
         Changing an account needs a connection.{isOwn && ' Change your own password in Profile.'}
-      </Text>
+      </Meta>
       <PasswordDialog credentials={credentials} onDone={() => setCredentials(null)} />
     </Screen>
   );

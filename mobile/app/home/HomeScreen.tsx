@@ -15,6 +15,7 @@ import {
   ErrorState,
   Icon,
   Loading,
+  Meta,
   Notice,
   Row,
   Screen,
@@ -43,9 +44,7 @@ function OffShift(): ReactElement {
         <Icon name="bedtime" size={28} tone="muted" />
         <Stack gap="none" grow>
           <Text variant="title">Off shift</Text>
-          <Text variant="meta" tone="muted">
-            Your position is not recorded.
-          </Text>
+          <Meta>Your position is not recorded.</Meta>
           {last?.endedAt && last.endCause !== 'officer' && spanMs(last.endedAt, now) < DAY ? (
             <Text variant="label">{`${describeEnd(last)} · ${dayAndTime(last.endedAt, now)}`}</Text>
           ) : null}

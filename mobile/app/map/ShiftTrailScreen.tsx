@@ -23,12 +23,12 @@ import {
   EmptyState,
   List,
   ListRow,
+  Meta,
   Notice,
   Pill,
   Row,
   Screen,
   Section,
-  Text,
 } from '@/components/ui';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useServerNow } from '@/lib/hooks/ui/useNow';
@@ -168,9 +168,9 @@ export function ShiftTrailScreen({ route }: ScreenProps<'ShiftTrail'>): ReactEle
             <Summary shift={shift} trail={trail} />
             <Section title="Positions" meta={String(trail.points.length)}>
               {lines.length > 0 && (
-                <Text variant="meta" tone="muted">
+                <Meta>
                   The line runs from A to B through accurate positions, and breaks at each gap.
-                </Text>
+                </Meta>
               )}
             </Section>
           </>

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { passwordChangeInput } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Bound, TextField } from '@/components/forms';
-import { Button, Screen, Text } from '@/components/ui';
+import { BoundText } from '@/components/forms';
+import { Button, Meta, Screen } from '@/components/ui';
 import { useChangePassword } from '@/lib/hooks/account/useChangePassword';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -23,32 +23,24 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
       title="Change password"
       footer={<Button large icon="check" label="Save password" onPress={save} />}
     >
-      <Bound control={control} name="currentPassword">
-        {(field) => (
-          <TextField
-            label="Current password"
-            secure
-            autoComplete="current-password"
-            returnKeyType="next"
-            onSubmit={() => setFocus('newPassword')}
-            {...field}
-          />
-        )}
-      </Bound>
-      <Bound control={control} name="newPassword">
-        {(field) => (
-          <TextField
-            label="New password"
-            hint="At least 10 characters."
-            secure
-            autoComplete="new-password"
-            {...field}
-          />
-        )}
-      </Bound>
-      <Text variant="meta" tone="muted">
-        This needs a connection, and signs you out on your other devices.
-      </Text>
+      <BoundText
+        control={control}
+        name="currentPassword"
+        label="Current password"
+        secure
+        autoComplete="current-password"
+        returnKeyType="next"
+        onSubmit={() => setFocus('newPassword')}
+      />
+      <BoundText
+        control={control}
+        name="newPassword"
+        label="New password"
+        hint="At least 10 characters."
+        secure
+        autoComplete="new-password"
+      />
+      <Meta>This needs a connection, and signs you out on your other devices.</Meta>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, Card, Row, Section, StatusRow, Text } from '@/components/ui';
+import { Button, Card, Meta, Row, Section, StatusRow } from '@/components/ui';
 import { useDeviceAccess } from '@/lib/hooks/device/useDeviceAccess';
 import { tracksWhileLocked } from '@/lib/services/device/location';
 import {
@@ -69,9 +69,7 @@ export function Permissions(): ReactElement {
           )}
         </Row>
       ) : (
-        <Text variant="meta" tone="muted">
-          {BROWSER_SETTINGS_HINT}
-        </Text>
+        <Meta>{BROWSER_SETTINGS_HINT}</Meta>
       )}
     </Section>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { LeaveDutyButton } from '@/components/shift/LeaveDutyButton';
 import { SyncSummary } from '@/components/sync/SyncSummary';
-import { Button, ListRow, Pill, Screen, Section, Stack, Text } from '@/components/ui';
+import { Button, ListRow, Meta, Pill, Screen, Section, Stack, Text } from '@/components/ui';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { useRecord } from '@/lib/hooks/data/useRecords';
 import { useSyncNow } from '@/lib/hooks/sync/useUnsentWork';
@@ -21,9 +21,7 @@ export function ProfileScreen(): ReactElement {
     >
       <Stack gap="xs">
         <Text variant="title">{displayName}</Text>
-        <Text variant="meta" tone="muted">
-          {email}
-        </Text>
+        <Meta>{email}</Meta>
         <Pill icon="badge" label={supervises ? 'Supervisor' : 'Officer'} />
       </Stack>
       {supervises && (

@@ -8,6 +8,7 @@ import {
   EmptyState,
   ErrorState,
   ListRow,
+  Meta,
   Notice,
   Screen,
   Section,
@@ -49,9 +50,7 @@ export function SyncDetailsScreen(): ReactElement {
       {error && <ErrorState error={error} onRetry={() => refetch()} />}
       {work && work.refused.length > 0 && (
         <Section title="Refused by the server">
-          <Text variant="meta" tone="muted">
-            These stay on this phone. If a retry does not help, show your supervisor.
-          </Text>
+          <Meta>These stay on this phone. If a retry does not help, show your supervisor.</Meta>
           {work.refused.map((item) => (
             <RefusedCard key={item.entry.changeId} item={item} />
           ))}

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Bound, TextField } from '@/components/forms';
+import { BoundText } from '@/components/forms';
 import { Dialog } from '@/components/ui';
 import { serverAddressField } from '@/lib/schemas/serverAddress';
 
@@ -22,19 +22,16 @@ export function ServerDialog({ current, onSave, onCancel }: ServerDialogProps): 
   const save = handleSubmit(({ address }) => onSave(address));
   return (
     <Dialog visible title="Server" confirmLabel="Save" onConfirm={save} onCancel={onCancel}>
-      <Bound control={control} name="address">
-        {(field) => (
-          <TextField
-            label="Server address"
-            hint="Your supervisor has it."
-            placeholder="patrol.example.com"
-            keypad="url"
-            autoFocus
-            onSubmit={save}
-            {...field}
-          />
-        )}
-      </Bound>
+      <BoundText
+        control={control}
+        name="address"
+        label="Server address"
+        hint="Your supervisor has it."
+        placeholder="patrol.example.com"
+        keypad="url"
+        autoFocus
+        onSubmit={save}
+      />
     </Dialog>
   );
 }

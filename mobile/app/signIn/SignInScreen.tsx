@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { signInInput, type SignInInput } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Bound, TextField } from '@/components/forms';
+import { BoundText } from '@/components/forms';
 import { Button, Card, Logo, Notice, Screen, Stack, Text } from '@/components/ui';
 import { useServerConfig } from '@/lib/hooks/account/useServerConfig';
 import { useServerAddress, useSignIn } from '@/lib/hooks/account/useSignIn';
@@ -42,30 +42,24 @@ export function SignInScreen(): ReactElement {
       ))}
       <Card gap="lg">
         {problem ? <Notice tone="danger" message={problem} /> : null}
-        <Bound control={control} name="email">
-          {(field) => (
-            <TextField
-              label="E-mail"
-              keypad="email"
-              autoComplete="email"
-              returnKeyType="next"
-              onSubmit={() => setFocus('password')}
-              {...field}
-            />
-          )}
-        </Bound>
-        <Bound control={control} name="password">
-          {(field) => (
-            <TextField
-              label="Password"
-              secure
-              autoComplete="current-password"
-              returnKeyType="go"
-              onSubmit={submit}
-              {...field}
-            />
-          )}
-        </Bound>
+        <BoundText
+          control={control}
+          name="email"
+          label="E-mail"
+          keypad="email"
+          autoComplete="email"
+          returnKeyType="next"
+          onSubmit={() => setFocus('password')}
+        />
+        <BoundText
+          control={control}
+          name="password"
+          label="Password"
+          secure
+          autoComplete="current-password"
+          returnKeyType="go"
+          onSubmit={submit}
+        />
         <Button large label="Sign in" icon="login" busy={busy} onPress={submit} />
       </Card>
       <Button

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, toInstant, type DueWindow } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Bound, DateTimeField, PickerField } from '@/components/forms';
+import { Bound, BoundPicker, DateTimeField } from '@/components/forms';
 import { Notice } from '@/components/ui';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { useUserOptions } from '@/lib/hooks/admin/useSetupLists';
@@ -36,9 +36,7 @@ export function PlanFields({ first, endFollows }: PlanFieldsProps): ReactElement
 
   return (
     <>
-      <Bound control={control} name="officerId">
-        {(field) => <PickerField label="Officer" options={officers} {...field} />}
-      </Bound>
+      <BoundPicker control={control} name="officerId" label="Officer" options={officers} />
       <Bound control={control} name="dueFrom">
         {(field) => (
           <DateTimeField

@@ -1,7 +1,7 @@
 import { plural, type DueWindow } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Bound, ChipsField } from '@/components/forms';
+import { BoundChips } from '@/components/forms';
 import { Notice } from '@/components/ui';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { WEEK_COUNTS, type AssignmentForm } from '@/lib/schemas/setupForms';
@@ -23,23 +23,16 @@ export function RepeatFields({ windows }: { windows: DueWindow[] }): ReactElemen
   );
   return (
     <>
-      <Bound control={control} name="weekdays">
-        {(field) => (
-          <ChipsField
-            label="Repeat on"
-            hint="The days on which the window starts, from the date above."
-            optional
-            multiple
-            options={WEEKDAYS}
-            {...field}
-          />
-        )}
-      </Bound>
-      {repeats && (
-        <Bound control={control} name="weeks">
-          {(field) => <ChipsField label="Repeat for" options={WEEKS} {...field} />}
-        </Bound>
-      )}
+      <BoundChips
+        control={control}
+        name="weekdays"
+        label="Repeat on"
+        hint="The days on which the window starts, from the date above."
+        optional
+        multiple
+        options={WEEKDAYS}
+      />
+      {repeats && <BoundChips control={control} name="weeks" label="Repeat for" options={WEEKS} />}
       {repeats && first ? (
         <Notice
           icon="event-repeat"

@@ -1,7 +1,7 @@
 import { ALARM_OUTCOME_LABELS, alarmStage, describeSpan, spanMs } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { UploadPill } from '@/components/sync/UploadPill';
-import { Card, Elapsed, Icon, Pill, Row, Text } from '@/components/ui';
+import { Card, Elapsed, Icon, Meta, Pill, Row, Text } from '@/components/ui';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { alarmTitle } from '@/lib/services/push/pushes';
@@ -27,24 +27,16 @@ export function AlarmCard({ view, now }: { view: AlarmView; now: number }): Reac
         {live ? (
           <Elapsed since={alarm.firstDispatchedAt} now={clock.now} tone="danger" />
         ) : (
-          <Text variant="meta" tone="muted">
-            {dayAndTime(alarm.createdAt, now)}
-          </Text>
+          <Meta>{dayAndTime(alarm.createdAt, now)}</Meta>
         )}
       </Row>
       <Text variant="heading" numberOfLines={2}>
         {placeOf(view)}
       </Text>
-      <Text variant="meta" tone="muted" numberOfLines={2}>
-        {own ? property?.address : officerOf(view)}
-      </Text>
+      <Meta numberOfLines={2}>{own ? property?.address : officerOf(view)}</Meta>
       <Row wrap>
         <Pill {...stageOf(view, user.id)} />
-        {live && !own && (
-          <Text variant="meta" tone="muted">
-            for {describeSpan(spanMs(since, now))}
-          </Text>
-        )}
+        {live && !own && <Meta>for {describeSpan(spanMs(since, now))}</Meta>}
         {!live && alarm.outcome && stage !== 'reassigned' && (
           <Pill tone="muted" label={ALARM_OUTCOME_LABELS[alarm.outcome]} />
         )}

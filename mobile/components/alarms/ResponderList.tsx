@@ -2,7 +2,7 @@ import { describeDistance, spanMs, TRAIL_GAP_MS, type Responder } from '@patrol/
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Field } from '@/components/forms';
-import { Button, ListRow, Loading, Text } from '@/components/ui';
+import { Button, ListRow, Loading, Meta, Text } from '@/components/ui';
 import { useDirectory } from '@/lib/hooks/data/useRecords';
 import type { Responders } from '@/lib/hooks/alarms/useResponders';
 import { useSession } from '@/lib/hooks/account/useSession';
@@ -94,11 +94,7 @@ export function ResponderList({
               <Text variant="meta" tone={outOfContact ? 'danger' : 'muted'}>
                 {describeContact(responder, now)}
               </Text>
-              {job ? (
-                <Text variant="meta" tone="muted" numberOfLines={1}>
-                  {job}
-                </Text>
-              ) : null}
+              <Meta numberOfLines={1}>{job}</Meta>
             </ListRow>
           );
         })}

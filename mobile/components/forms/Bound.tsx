@@ -1,4 +1,4 @@
-import type { ReactElement, RefCallback } from 'react';
+import type { ComponentType, ReactElement, RefCallback } from 'react';
 import {
   useController,
   type Control,
@@ -7,6 +7,12 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import type { TextInput } from 'react-native';
+import { ChipsField } from './ChipsField';
+import { DateTimeField } from './DateTimeField';
+import { NumberField } from './NumberField';
+import { PickerField } from './PickerField';
+import { ReasonField } from './ReasonField';
+import { TextField } from './TextField';
 
 export interface Binding<V> {
   value: V;
@@ -23,7 +29,7 @@ interface BoundProps<Values extends FieldValues, Name extends FieldPath<Values>,
   children: (field: Binding<FieldPathValue<Values, Name>>) => ReactElement;
 }
 
-/** Ties any field to react-hook-form: `{(field) => <TextField label="Name" {...field} />}`. */
+/** Ties any field to react-hook-form: `{(field) => <ChipsField label="Role" {...field} />}`. */
 export function Bound<Values extends FieldValues, Name extends FieldPath<Values>, Output>({
   control,
   name,
@@ -35,3 +41,26 @@ export function Bound<Values extends FieldValues, Name extends FieldPath<Values>
   } = useController({ control, name });
   return children({ value, onChange, onBlur, inputRef: ref, error: fieldState.error?.message });
 }
+
+type Unbound<Props> = Props extends unknown ? Omit<Props, keyof Binding<unknown>> : never;
+
+const bound = <Props,>(Field: ComponentType<Props>) =>
+  function BoundField<Values extends FieldValues, Output>({
+    control,
+    name,
+    ...props
+  }: Omit<BoundProps<Values, FieldPath<Values>, Output>, 'children'> &
+    Unbound<Props>): ReactElement {
+    return (
+      <Bound control={control} name={name}>
+        {(field) => <Field {...(props as Props)} {...field} />}
+      </Bound>
+    );
+  };
+
+export const BoundText = bound(TextField);
+export const BoundPicker = bound(PickerField);
+export const BoundChips = bound(ChipsField);
+export const BoundTime = bound(DateTimeField);
+export const BoundNumber = bound(NumberField);
+export const BoundReason = bound(ReasonField);

@@ -1,4 +1,4 @@
-export { Bound, type Binding } from './Bound';
+export * from './Bound';
 export { ChipsField } from './ChipsField';
 export { DateTimeField } from './DateTimeField';
 export { Field, FieldError } from './Field';

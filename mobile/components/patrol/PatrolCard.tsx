@@ -1,7 +1,7 @@
 import { isUnderWay, timeLeft } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { UploadPill } from '@/components/sync/UploadPill';
-import { Card, Icon, Pill, ProgressBar, Row, Stack, Text } from '@/components/ui';
+import { Card, Icon, Meta, Pill, ProgressBar, Row, Stack, Text } from '@/components/ui';
 import type { PatrolWithState } from '@/lib/hooks/patrol/usePatrolsOfDay';
 import { describeWindow } from '@/lib/utils/dates';
 import { PHASE_PILLS } from './icons';
@@ -24,9 +24,7 @@ export function PatrolCard(props: PatrolCardProps): ReactElement {
         <Stack gap="none" grow>
           <Text variant="strong">{propertyName}</Text>
           {officerName ? <Text variant="meta">{officerName}</Text> : null}
-          <Text variant="meta" tone="muted">
-            {describeWindow(patrol.dueFrom, patrol.dueTo, now)}
-          </Text>
+          <Meta>{describeWindow(patrol.dueFrom, patrol.dueTo, now)}</Meta>
         </Stack>
         <Icon name="chevron-right" tone="muted" />
       </Row>
@@ -49,11 +47,7 @@ export function PatrolCard(props: PatrolCardProps): ReactElement {
         {state.startedEarly && <Pill label="Started early" icon="fast-forward" tone="muted" />}
         {patrol.flags.length > 0 && <Pill label="Flagged" icon="warning-amber" />}
         {patrol.syncState !== 'synced' && <UploadPill state={patrol.syncState} />}
-        {pressing && (
-          <Text variant="meta" tone="muted">
-            {timeLeft(patrol, now)}
-          </Text>
-        )}
+        {pressing && <Meta>{timeLeft(patrol, now)}</Meta>}
       </Row>
     </Card>
   );

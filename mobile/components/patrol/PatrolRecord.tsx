@@ -7,7 +7,18 @@ import {
 } from '@patrol/core';
 import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
-import { Badge, Button, Chips, Divider, Icon, IconButton, Row, Stack, Text } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Chips,
+  Divider,
+  Icon,
+  IconButton,
+  Meta,
+  Row,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { fullDateTime } from '@/lib/utils/dates';
 import { Cautions } from './Cautions';
 import { STATE_ICONS } from './icons';
@@ -35,9 +46,7 @@ function Visit({ visit, photos }: { visit: CheckpointVisit; photos?: Photo[] }):
         <Icon name={STATE_ICONS[visit.state]} size={16} />
         <Text variant="label">{visit.stateLabel}</Text>
       </Row>
-      <Text variant="meta" tone="muted">
-        {[visit.time, visit.distance].filter(Boolean).join(' · ')}
-      </Text>
+      <Meta>{[visit.time, visit.distance].filter(Boolean).join(' · ')}</Meta>
       <Cautions cautions={visit.cautions} />
       {visit.note ? <Text selectable>{visit.note}</Text> : null}
       {visit.photoIds.length > 0 && <PhotoStrip ids={visit.photoIds} known={photos} />}
@@ -59,11 +68,7 @@ function RecordRow({
         {row.visits.map((visit) => (
           <Visit key={visit.id} visit={visit} photos={dossier.photos} />
         ))}
-        {row.visits.length === 0 && (
-          <Text variant="meta" tone="muted">
-            {row.stateLabel}
-          </Text>
-        )}
+        {row.visits.length === 0 && <Meta>{row.stateLabel}</Meta>}
         {row.position === null && <Cautions cautions={['Not on the route']} />}
       </Stack>
       {scan && onEditScan && (
@@ -101,9 +106,7 @@ export function PatrolRecord(props: PatrolRecordProps): ReactElement {
     <Stack>
       {outOfOrder && (
         <Stack gap="sm">
-          <Text variant="meta" tone="muted">
-            Walked in another order than the set one.
-          </Text>
+          <Meta>Walked in another order than the set one.</Meta>
           <Chips label="Order" options={ORDERS} value={order} onChange={setOrder} />
         </Stack>
       )}

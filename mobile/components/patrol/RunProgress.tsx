@@ -1,6 +1,6 @@
 import { SECOND, timeLeft, type Assignment } from '@patrol/core';
 import type { ReactElement } from 'react';
-import { Button, ProgressBar, Row, Stack, Text } from '@/components/ui';
+import { Button, Meta, ProgressBar, Row, Stack, Text } from '@/components/ui';
 import { useServerNow } from '@/lib/hooks/ui/useNow';
 import { useFinishPatrol, useStartPatrol } from '@/lib/hooks/patrol/usePatrolActions';
 import type { Stop } from '@/lib/utils/patrolStops';
@@ -24,9 +24,7 @@ export function RunProgress({ patrol, stops, offerFinish }: RunProgressProps): R
       <Stack gap="xs" grow>
         <Text variant="strong">{patrol.startedAt ? progress : 'Not started'}</Text>
         <ProgressBar value={scanned} max={total} label="Checkpoints checked in" />
-        <Text variant="meta" tone="muted">
-          {scanned === total ? 'Route complete' : timeLeft(patrol, now)}
-        </Text>
+        <Meta>{scanned === total ? 'Route complete' : timeLeft(patrol, now)}</Meta>
       </Stack>
       {!patrol.startedAt && <Button variant="outlined" label="Start patrol" onPress={start} />}
       {patrol.startedAt && offerFinish ? (

@@ -1,6 +1,6 @@
 import { approach, compassPoint, describeDistance, type Assignment } from '@patrol/core';
 import type { ReactElement } from 'react';
-import { Button, Card, Icon, Notice, Row, Stack, Text } from '@/components/ui';
+import { Button, Card, Icon, Meta, Notice, Row, Stack, Text } from '@/components/ui';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useGuidance } from '@/lib/hooks/patrol/useGuidance';
 import { useReportIncident } from '@/lib/hooks/patrol/usePatrolActions';
@@ -17,9 +17,7 @@ function Direction({ target }: { target: Stop }): ReactElement | null {
         <Icon name={inRange ? 'my-location' : 'navigation'} rotate={inRange ? 0 : bearingDeg} />
         <Text variant="title">{describeDistance(distanceM)}</Text>
       </Row>
-      <Text variant="meta" tone="muted">
-        {inRange ? 'in range' : compassPoint(bearingDeg)}
-      </Text>
+      <Meta>{inRange ? 'in range' : compassPoint(bearingDeg)}</Meta>
     </Stack>
   );
 }

@@ -1,7 +1,7 @@
 import { plural, type Scan } from '@patrol/core';
 import { useMemo, type ReactElement } from 'react';
 import { SiteMap, type MapPin } from '@/components/map';
-import { Notice, Stack, Text } from '@/components/ui';
+import { Meta, Notice, Stack } from '@/components/ui';
 import type { PatrolData } from '@/lib/hooks/patrol/usePatrol';
 import { useTrail } from '@/lib/hooks/tracking/useTrail';
 import { timeOfDay } from '@/lib/utils/dates';
@@ -41,9 +41,9 @@ export function WalkMap({ data }: { data: PatrolData }): ReactElement {
         height={300}
       />
       {startedAt ? (
-        <Text variant="meta" tone="muted">
+        <Meta>
           Small marks show where each check-in was made. {trail.loading || trail.error ? '' : line}
-        </Text>
+        </Meta>
       ) : null}
       {trail.error && (
         <Notice

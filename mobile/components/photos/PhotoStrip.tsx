@@ -2,7 +2,7 @@ import { LIMITS, type Photo } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CameraSheet } from '@/components/camera/CameraSheet';
-import { AddPhotoTile, Notice, Row, Stack, Text } from '@/components/ui';
+import { AddPhotoTile, Meta, Notice, Row, Stack } from '@/components/ui';
 import { useRecords } from '@/lib/hooks/data/useRecords';
 import { useCameraAccess } from '@/lib/hooks/device/useDeviceAccess';
 import { canOpenSettings, openAppSettings } from '@/lib/services/device/settings';
@@ -45,11 +45,7 @@ function AddPhoto({ ids, max = LIMITS.photosPerParent, onAdd }: PhotoStripProps)
           />
         </Stack>
       )}
-      {ids.length >= max && (
-        <Text variant="meta" tone="muted">
-          {`At most ${max} photos. Remove one to add another.`}
-        </Text>
-      )}
+      {ids.length >= max && <Meta>{`At most ${max} photos. Remove one to add another.`}</Meta>}
       <CameraSheet
         visible={open}
         onClose={() => setOpen(false)}

@@ -1,7 +1,7 @@
 import { countCharacters, LIMITS, needsNarrative, SECOND, type Report } from '@patrol/core';
 import type { ReactElement } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { Bound, DateTimeField, Field, PickerField, TextField } from '@/components/forms';
+import { Bound, BoundPicker, DateTimeField, Field, TextField } from '@/components/forms';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { useNearestProperties } from '@/lib/hooks/data/usePropertyOptions';
@@ -25,9 +25,7 @@ export function PropertyField({
     ? active
     : [{ value: current.id, label: current.name }, ...active];
   return (
-    <Bound control={form.control} name="propertyId">
-      {(field) => <PickerField label="Property" options={options} {...field} />}
-    </Bound>
+    <BoundPicker control={form.control} name="propertyId" label="Property" options={options} />
   );
 }
 

@@ -2,17 +2,13 @@ import type { Fact } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Cautions } from '@/components/patrol/Cautions';
-import { Detail, Row, Stack, Text } from '@/components/ui';
+import { Detail, Meta, Row, Stack, Text } from '@/components/ui';
 import { useAtDesk } from '@/lib/hooks/ui/useAtDesk';
 
 export function FactRow({ fact }: { fact: Fact }): ReactElement {
   const remarks = (
     <>
-      {fact.detail ? (
-        <Text variant="meta" tone="muted">
-          {fact.detail}
-        </Text>
-      ) : null}
+      {fact.detail ? <Meta>{fact.detail}</Meta> : null}
       <Cautions cautions={fact.cautions} />
     </>
   );

@@ -8,7 +8,7 @@ import {
   type Report,
 } from '@patrol/core';
 import type { ReactElement } from 'react';
-import { Card, Icon, Row, Stack, Text } from '@/components/ui';
+import { Card, Icon, Meta, Row, Stack, Text } from '@/components/ui';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useDirectory } from '@/lib/hooks/data/useRecords';
 import { useSession } from '@/lib/hooks/account/useSession';
@@ -54,16 +54,14 @@ export function ReportCard({ report }: { report: ListedReport }): ReactElement {
           <Text variant="meta" numberOfLines={1}>
             {property?.name}
           </Text>
-          <Text variant="meta" tone="muted" numberOfLines={1}>
+          <Meta numberOfLines={1}>
             {dotted(
               dayAndTime(report.occurredAt, clock.now()),
               report.authorId !== user.id && author?.displayName,
             )}
-          </Text>
+          </Meta>
         </Stack>
-        {report.number !== null && (
-          <Text variant="meta" tone="muted">{`No. ${report.number}`}</Text>
-        )}
+        {report.number !== null && <Meta>{`No. ${report.number}`}</Meta>}
       </Row>
       {summary ? (
         <Text variant="meta" numberOfLines={2}>

@@ -1,7 +1,7 @@
 import { DAY, DEVICE_HISTORY_MS, type ReportStatus } from '@patrol/core';
 import type { ReactElement, ReactNode } from 'react';
 import { FieldError } from '@/components/forms';
-import { Button, List, Text } from '@/components/ui';
+import { Button, List, Meta } from '@/components/ui';
 import { useReportList, type ReportListFilter } from '@/lib/hooks/reports/useReportList';
 import { ReportCard } from './ReportCard';
 
@@ -16,9 +16,7 @@ interface ReportListProps {
 export function ReportList({ filter, leading, header, empty }: ReportListProps): ReactElement {
   const { reports, error, retry, showMore, older } = useReportList(filter, leading);
   const footer = older?.exhausted ? (
-    <Text variant="meta" tone="muted" align="center">
-      There are no older reports.
-    </Text>
+    <Meta align="center">There are no older reports.</Meta>
   ) : (
     older && (
       <>

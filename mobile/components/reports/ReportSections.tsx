@@ -4,7 +4,7 @@ import { AlarmTimeline } from '@/components/alarms/AlarmTimeline';
 import { Cautions } from '@/components/patrol/Cautions';
 import { PatrolRecord } from '@/components/patrol/PatrolRecord';
 import { RecordPhoto } from '@/components/photos/RecordPhoto';
-import { Button, Card, Icon, Row, Section, Stack, Text } from '@/components/ui';
+import { Button, Card, Icon, Meta, Row, Section, Stack, Text } from '@/components/ui';
 import { FactRows } from './FactRows';
 import { CHECK_ICONS } from './icons';
 
@@ -51,9 +51,7 @@ function CaptionedPhoto({ row, dossier }: { row: PhotoRow; dossier: ReportDossie
       <RecordPhoto id={row.id} photo={photo} label={row.caption} />
       <Stack gap="none" grow>
         <Text>{row.caption}</Text>
-        <Text variant="meta" tone="muted">
-          {row.time ?? "Still on the officer's phone"}
-        </Text>
+        <Meta>{row.time ?? "Still on the officer's phone"}</Meta>
         <Cautions cautions={row.cautions} />
       </Stack>
     </Row>

@@ -4,7 +4,7 @@ import { ChipsField, FieldError, TextField } from '@/components/forms';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { FieldAt } from '@/components/reports/FieldAt';
 import { optionsOf } from '@/components/reports/icons';
-import { Button, Card, Stack, Text } from '@/components/ui';
+import { Button, Card, Meta, Stack } from '@/components/ui';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { removeReportPhoto } from '@/lib/services/work/commands/reports';
@@ -49,9 +49,9 @@ function Problem({ report, save, item, check, onNote }: ProblemProps): ReactElem
         )}
       </FieldAt>
       {full && !check.photoId ? (
-        <Text variant="meta" tone="muted">
+        <Meta>
           {`The report has its ${LIMITS.photosPerParent} photos. Remove one to add another.`}
-        </Text>
+        </Meta>
       ) : (
         <FieldAt path={`${path}.photoId`}>
           {(error) => (

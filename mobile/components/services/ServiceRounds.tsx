@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { FieldError } from '@/components/forms';
 import { FactRow } from '@/components/reports/FactRows';
 import { FieldAt } from '@/components/reports/FieldAt';
-import { Button, IconButton, Notice, Row, Section, Stack, Text } from '@/components/ui';
+import { Button, IconButton, Meta, Notice, Row, Section, Stack } from '@/components/ui';
 import { useReminderAccess } from '@/lib/hooks/device/useDeviceAccess';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { canOpenSettings, openAppSettings } from '@/lib/services/device/settings';
@@ -52,9 +52,9 @@ export function ServiceRounds(form: ServiceFormProps): ReactElement {
           <FieldError message={error} />
           {!service.end && <ReminderWarning />}
           {rows.length === 0 && (
-            <Text variant="meta" tone="muted">
+            <Meta>
               {`Tap Round done after each round. A reminder comes ${describeSpan(ROUND_REMINDER_MS)} before the next is due.`}
-            </Text>
+            </Meta>
           )}
           {!showAll && rows.length > LATEST && (
             <Button variant="plain" label="Show earlier rounds" onPress={() => setShowAll(true)} />

@@ -1,7 +1,7 @@
 import { MINUTE, plural, serviceTotals, type Report, type ServiceCounts } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, Card, Divider, Row, Stack, Text } from '@/components/ui';
+import { Badge, Card, Divider, Meta, Row, Stack, Text } from '@/components/ui';
 
 /** Hours are billed, so they never turn into days. */
 function hoursAndMinutes(ms: number): string {
@@ -27,11 +27,7 @@ function CountsRow({ label, counts }: { label: string; counts: ServiceCounts }):
           {hoursAndMinutes(durationMs)}
         </Text>
       </Row>
-      {remarks.length > 0 && (
-        <Text variant="meta" tone="muted">
-          {remarks.join(' · ')}
-        </Text>
-      )}
+      {remarks.length > 0 && <Meta>{remarks.join(' · ')}</Meta>}
     </Stack>
   );
 }
@@ -46,9 +42,7 @@ export function ServiceTotalsCard({ reports }: { reports: Report[] }): ReactElem
       {byKind.length > 0 && <Divider />}
       <CountsRow label="All services" counts={all} />
       {leftOut > 0 && (
-        <Text variant="meta" tone="muted">
-          {`Not counted: ${plural(leftOut, 'report')} in Draft or Returned.`}
-        </Text>
+        <Meta>{`Not counted: ${plural(leftOut, 'report')} in Draft or Returned.`}</Meta>
       )}
     </Card>
   );

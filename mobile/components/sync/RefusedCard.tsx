@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, Card, Row, Text } from '@/components/ui';
+import { Button, Card, Meta, Row, Text } from '@/components/ui';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useSession } from '@/lib/hooks/account/useSession';
 import {
@@ -35,9 +35,7 @@ export function RefusedCard({ item }: { item: UnsentItem }): ReactElement {
   return (
     <Card stripe danger>
       <Text variant="strong">{title}</Text>
-      <Text variant="meta" tone="muted">
-        {describeOrigin(item, clock.now())}
-      </Text>
+      <Meta>{describeOrigin(item, clock.now())}</Meta>
       <Text tone="danger">{entry.message ?? 'The server gave no reason.'}</Text>
       {item.canKeepAsNote && (
         <Button

@@ -1,7 +1,7 @@
 import { describeDistance, describeSpan, distanceM, type Property } from '@patrol/core';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ListRow, Pill, Stack, Text } from '@/components/ui';
+import { ListRow, Meta, Pill, Stack, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import type { OfficerOnDuty } from '@/lib/hooks/tracking/useOfficersOnDuty';
@@ -52,12 +52,8 @@ const Lines = memo(function Lines(props: LinesProps): ReactElement {
       onPress={() => navigation.navigate('ShiftTrail', { id: shiftId })}
     >
       {place ? <Text variant="meta">{place}</Text> : null}
-      <Text variant="meta" tone="muted">
-        {fixAge ? `Last fix ${fixAge} · ${describeAccuracy(accuracyM)}` : 'No fix yet'}
-      </Text>
-      <Text variant="meta" tone="muted">
-        {contactAge ? `Last contact ${contactAge}` : 'No contact yet'}
-      </Text>
+      <Meta>{fixAge ? `Last fix ${fixAge} · ${describeAccuracy(accuracyM)}` : 'No fix yet'}</Meta>
+      <Meta>{contactAge ? `Last contact ${contactAge}` : 'No contact yet'}</Meta>
       <Stack gap="xs" style={styles.pills}>
         {silence ? (
           <Pill tone="danger" icon="location-disabled" label={`No position for ${silence}`} />
