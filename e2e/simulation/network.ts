@@ -77,9 +77,9 @@ export class Network {
     });
   }
 
-  /** Moves one packet a step further. Held pulls are answered only if `includeLocal`. */
-  async step(includeLocal: boolean) {
-    const packet = this.dice.pick(this.packets.filter((p) => includeLocal || !p.held || p.answer));
+  /** Moves one packet a step further. Held pulls are answered only if `includeHeld`. */
+  async step(includeHeld: boolean) {
+    const packet = this.dice.pick(this.packets.filter((p) => includeHeld || !p.held || p.answer));
     if (!packet) return;
     const fault = this.dice.chance(this.faultRate);
     if (!packet.answer && (!fault || this.dice.chance(0.2))) return this.serve(packet, fault);

@@ -1,17 +1,15 @@
-import { inviteInput, ROLES } from '@patrol/core';
+import { inviteInput } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { PasswordDialog } from '@/components/admin/PasswordDialog';
 import { ROLE_LABELS } from '@/components/admin/roles';
 import { SaveBar } from '@/components/admin/SaveBar';
 import { BoundChips, BoundText } from '@/components/forms';
-import { Meta, Notice, Screen } from '@/components/ui';
+import { Meta, Notice, optionsOf, Screen } from '@/components/ui';
 import type { Credentials } from '@/lib/api/users';
 import { useAccountAttempts } from '@/lib/hooks/admin/useAccountAttempts';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
 import { inviteUser } from '@/lib/services/work/commands/users';
-
-const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_LABELS[value] }));
 
 export function InviteUserScreen(): ReactElement {
   const invite = useAction(inviteUser);
@@ -42,7 +40,12 @@ export function InviteUserScreen(): ReactElement {
         keypad="email"
         autoComplete="off"
       />
-      <BoundChips control={form.control} name="role" label="Role" options={ROLE_OPTIONS} />
+      <BoundChips
+        control={form.control}
+        name="role"
+        label="Role"
+        options={optionsOf(ROLE_LABELS)}
+      />
       <Meta>Inviting needs a connection. No e-mail is sent: you get a password to pass on.</Meta>
       <PasswordDialog
         credentials={credentials}

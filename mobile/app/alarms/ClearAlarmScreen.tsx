@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  ALARM_OUTCOME_LABELS,
   callOff,
   clearingInput,
   LIMITS,
@@ -10,11 +11,10 @@ import {
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { OutcomeField } from '@/components/alarms/OutcomeField';
 import { DOUBLE_TAP_MS, SteadyButton } from '@/components/alarms/SteadyButton';
 import { WithAlarm } from '@/components/alarms/WithAlarm';
-import { Bound, TextField } from '@/components/forms';
-import { EmptyState, Loading, Notice, Screen } from '@/components/ui';
+import { Bound, BoundChips, TextField } from '@/components/forms';
+import { EmptyState, Loading, Notice, Screen, optionsOf } from '@/components/ui';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { useClearingDraft } from '@/lib/hooks/alarms/useAlarms';
 import { useActiveShift } from '@/lib/hooks/shift/useShifts';
@@ -118,9 +118,12 @@ function ClearingForm({
       {saveError ? (
         <Notice tone="danger" title="Your text is not saved" message={saveError} />
       ) : null}
-      <Bound control={control} name="outcome">
-        {(field) => <OutcomeField {...field} />}
-      </Bound>
+      <BoundChips
+        control={control}
+        name="outcome"
+        label="Outcome"
+        options={optionsOf(ALARM_OUTCOME_LABELS)}
+      />
       <Bound control={control} name="narrative">
         {(field) => (
           <TextField

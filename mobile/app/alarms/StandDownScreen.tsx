@@ -1,9 +1,8 @@
-import { ALARM_ACTION_INPUTS, Refusal } from '@patrol/core';
+import { ALARM_OUTCOME_LABELS, ALARM_ACTION_INPUTS, Refusal } from '@patrol/core';
 import type { ReactElement } from 'react';
-import { OutcomeField } from '@/components/alarms/OutcomeField';
 import { WithAlarm } from '@/components/alarms/WithAlarm';
-import { Bound, ReasonField } from '@/components/forms';
-import { Button, Screen, Text } from '@/components/ui';
+import { Bound, BoundChips, ReasonField } from '@/components/forms';
+import { Button, Screen, Text, optionsOf } from '@/components/ui';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
 import { actOnAlarm } from '@/lib/services/work/commands/alarms';
@@ -46,9 +45,12 @@ export function StandDownScreen({ route }: ScreenProps<'StandDown'>): ReactEleme
           <Text tone="muted">
             {officerOf(view)} will be told not to attend, and the alarm is closed.
           </Text>
-          <Bound control={control} name="outcome">
-            {(field) => <OutcomeField {...field} />}
-          </Bound>
+          <BoundChips
+            control={control}
+            name="outcome"
+            label="Outcome"
+            options={optionsOf(ALARM_OUTCOME_LABELS)}
+          />
           <Bound control={control} name="reason">
             {(field) => <ReasonField {...field} label="Reason" common={REASONS} />}
           </Bound>

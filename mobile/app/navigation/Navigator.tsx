@@ -14,8 +14,18 @@ import { useTheme } from '@/lib/hooks/ui/useTheme';
 import { onNoticeTap } from '@/lib/services/device/notifications';
 import type { Session } from '@/lib/services/phone';
 import { useResumePatrol } from '../patrol/useResumePatrol';
-import type { Routes } from './routes';
-import { SCREENS } from './screens';
+import { SignInScreen } from '../signIn/SignInScreen';
+import type { Routes, Screens, StaffRoutes, SupervisorRoutes } from './routes';
+import * as staffScreens from './staffScreens';
+import * as supervisorScreens from './supervisorScreens';
+
+// The first screen of each is the one that opens.
+const { Tabs, ...others } = staffScreens satisfies Screens<StaffRoutes>;
+const SCREENS = {
+  signedOut: { SignIn: SignInScreen },
+  officer: { Tabs, ...others },
+  supervisor: { Tabs, ...others, ...(supervisorScreens satisfies Screens<SupervisorRoutes>) },
+};
 
 const NOTICE_SCREENS = {
   alarm: 'Alarm',

@@ -2,6 +2,7 @@
 import type { PatrolPhase } from '@patrol/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
 
 export type TabRoutes = Record<'Home' | 'Alarms' | 'Reports' | 'Map' | 'Profile', undefined>;
 
@@ -59,3 +60,6 @@ export type SupervisorRoutes = {
 export type Routes = { SignIn: undefined } & StaffRoutes & SupervisorRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type Screens<Group> = {
+  [Name in keyof Group & keyof Routes]: ComponentType<ScreenProps<Name>>;
+};

@@ -1,9 +1,8 @@
 import { REPORT_STATUS_LABELS, type ReportStatus, type ReportType } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { PickerField } from '@/components/forms';
-import { optionsOf } from '@/components/reports/icons';
 import { ReportList } from '@/components/reports/ReportList';
-import { Chips, EmptyState, Screen, Stack } from '@/components/ui';
+import { Chips, EmptyState, Screen, Stack, optionsOf } from '@/components/ui';
 import { usePropertyOptions } from '@/lib/hooks/data/usePropertyOptions';
 import { useAwaitingReview } from '@/lib/hooks/reports/useReportCounts';
 

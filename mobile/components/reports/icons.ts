@@ -8,7 +8,7 @@ import {
   type ReportStatus,
   type ReportType,
 } from '@patrol/core';
-import type { IconName, Option, PillProps } from '@/components/ui';
+import type { IconName, PillProps } from '@/components/ui';
 
 export const TYPE_ICONS: Record<ReportType, IconName> = {
   incident: 'report-problem',
@@ -37,6 +37,3 @@ export const statusPill = (report: Report): PillProps =>
 
 export const reportIcon = (report: Report): IconName =>
   (findServiceKind(serviceOf(report)?.kind ?? '')?.icon as IconName) ?? TYPE_ICONS[report.type];
-
-export const optionsOf = <V extends string>(labels: Record<V, string>): Option<V>[] =>
-  (Object.keys(labels) as V[]).map((value) => ({ value, label: labels[value] }));

@@ -2,8 +2,7 @@ import { SERVICE_RESULT_LABELS } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { ChipsField, TextField } from '@/components/forms';
 import { FieldAt } from '@/components/reports/FieldAt';
-import { optionsOf } from '@/components/reports/icons';
-import { Button } from '@/components/ui';
+import { Button, optionsOf } from '@/components/ui';
 import type { ServiceFormProps } from './serviceForm';
 
 const RESULTS = optionsOf(SERVICE_RESULT_LABELS);

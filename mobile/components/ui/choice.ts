@@ -21,3 +21,6 @@ export function choose<V extends string>(choice: Choice<V>, value: V): void {
   const others = (choice.value ?? []).filter((chosen) => chosen !== value);
   choice.onChange(isChosen(choice, value) ? others : [...others, value]);
 }
+
+export const optionsOf = <V extends string>(labels: Record<V, string>): Option<V>[] =>
+  (Object.keys(labels) as V[]).map((value) => ({ value, label: labels[value] }));

@@ -2,7 +2,7 @@ export { AbsentScreen } from './AbsentScreen';
 export { Button, type Action, type ButtonProps } from './Button';
 export { Card } from './Card';
 export { Chips } from './Chips';
-export type { Option } from './choice';
+export { optionsOf, type Option } from './choice';
 export { Dialog } from './Dialog';
 export { DialogHost } from './DialogHost';
 export { Elapsed } from './Elapsed';

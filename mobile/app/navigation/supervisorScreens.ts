@@ -1,0 +1,11 @@
+export { AdminScreen as Admin } from '../admin/AdminScreen';
+export { ClientsScreen as Clients } from '../admin/ClientsScreen';
+export { ClientEditorScreen as ClientEditor } from '../admin/ClientEditorScreen';
+export { PropertiesScreen as Properties } from '../admin/PropertiesScreen';
+export { PropertyEditorScreen as PropertyEditor } from '../admin/PropertyEditorScreen';
+export { CheckpointsScreen as Checkpoints } from '../admin/CheckpointsScreen';
+export { CheckpointEditorScreen as CheckpointEditor } from '../admin/CheckpointEditorScreen';
+export { AssignmentEditorScreen as AssignmentEditor } from '../admin/AssignmentEditorScreen';
+export { UsersScreen as Users } from '../admin/UsersScreen';
+export { InviteUserScreen as InviteUser } from '../admin/InviteUserScreen';
+export { UserAccountScreen as UserAccount } from '../admin/UserAccountScreen';
