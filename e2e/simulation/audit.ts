@@ -14,28 +14,46 @@ import {
 import type { Session } from '@/lib/services/phone';
 import { findRecords } from '@/lib/services/store/records';
 import type { Device } from './device';
-import type { Servers } from './servers';
+import { find, repeats, type Truth } from './truth';
 import { wordsIn, type Witness } from './witness';
-
-export type Truth = { [K in Kind]: RecordOf[K][] } & { pointIds: Set<string> };
-
-/** All that the server holds, read from its tables and not through its feed. */
-export async function readTruth({ deps: { db } }: Servers): Promise<Truth> {
-  const rows = await db.selectFrom('records').select(['kind', 'body']).execute();
-  const points = await db.selectFrom('points').select('id').execute();
-  const ofKind = (kind: Kind) =>
-    rows.flatMap((row) => (row.kind === kind && row.body ? [JSON.parse(row.body)] : []));
-  const records = Object.fromEntries(KINDS.map((kind) => [kind, ofKind(kind)]));
-  return { ...records, pointIds: new Set(points.map(({ id }) => id.toString('hex'))) } as Truth;
-}
-
-const find = <T extends { id: string }>(records: T[], id: string) =>
-  records.find((r) => r.id === id);
 
 const runOf = (patrol: Assignment | undefined, userId: string) =>
   [patrol, ...(patrol?.earlierRuns ?? [])].find((run) => run?.officerId === userId);
 
-const repeats = (values: string[]) => values.filter((value, i) => values.indexOf(value) !== i);
+/**
+ * On one phone nobody conflicts with themselves, except a supervisor who returned their own report
+ * and went on to edit it, when a colleague's decision on that version reached the server first.
+ */
+function mayConflict(
+  truth: Truth,
+  witness: Witness,
+  { id, authorId }: { id: string; authorId: string },
+) {
+  const overtaken = witness.reviews.some(
+    ({ by, read, status }) =>
+      read.id === id &&
+      by.id === authorId &&
+      status === 'returned' &&
+      truth.reportHistory.some(
+        (decided) =>
+          decided.id === id &&
+          decided.version === read.version &&
+          decided.status !== 'submitted' &&
+          decided.reviewedByName !== by.displayName,
+      ),
+  );
+  return overtaken || !witness.usedOnePhone(authorId);
+}
+
+/** An author who deletes a photo cannot know that their other phone has saved a list that names it. */
+const deletedUnawares = ({ deletedPhotos, drafts }: Witness, reportId: string, photoId: string) =>
+  deletedPhotos.some(
+    ({ id, seat }) =>
+      id === photoId &&
+      drafts.some(
+        (draft) => draft.id === reportId && draft.seat !== seat && draft.photoIds.includes(id),
+      ),
+  );
 
 export function nothingLost(truth: Truth, witness: Witness, devices: Device[]) {
   for (const [id, kind] of witness.records) {
@@ -73,7 +91,7 @@ export function nothingLost(truth: Truth, witness: Witness, devices: Device[]) {
     assert(written.has(word) || witness.deletedWords.has(word), `lost text ${word}`);
   }
   for (const { id, authorId, photoIds, version } of truth.report) {
-    if (!witness.usedOnePhone(authorId) || witness.selfReviewed.has(id)) continue;
+    if (mayConflict(truth, witness, { id, authorId })) continue;
     assert(version > 0 || !witness.submitted.has(id), `lost submission of ${id}`);
     for (const [photoId, reportId] of witness.photosTaken) {
       const kept = reportId !== id || witness.deletedReports.has(id) || photoIds?.includes(photoId);
@@ -85,8 +103,7 @@ export function nothingLost(truth: Truth, witness: Witness, devices: Device[]) {
   );
   for (const { id, photoIds } of [...truth.report, ...truth.scan, ...skips]) {
     const missing = photoIds?.filter((photoId) => !find(truth.photo, photoId)) ?? [];
-    // An author who deletes an unsent photo cannot know that their other phone has submitted its list.
-    const lost = missing.filter((photoId) => !witness.deletedPhotos.has(photoId));
+    const lost = missing.filter((photoId) => !deletedUnawares(witness, id, photoId));
     assert.deepEqual(lost, [], `lost photo of ${id}`);
   }
 
@@ -101,18 +118,15 @@ export function nothingLost(truth: Truth, witness: Witness, devices: Device[]) {
 }
 
 export function nothingDoubled(truth: Truth, witness: Witness) {
-  const onePhone = (userId: string) => witness.usedOnePhone(userId);
-  const scans = truth.scan.filter((scan) => scan.counted && onePhone(scan.userId));
+  for (const report of witness.conflicts) {
+    assert(mayConflict(truth, witness, report), `report ${report.id} conflicts with itself`);
+  }
+  const scans = truth.scan.filter((scan) => scan.counted && witness.usedOnePhone(scan.userId));
   assert.deepEqual(repeats(scans.map((s) => s.userId + s.assignmentId + s.checkpointId)), []);
-  const reports = truth.report.filter(
-    ({ id, authorId }) => onePhone(authorId) && !witness.selfReviewed.has(id),
-  );
+  const reports = truth.report.filter((report) => !mayConflict(truth, witness, report));
   assert.deepEqual(repeats(reports.flatMap(({ narrative }) => wordsIn(narrative))), []);
   assert.deepEqual(repeats(truth.report.flatMap(({ number }) => number?.toString() ?? [])), []);
   assert.deepEqual(repeats(truth.shift.flatMap((s) => (s.endedAt ? [] : s.userId))), []);
-  // After a restore, a second supervisor's reassignment can arrive before the first one's replay.
-  const handedOver = truth.alarm.flatMap(({ reassignedFrom }) => reassignedFrom ?? []);
-  if (!witness.restored) assert.deepEqual(repeats(handedOver), []);
   for (const { id, version } of truth.report) {
     assert(version <= (witness.submitTaps.get(id) ?? 0), `report ${id} was submitted twice`);
   }

@@ -7,11 +7,11 @@ import {
   Refusal,
   SECOND,
   type Assignment,
+  type Report,
   type Role,
   type User as Account,
 } from '@patrol/core';
 import { LinkFailure } from '@/lib/api/errors';
-import type { Session } from '@/lib/services/phone';
 import { isSetAside, needsConfirming, unsentEntries } from '@/lib/services/store/outbox';
 import { readPending } from '@/lib/services/work/queries/pending';
 import { canDiscard, discardSetAside } from '@/lib/services/sync/setAside';
@@ -21,14 +21,19 @@ import { isLockedRemark } from '@/lib/services/work/queries/lockedRemarks';
 import { settleConflict } from '@/lib/services/work/commands/reportConflicts';
 import { startShift } from '@/lib/services/work/commands/shifts';
 import { createUser } from '../../backend/features/accounts/users';
-import * as actions from './actions';
+import { OFFICER_ACTIONS } from './actions';
 import * as audit from './audit';
+import { auditAssignments, auditDispatches, auditReviews } from './auditOrders';
+import { auditServices } from './auditServices';
 import { Device } from './device';
 import { Dice } from '../../testkit/dice';
 import { Network, SERVER } from './network';
 import type { Servers } from './servers';
 import type { Snapshot } from '../../testkit/server/snapshot';
 import { letPhonesRun, Time } from '../../testkit/time';
+import { addSite, assignPatrol, reopenSite, SUPERVISOR_ACTIONS } from './supervisorActions';
+import { readTruth } from './truth';
+import { NothingToDo, User, type Action } from './user';
 import { Witness } from './witness';
 
 const PASSWORD = 'only for the simulation';
@@ -60,6 +65,7 @@ export class Night {
       /report|review|draft|conflict/,
       /alarm|dispatch|stand/,
       /patrol|check|scan/,
+      /service|submit|review/,
     ])!;
     const world = { time: this.time, dice, network, jpeg };
     this.devices = STAFF.slice(0, 3).map((_, index) => new Device(`phone ${index}`, world));
@@ -68,10 +74,10 @@ export class Night {
   /** Throws if any promise was broken. */
   async run() {
     try {
-      await this.openCompany();
       const { dice } = this;
       // Each night has its own weather, so that rare troubles are not drowned by common ones.
-      this.network.faultRate = dice.pick([0, 0.1, 0.25, 0.4])!;
+      // It is drawn first, so that a seed keeps it however the app and the server change.
+      const faultRate = dice.pick([0, 0.1, 0.25, 0.4])!;
       const some = (weight: number, share: number) => (dice.chance(share) ? weight : 0);
       const events: [number, (device: Device) => unknown][] = [
         [100, (device) => this.work(device)],
@@ -84,6 +90,8 @@ export class Night {
         [some(1, 0.05), () => this.restartServer()],
         [some(2, 0.2), () => this.backUpOrRestore()],
       ];
+      await this.openCompany();
+      this.network.faultRate = faultRate;
       for (let event = 0; event < EVENTS; event++)
         await dice.weighted(events)(dice.pick(this.devices)!);
       await this.settleAndAudit();
@@ -92,10 +100,37 @@ export class Night {
     }
   }
 
+  /** In place of chance, the first supervisor does these things in calm weather. Audited alike. */
+  async runScript(script: string[]) {
+    const device = this.devices[0]!;
+    try {
+      await this.openCompany();
+      for (const step of script) {
+        if (step === 'back up' || step === 'restore') await this.backUpOrRestore();
+        else {
+          const choices = [...OFFICER_ACTIONS, ...SUPERVISOR_ACTIONS];
+          await this.act(
+            device,
+            choices.find(([, name]) => name === step)!,
+          );
+        }
+        await this.pass(MINUTE);
+        await this.become(device, this.staff[0]!.id);
+      }
+      await this.settleAndAudit();
+    } finally {
+      this.devices.forEach((each) => each.close());
+    }
+  }
+
   private note<T>(device: Device | null, what: string, detail: T): T {
     const who = device ? `${device.name} ${device.phone?.session?.user.displayName}` : 'server';
     this.log.push(`${new Date(this.time.ms).toISOString()} ${who}: ${what} ${detail}`);
     return detail;
+  }
+
+  private userOf({ name, session }: Device) {
+    return new User(session!, `${name} ${session!.user.id}`, this.dice, this.witness);
   }
 
   private async openCompany() {
@@ -114,9 +149,9 @@ export class Night {
       this.signIn(device, this.staff[index]!);
     }
     await this.quiet();
-    const first = new actions.User(this.devices[0]!.session!, this.dice, this.witness);
-    for (let site = 0; site < 2; site++) await actions.addSite(first);
-    for (let patrol = 0; patrol < 4; patrol++) await actions.assignPatrol(first);
+    const first = this.userOf(this.devices[0]!);
+    for (let site = 0; site < 2; site++) await addSite(first);
+    for (let patrol = 0; patrol < 4; patrol++) await assignPatrol(first);
     await this.quiet();
     await this.pullEverywhere();
     for (const { session } of this.devices) if (this.dice.chance(0.7)) await startShift(session!);
@@ -130,17 +165,22 @@ export class Night {
       return device.busy || this.signIn(device, user);
     }
     const supervises = session.user.role === 'supervisor' && this.dice.chance(0.7);
-    const choices = supervises ? actions.SUPERVISOR_ACTIONS : actions.OFFICER_ACTIONS;
-    const [, name, action] = this.dice.weighted(
+    const choices = supervises ? SUPERVISOR_ACTIONS : OFFICER_ACTIONS;
+    const choice = this.dice.weighted(
       choices.map((choice) => [choice[0] * (this.focus.test(choice[1]) ? 8 : 1), choice]),
     );
-    const used = this.witness.devicesOf.get(session.user.id) ?? new Set();
-    this.witness.devicesOf.set(session.user.id, used.add(device.name));
-    action(new actions.User(session, this.dice, this.witness)).then(
+    await this.act(device, choice);
+  }
+
+  private async act(device: Device, [, name, action]: [number, string, Action]) {
+    const user = this.userOf(device);
+    const used = this.witness.devicesOf.get(user.id) ?? new Set();
+    this.witness.devicesOf.set(user.id, used.add(device.name));
+    action(user).then(
       () => this.note(device, name, 'done'),
       (error) => {
         if (error instanceof Refusal) this.note(device, name, error.code);
-        else if (!(error instanceof actions.NothingToDo)) this.surprises.push(error);
+        else if (!(error instanceof NothingToDo)) this.surprises.push(error);
       },
     );
     await letPhonesRun();
@@ -182,7 +222,6 @@ export class Night {
     await this.servers.restore(this.backup);
     this.time.ms += MINUTE;
     this.backup = null;
-    this.witness.restored = true;
     this.network.forgetResults();
     await this.network.reset();
   }
@@ -212,7 +251,7 @@ export class Night {
     await this.quiet();
   }
 
-  private async become(device: Device, userId: string): Promise<Session> {
+  private async become(device: Device, userId: string): Promise<User> {
     if (device.session?.user.id !== userId) {
       this.signIn(
         device,
@@ -224,24 +263,24 @@ export class Night {
     void device.session!.sync.syncNow();
     await this.quiet();
     // A sign-in from before a restore is found to be revoked only now.
-    return device.session ?? this.become(device, userId);
+    return device.session ? this.userOf(device) : this.become(device, userId);
   }
 
   /** Does what the app asks of its user. Gives what still waits afterwards. */
-  private async tidy(session: Session): Promise<string[]> {
+  private async tidy(user: User): Promise<string[]> {
+    const { session } = user;
+    await user.seeRefusals();
     const queue = await session.store.read((tx) => unsentEntries(tx));
     for (const entry of queue) {
       const { kind, id, op, state, changeId } = entry;
       if (isSetAside(entry) && kind === 'assignment' && op.type === 'put') {
-        await actions.reopenSite(session, (op.record as Assignment).propertyId);
+        await reopenSite(session, (op.record as Assignment).propertyId);
         break;
       } else if (isSetAside(entry) && canDiscard(entry)) await discardSetAside(session, changeId);
       else if (entry === queue.find(isLockedRemark)) await keepAsPatrolNote(session, changeId);
       else if (needsConfirming(entry, session.clock.now())) await confirmDispatch(session, id);
       else if (kind === 'report' && op.type === 'put' && state === 'conflict') {
-        const alone =
-          this.witness.usedOnePhone(session.user.id) && !this.witness.selfReviewed.has(id);
-        assert(!alone, `report ${id} conflicts with itself`);
+        this.witness.conflicts.push(op.record as Report);
         await settleConflict(session, id, 'newDraft');
       }
     }
@@ -280,12 +319,16 @@ export class Night {
     assert.deepEqual(this.surprises, []);
 
     for (const [device, id] of accounts) {
-      const session = await this.become(device, id);
-      await audit.holdsExactlyItsShare(session, await audit.readTruth(this.servers), this.time.ms);
+      const { session } = await this.become(device, id);
+      await audit.holdsExactlyItsShare(session, await readTruth(this.servers), this.time.ms);
     }
-    const truth = await audit.readTruth(this.servers);
+    const truth = await readTruth(this.servers);
     audit.nothingLost(truth, this.witness, this.devices);
     audit.nothingDoubled(truth, this.witness);
+    auditAssignments(truth, this.witness);
+    auditDispatches(truth, this.witness);
+    auditReviews(truth, this.witness);
+    auditServices(truth, this.witness);
     this.devices.forEach((device) => audit.rangOnlyForItsUser(device, truth));
   }
 }

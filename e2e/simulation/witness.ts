@@ -1,4 +1,31 @@
-import type { AlarmStatus, Kind } from '@patrol/core';
+import type {
+  AlarmOutcome,
+  AlarmStatus,
+  AssignmentInput,
+  DispatchInput,
+  Instant,
+  Kind,
+  Report,
+  ServiceDetails,
+  User,
+} from '@patrol/core';
+import type { ServiceMoment } from '@/lib/services/work/commands/services';
+
+/** Something that a user asked for. Unless it was confirmed, it may or may not have been saved. */
+export interface Tap {
+  by: User;
+  seat: string;
+  /** The server's epoch as the phone knew it then. */
+  epoch: string | null;
+  confirmed: boolean;
+}
+
+/** The alarm, its dispatch's note, and a reason that no other order has. */
+export interface AlarmOrder extends Tap {
+  id: string;
+  note: string | null;
+  reason: string;
+}
 
 /** What users were told had been saved. The server must hold all of it in the end, once. */
 export class Witness {
@@ -10,19 +37,40 @@ export class Witness {
   readonly scanNotes = new Map<string, string[]>();
   /** Each word is typed once, into one report. */
   readonly words = new Set<string>();
-  /** Words and reports that their author chose to delete. */
+  /** Words, photos and reports that their author chose to delete. */
   readonly deletedWords = new Set<string>();
-  readonly deletedPhotos = new Set<string>();
+  readonly deletedPhotos: { seat: string; id: string }[] = [];
   readonly deletedReports = new Set<string>();
-  /** A colleague's decision can overtake the author's own, and then conflicts with their edit. */
-  readonly selfReviewed = new Set<string>();
   readonly submitted = new Set<string>();
   /** Taps on Submit, whether or not the app lived to confirm them. */
   readonly submitTaps = new Map<string, number>();
   readonly photosTaken = new Map<string, string>();
   /** Users who worked on more than one phone, and so can honestly conflict with themselves. */
   readonly devicesOf = new Map<string, Set<string>>();
-  restored = false;
+  /** Reports as their authors saw them before each change. */
+  readonly drafts: { seat: string; id: string; photoIds: string[] }[] = [];
+  /** Reports that their authors found in conflict. */
+  readonly conflicts: Report[] = [];
+
+  readonly plans: (Tap & Omit<AssignmentInput, 'withdrawn'>)[] = [];
+  readonly replans: (Tap & { id: string; officerId?: string; withdrawn?: boolean })[] = [];
+  readonly dispatches: (Tap & Omit<DispatchInput, 'createdAt'>)[] = [];
+  readonly standDowns: (AlarmOrder & { outcome: AlarmOutcome })[] = [];
+  readonly reassignments: (AlarmOrder & { assignedTo: string })[] = [];
+  readonly reviews: (Tap & { read: Report; status: Report['status']; reviewComment: string })[] =
+    [];
+  /** A service is known by its client's reference, which a copy made after a conflict keeps. */
+  readonly serviceEntries: (Tap & { reference: string; entry: Partial<ServiceDetails> })[] = [];
+  readonly serviceStamps: (Tap & {
+    id: string;
+    reference: string;
+    moment: ServiceMoment;
+    at: Instant;
+    lat: number;
+  })[] = [];
+  /** What users were shown as refused: by a word in it, and by seat and record. */
+  readonly refusedWords = new Set<string>();
+  readonly refusedRecords = new Set<string>();
   private wordCount = 0;
 
   newWord() {
