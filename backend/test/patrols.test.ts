@@ -34,6 +34,17 @@ describe('setting up', () => {
     }
   });
 
+  test('the start of a patrol that the server lacks is early, for a supervisor too', async () => {
+    const company = await startCompany();
+    const start = {
+      ...change('assignment', randomUUID(), { startedAt: company.at(0) }),
+      baseUpdatedAt: undefined,
+    };
+    for (const walker of [company.officer, company.supervisor]) {
+      expect(await walker.push(start)).toMatchObject([{ error: 'unknown_parent' }]);
+    }
+  });
+
   test('a route repeats a changeId harmlessly and answers a stale base with 409', async () => {
     const { supervisor } = await startCompany();
     const body = { name: 'Once', changeId: randomUUID() };

@@ -104,6 +104,10 @@ export const changeAssignment: ChangeRule = async (writer, user, change) => {
 
   const current = await editedBy(writer, 'assignment', change);
   if (!current && !change.record) return;
+  // Facts name no base and no plan. After a restore they can come before their patrol is back.
+  if (!current && change.baseUpdatedAt === undefined && !change.record?.propertyId) {
+    throw unknownParent('assignment');
+  }
   // A supervisor who walks a patrol may send its plan as it was then, along with their facts.
   const onCurrentVersion = !current || change.baseUpdatedAt === current.updatedAt;
   if (!onCurrentVersion && (await changeRun(writer, user, change))) return;
