@@ -19,7 +19,9 @@ export async function fillFormerValues(db: Db): Promise<void> {
       .executeTakeFirstOrThrow();
     const record = [...edits, present]
       .map(({ body }) => JSON.parse(String(body)) as AnyRecord)
-      .reduce((before, after, n) => withPast(kind, before, after, edits[n - 1]?.at ?? ''));
+      .reduce((before, after, n) =>
+        withPast(kind, before, after, { until: edits[n - 1]?.at ?? '' }),
+      );
     if (!record.formerly) continue;
     // A new place in the feed brings it to phones. `updatedAt` stays, for edits that rest on it.
     await db

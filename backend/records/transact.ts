@@ -55,12 +55,12 @@ async function blame(db: Db, error: unknown): Promise<never> {
  * lasts until the commit, so stamps rise in commit order across all processes.
  */
 export async function transact<Result>(
-  { db, rules, now, wakeups }: Deps,
+  { db, rules, now, wakeups, timeZone }: Deps,
   work: (writer: Writer) => Promise<Result>,
 ): Promise<Result> {
   const committing = db.transaction().execute(async (trx) => {
     const counters = onlyRow(await takeLock(trx));
-    const writer = new Writer(trx, now(), counters);
+    const writer = new Writer(trx, now(), counters, timeZone);
     const result = await work(writer);
     if (!writer.writes.length && !writer.alsoWake.size) return { result, audience: null };
 

@@ -1,5 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
-import { toInstant, withPast, type Instant, type Kind, type RecordOf } from '@patrol/core';
+import {
+  LIMITS,
+  Refusal,
+  toInstant,
+  withPast,
+  type Instant,
+  type Kind,
+  type RecordOf,
+} from '@patrol/core';
 import type { Db, HistoryRow, RecordRow, Tables } from '../db/tables';
 import { fromNewRow, inserter } from '../db/prepared';
 import { Reader } from './reader';
@@ -55,6 +63,8 @@ export class Writer extends Reader {
     db: Db,
     readonly now: number,
     readonly counters: Counters,
+    /** The company's, for documents. */
+    readonly timeZone: string,
   ) {
     super(db);
     this.instant = toInstant(now);
@@ -74,7 +84,7 @@ export class Writer extends Reader {
   alters<K extends Kind>(kind: K, record: RecordOf[K]): boolean {
     const current = this.cache[kind].get(record.id)?.record;
     if (!current) return true;
-    const next = withPast(kind, current, record, this.instant);
+    const next = withPast(kind, current, record, { until: this.instant });
     return !isDeepStrictEqual(current, { ...next, updatedAt: current.updatedAt });
   }
 
@@ -83,8 +93,18 @@ export class Writer extends Reader {
     const current = this.cache[kind].get(record.id)?.record;
     if (current && !this.alters(kind, record)) return current;
     const stamp = this.nextStamp();
-    const next = current ? withPast(kind, current, record, this.instant) : record;
-    const stamped = { ...next, updatedAt: toInstant(stamp) };
+    const edit = { until: this.instant, version: toInstant(stamp) };
+    const next = current ? withPast(kind, current, record, edit) : record;
+    if (
+      next.formerly !== current?.formerly &&
+      (next.formerly?.length ?? 0) > LIMITS.editsPerRecord
+    ) {
+      throw new Refusal(
+        'invalid',
+        `This has been edited ${LIMITS.editsPerRecord} times, the limit.`,
+      );
+    }
+    const stamped = { ...next, updatedAt: edit.version };
     const ownerId = feedOwner(kind, record);
     this.write(kind, record.id, { record: stamped, ownerId, stamp });
     return stamped;

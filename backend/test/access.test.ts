@@ -32,6 +32,7 @@ const ROUTES: Record<string, Who[]> = {
   'PATCH /checkpoints/{id}': SUPERVISOR,
   'POST /assignments': SUPERVISOR,
   'PATCH /assignments/{id}': SUPERVISOR,
+  'POST /assignments/{id}/excuse': SUPERVISOR,
   'PATCH /shifts/{id}': SUPERVISOR,
   'GET /shifts/{id}/points': OWNER_AND_SUPERVISOR,
   'GET /positions': SUPERVISOR,

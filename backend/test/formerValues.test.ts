@@ -30,6 +30,7 @@ test('the upgrade finds the edits made under 0.1.0, and sends them to phones', a
   await fillFormerValues(db);
 
   expect(formerly).toHaveLength(2);
+  for (const edit of formerly) delete edit.version;
   expect((await supervisor.ok('GET', `/sync?since=${toInstant(stamp)}`)).changes).toEqual([
     { kind: 'property', id: property.id, record: { ...released, formerly } },
   ]);

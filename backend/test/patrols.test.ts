@@ -173,6 +173,8 @@ describe('walking', () => {
     await company.startShift(supervisor);
     const dueTo = company.at(2 * HOUR);
     await supervisor.ok('PATCH', `/assignments/${patrol.id}`, { dueTo });
+    const stale = change('assignment', patrol.id, { dueTo: company.at(1) }, patrol.updatedAt);
+    expect(await supervisor.outcome(stale)).toBe('conflict');
     const start = change(
       'assignment',
       patrol.id,
@@ -180,8 +182,6 @@ describe('walking', () => {
       patrol.updatedAt,
     );
     expect(await supervisor.apply(start)).toMatchObject({ dueTo, status: 'in_progress' });
-    const stale = change('assignment', patrol.id, { dueTo: company.at(1) }, patrol.updatedAt);
-    expect(await supervisor.outcome(stale)).toBe('conflict');
   });
 });
 

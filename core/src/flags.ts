@@ -17,6 +17,10 @@ export const FLAG_LABELS = {
   no_position: 'No position recorded',
   typed_time: 'Time typed in',
   future_time: 'Gives a time that was still to come',
+  outside_shift: 'Done outside a shift, wholly or in part',
+  end_before_work: 'Its end was dated before work done in it',
+  own_approval: 'Approved by its own author',
+  after_submission: 'Added to after the report was submitted',
   after_approval: 'Added to after the report was approved',
 } as const;
 export type Flag = keyof typeof FLAG_LABELS;

@@ -5,6 +5,8 @@ export const LIMITS = {
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 50_000_000,
   photosPerParent: 10,
+  /** Of the fields that past work shows, since the record keeps each former value. */
+  editsPerRecord: 1000,
   checkpointsPerProperty: 500,
   narrativeCharacters: 5000,
   noteCharacters: 2000,

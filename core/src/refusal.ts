@@ -21,6 +21,7 @@ export const REFUSAL_STATUS = {
   invalid_transition: 409,
   report_locked: 409,
   already_started: 409,
+  window_closed: 409,
   email_taken: 409,
   last_supervisor: 409,
   too_large: 413,

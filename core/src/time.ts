@@ -12,11 +12,20 @@ export const toInstant = (ms: number): Instant => new Date(ms).toISOString();
 export const spanMs = (from: Instant | number, to: Instant | number): number =>
   Math.max(0, +new Date(to) - +new Date(from));
 
-/** A span in words: "40 s", "6 min", "2 h 5 min", "3 d". */
-export function describeSpan(ms: number): string {
-  if (ms < MINUTE) return `${Math.floor(ms / SECOND)} s`;
+/** Between two times as they are printed, without seconds: 20:00 to 20:15 is always 15 minutes. */
+export const printedSpanMs = (from: Instant, to: Instant): number =>
+  spanMs(Math.floor(Date.parse(from) / MINUTE), Math.floor(Date.parse(to) / MINUTE)) * MINUTE;
+
+/** How long work took. Hours are billed, so they never turn into days: "61 h 5 min". */
+export function describeDuration(ms: number): string {
+  if (ms < MINUTE) return 'Under 1 min';
   if (ms < HOUR) return `${Math.floor(ms / MINUTE)} min`;
-  if (ms >= 2 * DAY) return `${Math.floor(ms / DAY)} d`;
   const minutes = Math.floor((ms % HOUR) / MINUTE);
   return `${Math.floor(ms / HOUR)} h${minutes ? ` ${minutes} min` : ''}`;
+}
+
+/** An age or a wait in words: "40 s", "6 min", "2 h 5 min", "3 d". */
+export function describeSpan(ms: number): string {
+  if (ms < MINUTE) return `${Math.floor(ms / SECOND)} s`;
+  return ms < 2 * DAY ? describeDuration(ms) : `${Math.floor(ms / DAY)} d`;
 }

@@ -72,6 +72,7 @@ export const sampleDossier = (
   alarm: null,
   interruptions: [],
   photos: [],
+  linkedReportIds: [],
   partial: false,
   ...rest,
 });

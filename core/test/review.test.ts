@@ -24,7 +24,12 @@ const SUBMITTED: Report = {
 };
 
 const review = (fields: object, report: Report = SUBMITTED) =>
-  applyReview(report, reviewInput.parse({ status: 'approved', ...fields }), 'Reviewer', NOW);
+  applyReview(
+    report,
+    reviewInput.parse({ status: 'approved', ...fields }),
+    { id: 'other', displayName: 'Reviewer' },
+    NOW,
+  );
 
 test('a decision records who made it and when, and clears an earlier comment', () => {
   expect(

@@ -104,3 +104,27 @@ test('a patrol that starts while it is being edited can no longer be changed', a
   await expect(text(page, 'This patrol has started.')).toBeVisible();
   await expect(button(page, 'Withdraw patrol')).toBeHidden();
 });
+
+test('a missed patrol is excused and not edited, and its officer reads why', async ({
+  api,
+  phoneOf,
+}) => {
+  const officer = await api.addUser();
+  const { property } = await api.addSite();
+  const [dueFrom, dueTo] = [60_000, 1].map((ago) => new Date(Date.now() - ago).toISOString());
+  const { id } = await api.assignPatrol(property, officer, { dueFrom, dueTo });
+  const desk = await phoneOf(api.user);
+  await desk.goto('/PatrolBoard');
+  await desk.getByRole('button', { name: /Test Warehouse/ }).click();
+  await expect(button(desk, 'Assign a new patrol')).toBeVisible();
+  await expect(button(desk, 'Edit patrol')).toBeHidden();
+  await button(desk, 'Excuse').click();
+  await field(desk, 'Reason').fill('The road was flooded.');
+  await answerDialog(desk, 'Excuse');
+  await expect(text(desk, 'Missed, excused')).toBeVisible();
+  await expect(button(desk, 'Excuse')).toBeHidden();
+
+  const page = await phoneOf(officer);
+  await page.goto(`/PatrolDetail?id=${id}`);
+  await expect(text(page, 'The road was flooded.')).toBeVisible();
+});

@@ -1,12 +1,12 @@
-import { MINUTE, presentReport, type ReportDossier } from '@patrol/core';
+import { MINUTE, presentReport, toInstant, type ReportDossier } from '@patrol/core';
 import { expect, test } from 'vitest';
 import type { Session } from '@/lib/services/phone';
 import { checkIn, finishPatrol } from '@/lib/services/work/commands/patrols';
 import { submitReport } from '@/lib/services/work/commands/reports';
-import { editSetup } from '@/lib/services/work/commands/setup';
+import { editSetup, excuseMiss } from '@/lib/services/work/commands/setup';
 import { startShift } from '@/lib/services/work/commands/shifts';
 import { readDossier } from '@/lib/services/work/queries/dossier';
-import { fixAt, startCompany } from './rig';
+import { fixAt, heldOn, startCompany } from './rig';
 
 const said = (dossier: ReportDossier) => presentReport(dossier, String, 0);
 
@@ -43,4 +43,20 @@ test("an approved report reads on every phone as on paper, whatever the office's
   }
   await editSetup(desk, 'checkpoint', checkpoints[1]!.id, { label: 'Renamed offline' });
   expect(await onScreen(desk, id)).toEqual(approved);
+});
+
+test('a miss is excused offline, and cannot be moved or withdrawn instead', async () => {
+  const { api, officer, property, phone, pass } = await startCompany();
+  const dueTo = toInstant(Date.now() + 5 * MINUTE);
+  const { id } = await api.assignPatrol(property, officer, { dueTo });
+  const [{ session }, { session: desk }] = [await phone(), await phone(api.user)];
+  await expect(excuseMiss(desk, id, 'Flood')).rejects.toThrow('Only a missed patrol');
+  await pass(10 * MINUTE);
+
+  await expect(editSetup(desk, 'assignment', id, { withdrawn: true })).rejects.toThrow('Excuse it');
+  await excuseMiss(desk, id, 'Flood');
+  const excused = [{ excuse: { reason: 'Flood', byName: api.user.displayName } }];
+  expect(await heldOn(desk, 'assignment')).toMatchObject(excused);
+  for (const device of [desk, session]) await device.sync.syncNow();
+  expect(await heldOn(session, 'assignment')).toMatchObject(excused);
 });

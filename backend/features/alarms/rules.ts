@@ -22,7 +22,7 @@ import {
   saveAdminEdit,
   type ChangeRule,
 } from '../../records/rule';
-import { approvalFlags, generateDraft } from '../reports/generated';
+import { lateFlags, generateDraft } from '../reports/generated';
 import { dutyFlags } from '../shifts/duty';
 
 async function dispatched(
@@ -105,7 +105,7 @@ export async function actOnAlarm(
     isStep ? await dutyFlags(writer, user.id, action.at, action.shiftId) : [],
     isStep && !context.property.active ? ['property_retired'] : [],
     eventFlags(action, action.at, writer.now),
-    await approvalFlags(writer, id, alarm.assignedTo),
+    await lateFlags(writer, id, alarm.assignedTo),
   );
   const next = writer.put('alarm', applyAlarmAction(alarm, action, { ...context, flags }));
   if (action.name === 'reassign') await handOver(writer, user, alarm, action);

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  asItWas,
   draftPatrolReport,
   joinFlags,
   judgeScan,
@@ -7,6 +8,7 @@ import {
   plural,
   Refusal,
   type Assignment,
+  type Checkpoint,
   type Flag,
   type Instant,
   type Run,
@@ -14,7 +16,7 @@ import {
 } from '@patrol/core';
 import type { Writer } from '../../records/writer';
 import { eventFlags } from '../../records/rule';
-import { approvalFlags, generateDraft } from '../reports/generated';
+import { lateFlags, generateDraft, reportOn } from '../reports/generated';
 import { dutyFlags } from '../shifts/duty';
 import { activeRoute } from '../sites';
 import { runOf, settled, withRun } from './runs';
@@ -32,6 +34,11 @@ export async function overtakenFlags(
   return flags;
 }
 
+/** Neither added nor brought back from retirement after this place among the server's versions. */
+const onRouteSince = ({ createdAt, formerly = [] }: Checkpoint, since: Instant): boolean =>
+  createdAt <= since &&
+  !formerly.some(({ until, version = until, was }) => version > since && 'active' in was);
+
 /**
  * The checkpoints that a run needs. The phone's list, or else the time of the start, is trusted for
  * what may have changed since the patrol was assigned, but it cannot leave out a checkpoint that was
@@ -45,13 +52,15 @@ async function freezeRoute(
 ): Promise<{ checkpointIds: string[]; flags: Flag[] }> {
   const route = await activeRoute(writer, patrol.propertyId);
   const routeIds = route.map(({ id }) => id);
-  const atStart = route.filter(({ createdAt }) => createdAt <= startedAt).map(({ id }) => id);
+  const atStart = route
+    .filter((stop) => stop.createdAt <= startedAt && asItWas(stop, { at: startedAt }).active)
+    .map(({ id }) => id);
   const phoneIds = listed ?? atStart;
 
   const here = new Set(
     (await writer.atProperty('checkpoint', patrol.propertyId)).map(({ id }) => id),
   );
-  const required = route.filter(({ createdAt }) => createdAt <= patrol.createdAt);
+  const required = route.filter((stop) => onRouteSince(stop, patrol.createdAt));
   const needed = new Set([
     ...phoneIds.filter((id) => here.has(id)),
     ...required.map(({ id }) => id),
@@ -102,6 +111,11 @@ export async function recordRun(
 ): Promise<void> {
   const run = withStart(mergeRun(runOf(walked), news));
   if (!run.startedAt) return;
+  // An earlier start may turn up from another phone, but not once a report has given the time.
+  if (walked.startedAt && run.startedAt !== walked.startedAt) {
+    if ((await reportOn(writer, patrol.id, walked.officerId))?.version)
+      run.startedAt = walked.startedAt;
+  }
   const next = { ...walked, ...run };
   const flags = [walked.flags];
 
@@ -129,10 +143,10 @@ export async function recordRun(
     await generateDraft(writer, draftPatrolReport(next));
   }
 
-  // A scan that comes after the approval says so itself.
+  // A scan that comes after the submission says so itself.
   const { startedAt, completedAt, skips } = walked;
   if (!isDeepStrictEqual(run, { ...run, startedAt, completedAt, skips })) {
-    flags.push(await approvalFlags(writer, patrol.id, walked.officerId));
+    flags.push(await lateFlags(writer, patrol.id, walked.officerId));
   }
 
   const merged = withRun(patrol, { ...next, flags: joinFlags(...flags) });

@@ -6,6 +6,7 @@ import {
   parseOrRefuse,
   patrolOf,
   Refusal,
+  requireStillAhead,
   runInput,
   type Assignment,
   type AssignmentInput,
@@ -65,11 +66,7 @@ async function changePlan(
   const plan = parseEdit(assignmentInput, current, fields);
   if (current) {
     if (isDeepStrictEqual({ ...current, ...plan }, current)) return;
-    const takenAway =
-      plan.officerId !== current.officerId || (plan.withdrawn && !current.withdrawn);
-    if (takenAway && current.startedAt && !change.replay) {
-      throw new Refusal('already_started', 'The officer has already started this patrol.');
-    }
+    if (!change.replay) requireStillAhead(current, plan, writer.now);
     if (isStale(change, current)) throw changedMeanwhile('assignment');
   }
   const next = current ? await replan(writer, current, plan) : await create(writer, change, plan);

@@ -1,4 +1,5 @@
 import {
+  asItWas,
   isEditable,
   joinFlags,
   judgeScan,
@@ -17,7 +18,7 @@ import {
 import type { Writer } from '../../records/writer';
 import { unknownParent } from '../../records/reader';
 import { eventFlags, notYours, type ChangeRule } from '../../records/rule';
-import { reportOn } from '../reports/generated';
+import { lateFlags, reportOn } from '../reports/generated';
 import { dutyFlags } from '../shifts/duty';
 import { overtakenFlags, recordRun } from './facts';
 
@@ -26,12 +27,13 @@ const annotationInput = scanInput.pick({ note: true, photoIds: true });
 /** The phone's circle counts only if the checkpoint really had it at some time. */
 async function circleFor(
   writer: Writer,
-  { checkedAgainst: claimed }: ScanInput,
+  { checkedAgainst, scannedAt }: ScanInput,
   checkpoint: Checkpoint,
 ): Promise<{ circle: Circle; flags: Flag[] }> {
+  const claimed = checkedAgainst ?? asItWas(checkpoint, { at: scannedAt });
   const isClaimed = ({ lat, lng, radiusM }: Circle): boolean =>
-    lat === claimed?.lat && lng === claimed.lng && radiusM === claimed.radiusM;
-  if (!claimed || isClaimed(checkpoint)) return { circle: checkpoint, flags: [] };
+    lat === claimed.lat && lng === claimed.lng && radiusM === claimed.radiusM;
+  if (isClaimed(checkpoint)) return { circle: checkpoint, flags: [] };
   const former = (await writer.archived('checkpoint', checkpoint.id)).find(isClaimed);
   return former
     ? { circle: former, flags: ['checkpoint_moved'] }
@@ -56,6 +58,8 @@ async function checkIn(writer: Writer, user: User, id: string, input: ScanInput)
     duty,
     eventFlags(input, input.scannedAt, writer.now),
     await overtakenFlags(writer, patrol, user.id),
+    // One that comes after the approval is told by its `updatedAt`.
+    (await lateFlags(writer, patrol.id, user.id)).filter((flag) => flag !== 'after_approval'),
   );
   writer.put('scan', { id, ...input, userId: user.id, ...verdict, flags, updatedAt: '' });
   await recordRun(writer, patrol, walked, { startedAt: input.scannedAt, shiftId: input.shiftId });

@@ -33,7 +33,7 @@ export function registerPdfRoutes(api: Api, deps: Deps): void {
     async ({ user, params, query, log }, reply) => {
       const dossier = await loadDossier(deps.db, user, params.id);
       const { companyName } = deps;
-      const timeZone = query.timeZone ?? deps.timeZone;
+      const timeZone = query.timeZone ?? dossier.report.timeZone ?? deps.timeZone;
       const formatTime = timeFormatter(timeZone);
       const now = deps.now();
       const presentation = presentReport(dossier, formatTime, now);

@@ -14,13 +14,14 @@ export async function reportOn(
   return reports.find((report) => report.authorId === authorId);
 }
 
-/** Facts are never refused, so one that alters what an approved report shows is marked. */
-export async function approvalFlags(
+/** Facts are never refused, so one that alters what a locked report shows is marked. */
+export async function lateFlags(
   reader: Reader,
   subjectId: string,
   authorId: string,
 ): Promise<Flag[]> {
   const report = await reportOn(reader, subjectId, authorId);
+  if (report?.status === 'submitted') return ['after_submission'];
   return report?.status === 'approved' ? ['after_approval'] : [];
 }
 

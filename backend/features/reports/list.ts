@@ -1,10 +1,13 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import {
+  clientIdOf,
   idField,
+  periodEndField,
   REPORT_STATUSES,
   REPORT_TYPES,
   timestampField,
+  type Property,
   type Report,
   type User,
 } from '@patrol/core';
@@ -20,7 +23,7 @@ export const reportFilter = z.object({
   clientId: idField.optional(),
   authorId: idField.optional(),
   from: timestampField.optional(),
-  to: timestampField.optional(),
+  to: periodEndField.optional(),
   cursor: z
     .string()
     .regex(/^[\dTZ:.-]{24}_[\da-f-]{36}$/, 'Give the `next` of the page before.')
@@ -39,10 +42,10 @@ const newestFirst = (a: Place, b: Place): number => (`${a.at}${a.id}` < `${b.at}
  * Asks property by property, since one query for them all may read every report that there is. It
  * reads places in the list alone, as most are pushed off the page by a later property's.
  */
-async function newestOfClient(
+async function newestAt(
   reader: Reader,
   query: RecordQuery,
-  { clientId, from, count }: { clientId: string; from: string; count: number },
+  { sites, from, count }: { sites: string[]; from: string; count: number },
 ): Promise<Report[]> {
   const placesAt = prepared((_db, propertyId: string, oldest: string) =>
     query
@@ -52,7 +55,7 @@ async function newestOfClient(
       .where('at', '>=', oldest),
   );
   let newest: Place[] = [];
-  for (const { id } of await reader.children('property', clientId)) {
+  for (const id of sites) {
     const here = await placesAt(reader.db, id, newest[count - 1]?.at ?? from);
     if (here.length) newest = [...newest, ...here].sort(newestFirst).slice(0, count);
   }
@@ -62,13 +65,24 @@ async function newestOfClient(
   );
 }
 
-/** A page of reports, newest first. An officer gets only their own. */
-export async function listReports(
+/** The properties that a client has or has had: both name it in their body. */
+async function propertiesOf(db: Db, clientId: string): Promise<Map<string, Property>> {
+  const rows = await recordsOf(db, 'property').where('body', 'like', `%${clientId}%`).execute();
+  return new Map(rows.flatMap(({ id, body }) => (body ? [[id, parseBody<'property'>(body)]] : [])));
+}
+
+type Filter = z.output<typeof reportFilter>;
+
+const cursorAfter = ({ occurredAt, id }: Report): string => `${occurredAt}_${id}`;
+
+/** One more than a page, newest first, at any property or at these. */
+async function newestReports(
   db: Db,
   user: User,
-  filter: z.output<typeof reportFilter>,
-): Promise<{ reports: Report[]; next: string | null }> {
-  const { status, type, propertyId, clientId, authorId, to, cursor, limit } = filter;
+  filter: Filter,
+  sites?: string[],
+): Promise<Report[]> {
+  const { status, type, propertyId, authorId, to, cursor, limit } = filter;
   // Deleted reports have no time, so this bound also leaves them out.
   const from = filter.from ?? '';
   let query = recordsOf(db, 'report');
@@ -90,17 +104,47 @@ export async function listReports(
 
   // One author's reports are few enough to sift in one query.
   const oneAuthor = authorId !== undefined || user.role !== 'supervisor';
-  if (clientId && oneAuthor) {
-    const properties = recordsOf(db, 'property').where('parent_id', '=', clientId);
-    query = query.where('property_id', 'in', properties.clearSelect().select('id'));
+  if (sites && !oneAuthor)
+    return newestAt(new Reader(db), query, { sites, from, count: limit + 1 });
+  if (sites) query = query.where('property_id', 'in', sites);
+  return reportsFrom(query.where('at', '>=', from));
+}
+
+/** Leaves out what was done at the client's properties while they were another's. */
+async function newestOfClient(
+  db: Db,
+  user: User,
+  filter: Filter,
+  clientId: string,
+): Promise<Report[]> {
+  const properties = await propertiesOf(db, clientId);
+  const found: Report[] = [];
+  let { cursor } = filter;
+  while (properties.size && found.length <= filter.limit) {
+    const batch = await newestReports(db, user, { ...filter, cursor }, [...properties.keys()]);
+    for (const report of batch) {
+      const property = properties.get(report.propertyId);
+      if (property && clientIdOf(report, property) === clientId) found.push(report);
+      cursor = cursorAfter(report);
+    }
+    if (batch.length <= filter.limit) break;
   }
-  const found =
-    clientId && !oneAuthor
-      ? await newestOfClient(new Reader(db), query, { clientId, from, count: limit + 1 })
-      : await reportsFrom(query.where('at', '>=', from));
+  return found;
+}
+
+/** A page of reports, newest first. An officer gets only their own. */
+export async function listReports(
+  db: Db,
+  user: User,
+  filter: Filter,
+): Promise<{ reports: Report[]; next: string | null }> {
+  const { clientId, limit } = filter;
+  const found = await (clientId
+    ? newestOfClient(db, user, filter, clientId)
+    : newestReports(db, user, filter));
   const last = found[limit - 1];
   return {
     reports: found.slice(0, limit),
-    next: last && found.length > limit ? `${last.occurredAt}_${last.id}` : null,
+    next: last && found.length > limit ? cursorAfter(last) : null,
   };
 }

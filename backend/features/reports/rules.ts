@@ -1,4 +1,5 @@
 import {
+  clientIdOf,
   deviceFlags,
   isEditable,
   isInFuture,
@@ -13,6 +14,7 @@ import {
   submissionIssues,
   type Change,
   type Flag,
+  type Instant,
   type Report,
   type User,
 } from '@patrol/core';
@@ -25,6 +27,7 @@ import {
   notYours,
   type ChangeRule,
 } from '../../records/rule';
+import { coverageFlags } from '../shifts/work';
 import { isUntouchedDraft, reportOn, subjectOf } from './generated';
 import { rebasedIfReplayed } from './replay';
 
@@ -84,7 +87,19 @@ async function removeDroppedPhotos(writer: Writer, before: Report, after: Report
   }
 }
 
-function submit(writer: Writer, user: User, report: Report): void {
+/** Submitted again, a report takes up corrections, but does not follow its property to a new client. */
+async function asOfSubmission(writer: Writer, report: Report): Promise<Instant> {
+  const property = await writer.parent('property', report.propertyId);
+  const sold = clientIdOf(report, property) !== property.clientId;
+  return (sold && report.asOf) || writer.creationTime();
+}
+
+async function shiftFlags(writer: Writer, report: Report): Promise<Flag[]> {
+  const { start, end } = serviceOf(report) ?? {};
+  return start ? coverageFlags(writer, report.authorId, start.at, (end ?? start).at) : [];
+}
+
+async function submit(writer: Writer, user: User, report: Report): Promise<void> {
   const issues = submissionIssues(report).slice(0, 3);
   if (issues.length) {
     throw new Refusal(
@@ -98,6 +113,9 @@ function submit(writer: Writer, user: User, report: Report): void {
     number: report.number ?? ++writer.counters.report_number,
     version: report.version + 1,
     submittedAt: writer.instant,
+    asOf: await asOfSubmission(writer, report),
+    timeZone: report.timeZone ?? writer.timeZone,
+    flags: joinFlags(report.flags, await shiftFlags(writer, report)),
   });
   writer.archive('report', submitted, user.displayName);
 }
@@ -144,7 +162,7 @@ async function write(
   await checkSubject(writer, next);
   if (current) await removeDroppedPhotos(writer, current, next);
   next.flags = flagsOf(next, writer.now);
-  if (submits) submit(writer, user, next);
+  if (submits) await submit(writer, user, next);
   else writer.put('report', next);
 }
 

@@ -5,6 +5,7 @@ import {
   Refusal,
   shiftInput,
   toInstant,
+  type Instant,
   type Shift,
   type ShiftInput,
   type User,
@@ -17,6 +18,7 @@ import {
   requireOwnerOrSupervisor,
   type ChangeRule,
 } from '../../records/rule';
+import { lastWorkBetween } from './work';
 import { ended, inStartOrder, leaveAlarmsBehind, shiftsAround } from './duty';
 
 type Fields = Record<string, unknown>;
@@ -38,6 +40,19 @@ function startedByNow(input: ShiftInput, now: number): ShiftInput {
   return { ...input, startedAt: toInstant(now), clockOffsetMs };
 }
 
+/** A shift lasts until the work done in it. An end dated well before that is marked. */
+async function endedAfterWork(
+  writer: Writer,
+  shift: Shift,
+  at: Instant,
+  cause: Shift['endCause'],
+): Promise<Shift> {
+  const work = await lastWorkBetween(writer, shift.userId, at, shift.endedAt ?? writer.instant);
+  const backdated = work && isInFuture(work, Date.parse(at));
+  const flags = joinFlags(shift.flags, backdated ? ['end_before_work'] : []);
+  return { ...ended(shift, work ?? at, cause), flags };
+}
+
 async function start(writer: Writer, user: User, id: string, fields: Fields): Promise<void> {
   const claimed = parseOrRefuse(shiftInput, { userId: user.id, ...fields });
   if (claimed.userId !== user.id) throw notYours('shift');
@@ -53,8 +68,14 @@ async function start(writer: Writer, user: User, id: string, fields: Fields): Pr
   const others = await shiftsAround(writer, user.id, shift.startedAt);
   const earlier = others.findLast((other) => inStartOrder(other, shift) < 0);
   const later = others.find((other) => inStartOrder(other, shift) > 0);
+  let placed = yieldTo(shift, later);
+  // It takes over the rest of an earlier shift, and with that the work done there.
+  if (earlier && placed.endedAt && (!earlier.endedAt || earlier.endedAt > placed.endedAt)) {
+    const takenOver = { ...placed, endedAt: earlier.endedAt };
+    placed = await endedAfterWork(writer, takenOver, placed.endedAt, placed.endCause);
+  }
   if (earlier) writer.put('shift', yieldTo(earlier, shift));
-  writer.put('shift', yieldTo(shift, later));
+  writer.put('shift', placed);
   if (shift.endedAt && !later) await leaveAlarmsBehind(writer, user, shift.endedAt);
 }
 
@@ -67,10 +88,10 @@ async function end(writer: Writer, user: User, shift: Shift, fields: Fields): Pr
   let next = shift;
   if (userId !== user.id) {
     const at = input.endedAt < writer.instant ? input.endedAt : writer.instant;
-    if (!shift.endedAt) next = ended(shift, at, 'supervisor');
+    if (!shift.endedAt) next = await endedAfterWork(writer, shift, at, 'supervisor');
   } else if (!shift.endedAt || input.endedAt < shift.endedAt) {
     const flags = joinFlags(shift.flags, eventFlags(input, input.endedAt, writer.now));
-    next = { ...ended(shift, input.endedAt, 'officer'), flags };
+    next = await endedAfterWork(writer, { ...shift, flags }, input.endedAt, 'officer');
   }
   writer.put('shift', next);
   if (!shift.endedAt && next.endedAt) {

@@ -44,6 +44,8 @@ export function patrolOf(patrol: Assignment, officerId: string): Assignment | nu
   if (patrol.officerId === officerId) return current;
   const run = earlierRuns?.find((earlier) => earlier.officerId === officerId);
   if (!run) return null;
+  // An excuse speaks of the officer who had the patrol when it was missed.
+  delete current.excuse;
   return { ...current, ...run, withdrawn: true, flags: joinFlags(run.flags, ['reassigned']) };
 }
 

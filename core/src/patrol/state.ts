@@ -2,7 +2,7 @@ import type { Assignment, PatrolStatus, ScanTally } from '../records/patrol';
 import { HOUR, toInstant } from '../time';
 
 export type PatrolPhase =
-  'due' | 'running' | 'completed' | 'ended_early' | 'late' | 'missed' | 'withdrawn';
+  'due' | 'running' | 'completed' | 'ended_early' | 'late' | 'missed' | 'excused' | 'withdrawn';
 
 export interface PatrolState {
   status: PatrolStatus;
@@ -31,8 +31,9 @@ export function patrolState(patrol: Assignment, tally: ScanTally, now: number): 
   const count = `${tally.scanned} of ${patrol.checkpointIds?.length ?? 0}`;
   const state = (status: PatrolStatus, phase: PatrolPhase, label: string): PatrolState => ({
     status,
-    phase,
-    label,
+    ...(status === 'missed' && patrol.excuse
+      ? { phase: 'excused', label: `${label}, excused` }
+      : { phase, label }),
     startedEarly: patrol.startedAt !== null && patrol.startedAt < patrol.dueFrom,
   });
 

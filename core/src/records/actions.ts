@@ -2,11 +2,13 @@ import type { z } from 'zod';
 import { applyAlarmAction, type ActionContext, type DatedAlarmAction } from '../alarm/actions';
 import { ALARM_EVENT_LABELS } from '../alarm/labels';
 import { newAlarm, type Actor } from '../alarm/progress';
+import { excusePatrol } from '../patrol/past';
 import { applyReview } from '../report/rules';
 import type { Instant } from '../time';
 import { ALARM_ACTION_INPUTS, type Alarm, type AlarmActionName } from './alarm';
 import type { Lane } from './kindRow';
 import type { Kind, RecordOf } from './kinds';
+import { excuseInput } from './patrol';
 import { reviewInput } from './report';
 
 /** An action's input once it has its id and its time, from the device or else from the server. */
@@ -104,6 +106,17 @@ export const ACTIONS = {
     title: () => `Alarm: ${ALARM_EVENT_LABELS.reassigned}`,
     tookEffect: inTimeline,
   }),
+  'patrol.excuse': action({
+    kind: 'assignment',
+    path: '/assignments/:id/excuse',
+    access: 'supervisor',
+    summary: 'Excuse a missed patrol, with a reason that stays',
+    input: excuseInput,
+    lane: 'bulk',
+    title: () => 'Excuse for a missed patrol',
+    apply: (patrol, { reason, at }, { actor }) =>
+      excusePatrol(patrol, { reason, byName: actor.displayName, at }),
+  }),
   'report.review': action({
     kind: 'report',
     path: '/reports/:id/review',
@@ -112,7 +125,7 @@ export const ACTIONS = {
     input: reviewInput,
     lane: 'bulk',
     title: ({ status }) => (status === 'approved' ? 'Approval of a report' : 'Return of a report'),
-    apply: (report, review, { actor }) => applyReview(report, review, actor.displayName, review.at),
+    apply: (report, review, { actor }) => applyReview(report, review, actor, review.at),
   }),
 };
 

@@ -31,6 +31,12 @@ export const timestampField = z
   .check(z.iso.datetime({ offset: true, abort: true, error: TIME_NEEDED }))
   .overwrite((text) => (isInstant(text) ? text : toInstant(Date.parse(text))));
 
+/** The last moment of a period. One given as 23:59 takes in the whole of that minute. */
+export const periodEndField = z
+  .string(TIME_NEEDED)
+  .overwrite((text) => text.replace(/(T\d\d:\d\d)(?!:)/, '$1:59.999'))
+  .pipe(timestampField);
+
 /** When something happened or is due. A date in 1970 comes from a clock that was never set. */
 export const instantField = timestampField.refine(
   (text) => text >= '1971' && text < '2200',
@@ -103,5 +109,13 @@ export interface Stored {
   /** Issued by the server alone. Empty on a phone until the server has the record. */
   updatedAt: Instant;
   /** What each edit replaced, oldest first, of the fields that its kind `remembers`. */
-  formerly?: { until: Instant; was: object }[];
+  formerly?: FormerValues[];
+}
+
+export interface FormerValues {
+  /** When they were replaced, by the server's clock. */
+  until: Instant;
+  /** The `updatedAt` that the edit was given. Unknown for edits under 0.1.0. */
+  version?: Instant;
+  was: object;
 }

@@ -78,7 +78,7 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
     titles: ['New checkpoint', 'Change to a checkpoint'],
     keys: ({ propertyId }) => ({ propertyId }),
     seenBy: { supervisor: ALL, officer: { records: 'route', fields: 'all' } },
-    remembers: ['label', 'lat', 'lng', 'radiusM'],
+    remembers: ['label', 'lat', 'lng', 'radiusM', 'active'],
     keep: 'always',
     lane: 'bulk',
   },

@@ -3,6 +3,7 @@ import type { Flag } from '../flags';
 import { LIMITS } from '../limits';
 import type { Instant } from '../time';
 import {
+  changeIdField,
   chosenId,
   clockOffsetField,
   idField,
@@ -66,6 +67,18 @@ export interface ScanTally {
   allScannedAt: Instant | null;
 }
 
+export const excuseInput = z.object({
+  reason: requiredText('a reason', LIMITS.noteCharacters),
+  changeId: changeIdField.optional(),
+});
+
+/** A supervisor's word on why a patrol was missed. */
+export interface Excuse {
+  reason: string;
+  byName: string;
+  at: Instant;
+}
+
 export type PatrolStatus = 'assigned' | 'in_progress' | 'completed' | 'missed';
 
 export interface Assignment extends Stored, AssignmentInput, Run {
@@ -74,6 +87,7 @@ export interface Assignment extends Stored, AssignmentInput, Run {
   tally: ScanTally;
   flags: Flag[];
   createdAt: Instant;
+  excuse?: Excuse;
   /** Supervisors only: who had this patrol before it was moved, and what they still walked of it. */
   earlierRuns?: EarlierRun[];
 }

@@ -52,6 +52,10 @@ export interface Report extends Stored, ReportInput {
   /** How many times it has been submitted. */
   version: number;
   submittedAt: Instant | null;
+  /** Its place among the server's versions when it was submitted. It shows no later edit. */
+  asOf?: Instant;
+  /** The zone that its PDF gives times in, fixed by the first submission. */
+  timeZone?: string;
   reviewComment: string | null;
   reviewedAt: Instant | null;
   reviewedByName: string | null;

@@ -7,7 +7,7 @@ import {
 import { callOff, findEvent } from '../alarm/progress';
 import { CLOCK_TOLERANCE_MS } from '../flags';
 import type { Alarm, AlarmEvent } from '../records/alarm';
-import { describeSpan, spanMs, type Instant } from '../time';
+import { describeDuration, describeSpan, printedSpanMs, spanMs, type Instant } from '../time';
 import { cautionIf, describePlace, fact, flagLabels, type Fact, type FormatTime } from './facts';
 
 export interface AlarmRow {
@@ -84,7 +84,9 @@ export function interruptionFacts(alarms: Alarm[], formatTime: FormatTime): Fact
       'Called to an alarm',
       `${formatTime(acknowledged)}${cleared ? ` to ${formatTime(cleared)}` : ''}`,
       {
-        detail: cleared ? describeSpan(spanMs(acknowledged, cleared)) : 'Not cleared yet',
+        detail: cleared
+          ? describeDuration(printedSpanMs(acknowledged, cleared))
+          : 'Not cleared yet',
       },
     ),
   );

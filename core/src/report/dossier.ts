@@ -7,6 +7,7 @@ import type { Assignment, Scan } from '../records/patrol';
 import type { Photo, Report } from '../records/report';
 import type { CheckpointListing, Property } from '../records/site';
 import { DAY, toInstant, type Instant } from '../time';
+import { momentOf } from './past';
 
 /** A report with all that it rests on. It never holds access notes. */
 export interface ReportDossier {
@@ -23,6 +24,8 @@ export interface ReportDossier {
   interruptions: Alarm[];
   /** Stored photos of the report, its scans and its skipped checkpoints. */
   photos: Photo[];
+  /** The incidents started from it and the service that it came from, unless they were deleted. */
+  linkedReportIds: string[];
   /** The records that it was made from lack something that the report rests on. */
   partial: boolean;
 }
@@ -61,14 +64,14 @@ const inOrderOf = <T extends { id: string }>(time: (record: T) => Instant, recor
 
 /**
  * Gathers what a report rests on, for the screen and the PDF alike. What the office has edited since
- * its approval is given as it was then. Null if the property is not to be found.
+ * its submission is given as it was then. Null if the property is not to be found.
  */
 export async function assembleDossier(
   report: Report,
   find: FindRecords,
 ): Promise<ReportDossier | null> {
   const { authorId: ownerId, photoIds } = report;
-  const moment = report.status === 'approved' ? report.reviewedAt : null;
+  const moment = momentOf(report);
   let partial = false;
   async function read<K extends Kind>(kind: K, ...ids: (string | null)[]): Promise<RecordOf[K][]> {
     const id = [...new Set(ids.flatMap((one) => one ?? []))];
@@ -102,6 +105,11 @@ export async function assembleDossier(
   const alarms = from ? await find('alarm', { ownerId, from, to: span[1] ?? undefined }) : [];
   const interruptions = alarms.filter((alarm) => span && interrupts(alarm, ...span));
 
+  const checks = Object.values(report.service?.checklist ?? {});
+  const linked = await read('report', report.sourceReportId, ...checks.map((c) => c.incidentId));
+  // A run keeps the labels that it started with.
+  const atStart = { ...moment, at: assignment?.startedAt ?? moment.at };
+
   const { id, clientId, name, address, lat, lng } = property;
   return {
     report,
@@ -111,11 +119,13 @@ export async function assembleDossier(
     assignment,
     checkpoints: checkpoints
       .filter(({ propertyId }) => propertyId === id)
+      .map((checkpoint) => asItWas(checkpoint, atStart))
       .map(({ id, label, order, active, createdAt }) => ({ id, label, order, active, createdAt })),
     scans,
     alarm: (await read('alarm', report.alarmId))[0] ?? null,
     interruptions: inOrderOf(({ createdAt }) => createdAt, interruptions),
     photos: inOrderOf(({ takenAt }) => takenAt, photos).sort(asListed),
+    linkedReportIds: linked.filter(({ authorId }) => authorId === ownerId).map(({ id }) => id),
     partial,
   };
 }

@@ -3,7 +3,7 @@ import { countedScans, tallyScans } from '../patrol/run';
 import { patrolState } from '../patrol/state';
 import type { Assignment, Scan, Skip } from '../records/patrol';
 import { inRouteOrder, type Checkpoint, type CheckpointListing } from '../records/site';
-import { describeSpan, spanMs, type Instant } from '../time';
+import { describeDuration, printedSpanMs, type Instant } from '../time';
 import { cautionIf, describePlace, fact, flagLabels, type Fact, type FormatTime } from './facts';
 
 export interface WalkedPatrol<Stop = Checkpoint> {
@@ -140,7 +140,9 @@ export function patrolFacts(patrol: ReportedPatrol, formatTime: FormatTime, now:
   const { startedAt, completedAt, dueFrom, dueTo, checkpointIds } = assignment;
   const scans = ownScans(patrol);
   const tally = tallyScans(assignment, scans);
-  const state = patrolState(assignment, tally, now);
+  // An excuse comes later, so it stands apart. Its reason is not for a client's eyes.
+  const { excuse, ...unexcused } = assignment;
+  const state = patrolState(unexcused, tally, now);
   const counted = [...countedScans(assignment.officerId, scans).values()];
   const doubts = [
     ...flagLabels([
@@ -159,11 +161,15 @@ export function patrolFacts(patrol: ReportedPatrol, formatTime: FormatTime, now:
       'Checkpoints',
       checkpointIds && `${tally.scanned} of ${checkpointIds.length} checked in`,
     ),
+    ...fact('Excused', excuse && `${formatTime(excuse.at)} by ${excuse.byName}`),
     ...fact('Due', `${formatTime(dueFrom)} to ${formatTime(dueTo)}`),
     ...fact('Started', startedAt && formatTime(startedAt), {
       cautions: cautionIf(state.startedEarly, 'Started early'),
     }),
     ...fact('Finished', completedAt && formatTime(completedAt)),
-    ...fact('Duration', startedAt && completedAt && describeSpan(spanMs(startedAt, completedAt))),
+    ...fact(
+      'Duration',
+      startedAt && completedAt && describeDuration(printedSpanMs(startedAt, completedAt)),
+    ),
   ];
 }

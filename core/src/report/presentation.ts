@@ -55,7 +55,7 @@ const factSection = (heading: string, rows: Fact[]): ReportSection => ({
 
 function summaryFacts(dossier: ReportDossier, formatTime: FormatTime): Fact[] {
   const { report, property, checkpoints } = dossier;
-  const flags = [...report.flags, ...deviceFlags(report)];
+  const flags = [...report.flags.filter((flag) => flag !== 'own_approval'), ...deviceFlags(report)];
   if (report.timeTyped) flags.push('typed_time');
   return [
     ...fact('Client', dossier.clientName),
@@ -73,7 +73,10 @@ function approvalFacts(report: Report, formatTime: FormatTime): Fact[] {
       detail: version > 1 ? `Version ${version}` : null,
     }),
     ...(status === 'approved'
-      ? fact('Approved by', reviewedByName, { detail: reviewedAt && formatTime(reviewedAt) })
+      ? fact('Approved by', reviewedByName, {
+          detail: reviewedAt && formatTime(reviewedAt),
+          cautions: flagLabels(report.flags.filter((flag) => flag === 'own_approval')),
+        })
       : fact('Status', UNAPPROVED_NOTICES[status])),
   ];
 }
@@ -94,7 +97,7 @@ export function presentReport(
   const approvedAt = approvalStamp(report);
   const service = serviceOf(report);
   const patrol = assignment && { ...dossier, assignment, approvedAt };
-  const checklist = service ? checklistRows(service) : [];
+  const checklist = service ? checklistRows(service, dossier.linkedReportIds) : [];
   const checkpoints = patrol ? patrolRows(patrol, formatTime) : [];
   const narrative = report.narrative.trim();
 

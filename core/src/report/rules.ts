@@ -1,5 +1,5 @@
 import { v5 as uuidv5 } from 'uuid';
-import { findEvent } from '../alarm/progress';
+import { findEvent, type Actor } from '../alarm/progress';
 import type { Alarm } from '../records/alarm';
 import type { Verdict } from '../records/kindRow';
 import type { Assignment } from '../records/patrol';
@@ -90,7 +90,7 @@ export function draftAlarmReport(alarm: Alarm): Report {
 export function applyReview(
   report: Report,
   review: ReviewInput,
-  reviewerName: string,
+  reviewer: Pick<Actor, 'id' | 'displayName'>,
   at: Instant,
 ): Report {
   if (review.status === 'returned' && !review.reviewComment) {
@@ -107,5 +107,13 @@ export function applyReview(
     );
   }
   const { status, reviewComment } = review;
-  return { ...report, status, reviewComment, reviewedAt: at, reviewedByName: reviewerName };
+  const own = status === 'approved' && reviewer.id === report.authorId;
+  return {
+    ...report,
+    status,
+    reviewComment,
+    reviewedAt: at,
+    reviewedByName: reviewer.displayName,
+    flags: own ? [...report.flags, 'own_approval'] : report.flags,
+  };
 }

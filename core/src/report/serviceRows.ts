@@ -12,7 +12,7 @@ import {
 import { findServiceKind } from '../service/kinds';
 import { roundsLog } from '../service/rounds';
 import { plural } from '../text';
-import { describeSpan } from '../time';
+import { describeDuration, describeSpan } from '../time';
 import { cautionIf, describePlace, fact, flagLabels, type Fact, type FormatTime } from './facts';
 
 export interface ChecklistRow {
@@ -54,6 +54,15 @@ function resultCautions(service: ServiceDetails): string[] {
   ];
 }
 
+/** All that went wrong, for a card: troubling answers, failed checks and late rounds. */
+export const serviceProblems = (service: ServiceDetails): string[] => [
+  ...shownQuestions(service).flatMap(
+    ({ key, problems }) =>
+      problems?.find(({ answer }) => answer === service.answers[key])?.label ?? [],
+  ),
+  ...resultCautions(service),
+];
+
 export function serviceFacts(
   service: ServiceDetails,
   property: LatLng,
@@ -71,7 +80,7 @@ export function serviceFacts(
     ...fact('Reason', result === 'done' ? null : service.resultReason),
     ...moment('Started', start),
     ...moment('Finished', end),
-    ...fact('Duration', duration === null ? null : describeSpan(duration), {
+    ...fact('Duration', duration === null ? null : describeDuration(duration), {
       cautions: cautionIf(interrupted, 'Interrupted by an alarm'),
     }),
     ...fact('Asked for by', service.requestedBy),
@@ -89,7 +98,7 @@ export const answerFacts = (service: ServiceDetails): Fact[] =>
     ),
   );
 
-export const checklistRows = (service: ServiceDetails): ChecklistRow[] =>
+export const checklistRows = (service: ServiceDetails, incidentIds: string[]): ChecklistRow[] =>
   (findServiceKind(service.kind)?.checklist ?? []).map(({ key, label }) => {
     const check = service.checklist[key];
     return {
@@ -99,7 +108,7 @@ export const checklistRows = (service: ServiceDetails): ChecklistRow[] =>
       stateLabel: check ? CHECK_STATE_LABELS[check.state] : 'Not checked',
       note: check?.note.trim() || null,
       photoId: check?.photoId ?? null,
-      incidentId: check?.incidentId ?? null,
+      incidentId: incidentIds.find((id) => id === check?.incidentId) ?? null,
     };
   });
 
@@ -113,7 +122,7 @@ export function roundFacts(
   if (!log) return [];
   const rounds = log.rounds.map(({ stamp, gapMs, lateMs }, index) => {
     const round = stampFact(`Round ${index + 1}`, stamp, property, formatTime);
-    const gap = `${describeSpan(gapMs)} after ${index ? `round ${index}` : 'the start'}`;
+    const gap = `${describeDuration(gapMs)} after ${index ? `round ${index}` : 'the start'}`;
     return {
       ...round,
       detail: [gap, round.detail].filter(Boolean).join(' · '),
@@ -124,7 +133,7 @@ export function roundFacts(
   if (!lateMs) return rounds;
   return [
     ...rounds,
-    ...fact('Before the finish', `No round for ${describeSpan(gapMs)}`, {
+    ...fact('Before the finish', `No round for ${describeDuration(gapMs)}`, {
       cautions: [`Overdue by ${describeSpan(lateMs)}`],
     }),
   ];

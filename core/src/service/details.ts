@@ -8,7 +8,7 @@ import {
   type ServiceResult,
   type ServiceStamp,
 } from '../records/service';
-import { spanMs } from '../time';
+import { printedSpanMs } from '../time';
 import { findServiceKind } from './kinds';
 import type { ServiceQuestion } from './kindShape';
 
@@ -60,7 +60,7 @@ export const serviceDurationMs = ({
   start,
   end,
 }: Pick<ServiceDetails, 'start' | 'end'>): number | null =>
-  start && end ? spanMs(start.at, end.at) : null;
+  start && end ? printedSpanMs(start.at, end.at) : null;
 
 /** Started and not yet finished. */
 export function isServiceRunning(report: Pick<Report, 'type' | 'service' | 'status'>): boolean {

@@ -10,6 +10,8 @@ export type ServiceQuestion = {
   label: string;
   /** `if_carried_out` is waived for a service that was not done. */
   required: 'always' | 'if_carried_out' | 'no';
+  /** The answers that mean trouble, in the words that a card shows. */
+  problems?: { answer: ServiceAnswer; label: string }[];
   shownWhen?: { key: string; is: ServiceAnswer };
 } & (
   | { type: 'text'; placeholder?: string }

@@ -4,6 +4,13 @@ type Extras = Partial<Pick<ServiceQuestion, 'required' | 'shownWhen'>> & { place
 
 const optional: Extras = { required: 'no' };
 const when = (key: string, is: ServiceAnswer): Extras => ({ shownWhen: { key, is } });
+const troubling = (
+  question: ServiceQuestion,
+  ...answers: [ServiceAnswer, string][]
+): ServiceQuestion => ({
+  ...question,
+  problems: answers.map(([answer, label]) => ({ answer, label })),
+});
 const required = 'if_carried_out';
 
 const text = (key: string, label: string, extras?: Extras): ServiceQuestion => ({
@@ -28,7 +35,7 @@ const items = (labels: Record<string, string>): ServiceKind['checklist'] =>
 
 /**
  * Drives the form, its validation and the PDF: adding a kind is adding a row. Stored reports hold
- * these keys, so a key is never renamed or removed.
+ * these keys and print these words, so a released checklist is never changed.
  */
 export const SERVICE_KINDS: ServiceKind[] = [
   {
@@ -45,12 +52,16 @@ export const SERVICE_KINDS: ServiceKind[] = [
     questions: [
       yesNo('building_empty', 'Building empty'),
       text('who_stayed', 'Who stayed', when('building_empty', false)),
-      choice('alarm_set', 'Alarm set', {
-        set: 'Fully set',
-        part_set: 'Zones left out',
-        not_set: 'Not set',
-        no_alarm: 'No alarm fitted',
-      }),
+      troubling(
+        choice('alarm_set', 'Alarm set', {
+          set: 'Fully set',
+          part_set: 'Zones left out',
+          not_set: 'Not set',
+          no_alarm: 'No alarm fitted',
+        }),
+        ['not_set', 'Alarm not set'],
+        ['part_set', 'Alarm zones left out'],
+      ),
       text('zones_left_out', 'Which zones were left out', when('alarm_set', 'part_set')),
       text('why_not_set', 'Why it was not set', when('alarm_set', 'not_set')),
     ],
@@ -67,12 +78,15 @@ export const SERVICE_KINDS: ServiceKind[] = [
     }),
     questions: [
       yesNo('outside_checked', 'Outside checked first'),
-      choice('alarm_unset', 'Alarm unset', {
-        unset: 'Unset by officer',
-        found_unset: 'Found unset',
-        left_set: 'Left set',
-        no_alarm: 'No alarm fitted',
-      }),
+      troubling(
+        choice('alarm_unset', 'Alarm unset', {
+          unset: 'Unset by officer',
+          found_unset: 'Found unset',
+          left_set: 'Left set',
+          no_alarm: 'No alarm fitted',
+        }),
+        ['found_unset', 'Alarm found unset'],
+      ),
       yesNo('handed_over', 'Handed over to someone'),
       text('handed_to', 'Handed over to', when('handed_over', true)),
     ],
@@ -90,10 +104,10 @@ export const SERVICE_KINDS: ServiceKind[] = [
     questions: [
       text('person', 'Person given access'),
       text('company', 'Their company', optional),
-      yesNo('id_checked', 'ID checked'),
+      troubling(yesNo('id_checked', 'ID checked'), [false, 'ID not checked']),
       text('authorised_by', 'Authorised by'),
       text('key_tag', 'Key tag', { placeholder: 'The number on the tag, never a code' }),
-      yesNo('key_returned', 'Key returned'),
+      troubling(yesNo('key_returned', 'Key returned'), [false, 'Key not returned']),
       text('key_holder', 'Who has the key now', when('key_returned', false)),
     ],
   },
@@ -155,11 +169,14 @@ export const SERVICE_KINDS: ServiceKind[] = [
       utilities: 'Utilities left as instructed',
     }),
     questions: [
-      yesNo('entry_secure', 'All entry points secure'),
+      troubling(yesNo('entry_secure', 'All entry points secure'), [
+        false,
+        'Entry points not secure',
+      ]),
       text('entry_details', 'Which were not secure', when('entry_secure', false)),
-      yesNo('intrusion', 'Signs of intrusion'),
+      troubling(yesNo('intrusion', 'Signs of intrusion'), [true, 'Signs of intrusion']),
       text('intrusion_details', 'What the signs were', when('intrusion', true)),
-      yesNo('leaks', 'Leaks or damp'),
+      troubling(yesNo('leaks', 'Leaks or damp'), [true, 'Leaks or damp']),
       text('leak_details', 'Where the leaks are', when('leaks', true)),
       text('electricity_meter', 'Electricity meter', optional),
       text('gas_meter', 'Gas meter', optional),

@@ -1,5 +1,5 @@
 import type { ServiceDetails, ServiceStamp } from '../records/service';
-import { MINUTE, spanMs } from '../time';
+import { MINUTE, printedSpanMs, spanMs } from '../time';
 import { findServiceKind } from './kinds';
 
 /** Walking the same round takes a little more or less each time. */
@@ -32,9 +32,10 @@ export function roundsLog(service: ServiceDetails): RoundsLog | null {
   const intervalMs = minutes > 0 ? minutes * MINUTE : null;
 
   const gap = (from: ServiceStamp, to: ServiceStamp): RoundGap => {
-    const gapMs = spanMs(from.at, to.at);
-    const overrun = gapMs - (intervalMs ?? Infinity);
-    return { gapMs, lateMs: overrun > ROUND_GRACE_MS ? overrun : 0 };
+    const gapMs = printedSpanMs(from.at, to.at);
+    const allowed = intervalMs ?? Infinity;
+    const late = spanMs(from.at, to.at) > allowed + ROUND_GRACE_MS;
+    return { gapMs, lateMs: late ? gapMs - allowed : 0 };
   };
   const stamps = [...service.rounds].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
   const last = stamps.at(-1) ?? service.start;

@@ -1,4 +1,4 @@
-import { plural } from '@patrol/core';
+import { isPast, plural } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { PlanFields, usualWindow } from '@/components/admin/PlanFields';
@@ -83,6 +83,7 @@ function NewPatrols({ propertyId = '' }: { propertyId?: string }): ReactElement 
 
 function PatrolChange({ patrol }: { patrol: Local<'assignment'> }): ReactElement {
   const { id, propertyId, officerId, dueFrom, dueTo, withdrawn, startedAt } = patrol;
+  const { clock } = useSession();
   const edit = useAction(editSetup<'assignment'>, 'Patrol changed');
   const editToWithdraw = useAction(editSetup<'assignment'>, 'Patrol withdrawn');
   const heading = {
@@ -108,13 +109,14 @@ function PatrolChange({ patrol }: { patrol: Local<'assignment'> }): ReactElement
     leave();
   }
 
-  if (startedAt || withdrawn) {
+  if (isPast(patrol, clock.now()) || withdrawn) {
+    const ended = withdrawn ? 'This patrol was withdrawn.' : 'This patrol was missed.';
     return (
       <Screen {...heading}>
         <RecordNotices record={patrol} />
         <EmptyState
           icon="lock-outline"
-          title={startedAt ? 'This patrol has started.' : 'This patrol was withdrawn.'}
+          title={startedAt ? 'This patrol has started.' : ended}
           message="It can no longer be changed."
         />
       </Screen>

@@ -1,4 +1,4 @@
-import { describeSpan, spanMs } from '@patrol/core';
+import { describeDuration, printedSpanMs } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { PickerField } from '@/components/forms';
 import { EmptyState, List, ListRow, Pill, Screen } from '@/components/ui';
@@ -56,7 +56,7 @@ export function ShiftsScreen({ navigation }: ScreenProps<'Shifts'>): ReactElemen
             }
             trailing={
               endedAt ? (
-                <Pill tone="muted" label={describeSpan(spanMs(startedAt, endedAt))} />
+                <Pill tone="muted" label={describeDuration(printedSpanMs(startedAt, endedAt))} />
               ) : (
                 <Pill tone="solid" label="On shift" />
               )

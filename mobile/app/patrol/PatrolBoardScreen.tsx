@@ -18,6 +18,7 @@ const ORDER: PatrolPhase[] = [
   'running',
   'due',
   'completed',
+  'excused',
   'withdrawn',
 ];
 

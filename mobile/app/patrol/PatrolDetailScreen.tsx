@@ -1,7 +1,11 @@
 import {
+  canBeExcused,
+  checkpointsAsWalked,
   generatedReportId,
   isEditable,
+  isPast,
   isWalkable,
+  LIMITS,
   patrolFacts,
   patrolState,
   REPORT_STATUS_LABELS,
@@ -40,6 +44,8 @@ import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useServerNow } from '@/lib/hooks/ui/useNow';
 import { finishPatrol } from '@/lib/services/work/commands/patrols';
+import { excuseMiss } from '@/lib/services/work/commands/setup';
+import { askText } from '@/lib/stores/dialog';
 import { dayAndTime } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -60,6 +66,7 @@ function PatrolSummary(patrol: PatrolData & { approvedAt: Instant | null }): Rea
       </Row>
       <Cautions cautions={result?.cautions ?? []} />
       {result?.detail ? <Detail label="Reason for finishing early" value={result.detail} /> : null}
+      {assignment.excuse && <Detail label="Why it was excused" value={assignment.excuse.reason} />}
       {facts.map((fact) => (
         <Stack key={fact.label} gap="xs">
           <Detail inline label={fact.label} value={fact.value} />
@@ -71,7 +78,11 @@ function PatrolSummary(patrol: PatrolData & { approvedAt: Instant | null }): Rea
 }
 
 /** One officer's walk: its result, where they went, and each checkpoint. */
-function Walk({ data }: { data: PatrolData }): ReactElement {
+function Walk({ data: present }: { data: PatrolData }): ReactElement {
+  const data = useMemo(() => {
+    const { assignment, checkpoints, scans } = present;
+    return { ...present, checkpoints: checkpointsAsWalked(assignment, checkpoints, scans) };
+  }, [present]);
   const { id, officerId, completedAt } = data.assignment;
   const navigation = useAppNavigation();
   const own = useSession().user.id === officerId;
@@ -125,16 +136,29 @@ function EarlierWalk({ data, run }: { data: PatrolData; run: EarlierRun }): Reac
   );
 }
 
+const WHY_EXCUSED = {
+  title: 'Excuse this patrol',
+  message: 'It stays on record as missed, with your name and reason. Its officer can read them.',
+  label: 'Reason',
+  choices: ['Called to an alarm', 'Client cancelled', 'No access', 'Assigned by mistake'],
+  confirmLabel: 'Excuse',
+  maxLength: LIMITS.noteCharacters,
+  requiredMessage: 'Say why it is excused.',
+};
+
 function useNextSteps({ assignment: patrol }: PatrolData): Action[] {
   const { id, officerId, startedAt, completedAt } = patrol;
-  const { user, clock } = useSession();
+  const { user } = useSession();
+  const now = useServerNow(15 * SECOND);
+  const supervising = useIsSupervisor();
   const navigation = useAppNavigation();
   const report = useRecord('report', generatedReportId(id, officerId)).data;
   const open = useOpenPatrol();
   const remake = useAction(finishPatrol);
+  const excuse = useAction(excuseMiss, 'Patrol excused');
   const own = officerId === user.id;
   const steps: Action[] = [];
-  if (own && isWalkable(patrol, clock.now())) {
+  if (own && isWalkable(patrol, now)) {
     const label = startedAt ? 'Resume patrol' : 'Open patrol';
     steps.push({ label, icon: 'directions-walk', onPress: () => open(patrol) });
   }
@@ -147,9 +171,21 @@ function useNextSteps({ assignment: patrol }: PatrolData): Action[] {
       navigation.navigate('Report', { id: await remake(id) });
     steps.push({ label: 'Make the report again', icon: 'note-add', onPress });
   }
-  if (useIsSupervisor() && !startedAt) {
+  if (supervising && !isPast(patrol, now)) {
     const onPress = (): void => navigation.navigate('AssignmentEditor', { id });
     steps.push({ label: 'Edit patrol', icon: 'edit', onPress });
+  }
+  if (supervising && canBeExcused(patrol, now)) {
+    const onPress = async (): Promise<void> => {
+      const reason = await askText(WHY_EXCUSED);
+      if (reason !== null) await excuse(id, reason);
+    };
+    steps.push({ label: 'Excuse', icon: 'event-note', onPress });
+  }
+  if (supervising && !startedAt && isPast(patrol, now)) {
+    const { propertyId } = patrol;
+    const onPress = (): void => navigation.navigate('AssignmentEditor', { propertyId });
+    steps.push({ label: 'Assign a new patrol', icon: 'add', onPress });
   }
   return steps;
 }

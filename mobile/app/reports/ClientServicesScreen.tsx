@@ -1,5 +1,13 @@
 import { toInstant, type Instant } from '@patrol/core';
-import { endOfDay, endOfMonth, startOfDay, startOfMonth, subDays, subMonths } from 'date-fns';
+import {
+  endOfDay,
+  endOfMinute,
+  endOfMonth,
+  startOfDay,
+  startOfMonth,
+  subDays,
+  subMonths,
+} from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { DateTimeField, PickerField } from '@/components/forms';
 import { ReportCard } from '@/components/reports/ReportCard';
@@ -42,7 +50,7 @@ export function ClientServicesScreen({
     periodOf(span, clock.now()),
   );
   const backward = from !== null && to !== null && to < from;
-  const period = from && to && !backward ? { from, to } : null;
+  const period = from && to && !backward ? { from, to: toInstant(+endOfMinute(to)) } : null;
   const { data, error, refetch } = useClientServices(clientId, period);
 
   function chooseSpan(chosen: Span): void {

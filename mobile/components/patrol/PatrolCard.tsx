@@ -40,6 +40,11 @@ export function PatrolCard(props: PatrolCardProps): ReactElement {
           {officerName === undefined && <Text variant="strong">Resume</Text>}
         </Row>
       )}
+      {patrol.excuse && (
+        <Text variant="meta" numberOfLines={2}>
+          {`“${patrol.excuse.reason}”`}
+        </Text>
+      )}
       <Row wrap>
         <Pill label={state.label} icon={icon} tone={tone} />
         {underWay && tally.allScannedAt ? <Pill label="Not finished yet" icon="flag" /> : null}

@@ -13,6 +13,7 @@ export const PHASE_PILLS: Record<PatrolPhase, PillStyle & { name: string }> = {
   ended_early: { name: 'Ended early', icon: 'flag', tone: 'normal' },
   late: { name: 'Late', icon: 'running-with-errors', tone: 'normal' },
   missed: { name: 'Missed', icon: 'event-busy', tone: 'danger' },
+  excused: { name: 'Excused', icon: 'event-note', tone: 'muted' },
   withdrawn: { name: 'Withdrawn', icon: 'block', tone: 'muted' },
 };
 

@@ -1,13 +1,17 @@
 import {
-  describeSpan,
-  plural,
+  asItWas,
+  describeDuration,
+  flagLabels,
+  momentOf,
   reportTitle,
   SERVICE_RESULT_LABELS,
   serviceDurationMs,
   serviceOf,
+  serviceProblems,
   type Report,
 } from '@patrol/core';
 import type { ReactElement } from 'react';
+import { Cautions } from '@/components/patrol/Cautions';
 import { Card, Icon, Meta, Row, Stack, Text } from '@/components/ui';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useDirectory } from '@/lib/hooks/data/useRecords';
@@ -24,12 +28,17 @@ function gist(report: Report): string {
   const service = serviceOf(report);
   if (!service?.result) return report.narrative.trim();
   const duration = serviceDurationMs(service);
-  const problems = Object.values(service.checklist).filter(({ state }) => state === 'problem');
   return dotted(
     SERVICE_RESULT_LABELS[service.result],
-    duration !== null && describeSpan(duration),
-    problems.length > 0 && plural(problems.length, 'problem'),
+    duration !== null && describeDuration(duration),
   );
+}
+
+function cautionsOf(report: Report): string[] {
+  const service = serviceOf(report);
+  // Typing a time is everyday practice, and is marked inside the report.
+  const doubts = flagLabels(report.flags.filter((flag) => flag !== 'typed_time'));
+  return [...(service ? serviceProblems(service) : []), ...doubts];
 }
 
 export function ReportCard({ report }: { report: ListedReport }): ReactElement {
@@ -37,6 +46,7 @@ export function ReportCard({ report }: { report: ListedReport }): ReactElement {
   const navigation = useAppNavigation();
   const property = useDirectory('property')[report.propertyId];
   const author = useDirectory('user')[report.authorId];
+  const moment = momentOf(report);
   const summary = gist(report);
   return (
     <Card
@@ -52,12 +62,12 @@ export function ReportCard({ report }: { report: ListedReport }): ReactElement {
             {reportTitle(report)}
           </Text>
           <Text variant="meta" numberOfLines={1}>
-            {property?.name}
+            {property && asItWas(property, moment).name}
           </Text>
           <Meta numberOfLines={1}>
             {dotted(
               dayAndTime(report.occurredAt, clock.now()),
-              report.authorId !== user.id && author?.displayName,
+              report.authorId !== user.id && author && asItWas(author, moment).displayName,
             )}
           </Meta>
         </Stack>
@@ -68,6 +78,7 @@ export function ReportCard({ report }: { report: ListedReport }): ReactElement {
           {summary}
         </Text>
       ) : null}
+      <Cautions cautions={cautionsOf(report)} />
       <ReportPills report={report} />
     </Card>
   );

@@ -14,7 +14,7 @@ import { ReviewButtons } from './ReviewButtons';
 /** A report that is locked or someone else's. A supervisor decides on it here. */
 export function ReportView({ dossier }: { dossier: LocalDossier }): ReactElement {
   const { report, property } = dossier;
-  const { sourceReportId } = report;
+  const sourceReportId = dossier.linkedReportIds.find((id) => id === report.sourceReportId);
   const navigation = useAppNavigation();
   const sharePdf = useReportPdf();
   const reviewing = useIsSupervisor() && report.status === 'submitted';

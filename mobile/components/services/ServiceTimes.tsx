@@ -1,4 +1,4 @@
-import { describeSpan, serviceDurationMs, stampFact } from '@patrol/core';
+import { describeDuration, serviceDurationMs, stampFact } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { FieldError } from '@/components/forms';
 import { FactRow } from '@/components/reports/FactRows';
@@ -48,7 +48,7 @@ export function ServiceTimes(props: ServiceFormProps): ReactElement {
       <Card>
         <Edge {...props} edge="start" />
         <Edge {...props} edge="end" />
-        {duration !== null && <Detail label="Duration" value={describeSpan(duration)} />}
+        {duration !== null && <Detail label="Duration" value={describeDuration(duration)} />}
       </Card>
     </Section>
   );

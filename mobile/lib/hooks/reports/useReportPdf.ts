@@ -12,9 +12,8 @@ async function sharePdf({ api, store, sync }: Session, shown: Local<'report'>): 
   if (report.syncState !== 'synced') {
     throw new Refusal('conflict', 'The PDF can be made once this report has been uploaded.');
   }
-  const zone = encodeURIComponent(Intl.DateTimeFormat().resolvedOptions().timeZone);
   await shareDownload({
-    ...(await api.authorize(`${reportPath(report.id, 'pdf')}?timeZone=${zone}`)),
+    ...(await api.authorize(reportPath(report.id, 'pdf'))),
     fileName: `report-${report.number ?? 'draft'}.pdf`,
     mimeType: 'application/pdf',
   });

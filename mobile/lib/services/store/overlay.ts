@@ -9,7 +9,7 @@ import {
 import type { Entry } from './outbox';
 
 /** An unsent edit takes effect after all that has happened so far. */
-const NOT_YET = '9999';
+const NOT_YET = { until: '9999', version: '9999' };
 
 function overlayEntry(
   record: AnyRecord | null,

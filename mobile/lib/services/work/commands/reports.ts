@@ -193,7 +193,7 @@ export const reviewReport = (
     const reviewComment = decision.reviewComment?.trim() || null;
     const review = { status: decision.status, reviewComment, version: read.version };
     const { at } = account.clock.stamp();
-    applyReview(current, review, account.user.displayName, at);
+    applyReview(current, review, account.user, at);
     const input = { ...review, at, changeId: account.newId() };
     await enqueueAction(tx, account, 'report.review', current, input);
   });

@@ -2,6 +2,8 @@ import {
   assignmentInput,
   checkpointInput,
   clientInput,
+  excuseInput,
+  excusePatrol,
   inRouteOrder,
   keysOf,
   LIMITS,
@@ -9,6 +11,7 @@ import {
   parseOrRefuse,
   propertyInput,
   Refusal,
+  requireStillAhead,
   type AnyRecord,
   type Assignment,
   type AssignmentInput,
@@ -20,7 +23,7 @@ import { refresh } from '../../store/copies';
 import type { Tx } from '../../store/database';
 import { unsentEntries, updateEntries } from '../../store/outbox';
 import { findRecords, requireRecord } from '../../store/records';
-import { enqueue, parentsOf } from '../../sync/enqueue';
+import { enqueueAction, enqueue, parentsOf } from '../../sync/enqueue';
 
 const INPUTS = {
   client: clientInput,
@@ -82,8 +85,8 @@ async function changeSetup<K extends SetupKind>(
     ([key, value]) => !sameData(value, current[key as keyof typeof current]),
   );
   if (!differences.length) return;
-  if (kind === 'assignment' && (current as Assignment).startedAt) {
-    throw new Refusal('already_started', 'This patrol has started and can no longer be changed.');
+  if (kind === 'assignment') {
+    requireStillAhead(current as Assignment, wanted as AssignmentInput, account.clock.now());
   }
   const fields = Object.fromEntries(differences);
   const edited = { ...current, ...fields };
@@ -125,6 +128,16 @@ export const editSetup = <K extends SetupKind>(
 export const assignPatrols = (account: Account, plans: SetupInput<'assignment'>[]): Promise<void> =>
   account.store.write(async (tx) => {
     for (const plan of plans) await addSetup(tx, account, 'assignment', plan);
+  });
+
+export const excuseMiss = (account: Account, id: string, why: string): Promise<void> =>
+  account.store.write(async (tx) => {
+    const patrol = await requireRecord(tx, 'assignment', id);
+    const { reason } = parseOrRefuse(excuseInput, { reason: why });
+    const { at } = account.clock.stamp();
+    excusePatrol(patrol, { reason, byName: account.user.displayName, at });
+    const input = { reason, at, changeId: account.newId() };
+    await enqueueAction(tx, account, 'patrol.excuse', patrol, input);
   });
 
 export const appendCheckpoint = (
