@@ -1,9 +1,11 @@
 import type { Passwords } from './auth/passwords';
 import type { Presence } from './auth/presence';
+import type { DiskWatch } from './db/diskFull';
 import type { Db } from './db/tables';
 import type { PhotoStore } from './db/photoStore';
 import type { Rules } from './records/rule';
 import type { Wakeups } from './sync/wakeups';
+import type { Turns } from './turns';
 
 /** All that a route or a rule needs from outside. */
 export interface Deps {
@@ -11,6 +13,9 @@ export interface Deps {
   db: Db;
   now: () => number;
   photos: PhotoStore;
+  disk: DiskWatch;
+  /** This process's line for the write lock. */
+  writers: Turns;
   passwords: Passwords;
   presence: Presence;
   wakeups: Wakeups;

@@ -6,6 +6,7 @@ import type { Deps } from './deps';
 import { FEATURES } from './features';
 import { savePoints } from './features/shifts/points';
 import type { Api } from './http/api';
+import { STORAGE_FULL } from './http/errors';
 import { describeApi } from './http/openapi';
 import { registerActionRoutes } from './records/actions';
 import { registerRecordRoutes } from './records/routes';
@@ -39,9 +40,12 @@ export async function registerApi(api: Api, deps: Deps, config: ConfigReply): Pr
     '/health',
     {
       config: { access: 'public', reply: z.object({ status: z.literal('ok') }) },
-      schema: { summary: 'Whether the server can reach its database' },
+      schema: { summary: 'Whether the server can reach its database, and has room to write' },
     },
-    () => readHead(deps.db).then(() => ({ status: 'ok' })),
+    async (_request, reply) => {
+      await readHead(deps.db);
+      return (await deps.disk.isFull()) ? reply.code(507).send(STORAGE_FULL) : { status: 'ok' };
+    },
   );
   api.get(
     '/config',

@@ -14,7 +14,7 @@ interface Job {
 
 /**
  * Lets small writes that arrive together share a transaction, and so one flush to disk. Each caller
- * is answered after the commit. If the transaction fails, they all fail.
+ * is answered after the commit. If the transaction fails, each is tried alone.
  */
 export function groupCommit(db: Db): GroupCommit {
   const waiting: Job[] = [];
@@ -28,11 +28,19 @@ export function groupCommit(db: Db): GroupCommit {
     for (const answer of answers) answer();
   }
 
+  async function settle(jobs: Job[]): Promise<void> {
+    try {
+      await commit(jobs);
+    } catch (error) {
+      if (jobs.length === 1) return jobs[0]?.fail(error);
+      for (const job of jobs) await settle([job]);
+    }
+  }
+
   async function drain(): Promise<void> {
     busy = true;
     while (waiting.length) {
-      const jobs = waiting.splice(0);
-      await commit(jobs).catch((error: unknown) => jobs.forEach((job) => job.fail(error)));
+      await settle(waiting.splice(0));
       await pause(GATHER_MS);
     }
     busy = false;

@@ -1,24 +1,56 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Db } from './tables';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const RECONNECT_MS = 500;
 
-export function openPostgres(url: string, onError: (error: Error) => void): Db {
+/**
+ * A process that freezes in a transaction holds up the others' alarms, so the database ends that
+ * transaction. Frozen while it is being sent rows, it is not idle, and only TCP notices.
+ */
+const PROMPT = { idle_in_transaction_session_timeout: 2000, lock_timeout: 10_000 };
+const UNREAD_ROWS_MS = 3000;
+/** For migrations, which may work for long and wait for each other. */
+const PATIENT = { idle_in_transaction_session_timeout: 60_000 };
+
+const withoutNul = (value: unknown): unknown =>
+  typeof value === 'string' ? value.replaceAll('\0', '\ufffd') : value;
+
+/**
+ * PostgreSQL's text cannot hold a NUL. A record keeps it, escaped in its JSON; only a bare copy in a
+ * column gets the replacement character.
+ */
+class NulSafeClient extends pg.Client {
+  override query = ((text: string, values?: unknown[]) =>
+    super.query(text, values?.map(withoutNul))) as pg.Client['query'];
+}
+
+export function openPostgres(
+  url: string,
+  onError: (error: Error) => void,
+  manner: 'prompt' | 'patient' = 'prompt',
+): Db {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
+    Client: NulSafeClient,
     connectionString: url,
     types,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // A process that freezes while it holds the write lock must not stop the others for good.
-    idle_in_transaction_session_timeout: 60_000,
+    ...(manner === 'prompt' ? PROMPT : PATIENT),
   });
   // Without listeners, a dropped connection would end the process.
   pool.on('error', onError);
   pool.on('connect', (client) => client.on('error', onError));
-  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const limitUnread = CompiledQuery.raw(`set tcp_user_timeout = ${UNREAD_ROWS_MS}`);
+  const dialect = new PostgresDialect({
+    pool,
+    async onCreateConnection(connection) {
+      if (manner === 'prompt') await connection.executeQuery(limitUnread);
+    },
+  });
+  return new Kysely({ dialect });
 }
 
 export interface Listener {

@@ -30,6 +30,8 @@ export function openSqlite(file: string | null): Db {
 
   const statements = new Map<string, Database.Statement>();
   function prepare(text: string): Database.Statement {
+    // On a full disk SQLite rolls back by itself. Doing it again would fail, and hide the cause.
+    if (text === 'rollback' && !connection.inTransaction) return prepare('select 1');
     let statement = statements.get(text);
     if (!statement) {
       if (statements.size >= CACHED_STATEMENTS) statements.clear();

@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { dataPaths } from './dataPaths';
+import { DiskWatch } from './diskFull';
 import { migrate } from './migrations';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
@@ -11,6 +12,7 @@ import { PhotoStore } from './photoStore';
 export interface Storage {
   db: Db;
   photos: PhotoStore;
+  disk: DiskWatch;
   close(): Promise<void>;
 }
 
@@ -32,10 +34,13 @@ export async function openStorage(
   }
 
   try {
-    await migrate(db, databaseUrl ? 'postgres' : 'sqlite');
+    if (databaseUrl) {
+      const patient = openPostgres(databaseUrl, onError, 'patient');
+      await migrate(patient, 'postgres').finally(() => patient.destroy());
+    } else await migrate(db, 'sqlite');
   } catch (error) {
     await close();
     throw error;
   }
-  return { db, photos, close };
+  return { db, photos, disk: new DiskWatch([dir, paths.photos]), close };
 }

@@ -23,6 +23,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. Unless it says otherwise, any signed-in user. */
     access?: Access;
+    /** The body holds many records, and the route limits each. Any other is limited as one record. */
+    batch?: true;
     /** For the OpenAPI document: the body, where a rule and not the route checks its fields. */
     body?: z.ZodType;
     /** For the OpenAPI document. */

@@ -1,8 +1,12 @@
 import { isUtf8 } from 'node:buffer';
 import compress from '@fastify/compress';
+import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { parseOrRefuse, Refusal } from '@patrol/core';
+import { refuseOversized } from '../records/size';
+import { admitBodies } from './admission';
 import type { Api } from './api';
+import { refuseCostlyJson } from './jsonShape';
 
 /** JSON in and out, gzip both ways. Fastify applies its body limit to the inflated bytes as they come. */
 export async function handleBodies(api: Api): Promise<void> {
@@ -22,17 +26,25 @@ export async function handleBodies(api: Api): Promise<void> {
     reply.removeHeader('connection');
   });
 
-  // Clients label an empty body with all sorts of types.
+  const admit = admitBodies(api);
   const parseJson = api.getDefaultJsonParser('error', 'error');
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (request, body, done) => {
-    if (!body.length) return done(null, {});
+  async function readJson(request: FastifyRequest, body: Buffer): Promise<unknown> {
+    if (!body.length) return {};
+    await admit(request, body);
     // Decoding it anyway would store a name or a narrative with letters missing.
-    if (!isUtf8(body)) return done(new Refusal('invalid', 'Send the JSON as UTF-8.'));
-    parseJson(request, body.toString(), (error, value) =>
-      done(error && new Refusal('invalid', 'The body is not valid JSON.'), value),
+    if (!isUtf8(body)) throw new Refusal('invalid', 'Send the JSON as UTF-8.');
+    await refuseCostlyJson(body);
+    const value = await new Promise((resolve, reject) =>
+      parseJson(request, body.toString(), (error, parsed) =>
+        error ? reject(new Refusal('invalid', 'The body is not valid JSON.')) : resolve(parsed),
+      ),
     );
-  });
+    if (!request.routeOptions.config.batch) refuseOversized(value);
+    return value;
+  }
+  // Clients label an empty body with all sorts of types.
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, readJson);
 
   api.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
     try {

@@ -5,6 +5,11 @@ import { isDiskFull } from '../db/diskFull';
 const describeBytes = (bytes: number): string =>
   bytes >= 2 ** 20 ? `${bytes / 2 ** 20} MB` : `${bytes / 1024} kB`;
 
+export const STORAGE_FULL: ErrorReply = {
+  error: 'storage_full',
+  message: "The server's disk is full. Tell its operator.",
+};
+
 function explain(error: FastifyError, request: FastifyRequest): [number, ErrorReply] {
   if (error instanceof Refusal) {
     return [REFUSAL_STATUS[error.code], { error: error.code, message: error.message }];
@@ -16,7 +21,7 @@ function explain(error: FastifyError, request: FastifyRequest): [number, ErrorRe
   }
   if (statusCode >= 400 && statusCode < 500) return [statusCode, { error: 'invalid', message }];
   return isDiskFull(error)
-    ? [507, { error: 'storage_full', message: "The server's disk is full. Tell its operator." }]
+    ? [507, STORAGE_FULL]
     : [500, { error: 'server_error', message: 'The server could not do this. Try again.' }];
 }
 

@@ -15,6 +15,7 @@ import type { Deps } from '../deps';
 import { idParams, type Api } from '../http/api';
 import { Receipts } from '../sync/receipts';
 import { eventFlags, notYours, type ActionHandler } from './rule';
+import { refuseOvergrown } from './size';
 import { transact } from './transact';
 import type { Writer } from './writer';
 
@@ -63,6 +64,7 @@ export function registerActionRoutes(api: Api, deps: Deps): void {
           const sent = body as Partial<Dated<object>>;
           const { changeId = randomUUID(), at = writer.instant } = sent;
           const record = await handle(writer, user, params.id, { ...sent, changeId, at });
+          refuseOvergrown(user, writer.writes);
           return showRecord(writer.db, user, kind, record);
         }),
     );

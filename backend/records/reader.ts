@@ -1,9 +1,11 @@
 import { KINDS, keysOf, kindRow, Refusal, type Kind, type RecordOf } from '@patrol/core';
 import type { Db } from '../db/tables';
 import {
+  isLarge,
   parseBody,
   recordsOf,
   rowsById,
+  sparingById,
   type Entry,
   type RecordQuery,
   type StoredRow,
@@ -30,6 +32,19 @@ export class Reader {
     const missing = [...new Set(ids)].filter((id) => !cached.has(id));
     this.remember(kind, await rowsById(this.db, kind, missing));
     for (const id of missing) if (!cached.has(id)) cached.set(id, null);
+  }
+
+  /** For records that may be needed. A large one is read when it is. */
+  async preloadSmall(kind: Kind, ids: string[]): Promise<void> {
+    if (ids.length < 2) return;
+    const rows = await sparingById(this.db, kind, ids);
+    this.remember(
+      kind,
+      rows.filter((row) => !isLarge(row)),
+    );
+    const found = new Set(rows.map(({ id }) => id));
+    const absent = ids.filter((id) => !found.has(id));
+    for (const id of absent) if (!this.cache[kind].has(id)) this.cache[kind].set(id, null);
   }
 
   async entry<K extends Kind>(kind: K, id: string): Promise<Entry<K> | null> {

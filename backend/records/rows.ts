@@ -31,6 +31,28 @@ export const allRecords = (db: Db): RecordQuery => db.selectFrom('records').sele
 export const recordsOf = (db: Db, kind: Kind): RecordQuery =>
   allRecords(db).where('kind', '=', sql.lit(kind));
 
+/** With the size of its body, if it comes from `sparing`. */
+export type SizedRow = StoredRow & { bytes?: number | null };
+
+const SMALL_BYTES = 16 * 1024;
+
+export const isLarge = ({ bytes }: SizedRow): boolean => (bytes ?? 0) > SMALL_BYTES;
+
+/** Leaves large bodies unread, so that a limit on rows is one on bytes. See `allowance.ts`. */
+export const sparing = (query: RecordQuery): SelectQueryBuilder<Tables, 'records', SizedRow> =>
+  query
+    .clearSelect()
+    .select(STORED_COLUMNS.filter((column) => column !== 'body'))
+    .select([
+      sql<string | null>`case when octet_length(body) <= ${sql.lit(SMALL_BYTES)} then body end`.as(
+        'body',
+      ),
+      sql<number | null>`octet_length(body)`.as('bytes'),
+    ]);
+
+export const sparingById = (db: Db, kind: Kind, ids: string[]): Promise<SizedRow[]> =>
+  inChunks(ids, (chunk) => sparing(recordsOf(db, kind).where('id', 'in', chunk)));
+
 const ONE_RECORD = Object.fromEntries(
   KINDS.map((kind) => [
     kind,

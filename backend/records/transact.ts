@@ -40,14 +40,22 @@ async function audienceOf({ db, writes, alsoWake }: Writer): Promise<Audience> {
 export const NOT_STORED = 'The server failed to store this. Try again.';
 
 /** A fault is put down to the work itself if the database still takes another write. */
-async function blame(db: Db, error: unknown): Promise<never> {
+export async function blame({ db, writers }: Deps, error: unknown): Promise<never> {
   if (error instanceof Refusal || isDiskFull(error)) throw error;
-  await db.transaction().execute(async (trx) => {
-    const { stamp, report_number } = onlyRow(await takeLock(trx));
-    // There and back, since SQLite does not go to the disk for an update that changes nothing.
-    for (const value of [stamp + 1, stamp]) await saveCounters(trx, value, report_number);
-  });
+  await writers.run(() =>
+    db.transaction().execute(async (trx) => {
+      const { stamp, report_number } = onlyRow(await takeLock(trx));
+      // There and back, since SQLite does not go to the disk for an update that changes nothing.
+      for (const value of [stamp + 1, stamp]) await saveCounters(trx, value, report_number);
+    }),
+  );
   throw new Refusal('not_stored', NOT_STORED, { cause: error });
+}
+
+/** Gives what `blame` threw if the work was at fault, and throws anything else again. */
+export function asFault(error: unknown): Refusal {
+  if (error instanceof Refusal && error.code === 'not_stored') return error;
+  throw error;
 }
 
 /**
@@ -55,10 +63,11 @@ async function blame(db: Db, error: unknown): Promise<never> {
  * lasts until the commit, so stamps rise in commit order across all processes.
  */
 export async function transact<Result>(
-  { db, rules, now, wakeups, timeZone }: Deps,
+  deps: Deps,
   work: (writer: Writer) => Promise<Result>,
 ): Promise<Result> {
-  const committing = db.transaction().execute(async (trx) => {
+  const { db, rules, now, wakeups, writers, disk, timeZone } = deps;
+  async function underLock(trx: Db): Promise<{ result: Result; audience: Audience | null }> {
     const counters = onlyRow(await takeLock(trx));
     const writer = new Writer(trx, now(), counters, timeZone);
     const result = await work(writer);
@@ -70,9 +79,12 @@ export async function transact<Result>(
     const audience = await audienceOf(writer);
     await wakeups.tellOtherProcesses(trx, audience);
     return { result, audience };
-  });
-  const { result, audience } = await committing.catch((error: unknown) => blame(db, error));
+  }
+  // One at a time asks for the lock, or a frozen process would be handed it again and again.
+  const committing = writers.run(() => db.transaction().execute(underLock));
+  const { result, audience } = await committing.catch((error: unknown) => blame(deps, error));
   if (!audience) return result;
+  disk.noteWrite();
   wakeups.wake(audience);
   // The officer's held pull is answered before the caller is.
   await nextTurn();

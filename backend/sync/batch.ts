@@ -11,14 +11,19 @@ import {
   type RefusalCode,
   type User,
 } from '@patrol/core';
-import { showRecord } from '../access/views';
+import type { Deps } from '../deps';
 import type { Rules } from '../records/rule';
+import { bytesOf, refuseOvergrown, refuseOversized } from '../records/size';
+import { transact } from '../records/transact';
 import type { Writer } from '../records/writer';
+import { makeWay } from '../turns';
 import { Receipts } from './receipts';
+import { Shown, verdictOn, type Outcome } from './results';
 import { textField } from './unparsed';
 
-/** The version that a change made, or why it made none. */
-type Outcome = Instant | Refusal;
+/** A transaction ends after this many changes, or once their records weigh this much. */
+const SLICE_CHANGES = 125;
+const SLICE_BYTES = 512 * 1024;
 
 /** Refusals that a later change of the same batch may lift. */
 const TOO_EARLY: RefusalCode[] = [
@@ -34,7 +39,7 @@ async function preload(writer: Writer, changes: Change[]): Promise<void> {
     const ids = changes.flatMap((it) =>
       it.kind === kind ? it.id : (it.record?.[`${kind}Id`] ?? []),
     );
-    await writer.preload(
+    await writer.preloadSmall(
       kind,
       [...new Set(ids)].flatMap((id) => idField.safeParse(id).data ?? []),
     );
@@ -51,7 +56,12 @@ export async function applyChange(
 ): Promise<Instant> {
   const earlier = receipts.find(change);
   if (earlier) return earlier;
-  await writer.attempt(() => kinds[change.kind].change(writer, user, change));
+  refuseOversized(change.record);
+  await writer.attempt(async () => {
+    const { length } = writer.writes;
+    await kinds[change.kind].change(writer, user, change);
+    refuseOvergrown(user, writer.writes.slice(length));
+  });
   const entry = await writer.entry(change.kind, change.id);
   const updatedAt = toInstant(entry?.stamp ?? writer.counters.stamp);
   receipts.add(change, updatedAt);
@@ -72,36 +82,12 @@ function parseChange(item: unknown): Change | Refusal {
 }
 
 /** In order, except that a change which came ahead of what it needs is tried again after it. */
-async function applyInTurn(
-  rules: Rules,
-  writer: Writer,
-  user: User,
-  changes: Change[],
-  receipts: Receipts,
-): Promise<Map<Change, Outcome>> {
-  // A sender cannot know the version that an earlier change in the same batch makes.
-  const successors = new Map<string, Instant>();
-  async function apply(change: Change): Promise<Instant> {
-    const version = `${change.kind} ${change.id} ${change.baseUpdatedAt}`;
-    const baseUpdatedAt = successors.get(version) ?? change.baseUpdatedAt;
-    const updatedAt = await applyChange(
-      rules,
-      writer,
-      user,
-      { ...change, baseUpdatedAt },
-      receipts,
-    );
-    if (change.record && baseUpdatedAt !== undefined) successors.set(version, updatedAt);
-    else successors.delete(version);
-    return updatedAt;
-  }
-
-  const outcomes = new Map<Change, Outcome>();
+function* inTurn(changes: Change[], outcomes: Map<Change, Outcome>): Generator<Change, undefined> {
   for (let turn = changes; turn.length;) {
     let early: Change[] = [];
     for (const change of turn) {
-      const outcome = await apply(change).catch(asRefusal);
-      outcomes.set(change, outcome);
+      yield change;
+      const outcome = outcomes.get(change);
       // An overtaken change is not tried again, or it would undo the later one to its record.
       if (!(outcome instanceof Refusal)) early = early.filter(({ id }) => id !== change.id);
       else if (TOO_EARLY.includes(outcome.code)) early.push(change);
@@ -109,43 +95,64 @@ async function applyInTurn(
     const advanced = turn.some((change) => !(outcomes.get(change) instanceof Refusal));
     turn = advanced ? early : [];
   }
-  return outcomes;
 }
 
-function verdictOn(outcome: Outcome | undefined): Omit<ChangeResult, 'changeId'> {
-  if (!(outcome instanceof Refusal)) return { status: 'applied', updatedAt: outcome };
-  const { code, message } = outcome;
-  return { status: code === 'conflict' ? 'conflict' : 'rejected', error: code, message };
-}
-
-/** Each change stands or falls alone, and gets its result in the order sent. */
+/**
+ * Each change stands or falls alone, and gets its result in the order sent. A long batch takes several
+ * transactions, so that an alarm can pass between them. `lastly` runs in the last.
+ */
 export async function applyBatch(
-  rules: Rules,
-  writer: Writer,
+  deps: Deps,
   user: User,
   unparsed: unknown[],
+  lastly?: (writer: Writer) => Promise<void>,
 ): Promise<ChangeResult[]> {
   const parsed = unparsed.map(parseChange);
   const changes = parsed.filter((item): item is Change => !(item instanceof Refusal));
-  const receipts = await Receipts.load(
-    writer.db,
-    user,
-    changes.map(({ changeId }) => changeId),
-  );
-  await preload(writer, changes);
-  const outcomes = await applyInTurn(rules, writer, user, changes, receipts);
-  await receipts.save();
+  const changeIds = changes.map(({ changeId }) => changeId);
+  const outcomes = new Map<Change, Outcome>();
+  const shown = new Shown(user);
+  const line = inTurn(changes, outcomes);
+  let next = line.next().value;
 
-  const results: ChangeResult[] = [];
-  for (const [index, item] of parsed.entries()) {
-    const changeId = textField(unparsed[index], 'changeId');
-    if (item instanceof Refusal) {
-      results.push({ changeId, ...verdictOn(item), record: null });
-    } else {
-      const stored = await writer.get(item.kind, item.id);
-      const record = await showRecord(writer.db, user, item.kind, stored);
-      results.push({ changeId, ...verdictOn(outcomes.get(item)), record });
-    }
+  // A sender cannot know the version that an earlier change in the same batch makes.
+  const successors = new Map<string, Instant>();
+  async function apply(writer: Writer, change: Change, receipts: Receipts): Promise<Instant> {
+    const version = `${change.kind} ${change.id} ${change.baseUpdatedAt}`;
+    const baseUpdatedAt = successors.get(version) ?? change.baseUpdatedAt;
+    const rebased = { ...change, baseUpdatedAt };
+    const updatedAt = await applyChange(deps.rules, writer, user, rebased, receipts);
+    if (change.record && baseUpdatedAt !== undefined) successors.set(version, updatedAt);
+    else successors.delete(version);
+    return updatedAt;
   }
-  return results;
+
+  async function applySlice(writer: Writer): Promise<void> {
+    const receipts = await Receipts.load(writer.db, user, changeIds);
+    await preload(writer, changes.slice(outcomes.size, outcomes.size + SLICE_CHANGES));
+    const taken: Change[] = [];
+    for (let bytes = 0; next && taken.length < SLICE_CHANGES && bytes < SLICE_BYTES;) {
+      const { length } = writer.writes;
+      outcomes.set(next, await apply(writer, next, receipts).catch(asRefusal));
+      const written = writer.writes.slice(length).map(({ after }) => after.record);
+      const handled = new Set([await writer.get(next.kind, next.id), ...written]);
+      for (const record of handled) bytes += bytesOf(record);
+      taken.push(next);
+      next = line.next().value;
+    }
+    await receipts.save();
+    await shown.take(writer, taken);
+    if (!next) await lastly?.(writer);
+  }
+
+  await transact(deps, applySlice);
+  while (next) await makeWay().then(() => transact(deps, applySlice));
+
+  const records = shown.inResults(changes);
+  return parsed.map((item, index) => {
+    const changeId = textField(unparsed[index], 'changeId');
+    return item instanceof Refusal
+      ? { changeId, ...verdictOn(item), record: null }
+      : { changeId, ...verdictOn(outcomes.get(item)), ...records.get(item) };
+  });
 }

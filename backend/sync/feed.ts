@@ -3,17 +3,18 @@ import { keysOf, KINDS, type GrantScope, type User } from '@patrol/core';
 import { isSharedWith, scopeOf, scopesOf, sightOf } from '../access/views';
 import { prepared } from '../db/prepared';
 import type { Db, GrantRow } from '../db/tables';
+import { pageOf, withBodies } from '../records/allowance';
 import {
   allRecords,
   NOBODY,
   parseBody,
   rowsWhere,
   rowsById,
+  sparing,
   type RecordQuery,
+  type SizedRow,
   type StoredRow,
 } from '../records/rows';
-
-const PAGE_BYTES = 4 * 1024 * 1024;
 
 /** A grant can bring a property's whole route, so few of them fill a page. */
 const ROWS_PER_GRANT = 20;
@@ -36,8 +37,12 @@ type Bounds = [after: number, head: number, limit: number];
 /** SQLite plans a query again at each run if its limit is a bare parameter. */
 const atMost = (limit: number): RawBuilder<number> => sql`${limit} + 0`;
 
-const within = (query: RecordQuery, ...[after, head, limit]: Bounds): RecordQuery =>
-  query.where('stamp', '>', after).where('stamp', '<=', head).orderBy('stamp').limit(atMost(limit));
+const within = (query: RecordQuery, ...[after, head, limit]: Bounds): ReturnType<typeof sparing> =>
+  sparing(query)
+    .where('stamp', '>', after)
+    .where('stamp', '<=', head)
+    .orderBy('stamp')
+    .limit(atMost(limit));
 
 const everything = prepared((db, ...bounds: Bounds) => within(allRecords(db), ...bounds));
 
@@ -64,16 +69,12 @@ const changedGrants = prepared((db, userId: string, ...[after, head, limit]: Bou
 const reach = (list: { stamp: number }[], limit: number): number =>
   list[limit - 1]?.stamp ?? Infinity;
 
-function cut(rows: StoredRow[], upTo: number, limit: number): FeedPart {
-  const kept: StoredRow[] = [];
-  let bytes = 0;
-  for (const row of rows) {
-    if (row.stamp > upTo) break;
-    kept.push(row);
-    bytes += row.body?.length ?? 0;
-    if (bytes >= PAGE_BYTES || kept.length >= limit) return { rows: kept, cursor: row.stamp };
-  }
-  return { rows: kept, cursor: upTo };
+async function cut(db: Db, rows: SizedRow[], upTo: number, limit: number): Promise<FeedPart> {
+  const due = rows.filter(({ stamp }) => stamp <= upTo);
+  const kept = pageOf(due.slice(0, limit));
+  const full = kept.length < due.length || kept.length === limit;
+  const cursor = (full ? kept.at(-1)?.stamp : null) ?? upTo;
+  return { rows: await withBodies(db, kept), cursor };
 }
 
 /** The officer never saw a record that was made after they lost the grant for it. */
@@ -109,7 +110,7 @@ async function officerFeed(db: Db, userId: string, stretch: Stretch): Promise<Fe
 
   const upTo = Math.min(head, reach(own, limit), reach(shared, limit), reach(grants, grantLimit));
   const merged = [...own, ...shared].sort((a, b) => a.stamp - b.stamp);
-  const { rows, cursor } = cut(merged, upTo, limit);
+  const { rows, cursor } = await cut(db, merged, upTo, limit);
   const due = grants.filter(({ stamp }) => stamp <= cursor);
   return { rows: [...(await regranted(db, due)), ...rows], cursor };
 }
@@ -119,5 +120,5 @@ export async function readFeed(db: Db, user: User, stretch: Stretch): Promise<Fe
   const { after, head, limit } = stretch;
   if (after >= head) return { rows: [], cursor: head };
   if (user.role !== 'supervisor') return officerFeed(db, user.id, stretch);
-  return cut(await everything(db, after, head, limit), head, limit);
+  return cut(db, await everything(db, after, head, limit), head, limit);
 }

@@ -2,11 +2,13 @@ import { sql } from 'kysely';
 import { keysOf, kindRow, KINDS, kindsWhere, type Kind, type User } from '@patrol/core';
 import { visibleTo } from '../access/views';
 import type { Db } from '../db/tables';
+import { Allowance } from '../records/allowance';
 import {
   parseBody,
   recordsOf,
   rowsById,
   rowsWhere,
+  sparingById,
   type RecordQuery,
   type StoredRow,
 } from '../records/rows';
@@ -15,7 +17,7 @@ import {
 // `toEntries` leaves out those that the user may not see.
 
 /** Of each status. A company that never reviews finds the rest through the kind's own list. */
-const OLD_AWAITING = 1000;
+const MOST_AWAITING = 1000;
 const NEWEST_URGENT = 20;
 
 function keysIn(rows: StoredRow[], key: 'parentId' | 'propertyId'): string[] {
@@ -31,22 +33,22 @@ async function ofEach(kinds: Kind[], read: (kind: Kind) => Rows): Rows {
   return parts.flat();
 }
 
-const parentsOf = (db: Db, rows: StoredRow[]): Rows =>
-  ofEach(KINDS, (parent) => {
+const parentsOf = (db: Db, allowance: Allowance, rows: StoredRow[]): Rows =>
+  ofEach(KINDS, async (parent) => {
     const children = rows.filter(({ kind }) => kindRow(kind).parents?.includes(parent));
-    return rowsById(db, parent, keysIn(children, 'parentId'));
+    return allowance.admit(await sparingById(db, parent, keysIn(children, 'parentId')));
   });
 
 /** The work that Home shows, with everything needed to carry it on. */
-async function withContext(db: Db, inHand: StoredRow[]): Rows {
+async function withContext(db: Db, allowance: Allowance, inHand: StoredRow[]): Rows {
   const dependent = inHand.filter(({ kind }) => kindRow(kind).keepsParent);
-  const work = [...inHand, ...(await parentsOf(db, dependent))];
+  const work = [...inHand, ...(await parentsOf(db, allowance, dependent))];
   const properties = await rowsById(db, 'property', keysIn(work, 'propertyId'));
   const needed = await ofEach(KINDS, (need) => {
     const needy = work.filter(({ kind }) => kindRow(kind).needs?.includes(need));
     return rowsWhere(db, need, 'property_id', keysIn(needy, 'propertyId'));
   });
-  let rows = [...(await parentsOf(db, properties)), ...properties, ...needed, ...work];
+  let rows = [...(await parentsOf(db, allowance, properties)), ...properties, ...needed, ...work];
   for (const child of kindsWhere((row) => row.keep === 'withParent')) {
     const ids = rows.flatMap(({ kind, id }) => (kindRow(child).parents?.includes(kind) ? id : []));
     rows = rows.concat(await rowsWhere(db, child, 'parent_id', ids));
@@ -60,31 +62,41 @@ function isKeptAlways(kind: Kind): boolean {
 }
 
 /** What a new phone needs at once, and what it keeps though the feed after the horizon lacks it. */
-export async function firstRows(db: Db, user: User, now: number, horizon: number): Rows {
+export async function firstRows(
+  db: Db,
+  allowance: Allowance,
+  user: User,
+  now: number,
+  horizon: number,
+): Rows {
   const first: StoredRow[][] = [];
   const inHand: StoredRow[][] = [];
   const old: StoredRow[][] = [];
   for (const kind of KINDS) {
     const { comesFirst, isPressing, awaits: { supervisor = [], owner = [] } = {} } = kindRow(kind);
     const visible = visibleTo(db, user, kind);
-    const open = await visible.where('open_until', '>', now).execute();
+    const open = await allowance.read(visible.where('open_until', '>', now));
     inHand.push(open.filter(({ body }) => body && (isPressing?.(parseBody(body), now) ?? true)));
     old.push(open.filter(({ stamp }) => stamp <= horizon));
 
     // The sum keeps the database from walking the whole feed to find a few old records.
     const beyond = visible.where(sql<boolean>`stamp + 0 <= ${horizon}`);
-    if (comesFirst) first.push(await recordsOf(db, kind).execute());
-    else if (isKeptAlways(kind)) old.push(await beyond.execute());
+    if (comesFirst) first.push(await allowance.read(recordsOf(db, kind)));
+    else if (isKeptAlways(kind)) old.push(await allowance.read(beyond));
     for (const status of [...supervisor, ...owner]) {
       const awaiting = (query: RecordQuery): RecordQuery =>
-        query.where('status', '=', sql.lit(status)).where('at', '>', '').orderBy('at', 'desc');
+        query
+          .where('status', '=', sql.lit(status))
+          .where('at', '>', '')
+          .orderBy('at', 'desc')
+          .limit(MOST_AWAITING);
       if (owner.includes(status)) {
-        inHand.push(await awaiting(visible).where('owner_id', '=', user.id).execute());
+        inHand.push(await allowance.read(awaiting(visible).where('owner_id', '=', user.id)));
       }
-      old.push(await awaiting(beyond).limit(OLD_AWAITING).execute());
+      old.push(await allowance.read(awaiting(beyond)));
     }
   }
-  return [...first, await withContext(db, inHand.flat()), ...old].flat();
+  return [...first, await withContext(db, allowance, inHand.flat()), ...old].flat();
 }
 
 /**
@@ -93,9 +105,10 @@ export async function firstRows(db: Db, user: User, now: number, horizon: number
  */
 export async function urgentAhead(db: Db, user: User, after: number): Rows {
   const urgent = kindsWhere((row) => row.lane === 'urgent');
+  const allowance = new Allowance(db);
   const rows = await ofEach(urgent, (kind) => {
     const changed = visibleTo(db, user, kind).where('stamp', '>', after);
-    return changed.orderBy('stamp', 'desc').limit(NEWEST_URGENT).execute();
+    return allowance.read(changed.orderBy('stamp', 'desc').limit(NEWEST_URGENT));
   });
   return [...(await rowsById(db, 'property', keysIn(rows, 'propertyId'))), ...rows];
 }

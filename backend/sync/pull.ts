@@ -2,6 +2,7 @@ import { DEVICE_HISTORY_MS, HOUR, toInstant, type User } from '@patrol/core';
 import { onlyRow, prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
 import type { Deps } from '../deps';
+import { Allowance } from '../records/allowance';
 import { readFeed } from './feed';
 import { firstRows, urgentAhead } from './firstPage';
 import { toEntries } from './page';
@@ -40,15 +41,18 @@ export async function pull({ db, now }: Deps, user: User, since: number | null):
   }
 
   const horizon = now() - DEVICE_HISTORY_MS;
-  const first = await firstRows(db, user, now(), horizon);
-  const stretch = { after: horizon, head, limit: FIRST_STRETCH_RECORDS };
+  const allowance = new Allowance(db);
+  const first = await firstRows(db, allowance, user, now(), horizon);
+  // The feed begins early enough to bring what did not fit.
+  const after = Math.min(horizon, allowance.firstOmitted - 1);
+  const stretch = { after, head, limit: FIRST_STRETCH_RECORDS };
   const { rows, cursor } = await readFeed(db, user, stretch);
   const entries = await toEntries(db, user, [...first, ...rows], 'without removals');
   return { entries, cursor, more: cursor < head, epoch };
 }
 
-/** The JSON text of a reply that carries a page beside other fields. */
-export function pageJson({ entries, cursor, more, epoch }: Page, others: object): string {
+/** The JSON of a reply that carries a page beside other fields. As bytes, it waits for a slow link outside the heap. */
+export function pageJson({ entries, cursor, more, epoch }: Page, others: object): Buffer {
   const rest = JSON.stringify({ cursor: toInstant(cursor), more, epoch, ...others });
-  return `{"changes":[${entries.join(',')}],${rest.slice(1)}`;
+  return Buffer.from(`{"changes":[${entries.join(',')}],${rest.slice(1)}`);
 }

@@ -9,27 +9,15 @@ import {
   type PushReply,
   type User,
 } from '@patrol/core';
-import { groupCommit } from '../db/groupCommit';
 import type { Deps } from '../deps';
 import { Reader } from '../records/reader';
-import { NOT_STORED, transact } from '../records/transact';
+import { asFault, NOT_STORED } from '../records/transact';
 import { applyBatch } from './batch';
+import { makeWay } from '../turns';
+import { FEW_POINTS, pointPusher, type SavePoints } from './pushPoints';
 import { textField } from './unparsed';
 
 type Pushed = Pick<PushReply, 'results' | 'points'>;
-
-/** Stores the good points, each once, and names the others. The reader must be in a transaction. */
-export type SavePoints = (
-  reader: Reader,
-  user: User,
-  unparsed: unknown[],
-  now: number,
-) => Promise<Pushed['points']>;
-
-function asFault(error: unknown): Refusal {
-  if (error instanceof Refusal && error.code === 'not_stored') return error;
-  throw error;
-}
 
 /** A partial change does not name its parent, so the stored record is asked too. */
 async function sequenceIn(reader: Reader, item: unknown): Promise<unknown> {
@@ -45,13 +33,7 @@ export function pusher(
   savePoints: SavePoints,
   onFault: (fault: Refusal) => void,
 ): (user: User, sent: z.output<typeof pushInput>) => Promise<Pushed> {
-  const together = groupCommit(deps.db);
-
-  /** Points take no stamps, so they need not wait for the write lock. */
-  const pointsAlone = async (user: User, points: unknown[]): Promise<Pushed['points']> =>
-    points.length
-      ? together((trx) => savePoints(new Reader(trx), user, points, deps.now()))
-      : { received: 0, rejected: [] };
+  const pointsAlone = pointPusher(deps, savePoints, onFault);
 
   /** Halves a batch that draws a fault until the change behind it stands alone. Its sequence then waits. */
   async function isolating(
@@ -59,13 +41,12 @@ export function pusher(
     changes: unknown[],
     held: Set<unknown>,
   ): Promise<ChangeResult[]> {
+    await makeWay();
     const reader = new Reader(deps.db);
     const sequences: unknown[] = [];
     for (const change of changes) sequences.push(await sequenceIn(reader, change));
     if (!sequences.some((sequence) => held.has(sequence))) {
-      const done = await transact(deps, (writer) =>
-        applyBatch(deps.rules, writer, user, changes),
-      ).catch(asFault);
+      const done = await applyBatch(deps, user, changes).catch(asFault);
       if (!(done instanceof Refusal)) return done;
       if (changes.length === 1) onFault(done);
     }
@@ -81,11 +62,14 @@ export function pusher(
 
   return async (user, { changes, points }) => {
     if (!changes.length) return { results: [], points: await pointsAlone(user, points) };
-    const whole = await transact(deps, async (writer) => ({
-      results: await applyBatch(deps.rules, writer, user, changes),
-      points: await savePoints(writer, user, points, writer.now),
-    })).catch(asFault);
-    if (!(whole instanceof Refusal)) return whole;
+    const few = points.length <= FEW_POINTS;
+    let saved: Pushed['points'] | undefined;
+    const whole = await applyBatch(deps, user, changes, async (writer) => {
+      if (few) saved = await savePoints(writer, user, points, writer.now);
+    }).catch(asFault);
+    if (!(whole instanceof Refusal)) {
+      return { results: whole, points: saved ?? (await pointsAlone(user, points)) };
+    }
     return {
       results: await isolating(user, changes, new Set()),
       points: await pointsAlone(user, points),

@@ -14,10 +14,10 @@ import { authenticate } from '../auth/tokens';
 import type { Deps } from '../deps';
 import type { Api } from '../http/api';
 import { loggable } from '../http/errors';
+import { JSON_TYPE } from '../http/jsonList';
 import { pageJson, pull, readHead, type Page } from './pull';
-import { pusher, type SavePoints } from './push';
-
-const JSON_TYPE = 'application/json; charset=utf-8';
+import { pusher } from './push';
+import type { SavePoints } from './pushPoints';
 
 const pullQuery = z.object({
   since: pushInput.shape.since.or(z.literal('')),
@@ -59,7 +59,7 @@ function pullWhenNew(
 
 export function registerSyncRoutes(api: Api, deps: Deps, savePoints: SavePoints): void {
   const push = pusher(deps, savePoints, (fault) =>
-    api.log.error({ failure: loggable(fault) }, 'A change could not be stored'),
+    api.log.error({ failure: loggable(fault) }, 'A change or point could not be stored'),
   );
 
   api.get(
@@ -82,7 +82,7 @@ export function registerSyncRoutes(api: Api, deps: Deps, savePoints: SavePoints)
   api.post(
     '/sync',
     {
-      config: { body: pushBody, reply: pushReply },
+      config: { batch: true, body: pushBody, reply: pushReply },
       schema: { summary: 'Send changes and points, and with `since` pull too', body: pushInput },
     },
     async ({ user, body }, reply) => {

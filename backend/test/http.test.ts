@@ -131,6 +131,7 @@ describe('storage on SQLite', () => {
       });
     }
     expect(await officer.all('report')).toEqual([]);
+    expect((await officer.call('GET', '/health')).status).toBe(507);
     expect(lines.join()).toContain('SQLITE_FULL');
     for (const secret of [officer.token, officer.password, '51.98'])
       expect(lines.join()).not.toContain(secret);
@@ -138,6 +139,7 @@ describe('storage on SQLite', () => {
     await sql`pragma max_page_count = 100000`.execute(server.deps.db);
     expect((await officer.ok('POST', '/sync', { changes, points })).points.received).toBe(500);
     expect((await officer.all('report')).at(-1).number).toBe(50);
+    expect((await officer.call('GET', '/health')).status).toBe(200);
   });
 });
 

@@ -14,7 +14,7 @@ import {
 import type { Db, FixColumns, PointRow } from '../../db/tables';
 import { fromNewRow, inserter } from '../../db/prepared';
 import type { Deps } from '../../deps';
-import type { SavePoints } from '../../sync/push';
+import type { SavePoints } from '../../sync/pushPoints';
 import { textField } from '../../sync/unparsed';
 import { covers, wasCutShortBefore } from './duty';
 
