@@ -3,7 +3,7 @@ import type { Db, GrantRow, Place } from '../db/tables';
 import { fromNewRow, inserter, prepared } from '../db/prepared';
 import type { Writer } from '../records/writer';
 import { NOBODY } from '../records/rows';
-import type { GrantTerms, KindRules, Rules } from '../records/rule';
+import type { GrantTerm, GrantTerms, KindRules, Rules } from '../records/rule';
 
 const PROPERTY_SCOPES: GrantScope[] = ['notes', 'route', 'retired'];
 
@@ -31,6 +31,19 @@ export const ownersAt = async (db: Db, propertyId: string): Promise<string[]> =>
   return rows.map((row) => row.owner_id).filter((id) => id !== NOBODY);
 };
 
+/** Whether any of the terms holds now, and when that may change. */
+function standingOf(
+  terms: (GrantTerm | undefined)[],
+  now: number,
+): Pick<GrantRow, 'held' | 'review_at'> {
+  const spans = terms
+    .flatMap((term) => (Array.isArray(term) ? term : { from: 0, until: term ?? 0 }))
+    .filter(({ until }) => until > now);
+  const ends = spans.filter(({ from }) => from <= now).map(({ until }) => until);
+  const next = ends.length ? Math.max(...ends) : Math.min(...spans.map(({ from }) => from));
+  return { held: ends.length ? 1 : 0, review_at: next < FOREVER ? next : null };
+}
+
 /** Works out what a user may see of a property. A grant that is gained or lost gets a new stamp. */
 export async function reviewGrants(rules: Rules, writer: Writer, place: Place): Promise<void> {
   const { db, now } = writer;
@@ -39,14 +52,16 @@ export async function reviewGrants(rules: Rules, writer: Writer, place: Place): 
   const terms: Awaited<ReturnType<GrantTerms>>[] = [];
   for (const termsOf of rules.grants) terms.push(await termsOf(writer, place, grants));
   const changed = PROPERTY_SCOPES.flatMap((scope): GrantRow[] => {
-    const until = Math.max(0, ...terms.map((term) => term[scope] ?? 0));
+    const { held, review_at } = standingOf(
+      terms.map((term) => term[scope]),
+      now,
+    );
     const before = grants.find((grant) => grant.scope === scope);
-    const held = until > now ? 1 : 0;
-    const review_at = held && until < FOREVER ? until : null;
     const same = held === (before?.held ?? 0);
     if (same && review_at === (before?.review_at ?? null)) return [];
     if (!same) writer.alsoWake.add(user_id);
-    const stamp = same && before ? before.stamp : writer.nextStamp();
+    // A grant that is still to come has revealed nothing, so the feed need not hear of it.
+    const stamp = same ? (before?.stamp ?? 0) : writer.nextStamp();
     return [{ user_id, property_id, scope, subject_id: property_id, held, stamp, review_at }];
   });
   await saveGrants(db, changed);

@@ -87,6 +87,11 @@ const migrationsFor = (engine: Engine): Record<string, Migration> => ({
     },
   },
   '003-former-values': { up: fillFormerValues },
+  '004-notes-window': {
+    async up(db: Db): Promise<void> {
+      await sql`update grants set review_at = 0 where scope = 'notes' and held = 1`.execute(db);
+    },
+  },
 });
 
 /** Kysely holds a lock meanwhile, so several processes may start at once. */

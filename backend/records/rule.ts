@@ -49,12 +49,15 @@ export type ActionHandler<Input> = (
   input: Dated<Input>,
 ) => Promise<AnyRecord>;
 
-/** Until when one feature lets a user hold each scope at a property. The latest of all counts. */
+/** Until when a grant holds, or the spans in which it does. */
+export type GrantTerm = number | null | { from: number; until: number }[];
+
+/** When one feature lets a user hold each scope at a property. The terms of all features add up. */
 export type GrantTerms = (
   writer: Writer,
   place: Place,
   grants: GrantRow[],
-) => Promise<Partial<Record<GrantScope, number | null>>>;
+) => Promise<Partial<Record<GrantScope, GrantTerm>>>;
 
 /** What the features, taken together, have the plumbing do. */
 export interface Rules {

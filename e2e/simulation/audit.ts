@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import {
   ALARM_STATUSES,
   callOff,
+  HOUR,
   KINDS,
   keysOf,
-  openUntil,
   type AnyRecord,
   type Assignment,
   type Kind,
@@ -165,7 +165,11 @@ function visibleTo(user: User, truth: Truth, now: number): Record<Kind, AnyRecor
     ];
   });
   const openWork = [
-    ...own('assignment').filter((patrol) => (openUntil(patrol) ?? 0) > now),
+    ...own('assignment')
+      .filter(({ withdrawn, completedAt }) => !withdrawn && !completedAt)
+      .filter(
+        (p) => Date.parse(p.dueFrom) - 18 * HOUR <= now && now < Date.parse(p.dueTo) + 12 * HOUR,
+      ),
     ...own('alarm').filter(({ status }) => status !== 'cleared'),
   ];
   const anyWork = [...patrols, ...own('assignment'), ...own('alarm'), ...own('report')];

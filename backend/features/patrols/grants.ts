@@ -1,9 +1,18 @@
 import { sql } from 'kysely';
-import { FOREVER, openUntil, ROUTE_ACCESS_MS, toInstant, type Assignment } from '@patrol/core';
+import {
+  FOREVER,
+  NOTES_AFTER_MS,
+  NOTES_BEFORE_MS,
+  openUntil,
+  ROUTE_ACCESS_MS,
+  toInstant,
+  type Assignment,
+} from '@patrol/core';
 import { saveGrants } from '../../access/grants';
 import { onlyRow, prepared } from '../../db/prepared';
-import type { GrantRow } from '../../db/tables';
-import type { GrantTerms } from '../../records/rule';
+import type { GrantRow, Place } from '../../db/tables';
+import { parseBody, recordsOf } from '../../records/rows';
+import type { GrantTerm, GrantTerms } from '../../records/rule';
 import { ownersIn, type Write, type Writer } from '../../records/writer';
 
 /** When a user's open patrols at a property end, and when their last one there is due. */
@@ -18,8 +27,28 @@ const patrolsAt = prepared((db, userId: string, propertyId: string, now: number,
   ]);
 });
 
-/** An open patrol reveals access notes, and a past one keeps its route for a while. */
-export const patrolGrants: GrantTerms = async (writer, { user_id, property_id }, grants) => {
+const dueAfter = prepared((db, userId: string, propertyId: string, since: string) =>
+  recordsOf(db, 'assignment')
+    .where('owner_id', '=', userId)
+    .where('property_id', '=', propertyId)
+    .where('at', '>', since),
+);
+
+/** Only the supervisor's plan sets these times: no start, however dated, adds to them. */
+async function notesTerm({ db, now }: Writer, place: Place): Promise<GrantTerm> {
+  const since = toInstant(now - NOTES_AFTER_MS);
+  return (await dueAfter(db, place.user_id, place.property_id, since))
+    .flatMap(({ body }) => (body ? parseBody<'assignment'>(body) : []))
+    .filter(({ withdrawn, completedAt }) => !withdrawn && !completedAt)
+    .map(({ dueFrom, dueTo }) => ({
+      from: Date.parse(dueFrom) - NOTES_BEFORE_MS,
+      until: Date.parse(dueTo) + NOTES_AFTER_MS,
+    }));
+}
+
+/** An unfinished visit reveals access notes around its window, and its route for a while longer. */
+export const patrolGrants: GrantTerms = async (writer, place, grants) => {
+  const { user_id, property_id } = place;
   const { db, now } = writer;
   const since = toInstant(now - ROUTE_ACCESS_MS);
   const { open, due } = onlyRow(await patrolsAt(db, user_id, property_id, now, since));
@@ -29,7 +58,7 @@ export const patrolGrants: GrantTerms = async (writer, { user_id, property_id },
   );
   const dues = [due ?? [], movedAway.map(({ dueTo }) => dueTo)].flat();
   return {
-    notes: open,
+    notes: await notesTerm(writer, place),
     route: Math.max(open ?? 0, ...dues.map((at) => Date.parse(at) + ROUTE_ACCESS_MS)),
     retired:
       movedAway.length && !(await writer.parent('property', property_id)).active ? FOREVER : 0,
@@ -52,7 +81,9 @@ async function informFormerOfficers(writer: Writer, write: Write<'assignment'>):
 }
 
 const patrolTerms = (patrol: Assignment | null | undefined): string | undefined =>
-  patrol?.officerId.concat(`${openUntil(patrol)} ${patrol.dueTo} ${patrol.withdrawn}`);
+  patrol?.officerId.concat(
+    `${openUntil(patrol)} ${patrol.dueFrom} ${patrol.dueTo} ${patrol.withdrawn}`,
+  );
 
 export async function regrantPatrol(
   writer: Writer,

@@ -20,7 +20,7 @@ export function openUntil(patrol: Assignment): number | null {
   if (patrol.completedAt || (patrol.withdrawn && !patrol.startedAt)) return null;
   const due = Date.parse(patrol.dueTo);
   if (!patrol.startedAt) return due;
-  // Open work reveals access notes, so no choice of start may keep a patrol open for long.
+  // No choice of start may keep a patrol open for long.
   const start = Math.min(Date.parse(patrol.startedAt), due + ABANDONED_AFTER_MS);
   return Math.max(due, start) + ABANDONED_AFTER_MS;
 }
