@@ -8,6 +8,7 @@ export interface Feature {
   kinds?: Partial<Rules['kinds']>;
   actions?: Rules['actions'];
   grants?: GrantTerms;
+  afterWrites?: Rules['afterWrites'][number];
   routes?(api: Api, deps: Deps): void;
 }
 
@@ -22,5 +23,6 @@ export const combine = <List extends Feature[]>(
   kinds: Object.assign({}, ...all.map(({ kinds }) => kinds)),
   actions: Object.assign({}, ...all.map(({ actions }) => actions)),
   grants: all.flatMap(({ grants }) => grants ?? []),
+  afterWrites: all.flatMap(({ afterWrites }) => afterWrites ?? []),
   routes: (api, deps) => all.forEach(({ routes }) => routes?.(api, deps)),
 });

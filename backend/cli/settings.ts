@@ -83,10 +83,10 @@ export const serveOptions = (): Option[] => [
     .argParser(parseText)
     .default('127.0.0.1'),
   new Option('--demo', 'a throwaway database with a small fictional company'),
-  new Option('--company <name>', "the company's name, for PDFs")
+  new Option('--company <name>', "the company's name, at the first start")
     .env('PATROL_COMPANY')
     .argParser(parseText),
-  new Option('--time-zone <zone>', "the default zone of PDFs; else this machine's")
+  new Option('--time-zone <zone>', "the company's zone, at the first start; else this machine's")
     .env('PATROL_TIME_ZONE')
     .argParser(parseTimeZone),
   new Option('--tiles <url>', "a tile address for the web app's map")

@@ -1,18 +1,22 @@
 import { combine, type Features } from '../feature';
 import { accounts } from './accounts';
 import { alarms } from './alarms';
+import { company } from './company';
 import { patrols } from './patrols';
 import { registerPdfRoutes } from './pdf/routes';
 import { photos } from './photos';
+import { plan } from './plan';
 import { reports } from './reports';
 import { shifts } from './shifts';
 import { sites } from './sites';
 
 export const FEATURES: Features = combine(
   accounts,
+  company,
   sites,
   shifts,
   patrols,
+  plan,
   alarms,
   reports,
   photos,

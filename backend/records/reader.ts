@@ -93,6 +93,12 @@ export class Reader {
     this.asked.add(key);
   }
 
+  /** For a kind of which there are few. */
+  async all<K extends Kind>(kind: K): Promise<RecordOf[K][]> {
+    await this.load(kind, 'all', (all) => all);
+    return this.known(kind, () => true);
+  }
+
   async children<K extends Kind>(kind: K, parentId: string): Promise<RecordOf[K][]> {
     await this.load(kind, `of ${parentId}`, (all) => all.where('parent_id', '=', parentId));
     return this.known(kind, (record) => keysOf(kind, record).parentId === parentId);

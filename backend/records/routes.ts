@@ -33,7 +33,7 @@ export const editBody = (fields: z.ZodRawShape): z.ZodType =>
   z.object({ ...fields, ...editEnvelope.shape }).partial();
 
 /** A change that came without an id can never be repeated, so it needs no receipt. */
-async function applyAlone(
+export async function applyAlone(
   { rules }: Deps,
   writer: Writer,
   user: User,

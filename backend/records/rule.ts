@@ -35,8 +35,8 @@ export interface KindRules<K extends Kind> {
   rest?: { path: string; create?: z.ZodRawShape; edit: z.ZodRawShape };
   /** When time alone next calls for work on a record, or on a deleted one. */
   dueAt?(entry: Entry<K>): number | null;
-  /** That work, which the sweeper runs once for each version of the record. */
-  whenDue?(writer: Writer, id: string, photos: PhotoStore): Promise<unknown>;
+  /** That work, which the sweeper runs once for each version. A number is when to run it again. */
+  whenDue?(writer: Writer, id: string, photos: PhotoStore, dueAt: number): Promise<unknown>;
   /** The users whose grants at the record's property must be worked out again after a write. */
   regrant?(writer: Writer, write: Write<K>): Promise<(string | undefined)[]>;
 }
@@ -65,6 +65,8 @@ export interface Rules {
   /** An action that is left out gets `plainAction`. */
   actions: { [Name in ActionName]?: ActionHandler<ActionInput<Name>> };
   grants: GrantTerms[];
+  /** What follows from a transaction's writes, of whatever kind. It runs before they are stored. */
+  afterWrites: ((writer: Writer) => Promise<void>)[];
 }
 
 export function requireSupervisor(user: User): void {

@@ -1,10 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SECOND } from '@patrol/core';
 import { reviewGrants } from '../access/grants';
-import type { Db, GrantRow } from '../db/tables';
+import type { Db, GrantRow, RecordRow } from '../db/tables';
 import type { Deps } from '../deps';
 import type { Writer } from './writer';
-import { allRecords, type StoredRow } from './rows';
 import { transact } from './transact';
 
 const SWEEP_MS = SECOND;
@@ -12,21 +11,36 @@ const SWEEPS_PER_PRESENCE_SAVE = 10;
 
 /** Keeps each turn with the write lock short. */
 const BATCH = 200;
+/** A schedule writes many records or reads them, so few that repeat fit in a turn. */
+const REPEATS_PER_TURN = 8;
 
-const dueRecords = (db: Db, now: number): Promise<StoredRow[]> =>
-  allRecords(db).where('review_at', '<=', now).limit(BATCH).execute();
+const dueRecords = (db: Db, now: number): Promise<Pick<RecordRow, 'kind' | 'id' | 'review_at'>[]> =>
+  db
+    .selectFrom('records')
+    .select(['kind', 'id', 'review_at'])
+    .where('review_at', '<=', now)
+    .limit(BATCH)
+    .execute();
 
 const dueGrants = (db: Db, now: number): Promise<GrantRow[]> =>
   db.selectFrom('grants').selectAll().where('review_at', '<=', now).limit(BATCH).execute();
 
 async function reviewRecords(deps: Deps, writer: Writer): Promise<void> {
-  for (const { kind, id } of await dueRecords(writer.db, writer.now)) {
+  let repeats = 0;
+  for (const { kind, id, review_at } of await dueRecords(writer.db, writer.now)) {
+    if (writer.writes.length >= BATCH || repeats >= REPEATS_PER_TURN) break;
     const { length } = writer.writes;
-    await deps.rules.kinds[kind].whenDue?.(writer, id, deps.photos);
+    const again = await deps.rules.kinds[kind].whenDue?.(writer, id, deps.photos, review_at ?? 0);
     // A new version brings its own time.
     if (writer.writes.slice(length).some((write) => write.id === id)) continue;
-    const cleared = writer.db.updateTable('records').set({ review_at: null });
-    await cleared.where('kind', '=', kind).where('id', '=', id).execute();
+    if (typeof again === 'number') repeats++;
+    const next = { review_at: typeof again === 'number' ? again : null };
+    await writer.db
+      .updateTable('records')
+      .set(next)
+      .where('kind', '=', kind)
+      .where('id', '=', id)
+      .execute();
   }
 }
 

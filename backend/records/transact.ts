@@ -73,6 +73,7 @@ export async function transact<Result>(
     const result = await work(writer);
     if (!writer.writes.length && !writer.alsoWake.size) return { result, audience: null };
 
+    for (const follow of rules.afterWrites) await follow(writer);
     await writer.flush(rules.kinds);
     await updateGrants(rules, writer);
     await saveCounters(trx, counters.stamp, counters.report_number);

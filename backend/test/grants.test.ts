@@ -15,7 +15,13 @@ test('an officer with no work sees the directory and themselves, and a draft gra
   await company.assign(company.colleague);
   await company.officer.apply(company.report());
   const changes = await company.officer.pull();
-  expect(changes.map(({ kind }) => kind).sort()).toEqual(['client', 'property', 'report', 'user']);
+  expect(changes.map(({ kind }) => kind).sort()).toEqual([
+    'client',
+    'company',
+    'property',
+    'report',
+    'user',
+  ]);
   expect(JSON.stringify(changes)).not.toMatch(/contactNote|accessNotes|regularOfficerIds/);
 });
 

@@ -6,6 +6,9 @@ export const DAY = 24 * HOUR;
 /** A UTC time in ISO 8601 with milliseconds, so that text order is time order. */
 export type Instant = string;
 
+/** A date on the calendar, such as 2027-03-27. */
+export type LocalDate = string;
+
 export const toInstant = (ms: number): Instant => new Date(ms).toISOString();
 
 /** Clocks disagree, so a later event can carry an earlier time; no span is ever negative. */

@@ -64,13 +64,16 @@ async function loadPostgres(host: string) {
 
 /** Today's server on a copy of the release's data, at the moment when that was frozen. */
 export async function upgradeServer() {
+  // What the first start stores must not take a stamp that the release gave to an upload.
+  let earlyMs = 1;
   const server = await startServer({
     dataDir: await copyOf('server'),
     databaseUrl: TEST_DATABASE_URL && (await loadPostgres(TEST_DATABASE_URL)),
-    now,
+    now: () => now() - earlyMs,
     timeZone: 'UTC',
     companyName: 'Example Security',
   });
+  earlyMs = 0;
   const as = (who: keyof Answers['people']) => new Caller(server.url, answers.people[who].token);
   return { ...server, as };
 }

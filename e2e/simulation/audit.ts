@@ -147,7 +147,10 @@ export function nothingDoubled(truth: Truth, witness: Witness) {
 function visibleTo(user: User, truth: Truth, now: number): Record<Kind, AnyRecord[]> {
   if (user.role === 'supervisor') {
     const users = truth.user.map((u) => (u.id === user.id ? u : { ...u, pushToken: null }));
-    return { ...truth, user: users };
+    const isWalked = (visit: Assignment) =>
+      [visit, ...(visit.earlierRuns ?? [])].some((run) => run.startedAt);
+    const assignment = truth.assignment.filter((visit) => !visit.dropped || isWalked(visit));
+    return { ...truth, user: users, assignment };
   }
   const own = <K extends Kind>(kind: K) =>
     (truth[kind] as RecordOf[K][]).filter((record) => keysOf(kind, record).ownerId === user.id);
@@ -177,6 +180,11 @@ function visibleTo(user: User, truth: Truth, now: number): Record<Kind, AnyRecor
     work.some((w) => w.propertyId === id);
   return {
     user: own('user'),
+    company: truth.company,
+    beat: [],
+    schedule: [],
+    closure: [],
+    uncovered: [],
     shift: own('shift'),
     scan: own('scan'),
     alarm: own('alarm'),

@@ -3,9 +3,11 @@ import {
   offsetM,
   type Alarm,
   type Assignment,
+  type Beat,
   type Checkpoint,
   type Client,
   type Property,
+  type Schedule,
   type Shift,
 } from '@patrol/core';
 import { creation, type Member, type TestChange } from './caller';
@@ -71,6 +73,29 @@ export class Company {
       officerId: officer.id,
       dueFrom: this.at(),
       dueTo: this.at(HOUR),
+      ...fields,
+    });
+  }
+
+  /** A beat from 20:00, with one officer all week. */
+  addBeat(officer: Member | null = this.officer, fields: object = {}): Promise<Beat> {
+    const beat = {
+      name: 'North',
+      startsAt: '20:00',
+      officerIds: Array(7).fill(officer?.id ?? null),
+    };
+    return this.supervisor.ok('POST', '/beats', { ...beat, ...fields });
+  }
+
+  /** A patrol every night from 22:00 to 06:00, from today. */
+  addSchedule(beat: { id: string }, fields: object = {}): Promise<Schedule> {
+    return this.supervisor.ok('POST', '/schedules', {
+      propertyId: this.property.id,
+      beatId: beat.id,
+      weekdays: [1, 2, 3, 4, 5, 6, 7],
+      from: '22:00',
+      to: '06:00',
+      firstDate: this.at().slice(0, 10),
       ...fields,
     });
   }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Kind } from '@patrol/core';
+import { COMPANY_ID, type Kind } from '@patrol/core';
 import type { Caller } from './caller';
 import { type Company } from './company';
 import { jpeg } from '../jpeg';
@@ -15,11 +15,21 @@ export async function oneOfEach(company: Company): Promise<Record<Kind, { id: st
   const fields = { id: randomUUID(), reportId: report.id, takenAt: company.at() };
   const { body: photo } = await officer.upload(fields, await jpeg());
   const checkpoint = company.checkpoints[0]!;
+  const beat = await company.addBeat(null);
+  const schedule = await company.addSchedule(beat, { weekdays: [5] });
+  const holiday = { type: 'holiday', firstDate: '2027-12-25' };
+  const closure = await company.supervisor.ok('POST', '/closures', holiday);
+  const { visits } = await company.supervisor.ok('GET', '/uncovered');
   return {
     user: officer.user,
+    company: { id: COMPANY_ID },
     client,
     property,
     checkpoint,
+    beat,
+    schedule,
+    closure,
+    uncovered: visits[0],
     shift,
     assignment,
     scan,
@@ -34,6 +44,10 @@ const KIND_AT: Record<string, Kind> = {
   clients: 'client',
   properties: 'property',
   checkpoints: 'checkpoint',
+  beats: 'beat',
+  schedules: 'schedule',
+  closures: 'closure',
+  uncovered: 'uncovered',
   shifts: 'shift',
   assignments: 'assignment',
   alarms: 'alarm',

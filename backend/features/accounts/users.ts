@@ -108,8 +108,7 @@ export async function resetPassword(deps: Deps, id: string): Promise<Credentials
 const supervises = ({ active, role }: User): boolean => active && role === 'supervisor';
 
 async function requireAnotherSupervisor(writer: Writer, id: string): Promise<void> {
-  await writer.load('user', 'all', (all) => all);
-  if (!writer.known('user', (other) => other.id !== id && supervises(other)).length) {
+  if (!(await writer.all('user')).some((other) => other.id !== id && supervises(other))) {
     throw new Refusal('last_supervisor', 'This is the last active supervisor. Add another first.');
   }
 }

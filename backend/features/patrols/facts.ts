@@ -50,6 +50,7 @@ async function freezeRoute(
   startedAt: Instant,
   listed: string[] | null,
 ): Promise<{ checkpointIds: string[]; flags: Flag[] }> {
+  if (patrol.continues) return { checkpointIds: patrol.continues.checkpointIds, flags: [] };
   const route = await activeRoute(writer, patrol.propertyId);
   const routeIds = route.map(({ id }) => id);
   const atStart = route

@@ -15,10 +15,11 @@ import { parseBody, recordsOf } from '../../records/rows';
 import type { GrantTerm, GrantTerms } from '../../records/rule';
 import { ownersIn, type Write, type Writer } from '../../records/writer';
 
-/** When a user's open patrols at a property end, and when their last one there is due. */
+/** When a user's open patrols at a property end, and when their last is due. A service has a type. */
 const patrolsAt = prepared((db, userId: string, propertyId: string, now: number, since: string) => {
   const own = sql`from records
-    where owner_id = ${userId} and property_id = ${propertyId} and kind = 'assignment'`;
+    where owner_id = ${userId} and property_id = ${propertyId} and kind = 'assignment'
+      and type is null`;
   return db.selectNoFrom([
     sql<number | null>`(select max(open_until) ${own} and open_until > ${now})`.as('open'),
     sql<string | null>`(select max(at) ${own} and at > ${since} and status <> 'withdrawn')`.as(
@@ -39,7 +40,7 @@ async function notesTerm({ db, now }: Writer, place: Place): Promise<GrantTerm> 
   const since = toInstant(now - NOTES_AFTER_MS);
   return (await dueAfter(db, place.user_id, place.property_id, since))
     .flatMap(({ body }) => (body ? parseBody<'assignment'>(body) : []))
-    .filter(({ withdrawn, completedAt }) => !withdrawn && !completedAt)
+    .filter(({ withdrawn, completedAt, closed }) => !withdrawn && !completedAt && !closed)
     .map(({ dueFrom, dueTo }) => ({
       from: Date.parse(dueFrom) - NOTES_BEFORE_MS,
       until: Date.parse(dueTo) + NOTES_AFTER_MS,
@@ -82,7 +83,7 @@ async function informFormerOfficers(writer: Writer, write: Write<'assignment'>):
 
 const patrolTerms = (patrol: Assignment | null | undefined): string | undefined =>
   patrol?.officerId.concat(
-    `${openUntil(patrol)} ${patrol.dueFrom} ${patrol.dueTo} ${patrol.withdrawn}`,
+    `${openUntil(patrol)} ${patrol.dueFrom} ${patrol.dueTo} ${patrol.withdrawn} ${patrol.work}`,
   );
 
 export async function regrantPatrol(

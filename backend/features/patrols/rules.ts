@@ -8,6 +8,7 @@ import {
   Refusal,
   requireStillAhead,
   runInput,
+  workOf,
   type Assignment,
   type AssignmentInput,
   type Change,
@@ -25,20 +26,17 @@ import {
   saveAdminEdit,
   type ChangeRule,
 } from '../../records/rule';
-import { activeRoute } from '../sites';
 import { addsFacts, recordRun } from './facts';
+import { editedAlone, nightOf, requirePlannable } from './plannable';
 import { moveTo, settled } from './runs';
 
 async function create(writer: Writer, change: Change, plan: AssignmentInput): Promise<Assignment> {
-  const property = await writer.parent('property', plan.propertyId);
-  const patrol = newAssignment(change.id, plan, writer.creationTime());
+  const place = { work: workOf(plan), scheduleId: null, night: await nightOf(writer, plan) };
+  const patrol = { ...newAssignment(change.id, plan, writer.creationTime()), ...place };
   await writer.parent('user', plan.officerId);
   if (change.replay) return patrol;
   await requireActiveUser(writer, plan.officerId);
-  if (!property.active) throw new Refusal('invalid', 'This property has been retired.');
-  if (!(await activeRoute(writer, property.id)).length) {
-    throw new Refusal('no_checkpoints', 'Add a checkpoint to this property first.');
-  }
+  await requirePlannable(writer, plan);
   return patrol;
 }
 
@@ -51,9 +49,10 @@ async function replan(
   if (plan.propertyId !== patrol.propertyId) {
     throw new Refusal('invalid', 'A patrol stays at its property. Withdraw it and assign another.');
   }
-  if (plan.officerId === patrol.officerId) return { ...patrol, ...plan };
+  if (plan.officerId === patrol.officerId)
+    return editedAlone(writer, patrol, { ...patrol, ...plan });
   await requireActiveUser(writer, plan.officerId);
-  return { ...moveTo(patrol, plan.officerId), ...plan };
+  return editedAlone(writer, patrol, { ...moveTo(patrol, plan.officerId), ...plan });
 }
 
 async function changePlan(

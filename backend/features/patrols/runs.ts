@@ -32,9 +32,10 @@ export function withRun(patrol: Assignment, walked: Assignment): Assignment {
 /** Hands an unstarted patrol to another officer. One who had it before gets their run back. */
 export function moveTo(patrol: Assignment, officerId: string): Assignment {
   const runs = patrol.earlierRuns ?? [];
+  const fresh = { ...unstartedRun(), checkpointIds: patrol.continues?.checkpointIds ?? null };
   return {
     ...patrol,
-    ...(runs.find((run) => run.officerId === officerId) ?? { ...unstartedRun(), officerId }),
+    ...(runs.find((run) => run.officerId === officerId) ?? { ...fresh, officerId }),
     earlierRuns: [...runs.filter((run) => run.officerId !== officerId), toEarlierRun(patrol)],
   };
 }

@@ -27,6 +27,7 @@ import {
   notYours,
   type ChangeRule,
 } from '../../records/rule';
+import { zoneAt } from '../company';
 import { coverageFlags } from '../shifts/work';
 import { isUntouchedDraft, reportOn, subjectOf } from './generated';
 import { rebasedIfReplayed } from './replay';
@@ -114,7 +115,7 @@ async function submit(writer: Writer, user: User, report: Report): Promise<void>
     version: report.version + 1,
     submittedAt: writer.instant,
     asOf: await asOfSubmission(writer, report),
-    timeZone: report.timeZone ?? writer.timeZone,
+    timeZone: report.timeZone ?? (await zoneAt(writer, report.propertyId)),
     flags: joinFlags(report.flags, await shiftFlags(writer, report)),
   });
   writer.archive('report', submitted, user.displayName);

@@ -12,6 +12,7 @@ import { holdersOf, ownersAt } from '../../access/grants';
 import type { Feature } from '../../feature';
 import type { Reader } from '../../records/reader';
 import { supervisorEdited, type KindRules } from '../../records/rule';
+import { knownZone } from '../company/zones';
 
 export async function activeRoute(reader: Reader, propertyId: string): Promise<Checkpoint[]> {
   const checkpoints = await reader.atProperty('checkpoint', propertyId);
@@ -32,7 +33,7 @@ const property: KindRules<'property'> = {
   ...supervisorEdited('property', '/properties', propertyInput, async (input, writer) => {
     await writer.parent('client', input.clientId);
     for (const id of input.regularOfficerIds) await writer.parent('user', id);
-    return input;
+    return input.timeZone ? { ...input, timeZone: knownZone(input.timeZone) } : input;
   }),
   async regrant({ db }, write) {
     const [before, after] = [write.before?.record, write.after.record];

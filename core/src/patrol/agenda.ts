@@ -16,7 +16,7 @@ export const isUnderWay = (patrol: Assignment, now: number): boolean =>
 
 /** Whether its officer can still work on it. A missed patrol can be walked late, but not days late. */
 export function isWalkable(patrol: Assignment, now: number): boolean {
-  if (patrol.completedAt) return false;
+  if (patrol.completedAt || patrol.closed) return false;
   if (patrol.startedAt) return true;
   return !patrol.withdrawn && now < Date.parse(patrol.dueTo) + ABANDONED_AFTER_MS;
 }

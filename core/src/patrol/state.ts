@@ -2,7 +2,15 @@ import type { Assignment, PatrolStatus, ScanTally } from '../records/patrol';
 import { HOUR, toInstant } from '../time';
 
 export type PatrolPhase =
-  'due' | 'running' | 'completed' | 'ended_early' | 'late' | 'missed' | 'excused' | 'withdrawn';
+  | 'due'
+  | 'running'
+  | 'completed'
+  | 'early'
+  | 'ended_early'
+  | 'late'
+  | 'missed'
+  | 'excused'
+  | 'withdrawn';
 
 export interface PatrolState {
   status: PatrolStatus;
@@ -17,7 +25,7 @@ export const ABANDONED_AFTER_MS = 12 * HOUR;
 
 /** When an unfinished patrol stops being open work; null if it is finished or withdrawn. */
 export function openUntil(patrol: Assignment): number | null {
-  if (patrol.completedAt || (patrol.withdrawn && !patrol.startedAt)) return null;
+  if (patrol.completedAt || patrol.closed || (patrol.withdrawn && !patrol.startedAt)) return null;
   const due = Date.parse(patrol.dueTo);
   if (!patrol.startedAt) return due;
   // No choice of start may keep a patrol open for long.
@@ -38,6 +46,7 @@ export function patrolState(patrol: Assignment, tally: ScanTally, now: number): 
   });
 
   if (tally.allScannedAt) {
+    if (tally.allScannedAt < patrol.dueFrom) return state('completed', 'early', 'Early');
     return tally.allScannedAt <= patrol.dueTo
       ? state('completed', 'completed', 'Completed')
       : state('missed', 'late', 'Finished late');
@@ -47,6 +56,10 @@ export function patrolState(patrol: Assignment, tally: ScanTally, now: number): 
     return overdue ? state('missed', 'missed', 'Missed') : state('assigned', 'due', 'Due');
   }
   const status = overdue ? 'missed' : 'in_progress';
+  if (patrol.closed) {
+    const how = patrol.closed.officerId ? 'Handed over' : 'Closed';
+    return state(status, 'ended_early', `${how}, ${count}`);
+  }
   if (patrol.completedAt) return state(status, 'ended_early', `Ended early, ${count}`);
   if (!overdue) return state(status, 'running', `Running, ${count}`);
   return now < (openUntil(patrol) ?? 0)

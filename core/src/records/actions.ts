@@ -3,12 +3,14 @@ import { applyAlarmAction, type ActionContext, type DatedAlarmAction } from '../
 import { ALARM_EVENT_LABELS } from '../alarm/labels';
 import { newAlarm, type Actor } from '../alarm/progress';
 import { excusePatrol } from '../patrol/past';
+import { closeVisit, withCover } from '../plan/cover';
 import { applyReview } from '../report/rules';
 import type { Instant } from '../time';
 import { ALARM_ACTION_INPUTS, type Alarm, type AlarmActionName } from './alarm';
 import type { Lane } from './kindRow';
 import type { Kind, RecordOf } from './kinds';
-import { excuseInput } from './patrol';
+import { closeInput, excuseInput } from './patrol';
+import { coverInput } from './plan';
 import { reviewInput } from './report';
 
 /** An action's input once it has its id and its time, from the device or else from the server. */
@@ -117,6 +119,27 @@ export const ACTIONS = {
     apply: (patrol, { reason, at }, { actor }) =>
       excusePatrol(patrol, { reason, byName: actor.displayName, at }),
   }),
+  'beat.cover': action({
+    kind: 'beat',
+    path: '/beats/:id/cover',
+    access: 'supervisor',
+    summary: 'Give a night of a beat to another officer, from now on',
+    input: coverInput,
+    lane: 'bulk',
+    title: () => 'Cover for a beat',
+    apply: (beat, { date, officerId }) => withCover(beat, date, officerId),
+  }),
+  'visit.close': action({
+    kind: 'assignment',
+    path: '/assignments/:id/close',
+    access: 'supervisor',
+    summary: 'Close a started visit, and hand what remains to another officer if one is named',
+    input: closeInput,
+    lane: 'bulk',
+    title: ({ officerId }) => (officerId ? 'Handover of a visit' : 'Closing of a visit'),
+    apply: (visit, { officerId, reason, at }, { actor }) =>
+      closeVisit(visit, { officerId, reason, at, byName: actor.displayName }),
+  }),
   'report.review': action({
     kind: 'report',
     path: '/reports/:id/review',
@@ -136,3 +159,11 @@ export const ACTION_NAMES = Object.keys(ACTIONS) as ActionName[];
 
 /** A row, for code that handles every action alike. */
 export const actionRow = (name: ActionName): ActionRow => ACTIONS[name];
+export * from '../plan/calendar';
+export * from '../plan/cover';
+export * from '../plan/grid';
+export * from '../plan/visits';
+export * from '../plan/warnings';
+export * from '../plan/words';
+export * from './company';
+export * from './plan';

@@ -43,6 +43,25 @@ export const instantField = timestampField.refine(
   'Give a year from 1971 to 2199.',
 );
 
+export const dateField = z.iso
+  .date('Give a date such as 2027-03-27.')
+  .refine((text) => text >= '1971' && text < '2200', 'Give a year from 1971 to 2199.');
+
+const CLOCK_NEEDED = 'Give a time such as 22:00.';
+export const localTimeField = z
+  .string(CLOCK_NEEDED)
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, CLOCK_NEEDED);
+
+const ZONE_NEEDED = 'Name a time zone, such as Europe/London or UTC.';
+/** The shape alone. The server knows which zones there are. */
+export const zoneField = z
+  .string(ZONE_NEEDED)
+  .trim()
+  .regex(/^[A-Za-z][\w+/-]{1,63}$/, ZONE_NEEDED);
+
+/** `patrol`, or the key of a kind of service. */
+export const workField = z.string('Choose the work.').regex(/^[\w-]{1,40}$/, 'Choose the work.');
+
 const between = (min: number, max: number, message: string): z.ZodNumber =>
   z.number(message).min(min, message).max(max, message);
 

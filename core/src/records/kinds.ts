@@ -1,10 +1,13 @@
 import { mergeRun, patrolOf } from '../patrol/run';
 import { openUntil } from '../patrol/state';
+import { isDropped, isPatrol } from '../plan/visits';
 import { withUnsentSave } from '../report/rules';
 import { DAY, toInstant } from '../time';
 import type { Alarm } from './alarm';
+import type { Company } from './company';
 import { FOREVER, type KindRow, type RecordKeys } from './kindRow';
 import type { Assignment, Scan } from './patrol';
+import type { Beat, Closure, Schedule, UncoveredVisit } from './plan';
 import { photoInput, type Photo, type Report } from './report';
 import type { Shift } from './shift';
 import {
@@ -18,9 +21,14 @@ import type { User } from './user';
 
 export interface RecordOf {
   user: User;
+  company: Company;
   client: Client;
   property: Property;
   checkpoint: Checkpoint;
+  beat: Beat;
+  schedule: Schedule;
+  closure: Closure;
+  uncovered: UncoveredVisit;
   shift: Shift;
   assignment: Assignment;
   scan: Scan;
@@ -51,6 +59,16 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
     comesFirst: true,
     lane: 'bulk',
   },
+  company: {
+    noun: 'company',
+    titles: ['Change to the company', 'Change to the company'],
+    keys: () => ({}),
+    seenBy: { supervisor: ALL, officer: ALL },
+    remembers: ['name'],
+    keep: 'always',
+    comesFirst: true,
+    lane: 'bulk',
+  },
   client: {
     noun: 'client',
     titles: ['New client', 'Change to a client'],
@@ -69,7 +87,7 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
       supervisor: ALL,
       officer: { records: 'all', fields: officersProperty, variesWith: ['notes', 'retired'] },
     },
-    remembers: ['clientId', 'name', 'address', 'lat', 'lng'],
+    remembers: ['clientId', 'name', 'address', 'lat', 'lng', 'timeZone'],
     keep: 'always',
     lane: 'bulk',
   },
@@ -80,6 +98,46 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
     seenBy: { supervisor: ALL, officer: { records: 'route', fields: 'all' } },
     remembers: ['label', 'lat', 'lng', 'radiusM', 'active'],
     keep: 'always',
+    lane: 'bulk',
+  },
+  beat: {
+    noun: 'beat',
+    titles: ['New beat', 'Change to a beat'],
+    keys: () => ({}),
+    seenBy: { supervisor: ALL },
+    keep: 'always',
+    lane: 'bulk',
+  },
+  schedule: {
+    noun: 'schedule',
+    titles: ['New schedule', 'Change to a schedule'],
+    keys: ({ propertyId, beatId }) => ({ propertyId, parentId: beatId }),
+    parents: ['beat'],
+    seenBy: { supervisor: ALL },
+    keep: 'always',
+    lane: 'bulk',
+  },
+  closure: {
+    noun: 'holiday or suspension',
+    titles: ['New holiday or suspension', 'Change to a holiday or suspension'],
+    keys: ({ propertyId, clientId }) => ({ propertyId, parentId: clientId }),
+    parents: ['client'],
+    seenBy: { supervisor: ALL },
+    keep: 'always',
+    lane: 'bulk',
+  },
+  uncovered: {
+    noun: 'uncovered visit',
+    titles: ['Uncovered visit', 'Change to an uncovered visit'],
+    keys: ({ propertyId, dueTo, withdrawn }) => ({
+      propertyId,
+      at: dueTo,
+      status: withdrawn ? 'withdrawn' : 'uncovered',
+      openUntil: withdrawn ? null : Date.parse(dueTo),
+    }),
+    seenBy: { supervisor: ALL },
+    keep: 'recent',
+    isPressing: ({ dueFrom }, now) => dueFrom <= toInstant(now + DAY),
     lane: 'bulk',
   },
   shift: {
@@ -107,10 +165,11 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
       propertyId: patrol.propertyId,
       at: patrol.dueTo,
       status: patrol.withdrawn && !patrol.startedAt ? 'withdrawn' : patrol.status,
+      type: isPatrol(patrol) ? null : patrol.work,
       openUntil: openUntil(patrol),
     }),
     seenBy: {
-      supervisor: ALL,
+      supervisor: { records: 'all', fields: (visit) => (isDropped(visit) ? null : visit) },
       officer: {
         records: 'own',
         alsoThrough: 'patrol',

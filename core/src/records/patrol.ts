@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Flag } from '../flags';
 import { LIMITS } from '../limits';
-import type { Instant } from '../time';
+import type { Instant, LocalDate } from '../time';
 import {
   changeIdField,
   chosenId,
@@ -16,14 +16,19 @@ import {
   radiusField,
   requiredText,
   whereaboutsFields,
+  workField,
   type Stored,
 } from './fields';
 
-/** What a supervisor decides about a patrol. */
+export const PATROL = 'patrol';
+
+/** What a supervisor decides about a visit. */
 export const assignmentInput = z
   .object({
     propertyId: chosenId('a property'),
     officerId: chosenId('an officer'),
+    /** A patrol, unless given. */
+    work: workField.optional(),
     dueFrom: instantField,
     dueTo: instantField,
     withdrawn: z.boolean().default(false),
@@ -81,7 +86,44 @@ export interface Excuse {
 
 export type PatrolStatus = 'assigned' | 'in_progress' | 'completed' | 'missed';
 
-export interface Assignment extends Stored, AssignmentInput, Run {
+/** Where the server puts a visit in the plan. One stored by 0.1.0 has none of this. */
+export interface VisitPlace {
+  /** Null for a single visit, which also has no beat. */
+  scheduleId?: string | null;
+  /** The schedule's date that it was made for. */
+  date?: LocalDate;
+  /** The night that it counts in. */
+  night?: LocalDate;
+  beatId?: string;
+  beatName?: string;
+  /** The date of the beat's start, which decides officer and cover. */
+  beatDate?: LocalDate;
+  beatStartsAt?: Instant;
+  /** Its place in the beat's driving order. */
+  order?: number;
+  /** What a supervisor decided for this visit alone, which no change of plan undoes. */
+  alone?: ('officer' | 'window' | 'work')[];
+  /** It is what remained of a visit that was handed over, `step` times since the first. */
+  continues?: { id: string; firstId: string; step: number; checkpointIds: string[] };
+}
+
+export const closeInput = z.object({
+  /** Who takes over what remains, if anyone. */
+  officerId: orNull(chosenId('an officer')),
+  reason: optionalText(),
+  changeId: changeIdField.optional(),
+});
+
+/** A supervisor's end to a started visit. */
+export interface Closing extends Omit<z.output<typeof closeInput>, 'changeId'> {
+  byName: string;
+  at: Instant;
+}
+
+export interface Assignment extends Stored, AssignmentInput, Run, VisitPlace {
+  closed?: Closing;
+  /** Withdrawn by the plan, or for want of an officer, and not by a supervisor. */
+  dropped?: true;
   status: PatrolStatus;
   /** Of the scans that the server holds. */
   tally: ScanTally;

@@ -8,6 +8,7 @@ import {
   optionalText,
   radiusField,
   requiredText,
+  zoneField,
   type Stored,
 } from './fields';
 import type { Viewer } from './kindRow';
@@ -36,6 +37,8 @@ export const propertyInput = z.object({
   address: requiredText('an address', 500),
   lat: latField,
   lng: lngField,
+  /** If it is not the company's. */
+  timeZone: zoneField.nullish(),
   accessNotes: optionalText(),
   regularOfficerIds: z.array(idField).max(200, 'Name at most 200 officers.').default([]),
   active: z.boolean().default(true),
@@ -52,7 +55,8 @@ export interface Property extends Stored, Omit<PropertyInput, 'accessNotes' | 'r
 export function officersProperty(property: Property, viewer: Viewer): Property | null {
   const { id, clientId, name, address, lat, lng, active, updatedAt, formerly } = property;
   if (!active && !viewer.holds('retired', id)) return null;
-  const listed = { id, clientId, name, address, lat, lng, active, updatedAt, formerly };
+  const zone = property.timeZone ? { timeZone: property.timeZone } : {};
+  const listed = { id, clientId, name, address, lat, lng, ...zone, active, updatedAt, formerly };
   return viewer.holds('notes', id) ? { ...listed, accessNotes: property.accessNotes } : listed;
 }
 

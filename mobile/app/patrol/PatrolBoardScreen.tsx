@@ -15,6 +15,7 @@ const ORDER: PatrolPhase[] = [
   'late',
   'missed',
   'ended_early',
+  'early',
   'running',
   'due',
   'completed',

@@ -10,6 +10,7 @@ export const PHASE_PILLS: Record<PatrolPhase, PillStyle & { name: string }> = {
   due: { name: 'Due', icon: 'schedule', tone: 'normal' },
   running: { name: 'Running', icon: 'directions-walk', tone: 'solid' },
   completed: { name: 'Completed', icon: 'check-circle', tone: 'muted' },
+  early: { name: 'Early', icon: 'history', tone: 'normal' },
   ended_early: { name: 'Ended early', icon: 'flag', tone: 'normal' },
   late: { name: 'Late', icon: 'running-with-errors', tone: 'normal' },
   missed: { name: 'Missed', icon: 'event-busy', tone: 'danger' },
