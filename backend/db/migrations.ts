@@ -92,6 +92,11 @@ const migrationsFor = (engine: Engine): Record<string, Migration> => ({
       await sql`update grants set review_at = 0 where scope = 'notes' and held = 1`.execute(db);
     },
   },
+  '005-points-by-time': {
+    async up(db: Db): Promise<void> {
+      await sql`create index points_by_time on points (shift_id, recorded_at, id)`.execute(db);
+    },
+  },
 });
 
 /** Kysely holds a lock meanwhile, so several processes may start at once. */

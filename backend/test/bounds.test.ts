@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
-import { DAY, LIMITS } from '@patrol/core';
+import { DAY, LIMITS, type LocationPoint } from '@patrol/core';
 import { ORIGIN } from '../../testkit/api/api';
 import { Caller, change } from '../../testkit/api/caller';
 import { startCompany, type Company } from '../../testkit/api/company';
@@ -182,6 +182,22 @@ describe('oversized drafts that were stored before there was a limit', () => {
     }
   });
 
+  test.for(['', 'clientId'])('are listed one a page (%s)', async (filter) => {
+    const { company, ids } = await withOldDrafts();
+    const path = `/reports?limit=500${filter && `&clientId=${company.client.id}`}`;
+    const pages = [await company.supervisor.ok('GET', path)];
+    for (let next; (next = pages.at(-1).next);) {
+      pages.push(await company.supervisor.ok('GET', `${path}&cursor=${next}`));
+    }
+    const listed = pages.map(({ reports }) => reports.map(({ id }: { id: string }) => id));
+    expect(listed).toEqual(
+      ids
+        .sort()
+        .reverse()
+        .map((id) => [id]),
+    );
+  });
+
   test('open, print, and can be cut down or deleted', async () => {
     const { company, ids } = await withOldDrafts();
     const { officer } = company;
@@ -194,4 +210,27 @@ describe('oversized drafts that were stored before there was a limit', () => {
     );
     expect(results).toMatchObject([{ status: 'applied' }, { status: 'applied', record: null }]);
   });
+});
+
+test('a long trail is one plain array, or pages of it, whatever its ids and equal times', async () => {
+  const company = await startCompany();
+  const { officer } = company;
+  const { id: shiftId } = await company.startShift(officer, { startedAt: company.at(-DAY) });
+  const points = Array.from({ length: 3000 }, (_, index) => ({
+    ...{ id: randomUUID(), shiftId, ...ORIGIN },
+    recordedAt: company.at(-(index % 7) * 1000),
+  }));
+  await officer.ok('POST', '/sync', { points });
+  const inOrder = points.map(({ recordedAt, id }) => recordedAt + id).sort();
+  const path = `/shifts/${shiftId}/points`;
+  const read = async (query: string) =>
+    (await officer.ok('GET', path + query)).map((it: LocationPoint) => it.recordedAt + it.id);
+
+  expect(await read('')).toEqual(inOrder);
+  expect(await read('?limit=1200')).toEqual(inOrder.slice(0, 1200));
+  const last = inOrder[1199]!;
+  expect(await read(`?from=${last.slice(0, 24)}&after=${last.slice(24)}`)).toEqual(
+    inOrder.slice(1200),
+  );
+  expect(await read(`?to=${company.at(-DAY)}`)).toEqual([]);
 });

@@ -50,6 +50,30 @@ describe.skipIf(!TEST_DATABASE_URL)('two servers on PostgreSQL', () => {
     expect((await reader.pull()).map(({ record }) => record.name)).toEqual(['Slow', 'Quick']);
   });
 
+  test('one that stalls in a transaction loses the lock, and stores nothing of that work', async () => {
+    const { company, throughSecond, query } = await twoServers();
+    let thaw!: () => void;
+    const frozen = new Promise<void>((resolve) => (thaw = resolve));
+    const write = () =>
+      transact(company.server.deps, async (writer) => {
+        writer.put('client', { ...company.client, id: randomUUID() });
+        await frozen;
+      }).then(
+        () => 'stored',
+        ({ code }) => code,
+      );
+    const writes = [write(), write(), write()];
+    const holding = `select 1 ${SESSIONS} and state = 'idle in transaction' and backend_xid is not null`;
+    await expect.poll(async () => (await query(holding)).rowCount).toBe(1);
+    // Its other writes do not queue in the database, where each would hold the lock in turn.
+    expect((await query(`select 1 ${SESSIONS} and wait_event_type = 'Lock'`)).rowCount).toBe(0);
+
+    await throughSecond(company.supervisor).ok('POST', '/clients', { name: 'Passed' });
+    thaw();
+    expect(await Promise.all(writes)).toEqual(['not_stored', 'stored', 'stored']);
+    expect(await company.supervisor.all('client')).toHaveLength(4);
+  });
+
   test('a change sent to both at once is applied once', async () => {
     const { company, throughSecond } = await twoServers();
     const changes = Array.from({ length: 10 }, () => company.report({ status: 'submitted' }));

@@ -13,7 +13,9 @@ export const LIMITS = {
   photosPerParent: 10,
   /** Of the fields that past work shows, since the record keeps each former value. */
   editsPerRecord: 1000,
+  photosPerPdf: 200,
   checkpointsPerProperty: 500,
+  scansPerPatrol: 2000,
   narrativeCharacters: 5000,
   noteCharacters: 2000,
   nameCharacters: 200,

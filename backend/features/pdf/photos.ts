@@ -1,12 +1,12 @@
 import sharp from 'sharp';
+import { LIMITS } from '@patrol/core';
+import { decode, DECODED_AT_ONCE } from '../photos/decoding';
 
 /** About 280 dpi at the size printed, and small enough to send by e-mail. */
 const LONG_EDGE_PX = 960;
-/** sharp shares Node's four worker threads with file and password work. */
-const AT_ONCE = 3;
 
-/** JPEG data URLs by photo id. */
-export type PrintedPhotos = Map<string, string>;
+/** JPEG data URLs by photo id. Null for one that the document has no room for. */
+export type PrintedPhotos = Map<string, string | null>;
 
 export interface PhotoSource {
   read(id: string): Promise<Buffer>;
@@ -15,19 +15,19 @@ export interface PhotoSource {
 }
 
 async function forPrint(file: Buffer): Promise<string> {
-  const jpeg = await sharp(file)
+  const scaled = sharp(file)
     .autoOrient()
     .resize(LONG_EDGE_PX, LONG_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 78 })
-    .toBuffer();
+    .jpeg({ quality: 78 });
+  const jpeg = await decode(scaled);
   return `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 }
 
 /** Upright, scaled and without metadata, whatever format they were stored in. */
 export async function printPhotos(ids: string[], source: PhotoSource): Promise<PrintedPhotos> {
-  const printed: PrintedPhotos = new Map();
-  const waiting = ids.values();
+  const printed: PrintedPhotos = new Map(ids.slice(LIMITS.photosPerPdf).map((id) => [id, null]));
+  const waiting = ids.slice(0, LIMITS.photosPerPdf).values();
   const work = async (): Promise<void> => {
     for (const id of waiting) {
       try {
@@ -37,6 +37,6 @@ export async function printPhotos(ids: string[], source: PhotoSource): Promise<P
       }
     }
   };
-  await Promise.all(Array.from({ length: AT_ONCE }, work));
+  await Promise.all(Array.from({ length: DECODED_AT_ONCE }, work));
   return printed;
 }

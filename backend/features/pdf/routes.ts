@@ -3,6 +3,7 @@ import { presentReport, toInstant, type Report } from '@patrol/core';
 import type { Deps } from '../../deps';
 import { idParams, type Api } from '../../http/api';
 import { loggable } from '../../http/errors';
+import { Turns } from '../../turns';
 import { loadDossier } from '../reports/dossier';
 import { layOutProof, photosOf } from './document';
 import { printPhotos } from './photos';
@@ -17,6 +18,8 @@ const fileName = ({ id, number }: Report): string =>
 
 export function registerPdfRoutes(api: Api, deps: Deps): void {
   const typesetter = new Typesetter();
+  // A document holds all of its photos in memory.
+  const printing = new Turns(2);
   api.addHook('onClose', () => typesetter.close());
 
   api.get(
@@ -30,26 +33,27 @@ export function registerPdfRoutes(api: Api, deps: Deps): void {
         querystring: z.object({ timeZone: timeZoneField.optional() }),
       },
     },
-    async ({ user, params, query, log }, reply) => {
-      const dossier = await loadDossier(deps.db, user, params.id);
-      const { companyName } = deps;
-      const timeZone = query.timeZone ?? dossier.report.timeZone ?? deps.timeZone;
-      const formatTime = timeFormatter(timeZone);
-      const now = deps.now();
-      const presentation = presentReport(dossier, formatTime, now);
-      const stored = photosOf(presentation).flatMap(({ id, awaited }) => (awaited ? [] : id));
-      const photos = await printPhotos(stored, {
-        read: (id) => deps.photos.read(id),
-        onUnreadable: (id, error) =>
-          log.error({ failure: loggable(error), photo: id }, 'A stored photo is unreadable'),
-      });
-      const printedAt = formatTime(toInstant(now));
-      const proof = { ...presentation, companyName, timeZone, printedAt };
-      const pdf = await typesetter.typeset(layOutProof(proof, photos));
-      return reply
-        .type(PDF)
-        .header('content-disposition', `attachment; filename="${fileName(dossier.report)}"`)
-        .send(pdf);
-    },
+    ({ user, params, query, log }, reply) =>
+      printing.run(async () => {
+        const dossier = await loadDossier(deps.db, user, params.id);
+        const { companyName } = deps;
+        const timeZone = query.timeZone ?? dossier.report.timeZone ?? deps.timeZone;
+        const formatTime = timeFormatter(timeZone);
+        const now = deps.now();
+        const presentation = presentReport(dossier, formatTime, now);
+        const stored = photosOf(presentation).flatMap(({ id, awaited }) => (awaited ? [] : id));
+        const photos = await printPhotos(stored, {
+          read: (id) => deps.photos.read(id),
+          onUnreadable: (id, error) =>
+            log.error({ failure: loggable(error), photo: id }, 'A stored photo is unreadable'),
+        });
+        const printedAt = formatTime(toInstant(now));
+        const proof = { ...presentation, companyName, timeZone, printedAt };
+        const pdf = await typesetter.typeset(layOutProof(proof, photos));
+        reply
+          .type(PDF)
+          .header('content-disposition', `attachment; filename="${fileName(dossier.report)}"`);
+        return pdf;
+      }),
   );
 }

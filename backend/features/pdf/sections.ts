@@ -1,11 +1,12 @@
-import type {
-  AlarmRow,
-  ChecklistRow,
-  CheckpointRow,
-  CheckpointVisit,
-  Fact,
-  PhotoRow,
-  ReportSection,
+import {
+  LIMITS,
+  type AlarmRow,
+  type ChecklistRow,
+  type CheckpointRow,
+  type CheckpointVisit,
+  type Fact,
+  type PhotoRow,
+  type ReportSection,
 } from '@patrol/core';
 import type { Content, TableCell } from 'pdfmake/interfaces';
 import { cautions, cell, CONTENT_WIDTH, GUTTER, headedTable, inPairs, paragraph } from './look';
@@ -88,9 +89,11 @@ const timelineRow = (row: AlarmRow): TableCell[] => [
 function photoCell(row: PhotoRow | undefined, { printed }: Pictures): TableCell {
   if (!row) return cell();
   const image = printed.get(row.id);
-  const absence = row.awaited
-    ? 'Not yet received from the phone'
-    : 'The stored photo could not be read';
+  const unprinted =
+    image === null
+      ? `A PDF shows its first ${LIMITS.photosPerPdf} photos. This one is in the app`
+      : 'The stored photo could not be read';
+  const absence = row.awaited ? 'Not yet received from the phone' : unprinted;
   return cell(
     image ? [{ image, fit: PHOTO_BOX, margin: [0, 4, 0, 4] }] : [],
     paragraph(row.caption, 'strong'),

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { LIMITS, Refusal } from '@patrol/core';
+import { decode } from './decoding';
 
 // Each upload is seen once, so a cache would only hold memory.
 sharp.cache(false);
@@ -30,5 +31,5 @@ export async function verifyImage(bytes: Buffer): Promise<void> {
       `A photo can have at most ${LIMITS.photoPixels / 1e6} megapixels.`,
     );
   }
-  await image.resize(16, 16, { fit: 'fill' }).raw().toBuffer().catch(notAnImage);
+  await decode(image.resize(16, 16, { fit: 'fill' }).raw()).catch(notAnImage);
 }

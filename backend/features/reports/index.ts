@@ -1,14 +1,29 @@
 import { z } from 'zod';
 import { recordReply, type ReportHistoryEntry } from '@patrol/core';
+import type { Db } from '../../db/tables';
 import type { Deps } from '../../deps';
 import type { Feature } from '../../feature';
 import { idParams, type Api } from '../../http/api';
+import { sendList } from '../../http/jsonList';
 import { plainAction } from '../../records/actions';
-import { historyOf, parseBody } from '../../records/rows';
+import { parseBody } from '../../records/rows';
 import { ownersIn } from '../../records/writer';
 import { loadDossier, readableReport } from './dossier';
 import { listReports, reportFilter } from './list';
 import { changeReport } from './rules';
+
+/** One at a time, since each is a whole report. */
+async function* versionsOf(db: Db, id: string): AsyncGenerator<ReportHistoryEntry[]> {
+  const versions = db.selectFrom('history').where((is) => is.and({ kind: 'report', id }));
+  for (const { stamp } of await versions.select('stamp').orderBy('stamp').execute()) {
+    const rows = await versions.selectAll().where('stamp', '=', stamp).execute();
+    yield rows.map(({ at, by_name, body }) => ({
+      at,
+      byName: by_name,
+      report: parseBody<'report'>(body),
+    }));
+  }
+}
 
 function routes(api: Api, deps: Deps): void {
   api.get(
@@ -37,14 +52,9 @@ function routes(api: Api, deps: Deps): void {
       },
       schema: { summary: 'Each submission of a report and each decision on it', params: idParams },
     },
-    async ({ user, params }): Promise<ReportHistoryEntry[]> => {
+    async ({ user, params }, reply) => {
       const { id } = await readableReport(deps.db, user, params.id);
-      const rows = await historyOf(deps.db, 'report', id);
-      return rows.map(({ at, by_name, body }) => ({
-        at,
-        byName: by_name,
-        report: parseBody<'report'>(body),
-      }));
+      return sendList(reply, versionsOf(deps.db, id));
     },
   );
 }

@@ -13,8 +13,15 @@ import {
 } from '@patrol/core';
 import { prepared } from '../../db/prepared';
 import type { Db, RecordRow } from '../../db/tables';
-import { Reader } from '../../records/reader';
-import { parseBody, recordsOf, type RecordQuery } from '../../records/rows';
+import { pageOf, withBodies } from '../../records/allowance';
+import {
+  parseBody,
+  recordsOf,
+  sparing,
+  sparingById,
+  type RecordQuery,
+  type SizedRow,
+} from '../../records/rows';
 
 export const reportFilter = z.object({
   status: z.enum(REPORT_STATUSES).optional(),
@@ -31,8 +38,20 @@ export const reportFilter = z.object({
   limit: z.coerce.number().int().min(1).max(500, 'Ask for at most 500 reports a page.').default(50),
 });
 
-const reportsFrom = async (query: RecordQuery): Promise<Report[]> =>
-  (await query.execute()).flatMap(({ body }) => (body ? parseBody<'report'>(body) : []));
+const cursorAfter = ({ occurredAt, id }: Report): string => `${occurredAt}_${id}`;
+
+interface Found {
+  reports: Report[];
+  /** Where to go on, if the reply was full of bytes before it was full of reports. */
+  next: string | null;
+}
+
+async function reportsFrom(db: Db, rows: SizedRow[]): Promise<Found> {
+  const page = await withBodies(db, pageOf(rows));
+  const reports = page.flatMap(({ body }) => (body ? parseBody<'report'>(body) : []));
+  const last = page.length < rows.length && reports.at(-1);
+  return { reports, next: last ? cursorAfter(last) : null };
+}
 
 type Place = Pick<RecordRow, 'id' | 'at'>;
 
@@ -43,10 +62,10 @@ const newestFirst = (a: Place, b: Place): number => (`${a.at}${a.id}` < `${b.at}
  * reads places in the list alone, as most are pushed off the page by a later property's.
  */
 async function newestAt(
-  reader: Reader,
+  db: Db,
   query: RecordQuery,
   { sites, from, count }: { sites: string[]; from: string; count: number },
-): Promise<Report[]> {
+): Promise<SizedRow[]> {
   const placesAt = prepared((_db, propertyId: string, oldest: string) =>
     query
       .clearSelect()
@@ -56,12 +75,12 @@ async function newestAt(
   );
   let newest: Place[] = [];
   for (const id of sites) {
-    const here = await placesAt(reader.db, id, newest[count - 1]?.at ?? from);
+    const here = await placesAt(db, id, newest[count - 1]?.at ?? from);
     if (here.length) newest = [...newest, ...here].sort(newestFirst).slice(0, count);
   }
-  return reader.getAll(
-    'report',
-    newest.map(({ id }) => id),
+  const ids = newest.map(({ id }) => id);
+  return (await sparingById(db, 'report', ids)).sort(
+    (a, b) => ids.indexOf(a.id) - ids.indexOf(b.id),
   );
 }
 
@@ -73,15 +92,8 @@ async function propertiesOf(db: Db, clientId: string): Promise<Map<string, Prope
 
 type Filter = z.output<typeof reportFilter>;
 
-const cursorAfter = ({ occurredAt, id }: Report): string => `${occurredAt}_${id}`;
-
 /** One more than a page, newest first, at any property or at these. */
-async function newestReports(
-  db: Db,
-  user: User,
-  filter: Filter,
-  sites?: string[],
-): Promise<Report[]> {
+async function newestReports(db: Db, user: User, filter: Filter, sites?: string[]): Promise<Found> {
   const { status, type, propertyId, authorId, to, cursor, limit } = filter;
   // Deleted reports have no time, so this bound also leaves them out.
   const from = filter.from ?? '';
@@ -105,9 +117,9 @@ async function newestReports(
   // One author's reports are few enough to sift in one query.
   const oneAuthor = authorId !== undefined || user.role !== 'supervisor';
   if (sites && !oneAuthor)
-    return newestAt(new Reader(db), query, { sites, from, count: limit + 1 });
+    return reportsFrom(db, await newestAt(db, query, { sites, from, count: limit + 1 }));
   if (sites) query = query.where('property_id', 'in', sites);
-  return reportsFrom(query.where('at', '>=', from));
+  return reportsFrom(db, await sparing(query.where('at', '>=', from)).execute());
 }
 
 /** Leaves out what was done at the client's properties while they were another's. */
@@ -116,35 +128,32 @@ async function newestOfClient(
   user: User,
   filter: Filter,
   clientId: string,
-): Promise<Report[]> {
+): Promise<Found> {
   const properties = await propertiesOf(db, clientId);
   const found: Report[] = [];
   let { cursor } = filter;
   while (properties.size && found.length <= filter.limit) {
     const batch = await newestReports(db, user, { ...filter, cursor }, [...properties.keys()]);
-    for (const report of batch) {
+    for (const report of batch.reports) {
       const property = properties.get(report.propertyId);
       if (property && clientIdOf(report, property) === clientId) found.push(report);
       cursor = cursorAfter(report);
     }
-    if (batch.length <= filter.limit) break;
+    if (batch.next) return { reports: found, next: batch.next };
+    if (batch.reports.length <= filter.limit) break;
   }
-  return found;
+  return { reports: found, next: null };
 }
 
 /** A page of reports, newest first. An officer gets only their own. */
-export async function listReports(
-  db: Db,
-  user: User,
-  filter: Filter,
-): Promise<{ reports: Report[]; next: string | null }> {
+export async function listReports(db: Db, user: User, filter: Filter): Promise<Found> {
   const { clientId, limit } = filter;
-  const found = await (clientId
+  const { reports: found, next } = await (clientId
     ? newestOfClient(db, user, filter, clientId)
     : newestReports(db, user, filter));
   const last = found[limit - 1];
   return {
     reports: found.slice(0, limit),
-    next: last && found.length > limit ? cursorAfter(last) : null,
+    next: last && found.length > limit ? cursorAfter(last) : next,
   };
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { pointInput, shiftInput, timestampField } from '@patrol/core';
+import { idField, pointInput, shiftInput, timestampField } from '@patrol/core';
 import type { Deps } from '../../deps';
 import type { Feature } from '../../feature';
 import { idParams, type Api } from '../../http/api';
+import { sendList } from '../../http/jsonList';
 import { Reader } from '../../records/reader';
 import { requireOwnerOrSupervisor } from '../../records/rule';
 import { positionsOnDuty, trackOf } from './points';
@@ -16,13 +17,20 @@ function routes(api: Api, deps: Deps): void {
       schema: {
         summary: "A shift's track, oldest first",
         params: idParams,
-        querystring: z.object({ from: timestampField.optional(), to: timestampField.optional() }),
+        querystring: z
+          .object({
+            from: timestampField,
+            to: timestampField,
+            after: idField,
+            limit: z.coerce.number().int().min(1),
+          })
+          .partial(),
       },
     },
-    async ({ user, params, query }) => {
+    async ({ user, params, query }, reply) => {
       const shift = await new Reader(deps.db).found('shift', params.id);
       requireOwnerOrSupervisor(user, 'shift', shift.userId);
-      return trackOf(deps.db, shift, query);
+      return sendList(reply, trackOf(deps.db, shift, query));
     },
   );
 

@@ -94,16 +94,50 @@ export const savePoints: SavePoints = async (reader, user, unparsed, now) => {
   return { received: unparsed.length - rejected.length, rejected };
 };
 
-/** Oldest first. */
-export async function trackOf(
+export interface Stretch {
+  from?: Instant;
+  to?: Instant;
+  /** The id of the point at `from` with which the page before ended. */
+  after?: string;
+  limit?: number;
+}
+
+const PAGE_POINTS = 1000;
+
+/** Oldest first, a page at a time. */
+export async function* trackOf(
   db: Db,
   shift: Shift,
-  { from, to }: { from?: Instant; to?: Instant },
+  stretch: Stretch,
+): AsyncGenerator<LocationPoint[]> {
+  let { from, after, limit: left = Infinity } = stretch;
+  for (; left > 0; left -= PAGE_POINTS) {
+    const page = await pageOfTrack(
+      db,
+      shift,
+      { ...stretch, from, after },
+      Math.min(left, PAGE_POINTS),
+    );
+    yield page;
+    const last = page[PAGE_POINTS - 1];
+    if (!last) return;
+    ({ recordedAt: from, id: after } = last);
+  }
+}
+
+async function pageOfTrack(
+  db: Db,
+  shift: Shift,
+  { from, to, after }: Stretch,
+  limit: number,
 ): Promise<LocationPoint[]> {
   let query = db.selectFrom('points').selectAll().where('shift_id', '=', packId(shift.id));
   if (from) query = query.where('recorded_at', '>=', Date.parse(from));
   if (to) query = query.where('recorded_at', '<=', Date.parse(to));
-  const rows = await query.orderBy('recorded_at').execute();
+  if (from && after) {
+    query = query.where(sql<boolean>`(recorded_at, id) > (${Date.parse(from)}, ${packId(after)})`);
+  }
+  const rows = await query.orderBy('recorded_at').orderBy('id').limit(limit).execute();
   return rows.map((row) => ({
     id: unpackId(row.id),
     shiftId: shift.id,

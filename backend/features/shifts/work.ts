@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import {
   CLOCK_TOLERANCE_MS,
   patrolOf,
@@ -11,6 +12,8 @@ import type { Reader } from '../../records/reader';
 import { shiftsAround } from './duty';
 
 const STEPS: string[] = ['acknowledged', 'en_route', 'on_scene', 'cleared'];
+/** A draft proves no work, and may be very large. */
+const IS_NO_DRAFT = sql<boolean>`coalesce(status, '') <> 'draft'`;
 const WORK_KINDS = ['scan', 'assignment', 'alarm', 'report'] as const;
 
 /** A service that is marked as done outside a shift says nothing of how long one lasted. */
@@ -30,7 +33,7 @@ export async function lastWorkBetween(
   const since = Date.parse(from) - CLOCK_TOLERANCE_MS;
   for (const kind of WORK_KINDS) {
     await reader.load(kind, `of ${userId} since ${since}`, (all) =>
-      all.where('owner_id', '=', userId).where('stamp', '>', since),
+      all.where('owner_id', '=', userId).where('stamp', '>', since).where(IS_NO_DRAFT),
     );
   }
   const runs = reader.known('assignment', () => true).flatMap((one) => patrolOf(one, userId) ?? []);
