@@ -1,3 +1,4 @@
+import type { BackupStatus } from '@patrol/core';
 import type { Passwords } from './auth/passwords';
 import type { Presence } from './auth/presence';
 import type { DiskWatch } from './db/diskFull';
@@ -19,6 +20,7 @@ export interface Deps {
   passwords: Passwords;
   presence: Presence;
   wakeups: Wakeups;
+  backups: Readonly<BackupStatus>;
   /** The zone in which documents give times, unless the reader names another. */
   timeZone: string;
   companyName: string | null;

@@ -2,6 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import { z } from 'zod';
 import { configReply, type ConfigReply } from '@patrol/core';
 import { authenticate } from './auth/tokens';
+import { registerBackupRoutes } from './backup/routes';
 import type { Deps } from './deps';
 import { FEATURES } from './features';
 import { savePoints } from './features/shifts/points';
@@ -59,5 +60,6 @@ export async function registerApi(api: Api, deps: Deps, config: ConfigReply): Pr
   registerSyncRoutes(api, deps, savePoints);
   registerRecordRoutes(api, deps);
   registerActionRoutes(api, deps);
+  registerBackupRoutes(api, deps);
   FEATURES.routes(api, deps);
 }

@@ -1,5 +1,5 @@
 import { constants, existsSync, readdirSync } from 'node:fs';
-import { copyFile, mkdir } from 'node:fs/promises';
+import { copyFile, link, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { flushFile } from '../db/flush';
@@ -39,13 +39,31 @@ export const listPhotos = (file: string): string[] =>
       .all(),
   );
 
-/** A photo never changes once stored, so one that is there already is not copied again. */
-export async function copyPhotos(ids: string[], from: string, to: string): Promise<PhotoCount> {
+/** False if none of the files exists on the same disk, or the disk has no hard links. */
+async function linkAny(files: string[], copy: string): Promise<boolean> {
+  for (const file of files) {
+    const failure = await link(file, copy).catch((error: unknown) => error);
+    if (!failure) return true;
+  }
+  return false;
+}
+
+/**
+ * A photo never changes once stored, so one that is there already is not copied again, and one that
+ * is in a folder of `linkFrom` shares that file.
+ */
+export async function copyPhotos(
+  ids: string[],
+  from: string,
+  to: string,
+  linkFrom: string[] = [],
+): Promise<PhotoCount> {
   await mkdir(to, { recursive: true });
   const missing = [];
   for (const id of ids) {
     const copy = join(to, id);
-    if (existsSync(copy)) continue;
+    const twins = linkFrom.map((folder) => join(folder, id));
+    if (existsSync(copy) || (await linkAny(twins, copy))) continue;
     try {
       await copyFile(join(from, id), copy, constants.COPYFILE_FICLONE);
       await flushFile(copy);

@@ -1,5 +1,5 @@
 import { restoreBackup } from '../backup/restore';
-import { writeBackup } from '../backup/write';
+import { PHOTOS_MISSING, writeBackup } from '../backup/write';
 import type { PhotoCount } from '../backup/files';
 import { EPOCH_NOTICE } from './accounts';
 import { CommandError } from './failure';
@@ -21,13 +21,16 @@ function reportPhotos({ copied, missing }: PhotoCount, from: string): void {
   console.log(`Photos: ${copied}`);
   if (missing.length === 0) return;
   console.error(`These photos have a record but no file in ${from}:\n${missing.join('\n')}`);
-  process.exitCode = 2;
+  process.exitCode = PHOTOS_MISSING;
 }
 
-export async function backup(target: string, { data }: DataSettings): Promise<void> {
+export async function backup(
+  target: string,
+  { data, linkFrom }: DataSettings & { linkFrom?: string[] },
+): Promise<void> {
   requireSqlite();
   requireDatabase(data);
-  const photos = await writeBackup(data, target);
+  const photos = await writeBackup(data, target, linkFrom);
   console.log(`Backed up ${data} to ${target}.`);
   reportPhotos(photos, data);
 }

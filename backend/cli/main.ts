@@ -33,6 +33,7 @@ patrol
   .description('copy the database and the photos; the server may be running')
   .argument('<target>', 'a new or empty folder', parsePath)
   .addOption(dataOption())
+  .option('--link-from <backups...>', 'share photo files with these, where they are on one disk')
   .action(backup);
 
 patrol

@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { SECOND } from '@patrol/core';
+import { RollingBackups } from '../backup/rolling';
 import { createFirstSupervisor } from '../features/accounts/users';
 import { newDemoAccounts, seedDemo, type DemoAccount } from '../demo/seed';
 import type { PatrolServer, ServerOptions } from '../server';
@@ -40,6 +41,13 @@ function toServerOptions(settings: ServeSettings): Options {
   };
 }
 
+function rollingBackups(settings: ServeSettings, options: Options): RollingBackups | null {
+  const { dataDir, databaseUrl } = options;
+  if (!dataDir || databaseUrl || !settings.backupDays) return null;
+  const folder = settings.backups ?? join(dataDir, 'backups');
+  return new RollingBackups({ dataDir, folder, days: settings.backupDays });
+}
+
 /** The handlers stay, since under npm one Ctrl-C arrives twice. */
 const stopSignal = (): Promise<unknown> =>
   new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
@@ -70,16 +78,19 @@ export async function serve(settings: ServeSettings): Promise<void> {
   const options = toServerOptions(settings);
   // Processes on PostgreSQL share their folder. Two on SQLite could not wake each other's phones.
   const unlock = options.dataDir && !options.databaseUrl ? lockFolder(options.dataDir) : null;
-  const server = await open(options);
+  const backups = rollingBackups(settings, options);
+  const server = await open({ ...options, backups: backups?.status });
   try {
     const stopped = stopSignal();
     // Listening comes first, so that a start that fails uses up no password.
     await server.app.listen({ host: settings.host, port: settings.port });
     const lines = await welcome(server, options);
+    await backups?.start((problem) => server.app.log.error(problem));
     console.log([...lines, `Serving at ${addressOf(server)}`].join('\n\n'));
     await stopped;
     setTimeout(() => server.app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
   } finally {
+    await backups?.stop();
     await server.close();
     unlock?.();
   }

@@ -16,6 +16,8 @@ export interface ServeSettings extends DataSettings {
   tiles?: string;
   tilesCredit: string;
   trustProxy?: string[];
+  backups?: string;
+  backupDays: number;
   logLevel: string;
 }
 
@@ -30,6 +32,11 @@ function parsePort(text: string): number {
   if (!/^\d+$/.test(text) || Number(text) > 65535) {
     throw new InvalidArgumentError('Give a number from 1 to 65535, or 0 for any free port.');
   }
+  return Number(text);
+}
+
+function parseDays(text: string): number {
+  if (!/^\d{1,3}$/.test(text)) throw new InvalidArgumentError('Give a number such as 7, or 0.');
   return Number(text);
 }
 
@@ -98,6 +105,13 @@ export const serveOptions = (): Option[] => [
   new Option('--trust-proxy <addresses>', "proxies that may name the caller's address")
     .env('PATROL_TRUST_PROXY')
     .argParser(parseProxies),
+  new Option('--backups <dir>', 'the folder of the rolling backups; else "backups" in --data')
+    .env('PATROL_BACKUPS')
+    .argParser(parsePath),
+  new Option('--backup-days <n>', 'for how many days they are kept; 0 makes none')
+    .env('PATROL_BACKUP_DAYS')
+    .argParser(parseDays)
+    .default(7),
   new Option('--log-level <level>', 'the least that is logged')
     .env('PATROL_LOG_LEVEL')
     .choices(['error', 'warn', 'info', 'debug', 'silent'])

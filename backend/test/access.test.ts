@@ -22,6 +22,7 @@ const ROUTES: Record<string, Who[]> = {
   'POST /auth/password': STAFF,
   'GET /sync': STAFF,
   'POST /sync': STAFF,
+  'GET /backups': SUPERVISOR,
   'POST /users': SUPERVISOR,
   'PATCH /users/{id}': SUPERVISOR,
   'GET /company': STAFF,

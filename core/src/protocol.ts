@@ -92,3 +92,12 @@ export const configReply = z.object({
   tiles: z.object({ url: z.string(), attribution: z.string() }).nullable(),
 });
 export type ConfigReply = z.output<typeof configReply>;
+
+export const backupStatus = z.object({
+  /** False on PostgreSQL, in a demo, and where they are switched off. */
+  automatic: z.boolean(),
+  lastAt: z.string().nullable(),
+  /** Why the latest attempt made none. */
+  failure: z.string().nullable(),
+});
+export type BackupStatus = z.output<typeof backupStatus>;

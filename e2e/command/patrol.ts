@@ -10,7 +10,7 @@ import { projectRoot, untilListening, type Listening } from '../../testkit/serve
 import { scratchFolder } from '../../testkit/scratch';
 
 interface Launch {
-  env?: Record<string, string>;
+  env?: NodeJS.ProcessEnv;
   stdin?: string;
 }
 
@@ -41,7 +41,8 @@ export function patrolCommand(file?: string) {
   function launch(args: string[], { env, stdin }: Launch): ChildProcess {
     const child = spawn(process.execPath, [file!, ...args], {
       cwd: folder,
-      env: { ...cleanEnvironment(), ...env },
+      // A backup that starts by itself would change a folder under a test's eyes.
+      env: { ...cleanEnvironment(), PATROL_BACKUP_DAYS: '0', ...env },
     });
     child.stdin.end(stdin);
     const closed = once(child, 'close');

@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { FirstClient } from '@/components/admin/FirstClient';
+import { LastBackup } from '@/components/admin/LastBackup';
 import { Button, Divider, ListRow, Screen, Section, Stack, type IconName } from '@/components/ui';
 import { useRecords } from '@/lib/hooks/data/useRecords';
 import type { ScreenProps } from '../navigation/routes';
@@ -44,6 +45,9 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>): ReactElement 
           </Stack>
         </Section>
       ))}
+      <Section title="Backups">
+        <LastBackup />
+      </Section>
     </Screen>
   );
 }
