@@ -5,6 +5,7 @@ const FAKES = {
   axios: 'axios',
   'expo-audio': 'audio',
   'expo-camera': 'camera',
+  'expo-clipboard': 'clipboard',
   'expo-constants': 'constants',
   'expo-crypto': 'crypto',
   'expo-file-system': 'fileSystem',

@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { createHmac, randomBytes, randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 
 // Both use the library's default algorithm, argon2id.
@@ -8,11 +8,15 @@ const CHEAP_COST = { memoryCost: 8, timeCost: 1, parallelism: 1 };
 /** No character that can be misread as another. */
 const ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789';
 
-/** Four groups of four, about 79 bits. */
-export const generatePassword = (): string =>
-  Array.from({ length: 4 }, () =>
-    Array.from({ length: 4 }, () => ALPHABET[randomInt(ALPHABET.length)]).join(''),
-  ).join('-');
+/** Four groups of four, about 79 bits, that nobody can tell without the secret. */
+export function derivePassword(secret: string | Buffer, purpose: string): string {
+  const bytes = createHmac('sha256', secret).update(purpose).digest();
+  const letter = (index: number): string =>
+    ALPHABET.charAt(bytes.readUInt16BE(2 * index) % ALPHABET.length);
+  return [0, 4, 8, 12].map((at) => [at, at + 1, at + 2, at + 3].map(letter).join('')).join('-');
+}
+
+export const generatePassword = (): string => derivePassword(randomBytes(32), '');
 
 export interface Passwords {
   hash(password: string): Promise<string>;
@@ -26,6 +30,12 @@ export async function openPasswords(cheap: boolean): Promise<Passwords> {
   // Keyboards differ in how they compose the same accented letter.
   return {
     hash: (password) => hash(password.normalize('NFKC'), cost),
-    matches: (stored, password) => verify(stored ?? decoy, password.normalize('NFKC')),
+    async matches(stored = decoy, password) {
+      // A pasted password often brings a space along, and an older one may have been set with it.
+      const typed = password.normalize('NFKC');
+      for (const form of new Set([typed.trim(), typed]))
+        if (await verify(stored, form)) return true;
+      return false;
+    },
   };
 }

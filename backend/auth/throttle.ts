@@ -3,10 +3,10 @@ import type { FastifyRequest } from 'fastify';
 import { describeSpan, MINUTE, Refusal, SECOND } from '@patrol/core';
 import type { Api } from '../http/api';
 
-/** Runs a password check, or refuses it if there have been too many wrong ones. */
+/** Runs a password check, or refuses it if there have been too many wrong ones at this target. */
 export type Throttle = (
   request: FastifyRequest,
-  email: string,
+  target: string,
   check: () => Promise<boolean>,
 ) => Promise<boolean>;
 
@@ -26,8 +26,8 @@ export function passwordThrottle(api: Api): Throttle {
   });
   const perAddress = api.createRateLimit({ max: 100, timeWindow: MINUTE });
 
-  return async (request, email, check) => {
-    targets.set(request, email);
+  return async (request, target, check) => {
+    targets.set(request, target);
     obey(await perAddress(request, { increment: false }));
     // A try counts before it is checked, so that guesses sent at once are limited too.
     obey(await perAccount(request));

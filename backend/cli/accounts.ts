@@ -1,7 +1,7 @@
 import { text } from 'node:stream/consumers';
-import { inviteInput, newPasswordField, parseOrRefuse } from '@patrol/core';
+import { newPasswordField, parseOrRefuse } from '@patrol/core';
 import { renewEpoch } from '../auth/tokens';
-import { createUser } from '../features/accounts/users';
+import { ensureSupervisor } from '../features/accounts/operator';
 import { CommandError } from './failure';
 import { open, requireDatabase } from './open';
 import { readDatabaseUrl, type DataSettings } from './settings';
@@ -31,13 +31,15 @@ async function readPassword(): Promise<string> {
 
 export async function addSupervisor(settings: NewSupervisor): Promise<void> {
   const { email, name, data } = settings;
-  const invite = parseOrRefuse(inviteInput, { email, displayName: name, role: 'supervisor' });
   const chosen = settings.passwordStdin ? await readPassword() : undefined;
   const databaseUrl = readDatabaseUrl();
   const server = await open({ dataDir: data, databaseUrl });
   try {
-    const { user, password } = await createUser(server.deps, invite, chosen);
-    const added = `Added the supervisor ${user.displayName} to ${databaseUrl ? 'PostgreSQL' : data}.`;
+    const person = { email, displayName: name };
+    const { user, password, existed } = await ensureSupervisor(server.deps, person, chosen);
+    const added = existed
+      ? `${user.displayName} had this address already, and is now an active supervisor with a new password.`
+      : `Added the supervisor ${user.displayName} to ${databaseUrl ? 'PostgreSQL' : data}.`;
     const heading = `${added} The password is shown only this once.`;
     console.log(chosen ? added : describeSignIn(heading, { ...user, password }));
   } finally {

@@ -21,7 +21,9 @@ serveCommand.action(serve);
 
 patrol
   .command('add-supervisor')
-  .description('create a supervisor; the server may be running')
+  .description(
+    'create a supervisor, or reset the account with that address; the server may be running',
+  )
   .requiredOption('--email <address>', 'the address to sign in with')
   .requiredOption('--name <name>', 'the name that others see')
   .option('--password-stdin', 'read the password from standard input instead of generating one')

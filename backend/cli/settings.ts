@@ -15,7 +15,7 @@ export interface ServeSettings extends DataSettings {
   timeZone?: string;
   tiles?: string;
   tilesCredit: string;
-  trustProxy?: string[];
+  trustProxy: string[];
   backups?: string;
   backupDays: number;
   logLevel: string;
@@ -64,10 +64,11 @@ function isAddressOrRange(text: string): boolean {
 }
 
 function parseProxies(text: string): string[] {
+  if (text.trim() === 'none') return [];
   const proxies = text.split(',').map((proxy) => proxy.trim());
   if (!proxies.every((proxy) => proxy === 'loopback' || isAddressOrRange(proxy))) {
     throw new InvalidArgumentError(
-      'Give "loopback", or addresses and ranges such as 10.0.0.5,10.1.0.0/16.',
+      'Give "loopback", "none", or addresses and ranges such as 10.0.0.5,10.1.0.0/16.',
     );
   }
   return proxies;
@@ -104,7 +105,8 @@ export const serveOptions = (): Option[] => [
     .default('', 'none'),
   new Option('--trust-proxy <addresses>', "proxies that may name the caller's address")
     .env('PATROL_TRUST_PROXY')
-    .argParser(parseProxies),
+    .argParser(parseProxies)
+    .default(['loopback'], 'loopback'),
   new Option('--backups <dir>', 'the folder of the rolling backups; else "backups" in --data')
     .env('PATROL_BACKUPS')
     .argParser(parsePath),

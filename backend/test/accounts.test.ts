@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { ACCOUNT_DISABLED, DAY, WRONG_CREDENTIALS } from '@patrol/core';
 import { renewEpoch } from '../auth/tokens';
 import { createFirstSupervisor } from '../features/accounts/users';
+import { transact } from '../records/transact';
 import { change, signIn, type Caller, type Member } from '../../testkit/api/caller';
 import { startServer } from '../../testkit/server/stillServer';
 import type { ListenOptions } from '../../testkit/server/listen';
@@ -149,4 +150,77 @@ test('a new epoch signs everyone out', async () => {
   expect(epoch).not.toBe(before.epoch);
   expect(await statusOf(officer)).toBe(401);
   expect(await (await secondPhone()).ok('POST', '/sync', {})).toMatchObject({ epoch });
+});
+
+test('a reset ends the throttling, and a pasted space does no harm', async () => {
+  const { supervisor, officer, attempt } = await withStaff();
+  await Promise.all(Array.from({ length: 10 }, () => attempt('wrong')));
+  expect((await attempt(officer.password)).status).toBe(429);
+  const { password } = await supervisor.ok('POST', `/users/${officer.id}/password`);
+  expect((await attempt(`${password} `)).status).toBe(200);
+});
+
+test('an account with a mistyped address or a spaced password from before still works', async () => {
+  const { server, officer, attempt, edit } = await withStaff();
+  const [email, password] = ['dave@gmail,com', 'ends with a space '];
+  const hash = await server.deps.passwords.hash(password);
+  await transact(server.deps, async (writer) => {
+    writer.put('user', { ...(await writer.found('user', officer.id)), email });
+    const own = writer.db.updateTable('accounts').where('user_id', '=', officer.id);
+    await own.set({ email, password_hash: hash }).execute();
+  });
+  expect((await attempt(password, email)).status).toBe(200);
+  expect((await edit(officer, { active: false })).status).toBe(200);
+});
+
+test('a new address must look like one, in any script', async () => {
+  const { supervisor, officer, edit } = await withStaff();
+  for (const email of [
+    'dave@gmail,com',
+    'dave@gmail',
+    'dave@gmail..com',
+    'dave@gmail.com.',
+    'a,b@x.org',
+  ]) {
+    const invite = await supervisor.call('POST', '/users', {
+      email,
+      displayName: 'Dave',
+      role: 'officer',
+    });
+    expect([email, invite.status, (await edit(officer, { email })).status]).toEqual([
+      email,
+      400,
+      400,
+    ]);
+  }
+  for (const email of ["o'neill+night@mail.example.co.uk", 'иван@пример.рф']) {
+    expect((await edit(officer, { email })).body.email).toBe(email);
+  }
+});
+
+test('a repeated invitation gets the same answer, and only for its sender', async () => {
+  const { server, supervisor, attempt } = await withStaff();
+  const invite = { email: 'dave@example.com', displayName: 'Dave', role: 'officer', changeId: '1' };
+  const first = await supervisor.ok('POST', '/users', invite);
+  expect(await supervisor.ok('POST', '/users', invite)).toEqual(first);
+  expect((await attempt(first.password, invite.email)).status).toBe(200);
+  const other = await server.join('supervisor');
+  for (const [caller, changeId] of [
+    [other, '1'],
+    [supervisor, '2'],
+  ] as const) {
+    expect((await caller.call('POST', '/users', { ...invite, changeId })).body.error).toBe(
+      'email_taken',
+    );
+  }
+});
+
+test('a repeated password change succeeds, and the same password is no new one', async () => {
+  const { officer } = await withStaff();
+  const changeTo = (newPassword: string) =>
+    officer.call('POST', '/auth/password', { currentPassword: officer.password, newPassword });
+  expect((await changeTo(`${officer.password} `)).body.message).toContain('other than the current');
+  const replies = [await changeTo('long enough, surely'), await changeTo('long enough, surely')];
+  expect(replies).toMatchObject([{ status: 200 }, { status: 200 }]);
+  expect((await changeTo('another long one')).status).toBe(400);
 });

@@ -76,6 +76,44 @@ test("the server's refusals and a missing connection are shown, with the form ke
   await page.context().setOffline(true);
   await field(page, 'E-mail').fill('namesake@example.com');
   await button(page, 'Invite').click();
-  await expect(text(page, 'No connection to the server. Please try again.')).toBeVisible();
+  await expect(
+    text(
+      page,
+      'No connection to the server. This may have gone through. Try again: it is safe to repeat.',
+    ),
+  ).toBeVisible();
   await expect(field(page, 'Name')).toHaveValue('Namesake');
+});
+
+test('an invitation survives a lost reply, its password is copied, and the user is corrected', async ({
+  api,
+  phoneOf,
+}) => {
+  const page = await phoneOf(api.user, { permissions: ['clipboard-read', 'clipboard-write'] });
+  await openAdmin(page);
+  await expect(page.getByText('This server makes no backups of its own.')).toBeVisible();
+  await row(page, 'Users').click();
+  await button(page, 'Invite user').click();
+  await field(page, 'Name').fill('Dvae');
+  await field(page, 'E-mail').fill('dave@gmail,com');
+  await button(page, 'Invite').click();
+  await expect(text(page, 'Enter an e-mail address, such as name@example.com.')).toBeVisible();
+  await field(page, 'E-mail').fill('dvae@example.com');
+  await page.route('**/users', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Invite').click();
+  await button(page, 'Copy').click();
+  await expect(button(page, 'Copied')).toBeVisible();
+  const password = await takePassword(page);
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(password);
+
+  await row(page, 'Dvae').click();
+  await button(page, 'Edit user').click();
+  await field(page, 'Name').fill('Dave');
+  await field(page, 'E-mail').fill('dave@example.com');
+  await page.getByRole('radio', { name: 'Supervisor' }).click();
+  await button(page, 'Save user').click();
+  await answerDialog(page, 'Change role');
+  await expect(page.getByRole('heading', { name: 'Dave', exact: true })).toBeVisible();
+  const { user } = await api.as({ email: 'dave@example.com', password });
+  expect(user).toMatchObject({ displayName: 'Dave', role: 'supervisor' });
 });

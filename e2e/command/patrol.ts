@@ -12,6 +12,8 @@ import { scratchFolder } from '../../testkit/scratch';
 interface Launch {
   env?: NodeJS.ProcessEnv;
   stdin?: string;
+  /** An open file that takes the output. */
+  stdout?: number;
 }
 
 export const printedSignIns = (output: string): Credentials[] =>
@@ -38,13 +40,14 @@ export function patrolCommand(file?: string) {
   });
   afterAll(() => rmSync(folder, { recursive: true }));
 
-  function launch(args: string[], { env, stdin }: Launch): ChildProcess {
+  function launch(args: string[], { env, stdin, stdout }: Launch): ChildProcess {
     const child = spawn(process.execPath, [file!, ...args], {
       cwd: folder,
+      stdio: ['pipe', stdout ?? 'pipe', 'pipe'],
       // A backup that starts by itself would change a folder under a test's eyes.
       env: { ...cleanEnvironment(), PATROL_BACKUP_DAYS: '0', ...env },
     });
-    child.stdin.end(stdin);
+    child.stdin!.end(stdin);
     const closed = once(child, 'close');
     onTestFinished(async () => {
       child.kill();
@@ -73,5 +76,5 @@ export function patrolCommand(file?: string) {
     return { data, server, api: await Api.signIn(server.url, printedSignIns(server.output())[0]!) };
   }
 
-  return { run, serve, serveNew };
+  return { launch, run, serve, serveNew };
 }

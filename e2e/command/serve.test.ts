@@ -1,5 +1,13 @@
 import { once } from 'node:events';
-import { existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import {
+  closeSync,
+  existsSync,
+  openSync,
+  readdirSync,
+  readFileSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { distanceM, inRouteOrder, type ConfigReply } from '@patrol/core';
@@ -40,7 +48,7 @@ test('--version gives the version, and --help every command', async () => {
 test('the first password is printed once, and stays good after a restart', async () => {
   const { server, api, data } = await patrol.serveNew();
   expect(server.url).toMatch(/^http:\/\/127\.0\.0\.1:/);
-  expect(api.user.role).toBe('supervisor');
+  expect(api.user).toMatchObject({ role: 'supervisor', passwordWasPrinted: true });
   expect(await server.stop()).toBe(0);
 
   const again = await patrol.serve([], { env: { PATROL_DATA: data } });
@@ -119,10 +127,57 @@ test('add-supervisor works beside a running server, and refuses bad input', asyn
   );
   const third = await Api.signIn(server.url, chosen);
 
-  expect((await add('THIRD@example.com')).stderr).toContain('already exists');
+  expect(third.user.passwordWasPrinted).toBeUndefined();
+  expect((await add('dave@gmail,com')).stderr).toContain('such as name@example.com');
   expect((await add('fourth@example.com', 'short')).stderr).toContain('at least 10');
   expect((await add('fourth@example.com', 'two lines\nof text')).stderr).toContain('one line');
   expect(await third.all('user')).toHaveLength(3);
+});
+
+test('add-supervisor is the way back into an account that exists, even a disabled one', async () => {
+  const { server, api, data } = await patrol.serveNew();
+  const { id, email } = await api.addUser();
+  await api.patch(`/users/${id}`, { active: false });
+  const { stdout } = await patrol.run([
+    'add-supervisor',
+    '--data',
+    data,
+    '--name',
+    'Any',
+    '--email',
+    email,
+  ]);
+  const { user } = await Api.signIn(server.url, printedSignIns(stdout)[0]!);
+  expect(user).toMatchObject({ id, role: 'supervisor', active: true, passwordWasPrinted: true });
+});
+
+test('a first start under systemd prints no password to the journal', async () => {
+  const [data, journal] = [scratchFolder(), join(scratchFolder(), 'journal')];
+  const stdout = openSync(journal, 'w');
+  onTestFinished(() => closeSync(stdout));
+  const { dev, ino } = statSync(journal, { bigint: true });
+  patrol.launch(['serve', '--port', '0', '--data', data], {
+    stdout,
+    env: { JOURNAL_STREAM: `${dev}:${ino}` },
+  });
+  await expect.poll(() => readFileSync(journal, 'utf8')).toContain('Serving at');
+  expect(readFileSync(journal, 'utf8')).toContain('patrol add-supervisor');
+  expect(readFileSync(journal, 'utf8')).not.toContain('Password:');
+});
+
+test.each([
+  ['by default', undefined, 200],
+  ['unless told to trust none', 'none', 429],
+])('a proxy on this machine tells a stranger from the owner %s', async (_, trusted, status) => {
+  const { server, api } = await patrol.serveNew({ env: { PATROL_TRUST_PROXY: trusted } });
+  const attempt = (password: string, from: string) =>
+    send(`${server.url}/auth/sign-in`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', 'x-forwarded-for': from },
+      body: JSON.stringify({ email: api.user.email, password }),
+    });
+  await Promise.all(Array.from({ length: 10 }, () => attempt('wrong', '192.0.2.1')));
+  expect((await attempt(api.user.password, '192.0.2.2')).status).toBe(status);
 });
 
 test('the demo offers sign-ins and a patrol due now, and touches no real data', async () => {

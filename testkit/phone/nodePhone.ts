@@ -22,11 +22,11 @@ export function sqliteConnection(db: Database.Database): SqlConnection {
 }
 
 export function memoryVault(): TokenVault {
-  let token: string | null = null;
+  const tokens = new Map<string | undefined, string>();
   return {
-    read: async () => token,
-    write: async (value) => void (token = value),
-    erase: async () => void (token = null),
+    read: async (slot) => tokens.get(slot) ?? null,
+    write: async (token, slot) => void tokens.set(slot, token),
+    erase: async (slot) => void tokens.delete(slot),
   };
 }
 

@@ -1,13 +1,14 @@
 import { z } from 'zod';
-import { inviteInput, recordReply } from '@patrol/core';
+import { changeIdField, inviteInput, recordReply } from '@patrol/core';
 import { showRecord } from '../../access/views';
 import type { Deps } from '../../deps';
 import type { Feature } from '../../feature';
 import { idParams, type Api } from '../../http/api';
 import { editBody, editEnvelope } from '../../records/routes';
 import { transact } from '../../records/transact';
+import { invite } from './invitations';
 import { registerSessionRoutes } from './sessionRoutes';
-import { accountFields, changeUser, createUser, editAccount, resetPassword } from './users';
+import { accountFields, changeUser, editAccount, resetPassword } from './users';
 
 const credentialsReply = z.object({ user: recordReply, password: z.string() });
 
@@ -18,9 +19,12 @@ function routes(api: Api, deps: Deps): void {
     '/users',
     {
       config: { access: 'supervisor', reply: credentialsReply },
-      schema: { summary: 'Invite a user. The password is shown once', body: inviteInput },
+      schema: {
+        summary: 'Invite a user. The password is shown once',
+        body: inviteInput.extend({ changeId: changeIdField.optional() }),
+      },
     },
-    ({ body }) => createUser(deps, body),
+    ({ user, headers, body }) => invite(deps, { user, token: headers.authorization ?? '' }, body),
   );
 
   api.patch(

@@ -5,18 +5,19 @@ import {
   Refusal,
   signInInput,
   signInReply,
+  signOutInput,
   WRONG_CREDENTIALS,
   type SignInReply,
 } from '@patrol/core';
-import type { Db, Tables } from '../../db/tables';
+import type { Tables } from '../../db/tables';
 import type { Deps } from '../../deps';
 import type { Api } from '../../http/api';
 import type { Writer } from '../../records/writer';
 import { transact } from '../../records/transact';
-import { goOffDuty } from '../shifts/duty';
 import { passwordThrottle } from '../../auth/throttle';
 import { accountDisabled, issueToken, revokeTokens } from '../../auth/tokens';
-import { setPasswordHash } from './users';
+import { leaveDuty } from './signOut';
+import { findAccount, setPasswordHash } from './users';
 
 type Account = Tables['accounts'];
 
@@ -24,9 +25,6 @@ type Account = Tables['accounts'];
 const SIGN_IN_BYTES = 16 * 1024;
 
 const wrongCredentials = (): Refusal => new Refusal('wrong_credentials', WRONG_CREDENTIALS);
-
-const findAccount = (db: Db, email: string): Promise<Account | undefined> =>
-  db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
 
 /** False if the password was reset while it was being checked. */
 const confirm = async ({ db }: Writer, { email, password_hash }: Account): Promise<boolean> =>
@@ -38,12 +36,15 @@ export function registerSessionRoutes(api: Api, deps: Deps): void {
   async function accountWith(
     request: FastifyRequest,
     email: string,
-    password: string,
+    ...candidates: string[]
   ): Promise<Account | undefined> {
     const account = await findAccount(deps.db, email);
-    const right = await throttle(request, email, () =>
-      deps.passwords.matches(account?.password_hash, password),
-    );
+    const stored = account?.password_hash;
+    // Guesses count against one password, so a reset lets its user in at once.
+    const right = await throttle(request, `${email} ${stored}`, async () => {
+      for (const typed of candidates) if (await deps.passwords.matches(stored, typed)) return true;
+      return false;
+    });
     return right ? account : undefined;
   }
 
@@ -69,12 +70,15 @@ export function registerSessionRoutes(api: Api, deps: Deps): void {
 
   api.post(
     '/auth/sign-out',
-    { config: { reply: z.object({}) }, schema: { summary: 'Sign out, which ends the shift' } },
+    {
+      config: { reply: z.object({}) },
+      schema: { summary: 'Sign out. With no body it ends the shift', body: signOutInput },
+    },
     (request) =>
       transact(deps, async (writer) => {
         const user = await writer.found('user', request.user.id);
         await revokeTokens(writer, user.id, { only: request.tokenHash });
-        await goOffDuty(writer, user, 'officer');
+        await leaveDuty(writer, user, request.body);
         writer.put('user', { ...user, pushToken: null });
         return {};
       }),
@@ -93,7 +97,9 @@ export function registerSessionRoutes(api: Api, deps: Deps): void {
       const { user, body } = request;
       // Not a 401, which would send the user back to sign-in over a typing mistake.
       const wrong = new Refusal('invalid', 'The current password is wrong.');
-      const account = await accountWith(request, user.email, body.currentPassword);
+      // After a lost reply the new password is the current one. A printed one was not chosen so.
+      const repeated = user.passwordWasPrinted ? [] : [body.newPassword];
+      const account = await accountWith(request, user.email, body.currentPassword, ...repeated);
       if (!account) throw wrong;
       const hash = await deps.passwords.hash(body.newPassword);
       return transact(deps, async (writer) => {

@@ -9,6 +9,7 @@ import {
   type InviteInput,
   type User,
 } from '@patrol/core';
+import type { Db, Tables } from '../../db/tables';
 import type { Deps } from '../../deps';
 import type { Writer } from '../../records/writer';
 import type { Reader } from '../../records/reader';
@@ -33,17 +34,19 @@ export async function requireActiveUser(reader: Reader, id: string): Promise<voi
   }
 }
 
+export const findAccount = (db: Db, email: string): Promise<Tables['accounts'] | undefined> =>
+  db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
+
 async function requireFreeEmail({ db }: Writer, email: string): Promise<void> {
-  const query = db.selectFrom('accounts').select('user_id').where('email', '=', email);
-  if (await query.executeTakeFirst()) {
+  if (await findAccount(db, email)) {
     throw new Refusal('email_taken', 'An account with this e-mail address already exists.');
   }
 }
 
-const hasAccounts = async ({ db }: Pick<Deps, 'db'>): Promise<boolean> =>
+export const hasAccounts = async ({ db }: Pick<Deps, 'db'>): Promise<boolean> =>
   (await db.selectFrom('accounts').select('user_id').limit(1).execute()).length > 0;
 
-async function addAccount(writer: Writer, invite: InviteInput, hash: string): Promise<User> {
+export async function addAccount(writer: Writer, invite: InviteInput, hash: string): Promise<User> {
   const input = parseOrRefuse(inviteInput, invite);
   const id = randomUUID();
   await requireFreeEmail(writer, input.email);
@@ -82,12 +85,15 @@ export async function createFirstSupervisor(
   const hash = await deps.passwords.hash(password);
   return transact(deps, async (writer) => {
     if (await hasAccounts(writer)) return null;
-    return { user: await addAccount(writer, { ...person, role: 'supervisor' }, hash), password };
+    const user = await addAccount(writer, { ...person, role: 'supervisor' }, hash);
+    return { user: writer.put('user', { ...user, passwordWasPrinted: true }), password };
   });
 }
 
-export async function setPasswordHash({ db }: Writer, userId: string, hash: string): Promise<void> {
-  await db
+export async function setPasswordHash(writer: Writer, userId: string, hash: string): Promise<void> {
+  const { passwordWasPrinted: _, ...user } = await writer.found('user', userId);
+  writer.put('user', user);
+  await writer.db
     .updateTable('accounts')
     .set({ password_hash: hash })
     .where('user_id', '=', userId)
@@ -98,8 +104,8 @@ export async function resetPassword(deps: Deps, id: string): Promise<Credentials
   const password = generatePassword();
   const hash = await deps.passwords.hash(password);
   return transact(deps, async (writer) => {
-    const user = await writer.found('user', id);
     await setPasswordHash(writer, id, hash);
+    const user = await writer.found('user', id);
     await revokeTokens(writer, id);
     return { user: writer.put('user', { ...user, pushToken: null }), password };
   });
@@ -128,6 +134,7 @@ export async function editAccount(
   if (supervises(current) && !supervises(next)) await requireAnotherSupervisor(writer, id);
 
   if (next.email !== current.email) {
+    parseOrRefuse(inviteInput, next);
     await requireFreeEmail(writer, next.email);
     await writer.db
       .updateTable('accounts')

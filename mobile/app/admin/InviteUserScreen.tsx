@@ -1,11 +1,11 @@
 import { inviteInput } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { PasswordDialog } from '@/components/admin/PasswordDialog';
-import { ROLE_LABELS } from '@/components/admin/roles';
 import { SaveBar } from '@/components/admin/SaveBar';
-import { BoundChips, BoundText } from '@/components/forms';
-import { Meta, Notice, optionsOf, Screen } from '@/components/ui';
+import { UserFields } from '@/components/admin/UserFields';
+import { Meta, Notice, Screen } from '@/components/ui';
 import type { Credentials } from '@/lib/api/users';
+import { useSession } from '@/lib/hooks/account/useSession';
 import { useAccountAttempts } from '@/lib/hooks/admin/useAccountAttempts';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
@@ -13,6 +13,8 @@ import { inviteUser } from '@/lib/services/work/commands/users';
 
 export function InviteUserScreen(): ReactElement {
   const invite = useAction(inviteUser);
+  // One for every try, so that the server knows a repeat.
+  const [changeId] = useState(useSession().newId);
   const [credentials, setCredentials] = useState<Credentials | null>(null);
   const { form, leave } = useEditorForm(inviteInput, {
     displayName: '',
@@ -22,7 +24,9 @@ export function InviteUserScreen(): ReactElement {
   const { failure, attempt } = useAccountAttempts({
     email_taken: (message) => form.setError('email', { message }, { shouldFocus: true }),
   });
-  const send = form.handleSubmit((values) => attempt(() => invite(values).then(setCredentials)));
+  const send = form.handleSubmit((values) =>
+    attempt(() => invite(values, changeId).then(setCredentials)),
+  );
 
   return (
     <Screen
@@ -32,20 +36,7 @@ export function InviteUserScreen(): ReactElement {
       }
     >
       {failure ? <Notice tone="danger" message={failure} /> : null}
-      <BoundText control={form.control} name="displayName" label="Name" keypad="name" autoFocus />
-      <BoundText
-        control={form.control}
-        name="email"
-        label="E-mail"
-        keypad="email"
-        autoComplete="off"
-      />
-      <BoundChips
-        control={form.control}
-        name="role"
-        label="Role"
-        options={optionsOf(ROLE_LABELS)}
-      />
+      <UserFields control={form.control} autoFocus />
       <Meta>Inviting needs a connection. No e-mail is sent: you get a password to pass on.</Meta>
       <PasswordDialog
         credentials={credentials}

@@ -7,15 +7,17 @@ import { Button, Card, Detail, Meta, Notice, Screen } from '@/components/ui';
 import type { Credentials } from '@/lib/api/users';
 import { useAccountAttempts } from '@/lib/hooks/admin/useAccountAttempts';
 import { useAction } from '@/lib/hooks/ui/useAction';
+import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useSession } from '@/lib/hooks/account/useSession';
-import { resetPassword, setUserActive } from '@/lib/services/work/commands/users';
+import { editUser, resetPassword } from '@/lib/services/work/commands/users';
 import { confirm } from '@/lib/stores/dialog';
 import type { ScreenProps } from '../navigation/routes';
 
 function Account({ user }: { user: User }): ReactElement {
   const { id, displayName, email, role, active } = user;
+  const navigation = useAppNavigation();
   const isOwn = useSession().user.id === id;
-  const setActive = useAction(setUserActive, active ? 'Account disabled' : 'Account enabled');
+  const edit = useAction(editUser, active ? 'Account disabled' : 'Account enabled');
   const newPassword = useAction(resetPassword);
   const { failure, attempt } = useAccountAttempts();
   const [credentials, setCredentials] = useState<Credentials | null>(null);
@@ -28,7 +30,7 @@ function Account({ user }: { user: User }): ReactElement {
         : 'They are signed out and their shift ends. Unsent work stays on their phone, and uploads if you enable them again.',
       confirmLabel: 'Disable',
     };
-    if (!active || (await confirm(question))) await attempt(() => setActive(id, !active));
+    if (!active || (await confirm(question))) await attempt(() => edit(id, { active: !active }));
   }
 
   async function reset(): Promise<void> {
@@ -48,6 +50,12 @@ function Account({ user }: { user: User }): ReactElement {
         <Detail label="Role" value={ROLE_LABELS[role]} />
         <Detail label="Account" value={active ? 'Active' : 'Disabled'} />
       </Card>
+      <Button
+        variant="outlined"
+        icon="edit"
+        label="Edit user"
+        onPress={() => navigation.navigate('UserEditor', { id })}
+      />
       {/* A reset of one's own would sign out before the new password could be read. */}
       {!isOwn && (
         <Button variant="outlined" icon="lock-reset" label="Reset password" onPress={reset} />

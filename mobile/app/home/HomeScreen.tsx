@@ -2,6 +2,7 @@ import { DAY, spanMs } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { OpenAlarms } from '@/components/alarms/OpenAlarms';
 import { NotificationWarning } from '@/components/home/NotificationWarning';
+import { PasswordReminder } from '@/components/home/PasswordReminder';
 import { TeamOverview } from '@/components/home/TeamOverview';
 import { TodaysPatrols } from '@/components/patrol/TodaysPatrols';
 import { OpenReports } from '@/components/reports/OpenReports';
@@ -92,6 +93,7 @@ export function HomeScreen(): ReactElement {
       {shift && <RunningShift shift={shift} />}
       {shift === null && <OffShift />}
       <NotificationWarning onShift={Boolean(shift)} />
+      <PasswordReminder />
       {home?.awaitsFirstSync && <FirstSync />}
     </>
   );

@@ -55,6 +55,7 @@ export type SupervisorRoutes = {
   Users: undefined;
   InviteUser: undefined;
   UserAccount: { id: string };
+  UserEditor: { id: string };
 };
 
 export type Routes = { SignIn: undefined } & StaffRoutes & SupervisorRoutes;

@@ -9,3 +9,4 @@ export { AssignmentEditorScreen as AssignmentEditor } from '../admin/AssignmentE
 export { UsersScreen as Users } from '../admin/UsersScreen';
 export { InviteUserScreen as InviteUser } from '../admin/InviteUserScreen';
 export { UserAccountScreen as UserAccount } from '../admin/UserAccountScreen';
+export { UserEditorScreen as UserEditor } from '../admin/UserEditorScreen';

@@ -20,6 +20,19 @@ import { useRetryRefused, useSyncNow, useUnsentWork } from '@/lib/hooks/sync/use
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import type { UnsentItem } from '@/lib/services/work/queries/unsentWork';
 
+const SET_ASIDE = [
+  {
+    state: 'conflict',
+    title: 'In conflict',
+    advice: 'These were also changed elsewhere. Yours stays on this phone until you choose.',
+  },
+  {
+    state: 'refused',
+    title: 'Refused by the server',
+    advice: 'These stay on this phone. If a retry does not help, show your supervisor.',
+  },
+];
+
 function WaitingRow({ item }: { item: UnsentItem }): ReactElement {
   const { clock } = useSession();
   const navigation = useAppNavigation();
@@ -48,14 +61,19 @@ export function SyncDetailsScreen(): ReactElement {
     >
       <SyncSummary />
       {error && <ErrorState error={error} onRetry={() => refetch()} />}
-      {work && work.refused.length > 0 && (
-        <Section title="Refused by the server">
-          <Meta>These stay on this phone. If a retry does not help, show your supervisor.</Meta>
-          {work.refused.map((item) => (
-            <RefusedCard key={item.entry.changeId} item={item} />
-          ))}
-        </Section>
-      )}
+      {SET_ASIDE.map(({ state, title, advice }) => {
+        const items = work?.refused.filter(({ entry }) => entry.state === state) ?? [];
+        return (
+          items.length > 0 && (
+            <Section key={state} title={title}>
+              <Meta>{advice}</Meta>
+              {items.map((item) => (
+                <RefusedCard key={item.entry.changeId} item={item} />
+              ))}
+            </Section>
+          )
+        );
+      })}
       {pending && pending.refusedPoints > 0 && (
         <Notice
           tone="danger"

@@ -1,10 +1,19 @@
-import type { ReactElement } from 'react';
-import { Card, Detail, Dialog, Text } from '@/components/ui';
+import { useState, type ReactElement } from 'react';
+import { Button, Card, Detail, Dialog, Text } from '@/components/ui';
 import type { Credentials } from '@/lib/api/users';
+import { copyText } from '@/lib/services/device/clipboard';
 
 interface PasswordDialogProps {
   credentials: Credentials | null;
   onDone: () => void;
+}
+
+/** It answers on itself, since a toast would lie beneath the dialog. */
+function CopyButton({ password }: { password: string }): ReactElement {
+  const [label, setLabel] = useState('Copy');
+  const copy = (): Promise<void> =>
+    copyText(password).then((copied) => setLabel(copied ? 'Copied' : 'Not copied: select it'));
+  return <Button variant="outlined" icon="content-copy" label={label} onPress={copy} />;
 }
 
 export function PasswordDialog({ credentials, onDone }: PasswordDialogProps): ReactElement | null {
@@ -30,6 +39,7 @@ export function PasswordDialog({ credentials, onDone }: PasswordDialogProps): Re
           </Text>
         </Detail>
       </Card>
+      <CopyButton password={password} />
     </Dialog>
   );
 }

@@ -1,5 +1,6 @@
 import { describeDistance, knownAccuracy, plural } from '@patrol/core';
 import type { ReactElement } from 'react';
+import { describeRefused } from '@/components/sync/pendingWords';
 import { StatusRow } from '@/components/ui';
 import { useGuidance } from '@/lib/hooks/patrol/useGuidance';
 import { usePending } from '@/lib/hooks/sync/usePending';
@@ -30,10 +31,10 @@ export function GpsRow(): ReactElement {
 export function UploadRow(): ReactElement {
   // Track points come and go all the time, and would only make the row restless.
   const waiting = usePending(({ total, points }) => total - points) ?? 0;
-  const refused = usePending(({ setAside }) => setAside.length);
+  const refused = usePending(describeRefused);
   const offline = useSyncStatus(({ error }) => error !== null);
   if (refused) {
-    const value = `${refused} refused, see Profile`;
+    const value = `${refused}, see Profile`;
     return <StatusRow icon="sync-problem" label="Uploads" value={value} tone="danger" />;
   }
   const online = waiting ? `${plural(waiting, 'record')} waiting` : 'All uploaded';

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { FinishServicesDialog } from '@/components/services/FinishServicesDialog';
 import { Button, Dialog } from '@/components/ui';
 import { useAction } from '@/lib/hooks/ui/useAction';
@@ -23,19 +23,32 @@ const WAYS = {
   },
 } as const;
 
+const SHIFT_GOES_ON =
+  'Your shift goes on, since another of your devices records it. To end it, tap End shift on Home.';
+
 /** Going off duty, either way, first shows what is still open and asks. */
 export function LeaveDutyButton({ way }: { way: keyof typeof WAYS }): ReactElement {
   const { label, icon, title, onShift } = WAYS[way];
   const { phone } = useRuntime();
   const endShift = useAction(endOwnShift, 'Shift ended');
-  const look = useLooseEnds();
+  const look = useLooseEnds(way === 'signOut');
   const { drafts, returned, runningServices } = useUnfinishedReports();
   // One in conflict takes no finish until it is settled, which must not keep anyone on shift.
   const toFinish = runningServices.filter(({ syncState }) => syncState !== 'conflict');
   const [asking, setAsking] = useState<Leaving | 'services' | null>(null);
-  const close = (): void => setAsking(null);
-  const leave = (): Promise<void> =>
-    (way === 'signOut' ? phone.signOut() : endShift()).finally(close);
+  const attempt = useRef<AbortController | null>(null);
+
+  function cancel(): void {
+    attempt.current?.abort();
+    setAsking(null);
+  }
+
+  async function leave(keepsShift = false): Promise<void> {
+    const { signal } = (attempt.current = new AbortController());
+    await (way === 'signOut' ? phone.signOut({ keepsShift, signal }) : endShift()).finally(() => {
+      if (!signal.aborted) setAsking(null);
+    });
+  }
 
   async function ask(): Promise<void> {
     const leaving = await look();
@@ -49,17 +62,19 @@ export function LeaveDutyButton({ way }: { way: keyof typeof WAYS }): ReactEleme
     <>
       <Button variant="outlined" icon={icon} label={label} onPress={ask} />
       {asking === 'services' ? (
-        <FinishServicesDialog services={toFinish} onDone={leave} onCancel={close} />
+        <FinishServicesDialog services={toFinish} onDone={() => leave()} onCancel={cancel} />
       ) : (
         asking && (
           <Dialog
             visible
             title={title}
-            message={asking.onShift ? onShift : undefined}
+            message={asking.goesOn ? SHIFT_GOES_ON : asking.onShift ? onShift : undefined}
             confirmLabel={label}
             danger={asking.alarms.length > 0}
-            onConfirm={toFinish.length ? () => setAsking('services') : leave}
-            onCancel={close}
+            onConfirm={() =>
+              toFinish.length && !asking.goesOn ? setAsking('services') : leave(asking.goesOn)
+            }
+            onCancel={cancel}
           >
             <LooseEndsList
               leaving={asking}

@@ -13,13 +13,19 @@ export function describePending({ reportIds, others, points }: Pending): string 
   return parts.filter(Boolean).join(', ');
 }
 
-/** "1 record refused", or null if the server has refused nothing. */
+/** "1 record refused, 2 records in conflict", or null if nothing is set aside. */
 export function describeRefused({ setAside, refusedPoints }: Pending): string | null {
-  const parts = [
-    setAside.length && plural(setAside.length, 'record'),
+  const conflicts = setAside.filter(({ state }) => state === 'conflict').length;
+  const records = setAside.length - conflicts;
+  const refused = [
+    records && plural(records, 'record'),
     refusedPoints && plural(refusedPoints, 'position'),
   ].filter(Boolean);
-  return parts.length ? `${parts.join(' and ')} refused` : null;
+  const parts = [
+    refused.length && `${refused.join(' and ')} refused`,
+    conflicts && `${plural(conflicts, 'record')} in conflict`,
+  ];
+  return parts.filter(Boolean).join(', ') || null;
 }
 
 /** When and where it was recorded. */

@@ -6,7 +6,6 @@ import {
   type SignInInput,
   type User,
 } from '@patrol/core';
-import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { Api, type Transport } from '../api/client';
 import { ServerRefusal } from '../api/errors';
@@ -14,12 +13,15 @@ import { within } from '../utils/within';
 import type { Account } from './account';
 import type { DeviceClock, PhotoFiles, SqlConnection, TokenVault } from './ports';
 import { savedClockOffset, ServerClock } from './serverClock';
+import { SignOuts } from './signOuts';
 import { Database, type Store, type Tx } from './store/database';
 import { saved } from './store/saved';
+import { forgetAccessNotes } from './store/secrets';
 import { SyncEngine } from './sync/engine';
 import { keepsEpoch } from './sync/epoch';
 import { pullAfresh } from './sync/feed';
 import { endOwnShift } from './work/commands/shifts';
+import { isRecordedElsewhere } from './work/queries/recordedElsewhere';
 
 export interface PhonePorts extends Transport {
   connection: SqlConnection;
@@ -36,6 +38,12 @@ export type SignInState = 'signedIn' | 'expired' | 'disabled';
 export interface Session extends Account {
   readonly signInState: SignInState;
   readonly sync: SyncEngine;
+}
+
+interface SignOutOptions {
+  /** What the user was told will happen. */
+  keepsShift?: boolean;
+  signal?: AbortSignal;
 }
 
 interface SavedSession {
@@ -68,12 +76,14 @@ async function accountNumber(tx: Tx, server: string, userId: string): Promise<nu
 export class Phone {
   readonly state: StoreApi<{ session: Session | null }> = createStore(() => ({ session: null }));
   readonly device: Store;
+  readonly signOuts: SignOuts;
 
   private constructor(
     private readonly ports: PhonePorts,
     private readonly database: Database,
   ) {
     this.device = database.storeFor(DEVICE);
+    this.signOuts = new SignOuts(ports, this.device);
   }
 
   static async open(ports: PhonePorts): Promise<Phone> {
@@ -81,6 +91,7 @@ export class Phone {
     const stored = await phone.device.read(savedSession.read);
     // With no saved session the keychain is never read, so a token that outlived a reinstall is unused.
     if (stored) phone.present(await phone.resume(stored));
+    await phone.signOuts.resume();
     return phone;
   }
 
@@ -94,13 +105,17 @@ export class Phone {
   }
 
   async signIn(server: string, typed: SignInInput): Promise<Session> {
+    const body = parseOrRefuse(signInInput, typed);
+    await this.signOuts.resume();
     const sentAt = this.ports.clock.now();
-    const { token, user, epoch, now } = await this.apiFor(server).call({
-      method: 'POST',
-      path: '/auth/sign-in',
-      body: parseOrRefuse(signInInput, typed),
-      reply: signInReply,
-    });
+    const { token, user, epoch, now } = await this.apiFor(server)
+      .call({
+        method: 'POST',
+        path: '/auth/sign-in',
+        body,
+        reply: signInReply,
+      })
+      .catch((error: unknown) => this.noteRefusedSignIn(server, body.email, error));
     const account = await this.device.write((tx) => accountNumber(tx, server, user.id));
     const stored: SavedSession = { account, server, user, standing: 'signedIn' };
     const session = await this.resume(stored);
@@ -120,22 +135,49 @@ export class Phone {
     return session;
   }
 
-  /** Ends the shift. Whatever cannot be sent in a few seconds waits for this user's return. */
-  async signOut(): Promise<void> {
+  /**
+   * Ends the shift unless another device records it. Whatever cannot be sent in a few seconds waits
+   * for this user's return, and until those are over `signal` calls it all off.
+   */
+  async signOut({ keepsShift, signal }: SignOutOptions = {}): Promise<void> {
     const { session } = this;
     if (!session) return;
-    await endOwnShift(session);
-    if (session.signInState === 'signedIn') {
-      await within(this.ports.clock, SIGN_OUT_PATIENCE_MS, session.sync.syncNow());
-      session.sync.stop();
-      const request = { method: 'POST', path: '/auth/sign-out', reply: z.unknown() } as const;
-      // With no signal the server is not told, and the erased token expires there unused.
-      const told = session.api.call(request).catch(() => undefined);
-      await within(this.ports.clock, SIGN_OUT_PATIENCE_MS, told);
-    }
+    const { clock, vault } = this.ports;
+    keepsShift ??= await isRecordedElsewhere(session);
+    await within(clock, SIGN_OUT_PATIENCE_MS, session.sync.syncNow());
+    if (signal?.aborted || this.session?.api !== session.api) return;
+
+    const ended = keepsShift ? null : await endOwnShift(session);
+    const at = ended?.endedAt ?? session.clock.stamp().at;
+    await this.signOuts.add(session.api.server, { at, shiftId: ended?.id });
     await this.device.write((tx) => savedSession.write(tx, null));
     this.present(null);
-    await this.ports.vault.erase();
+    await vault.erase();
+    await within(clock, SIGN_OUT_PATIENCE_MS, this.signOuts.deliver());
+  }
+
+  private async revoke(stored: SavedSession, refusal: ServerRefusal): Promise<void> {
+    const { session } = this;
+    if (!session) return;
+    const standing = refusal.code === 'account_disabled' ? 'disabled' : 'expired';
+    this.present({ ...session, signInState: standing });
+    if (standing === 'disabled') {
+      await session.store.write(async (tx) => {
+        await forgetAccessNotes(tx, session.user);
+        await pullAfresh(tx);
+      });
+    }
+    await this.device.write((tx) => savedSession.write(tx, { ...stored, standing }));
+  }
+
+  /** An expired sign-in hears that its account is disabled only when its user tries again. */
+  private async noteRefusedSignIn(server: string, email: string, error: unknown): Promise<never> {
+    if (error instanceof ServerRefusal && error.code === 'account_disabled') {
+      const stored = await this.device.read(savedSession.read);
+      if (stored?.server === server && stored.user.email === email)
+        await this.revoke(stored, error);
+    }
+    throw error;
   }
 
   private async resume(stored: SavedSession): Promise<Session> {
@@ -144,10 +186,7 @@ export class Phone {
     let token: string | null = null;
 
     const onRevoked = async (refusal: ServerRefusal): Promise<void> => {
-      if (this.session !== session) return;
-      const standing = refusal.code === 'account_disabled' ? 'disabled' : 'expired';
-      this.present({ ...session, signInState: standing });
-      await this.device.write((tx) => savedSession.write(tx, { ...stored, standing }));
+      if (this.session === session) await this.revoke(stored, refusal);
     };
     const readToken = async (): Promise<string> => {
       // A locked keychain rejects, which is a reason to try later and not to sign out.

@@ -34,11 +34,11 @@ export interface PhotoFiles {
   upload(request: PhotoUpload): Promise<{ status: number; body: string }>;
 }
 
-/** Holds the session token. `read` rejects while the keychain is unavailable. */
+/** Holds the session's token, and others by `slot`. `read` rejects while the keychain is unavailable. */
 export interface TokenVault {
-  read(): Promise<string | null>;
-  write(token: string): Promise<void>;
-  erase(): Promise<void>;
+  read(slot?: string): Promise<string | null>;
+  write(token: string, slot?: string): Promise<void>;
+  erase(slot?: string): Promise<void>;
 }
 
 export interface DeviceClock {

@@ -41,6 +41,7 @@ export class Runtime {
     });
     this.serve(phone.session);
     onReconnect(() => void phone.session?.sync.syncNow());
+    onReconnect(() => void phone.signOuts.deliver());
     onForegroundChange((active) => {
       if (!active) return;
       void phone.session?.sync.syncNow();

@@ -1,10 +1,12 @@
 import type { PasswordChangeInput } from '@patrol/core';
-import { ServerRefusal } from '@/lib/api/errors';
+import { LinkFailure, ServerRefusal } from '@/lib/api/errors';
 import { changePassword } from '@/lib/api/users';
 import type { Session } from '@/lib/services/phone';
 import { useAction } from '../ui/useAction';
 
-/** Gives the server's objection to the current password, or null once it is changed. */
+const UNKNOWN_OUTCOME = 'The password may have changed. Save again, as it is, to be sure.';
+
+/** Gives why the password is not known to have changed, or null once it has. */
 export function useChangePassword(): (typed: PasswordChangeInput) => Promise<string | null> {
   const change = useAction(
     ({ api }: Session, typed: PasswordChangeInput) => changePassword(api, typed),
@@ -15,6 +17,7 @@ export function useChangePassword(): (typed: PasswordChangeInput) => Promise<str
       () => null,
       (error: unknown) => {
         if (error instanceof ServerRefusal && !error.revokesSignIn) return error.message;
+        if (error instanceof LinkFailure) return `${error.message} ${UNKNOWN_OUTCOME}`;
         throw error;
       },
     );

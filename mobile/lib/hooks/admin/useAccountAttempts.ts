@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { LinkFailure, ServerRefusal } from '@/lib/api/errors';
 
+const UNKNOWN_OUTCOME = 'This may have gone through. Try again: it is safe to repeat.';
+
 interface AccountAttempts {
   failure: string | null;
   attempt: (work: () => Promise<unknown>) => Promise<void>;
@@ -21,7 +23,7 @@ export function useAccountAttempts(
       await work();
     } catch (error) {
       if (error instanceof ServerRefusal) (showAtField[error.code] ?? setFailure)(error.message);
-      else if (error instanceof LinkFailure) setFailure(`${error.message} Please try again.`);
+      else if (error instanceof LinkFailure) setFailure(`${error.message} ${UNKNOWN_OUTCOME}`);
       else throw error;
     }
   }

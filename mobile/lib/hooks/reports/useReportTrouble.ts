@@ -32,7 +32,10 @@ export function useReportTrouble(reportId: string): ReportTrouble[] {
     const subject = kind === 'photo' ? 'a photo' : (SUBJECTS[op.type] ?? 'this report');
     return {
       key: changeId,
-      title: `The server refused ${subject}`,
+      title:
+        entry.state === 'conflict'
+          ? `A newer change conflicts with ${subject}`
+          : `The server refused ${subject}`,
       reason: message ?? undefined,
       action: canDiscard(entry)
         ? { label: 'Dismiss', onPress: () => discard(changeId) }

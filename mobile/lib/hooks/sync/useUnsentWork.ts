@@ -18,7 +18,7 @@ export function useSyncNow(): () => Promise<void> {
     if (error) {
       Toast.show({ type: 'error', text1: 'Could not sync', text2: error });
     } else if (setAside.length || refusedPoints) {
-      Toast.show({ type: 'error', text1: 'Some records were refused', text2: 'See Sync details.' });
+      Toast.show({ type: 'error', text1: 'Some records need you', text2: 'See Sync details.' });
     } else if (reportIds.length || others) {
       Toast.show({ type: 'info', text1: 'Some records still wait', text2: 'See Sync details.' });
     } else {

@@ -6,7 +6,7 @@ const KEY = 'session-token';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenVault: TokenVault = {
-  read: (): Promise<string | null> => SecureStore.getItemAsync(KEY, OPTIONS),
-  write: (token: string): Promise<void> => SecureStore.setItemAsync(KEY, token, OPTIONS),
-  erase: (): Promise<void> => SecureStore.deleteItemAsync(KEY, OPTIONS),
+  read: (slot = KEY): Promise<string | null> => SecureStore.getItemAsync(slot, OPTIONS),
+  write: (token, slot = KEY): Promise<void> => SecureStore.setItemAsync(slot, token, OPTIONS),
+  erase: (slot = KEY): Promise<void> => SecureStore.deleteItemAsync(slot, OPTIONS),
 };

@@ -1,9 +1,9 @@
 import type { TokenVault } from '../ports';
 
-const KEY = 'patrol.session-token';
+const keyOf = (slot = 'session-token'): string => `patrol.${slot}`;
 
 export const tokenVault: TokenVault = {
-  read: async (): Promise<string | null> => localStorage.getItem(KEY),
-  write: async (token: string): Promise<void> => localStorage.setItem(KEY, token),
-  erase: async (): Promise<void> => localStorage.removeItem(KEY),
+  read: async (slot): Promise<string | null> => localStorage.getItem(keyOf(slot)),
+  write: async (token, slot): Promise<void> => localStorage.setItem(keyOf(slot), token),
+  erase: async (slot): Promise<void> => localStorage.removeItem(keyOf(slot)),
 };

@@ -58,10 +58,13 @@ async function end(tx: Tx, account: Account, shift: Shift): Promise<void> {
   await enqueue(tx, account, 'shift', shift, { op: { type: 'fact', fields } });
 }
 
-export const endOwnShift = (account: Account): Promise<void> =>
+/** Gives the shift as it has ended, if one was running. */
+export const endOwnShift = (account: Account): Promise<Shift | null> =>
   account.store.write(async (tx) => {
     const shift = await activeShift(tx, account.user.id);
-    if (shift) await end(tx, account, shift);
+    if (!shift) return null;
+    await end(tx, account, shift);
+    return requireRecord(tx, 'shift', shift.id);
   });
 
 /** A supervisor ends someone's shift. */

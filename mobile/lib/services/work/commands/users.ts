@@ -1,5 +1,11 @@
 import type { InviteInput, User } from '@patrol/core';
-import { patchUser, postPasswordReset, postUser, type Credentials } from '@/lib/api/users';
+import {
+  patchUser,
+  postPasswordReset,
+  postUser,
+  type Credentials,
+  type UserChanges,
+} from '@/lib/api/users';
 import type { Account } from '../../account';
 import { refresh } from '../../store/copies';
 
@@ -9,14 +15,18 @@ const keep = (account: Account, user: User): Promise<void> =>
     refresh(tx, account.user, [{ kind: 'user', id: user.id, arrived: user }]),
   );
 
-export async function inviteUser(account: Account, invite: InviteInput): Promise<Credentials> {
-  const credentials = await postUser(account.api, invite);
+export async function inviteUser(
+  account: Account,
+  invite: InviteInput,
+  changeId: string,
+): Promise<Credentials> {
+  const credentials = await postUser(account.api, { ...invite, changeId });
   await keep(account, credentials.user);
   return credentials;
 }
 
-export const setUserActive = async (account: Account, id: string, active: boolean): Promise<void> =>
-  keep(account, await patchUser(account.api, id, { active }));
+export const editUser = async (account: Account, id: string, changes: UserChanges): Promise<void> =>
+  keep(account, await patchUser(account.api, id, changes));
 
 export const resetPassword = (account: Account, id: string): Promise<Credentials> =>
   postPasswordReset(account.api, id);

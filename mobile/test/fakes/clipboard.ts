@@ -1,0 +1,1 @@
+export const setStringAsync = async (): Promise<boolean> => true;
