@@ -1,6 +1,7 @@
 export * from './alarm/actions';
 export * from './alarm/labels';
 export * from './alarm/progress';
+export * from './doubts';
 export * from './fix';
 export * from './flags';
 export * from './geo';
@@ -10,6 +11,7 @@ export * from './patrol/agenda';
 export * from './patrol/checkIn';
 export * from './patrol/past';
 export * from './patrol/run';
+export * from './patrol/scanDoubts';
 export * from './patrol/state';
 export * from './periods';
 export * from './protocol';

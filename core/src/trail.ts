@@ -1,3 +1,4 @@
+import { doubtsOf, type Doubt } from './doubts';
 import { isAccurate } from './fix';
 import type { LatLng } from './geo';
 import type { LocationPoint, OfficerPosition } from './records/shift';
@@ -19,10 +20,31 @@ export interface Trail {
   gaps: TrailGap[];
 }
 
-/** A line is drawn only through accurate fixes that follow each other closely. */
-export function splitTrail(points: readonly LocationPoint[]): Trail {
+export interface TrailPoint extends LocationPoint {
+  doubt?: Doubt;
+  /** Recorded by a phone that had not heard of its shift's end. */
+  afterShift?: boolean;
+}
+
+/** A shift's points, given oldest first, with what is to be said of each. */
+export function markTrail(points: readonly LocationPoint[], endedAt: Instant | null): TrailPoint[] {
+  const track = points.map((point) => ({ ...point, timestamp: Date.parse(point.recordedAt) }));
+  const doubts = doubtsOf(track);
+  return track.map((point) => ({
+    ...point,
+    doubt: doubts.get(point),
+    afterShift: endedAt !== null && point.recordedAt > endedAt,
+  }));
+}
+
+/** Fit to draw a line through. */
+export const isSound = ({ accuracyM, doubt }: TrailPoint): boolean =>
+  !doubt && isAccurate(accuracyM);
+
+/** A line is drawn only through sound fixes that follow each other closely. */
+export function splitTrail(points: readonly TrailPoint[]): Trail {
   const accurate = points
-    .filter(({ accuracyM }) => isAccurate(accuracyM))
+    .filter(isSound)
     .sort((a, b) => Date.parse(a.recordedAt) - Date.parse(b.recordedAt));
   const trail: Trail = { segments: [], gaps: [] };
   let segment: LatLng[] = [];

@@ -1,15 +1,18 @@
+import { isNowhere, leastDistanceM } from '../doubts';
 import { isAccurate, knownAccuracy, type Fix } from '../fix';
 import { bearingDeg, distanceM } from '../geo';
 import { SECOND } from '../time';
 import { reachM, type Circle } from './checkIn';
 
 const FIX_LIFETIME_MS = 30 * SECOND;
+/** Beyond what the errors of two fixes explain. */
+const CLEARLY_ELSEWHERE_M = 50;
 
 export type FixFault = 'none' | 'stale' | 'unknown_accuracy' | 'poor_accuracy';
 
 /** Why a fix cannot be used for a check-in, or null if it can. `now` is by the fix's own clock. */
 export function fixFault(fix: Fix | null, now: number): FixFault | null {
-  if (!fix) return 'none';
+  if (!fix || isNowhere(fix)) return 'none';
   if (Math.abs(now - fix.timestamp) > FIX_LIFETIME_MS) return 'stale';
   if (knownAccuracy(fix.accuracyM) === null) return 'unknown_accuracy';
   return isAccurate(fix.accuracyM) ? null : 'poor_accuracy';
@@ -17,11 +20,15 @@ export function fixFault(fix: Fix | null, now: number): FixFault | null {
 
 /**
  * The fix to check in from: the newest usable one. Between buildings good and poor fixes alternate,
- * so the one `kept` from before bridges the poor ones until it is too old itself.
+ * so the one `kept` from before bridges the poor ones until it is too old itself, or one of them,
+ * poor as it is, shows that the officer has left.
  */
 export function usableFix<F extends Fix>(kept: F | null, latest: F | null, now: number): F | null {
   const [before, after] = [kept, latest].map((fix) => (fixFault(fix, now) ? null : fix));
   if (before && after) return after.timestamp < before.timestamp ? before : after;
+  if (before && latest && latest.timestamp > before.timestamp && !isNowhere(latest)) {
+    return leastDistanceM(before, latest) > CLEARLY_ELSEWHERE_M ? null : before;
+  }
   return before ?? after ?? null;
 }
 

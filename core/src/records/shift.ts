@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DOUBTS } from '../doubts';
 import type { Flag } from '../flags';
 import { HOUR } from '../time';
 import {
@@ -62,6 +63,8 @@ export const officerPosition = z.object({
   accuracyM: z.number().nullable(),
   mocked: z.boolean().nullable(),
   recordedAt: z.string().nullable(),
+  /** Why the newest fix was not believed. The fields above are then of the last one that was. */
+  doubt: z.enum(DOUBTS).optional(),
   lastContactAt: z.string().nullable(),
 });
 export type OfficerPosition = z.output<typeof officerPosition>;

@@ -5,7 +5,7 @@ import {
   plural,
   SECOND,
   spanMs,
-  type LocationPoint,
+  type TrailPoint,
   type Shift,
   type TrailGap,
 } from '@patrol/core';
@@ -40,10 +40,10 @@ import { confirm } from '@/lib/stores/dialog';
 import { ageOf, dayAndTime, timeOfDay } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';
 
-type Line = { key: string; point: LocationPoint } | { key: string; gap: TrailGap };
+type Line = { key: string; point: TrailPoint } | { key: string; gap: TrailGap };
 
 /** Newest first, with each gap just beneath the fix that ended it. */
-const linesOf = (points: LocationPoint[], gaps: TrailGap[]): Line[] =>
+const linesOf = (points: TrailPoint[], gaps: TrailGap[]): Line[] =>
   [
     ...points.map((point) => ({ key: `${point.recordedAt} point ${point.id}`, point })),
     ...gaps.map((gap) => ({ key: `${gap.to} gap`, gap })),
@@ -73,8 +73,10 @@ function TrailLine({ line }: { line: Line }): ReactElement {
 function Summary({ shift, trail }: { shift: Shift; trail: ShiftTrail }): ReactElement {
   const now = useServerNow(5 * SECOND);
   const { points, gaps } = trail;
-  const last = points.at(-1);
-  const poor = points.filter(({ accuracyM }) => !isAccurate(accuracyM)).length;
+  const last = points.findLast(({ doubt }) => !doubt);
+  const poor = points.filter(({ accuracyM, doubt }) => !doubt && !isAccurate(accuracyM)).length;
+  const doubted = points.filter(({ doubt }) => doubt).length;
+  const late = points.filter(({ afterShift }) => afterShift).length;
   const simulated = points.filter(({ mocked }) => mocked).length;
   return (
     <Card>
@@ -89,10 +91,14 @@ function Summary({ shift, trail }: { shift: Shift; trail: ShiftTrail }): ReactEl
           value={shift.endedAt ? dayAndTime(last.recordedAt, now) : ageOf(last.recordedAt, now)}
         />
       )}
-      {gaps.length + poor + simulated + shift.flags.length > 0 && (
+      {gaps.length + poor + doubted + late + simulated + shift.flags.length > 0 && (
         <Row wrap>
           {gaps.length > 0 && <Pill icon="location-disabled" label={plural(gaps.length, 'gap')} />}
           {poor > 0 && <Pill icon="gps-not-fixed" label={`${poor} of poor accuracy`} />}
+          {doubted > 0 && (
+            <Pill tone="danger" icon="wrong-location" label={`${doubted} that cannot be true`} />
+          )}
+          {late > 0 && <Pill icon="flag" label={`${late} after the shift's end`} />}
           {simulated > 0 && (
             <Pill tone="danger" icon="wrong-location" label={`${simulated} simulated`} />
           )}
@@ -169,7 +175,8 @@ export function ShiftTrailScreen({ route }: ScreenProps<'ShiftTrail'>): ReactEle
             <Section title="Positions" meta={String(trail.points.length)}>
               {lines.length > 0 && (
                 <Meta>
-                  The line runs from A to B through accurate positions, and breaks at each gap.
+                  The line runs from A to B through accurate, believable positions, and breaks at
+                  each gap.
                 </Meta>
               )}
             </Section>

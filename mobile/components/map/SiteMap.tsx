@@ -5,6 +5,7 @@ import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { frameAround, isOnEarth } from './geometry';
 import { MapCanvas } from './MapCanvas';
 import type { SiteMapProps } from './types';
+import { useBelievedPosition } from './useBelievedPosition';
 
 export function SiteMap({
   height = 260,
@@ -14,12 +15,15 @@ export function SiteMap({
   ...rest
 }: SiteMapProps): ReactElement {
   const styles = useStyles();
-  const { position, trails, fill } = rest;
+  const { trails, fill } = rest;
+  const position = useBelievedPosition(rest.position);
   const pins = useMemo(() => rest.pins.filter(isOnEarth), [rest.pins]);
   const content = { pins, position, trails, center };
 
   // The view follows the first content to arrive, then stays where the user leaves it.
-  const subject = [pins.length, trails?.length, center, position].findIndex(Boolean);
+  const subject = [pins.some(({ stray }) => !stray), trails?.length, center, position].findIndex(
+    Boolean,
+  );
   const key = `${fitKey}|${subject}|${Boolean(trails?.length)}`;
   const [view, setView] = useState(() => ({ key, frame: frameAround(content) }));
   const refit = (): void => setView({ key, frame: frameAround(content) });
@@ -31,7 +35,7 @@ export function SiteMap({
       aria-label={label}
       style={[styles.map, fill ? styles.fill : [styles.inset, { height }]]}
     >
-      <MapCanvas {...rest} pins={pins} frame={view.frame} onRecentre={refit} />
+      <MapCanvas {...rest} pins={pins} position={position} frame={view.frame} onRecentre={refit} />
     </View>
   );
 }

@@ -31,7 +31,8 @@ export function tidyPoint({ lat, lng }: LatLng): LatLng {
 }
 
 export function frameAround({ pins, position, trails = [], center }: MapContent): Frame {
-  const points: (LatLng & { radiusM?: number })[] = [...pins, ...trails.flat()];
+  const framed = pins.filter(({ stray }) => !stray);
+  const points: (LatLng & { radiusM?: number })[] = [...framed, ...trails.flat()];
   if (points.length === 0 && center && isOnEarth(center)) points.push(center);
   if (
     position &&

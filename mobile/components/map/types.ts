@@ -8,10 +8,13 @@ export interface MapPin extends LatLng {
   radiusM?: number;
   shape: 'checkpoint' | 'property' | 'officer' | 'scan';
   tone: 'normal' | 'done' | 'next' | 'alert' | 'muted';
+  /** Drawn where it claims to be, but the view does not stretch to take it in. */
+  stray?: boolean;
 }
 
 export interface MapPosition extends LatLng {
   accuracyM: number | null;
+  timestamp?: number;
 }
 
 export interface MapContent {

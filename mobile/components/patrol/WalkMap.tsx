@@ -8,11 +8,15 @@ import { timeOfDay } from '@/lib/utils/dates';
 import { routeStops } from '@/lib/utils/patrolStops';
 import { stopPins } from './stopPins';
 
-const scanPin = ({ id, lat, lng, counted, scannedAt }: Scan, place: string): MapPin => ({
+/** A check-in this far from its checkpoint would shrink the site to a dot. */
+const STRAY_M = 1000;
+
+const scanPin = ({ id, lat, lng, counted, scannedAt, distanceM }: Scan, place: string): MapPin => ({
   ...{ id, lat, lng },
   title: `${counted ? 'Check-in' : 'Uncounted check-in'} at ${place}, ${timeOfDay(scannedAt)}`,
   shape: 'scan',
   tone: counted ? 'normal' : 'alert',
+  stray: distanceM > STRAY_M,
 });
 
 /** Where the officer stood at each check-in, and the track that their phone recorded between. */
@@ -27,6 +31,7 @@ export function WalkMap({ data }: { data: PatrolData }): ReactElement {
     return [...stopPins(routeStops(data)), ...scans];
   }, [data, officerId]);
 
+  const doubted = trail.points.filter(({ doubt }) => doubt).length;
   const gaps = trail.segments.length - 1;
   const line = trail.segments.some((segment) => segment.length > 1)
     ? `The line is the recorded track${gaps ? `, with ${plural(gaps, 'gap')} left open` : ''}.`
@@ -43,6 +48,7 @@ export function WalkMap({ data }: { data: PatrolData }): ReactElement {
       {startedAt ? (
         <Meta>
           Small marks show where each check-in was made. {trail.loading || trail.error ? '' : line}
+          {doubted ? ` It leaves out ${plural(doubted, 'position')} that cannot be true.` : ''}
         </Meta>
       ) : null}
       {trail.error && (

@@ -1,4 +1,10 @@
-import { describeDistance, describeSpan, distanceM, type Property } from '@patrol/core';
+import {
+  describeDistance,
+  describeSpan,
+  distanceM,
+  DOUBT_LABELS,
+  type Property,
+} from '@patrol/core';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListRow, Meta, Pill, Stack, Text } from '@/components/ui';
@@ -32,7 +38,7 @@ function describePlace(
 
 interface LinesProps extends Pick<
   OfficerOnDuty,
-  'shiftId' | 'name' | 'lat' | 'lng' | 'accuracyM' | 'mocked'
+  'shiftId' | 'name' | 'lat' | 'lng' | 'accuracyM' | 'mocked' | 'doubt'
 > {
   properties: readonly Property[];
   fixAge: string | null;
@@ -42,7 +48,7 @@ interface LinesProps extends Pick<
 
 const Lines = memo(function Lines(props: LinesProps): ReactElement {
   const { shiftId, name, lat, lng, accuracyM, mocked, properties } = props;
-  const { fixAge, contactAge, silence } = props;
+  const { fixAge, contactAge, silence, doubt } = props;
   const navigation = useAppNavigation();
   const place = useMemo(() => describePlace(lat, lng, properties), [lat, lng, properties]);
   return (
@@ -58,6 +64,9 @@ const Lines = memo(function Lines(props: LinesProps): ReactElement {
         {silence ? (
           <Pill tone="danger" icon="location-disabled" label={`No position for ${silence}`} />
         ) : null}
+        {doubt && (
+          <Pill tone="danger" icon="wrong-location" label={`Newest fix: ${DOUBT_LABELS[doubt]}`} />
+        )}
         {fixAge ? <FixPills accuracyM={accuracyM} mocked={mocked} /> : null}
       </Stack>
     </ListRow>
@@ -67,10 +76,10 @@ const Lines = memo(function Lines(props: LinesProps): ReactElement {
 /** Puts the times into words first, so that a row is drawn again only when it would read differently. */
 export function OfficerRow({ officer, properties, now }: OfficerRowProps): ReactElement {
   const { shiftId, name, lat, lng, accuracyM, mocked } = officer;
-  const { recordedAt, lastContactAt, silentMs } = officer;
+  const { recordedAt, lastContactAt, silentMs, doubt } = officer;
   return (
     <Lines
-      {...{ shiftId, name, lat, lng, accuracyM, mocked, properties }}
+      {...{ shiftId, name, lat, lng, accuracyM, mocked, doubt, properties }}
       fixAge={recordedAt && ageOf(recordedAt, now)}
       contactAge={lastContactAt && ageOf(lastContactAt, now)}
       silence={silentMs === null ? null : describeSpan(silentMs)}

@@ -1,4 +1,11 @@
-import { SECOND, splitTrail, type Instant, type LocationPoint, type Trail } from '@patrol/core';
+import {
+  markTrail,
+  SECOND,
+  splitTrail,
+  type Instant,
+  type Trail,
+  type TrailPoint,
+} from '@patrol/core';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { fetchTrack } from '@/lib/api/tracks';
@@ -19,7 +26,7 @@ interface TrailSpan {
 
 export interface ShiftTrail extends Trail {
   /** Every fix, poor ones included, oldest first. */
-  points: LocationPoint[];
+  points: TrailPoint[];
   loading: boolean;
   /** The server's share is missing or out of date; this phone's own points still show. */
   error: Error | null;
@@ -42,12 +49,16 @@ export function useTrail({ shiftId, from, to }: TrailSpan): ShiftTrail {
     shiftId ? shiftPoints(tx, shiftId, from ?? '') : [],
   ).data;
 
+  const endedAt = shift?.endedAt ?? null;
   const trail = useMemo(() => {
-    const all = [...(own ?? []), ...(stored.data ?? [])];
+    // Only the server can tell which points after the end were still work.
+    const onShift = (own ?? []).filter(({ recordedAt }) => !endedAt || recordedAt <= endedAt);
+    const all = [...onShift, ...(stored.data ?? [])];
     const points = [...new Map(all.map((point) => [point.id, point])).values()]
       .filter(({ recordedAt }) => !to || recordedAt <= to)
       .sort((a, b) => Date.parse(a.recordedAt) - Date.parse(b.recordedAt));
-    return { points, ...splitTrail(points) };
-  }, [own, stored.data, to]);
+    const marked = markTrail(points, endedAt);
+    return { points: marked, ...splitTrail(marked) };
+  }, [own, stored.data, endedAt, to]);
   return { ...trail, loading: stored.isLoading, error: stored.error, refetch: stored.refetch };
 }

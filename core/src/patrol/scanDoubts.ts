@@ -1,0 +1,39 @@
+import { agree, believable, ownDoubt, type Reading } from '../doubts';
+import { WORST_ACCURACY_M } from '../fix';
+import type { Flag } from '../flags';
+import { distanceM, type LatLng } from '../geo';
+import type { ScanInput } from '../records/patrol';
+import { MINUTE } from '../time';
+
+/** How far in time from a scan its officer's track is consulted. */
+export const TRACK_WINDOW_MS = 5 * MINUTE;
+const ONE_SPOT_M = 15;
+const WELL_APART_M = 150;
+
+/** A scan, with the pin of its checkpoint. */
+export type PlacedScan = ScanInput & { pin: LatLng };
+
+const readingOf = (scan: ScanInput): Reading => ({
+  ...scan,
+  timestamp: Date.parse(scan.scannedAt),
+});
+
+/** Indoors a phone repeats one poor position all over a site. */
+const isSharp = ({ accuracyM }: ScanInput): boolean => (accuracyM ?? 0) <= WORST_ACCURACY_M;
+
+/** What two scans by one officer say against each other. Both get the marks. */
+export function pairFlags(a: PlacedScan, b: PlacedScan): Flag[] {
+  if (ownDoubt(a) || ownDoubt(b)) return [];
+  if (!agree(readingOf(a), readingOf(b))) return ['impossible_travel'];
+  const together = a.assignmentId === b.assignmentId && distanceM(a, b) <= ONE_SPOT_M;
+  const apart = a.checkpointId !== b.checkpointId && distanceM(a.pin, b.pin) > WELL_APART_M;
+  return together && apart && isSharp(a) && isSharp(b) ? ['one_spot'] : [];
+}
+
+/** Whether the believable fix that is nearest in time rules the scan out. Null if there is none. */
+export function isOffTrack(scan: ScanInput, track: readonly Reading[]): boolean | null {
+  const made = readingOf(scan);
+  const gapMs = ({ timestamp }: Reading): number => Math.abs(timestamp - made.timestamp);
+  const [nearest] = believable(track).sort((a, b) => gapMs(a) - gapMs(b));
+  return nearest && !ownDoubt(scan) ? !agree(made, nearest) : null;
+}
