@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { ensureSupervisor } from '../../backend/features/accounts/operator';
 import { expect, tab, test } from '../../testkit/browser/fixtures';
 import { answerDialog, button } from '../../testkit/browser/locators';
@@ -27,6 +28,28 @@ test('a desk signs out of a running shift, and a phone with no signal tells the 
   await expect(button(phone, 'Sign in')).toBeVisible();
   await phone.context().setOffline(false);
   await expect.poll(() => api.all('shift')).toMatchObject([{ status: 'ended' }]);
+});
+
+test('Cancel stops a sign-out that waits for a slow link', async ({ api, server, phoneOf }) => {
+  const page = await phoneOf(await api.addUser());
+  await button(page, 'Start shift').click();
+  await tab(page, 'Profile').click();
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  // The page's timers stand still, so the sign-out's patience cannot run out on a slow machine.
+  await page.clock.install();
+  await page.clock.pauseAt(server.deps.now() + 10_000);
+  const link = new EventEmitter();
+  const cleared = once(link, 'clear');
+  await page.route('**/sync*', (route) => cleared.then(() => route.continue()));
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await answerDialog(page, 'Cancel');
+  link.emit('clear');
+  await page.clock.runFor(5000);
+  await page.clock.resume();
+  await button(page, 'Sync now').click();
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+  expect(await api.all('shift')).toMatchObject([{ status: 'active' }]);
 });
 
 test('the sign-in screen says that it still records, and stops', async ({ api, phoneOf }) => {

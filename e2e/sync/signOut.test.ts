@@ -42,7 +42,7 @@ test('signing out at a desk leaves the shift to a phone that has no signal', asy
   for (let count = 0; count < 60; count++) {
     await pass(15 * SECOND);
     await recordFixes(first.session, [
-      fixAt(first.session, { ...ORIGIN, lat: ORIGIN.lat + count / 5000 }),
+      fixAt(first.session, { ...ORIGIN, lat: ORIGIN.lat + count / 2500 }),
     ]);
   }
   await first.session.sync.syncNow();

@@ -215,7 +215,7 @@ test('a supervisor opens an officer from the Map, and can discard an edit that l
   await server.api.patch(`/clients/${client.id}`, { name: 'Theirs' });
   phone.setNetwork('wifi');
   fireEvent.press(screen.getByLabelText('Home'));
-  fireEvent.press(await screen.findByText('1 record refused'));
+  fireEvent.press(await screen.findByText('1 record in conflict'));
   await screen.findByText('Change to a client');
   await press('Discard');
   await screen.findByText('Discard this?');
