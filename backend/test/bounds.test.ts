@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
 import { DAY, LIMITS, type LocationPoint } from '@patrol/core';
+import { transact } from '../records/transact';
 import { ORIGIN } from '../../testkit/api/api';
 import { Caller, change } from '../../testkit/api/caller';
 import { startCompany, type Company } from '../../testkit/api/company';
@@ -233,4 +234,18 @@ test('a long trail is one plain array, or pages of it, whatever its ids and equa
     inOrder.slice(1200),
   );
   expect(await read(`?to=${company.at(-DAY)}`)).toEqual([]);
+});
+
+test('a patrol takes no more than its limit of scans', async () => {
+  const company = await startCompany();
+  await company.startShift();
+  const patrol = await company.assign();
+  const scan = await company.officer.apply(company.scan(patrol, 0));
+  await transact(company.server.deps, async (writer) => {
+    for (let count = 2; count < LIMITS.scansPerPatrol; count++) {
+      writer.put('scan', { ...scan, id: randomUUID() });
+    }
+  });
+  const results = await company.officer.push(company.scan(patrol, 1), company.scan(patrol, 2));
+  expect(results).toMatchObject([{ status: 'applied' }, tooLarge('2000 scans')]);
 });

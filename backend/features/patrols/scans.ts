@@ -3,6 +3,7 @@ import {
   isEditable,
   joinFlags,
   judgeScan,
+  LIMITS,
   parseEdit,
   parseOrRefuse,
   patrolOf,
@@ -47,6 +48,10 @@ async function checkIn(writer: Writer, user: User, id: string, input: ScanInput)
   const checkpoint = await writer.parent('checkpoint', input.checkpointId);
   if (checkpoint.propertyId !== patrol.propertyId) {
     throw new Refusal('invalid', "That checkpoint is not at this patrol's property.");
+  }
+
+  if ((await writer.children('scan', patrol.id)).length >= LIMITS.scansPerPatrol) {
+    throw new Refusal('too_large', `A patrol can have at most ${LIMITS.scansPerPatrol} scans.`);
   }
 
   const duty = await dutyFlags(writer, user.id, input.scannedAt, input.shiftId);

@@ -17,12 +17,19 @@ export class ServerRefusal extends Error {
   }
 }
 
+const FOREIGN = 'Something other than the server answered. Is this Wi-Fi asking for a login?';
+
+/** What a proxy or a firewall answers to a request whose content it dislikes. */
+const TURNED_AWAY = [400, 403, 406, 415, 422];
+
 const LINK_MESSAGES = {
   unreachable: 'No connection to the server.',
   timeout: 'The server took too long to answer.',
   too_large: 'The upload was too large for the server.',
   server_fault: 'The server has a fault.',
-  foreign_reply: 'Something other than the server answered. Is this Wi-Fi asking for a login?',
+  storage_full: "The server's disk is full. Tell its operator.",
+  foreign_reply: FOREIGN,
+  turned_away: FOREIGN,
 };
 
 /** No verdict came back. The request may or may not have taken effect. */
@@ -48,9 +55,11 @@ export function readReply<Reply>(status: number, text: string, schema: z.ZodType
   const reply = status === 200 || status === 409 ? schema.safeParse(body) : null;
   if (reply?.success) return reply.data;
   const refusal = errorReply.safeParse(body);
+  if (status === 507) throw new LinkFailure('storage_full');
   if (status >= 500 && refusal.data?.error !== 'not_stored') throw new LinkFailure('server_fault');
   if (status >= 400 && refusal.success) {
     throw new ServerRefusal(status, refusal.data.error, refusal.data.message);
   }
+  if (TURNED_AWAY.includes(status)) throw new LinkFailure('turned_away');
   throw new LinkFailure(status === 413 ? 'too_large' : 'foreign_reply');
 }

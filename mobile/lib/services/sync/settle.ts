@@ -130,9 +130,10 @@ export async function settlePoints(
   const where = (test: (error: string | undefined) => boolean): string[] =>
     sent.map(({ id }) => id).filter((id) => test(errors.get(id)));
   const accepted = where((error) => error === undefined);
-  const early = where((error) => error === 'unknown_parent');
-  const refused = where((error) => error !== undefined && error !== 'unknown_parent');
+  const passing = (error?: string): boolean => error === 'unknown_parent' || error === 'not_stored';
+  const later = where(passing);
+  const refused = where((error) => error !== undefined && !passing(error));
   await markPoints(tx, accepted, 'done');
-  await markPoints(tx, early, 'waiting', clock.now() + MINUTE);
+  await markPoints(tx, later, 'waiting', clock.now() + MINUTE);
   await markPoints(tx, refused, 'refused');
 }

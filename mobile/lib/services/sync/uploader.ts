@@ -1,13 +1,14 @@
-import { LIMITS } from '@patrol/core';
 import { LinkFailure, ServerRefusal } from '../../api/errors';
 import type { Account } from '../account';
 import type { Tx } from '../store/database';
 import { saved } from '../store/saved';
-import { unsentEntries, updateEntries, type Entry } from '../store/outbox';
+import { unsentEntries, updateEntries, type Entry, type Op } from '../store/outbox';
 import { queuedPoints } from '../store/points';
+import { nextBatch } from './batch';
 import type { Exchange } from './exchange';
 import { resumable, savedFeedPosition } from './feed';
-import { isBulk, nextFile, planRequest, urgentAmong } from './plan';
+import { nextFile, planRequest, urgentAmong } from './plan';
+import { Sifter } from './sift';
 
 /** A request that is ready to go. */
 export type Sending = () => Promise<void>;
@@ -31,11 +32,18 @@ function freeze(tx: Tx, entries: Entry[]): Promise<void> {
 export class Uploader {
   /** Ids of the points in the bulk request under way. */
   private pointsInFlight: Set<string> | null = null;
+  private readonly sifter: Sifter;
 
   constructor(
     private readonly account: Account,
     private readonly exchange: Exchange,
-  ) {}
+  ) {
+    this.sifter = new Sifter(account, exchange);
+  }
+
+  private act(entry: Entry, op: Extract<Op, { type: 'action' }>): Sending {
+    return () => this.sifter.send(entry, () => this.exchange.act(entry, op));
+  }
 
   /** Urgent work, and the newest fix if it would otherwise wait behind a bulk upload. */
   urgent(): Promise<Sending | null> {
@@ -46,36 +54,27 @@ export class Uploader {
       const { entries, absent } = planRequest(queue, urgentAmong(queue), 50, now);
       await freeze(tx, entries);
       const [first] = entries;
-      if (first?.op.type === 'action')
-        return this.exchange.act.bind(this.exchange, first, first.op);
+      if (first?.op.type === 'action') return this.act(first, first.op);
 
       const busy = this.pointsInFlight;
       const newest = busy
         ? await queuedPoints(tx, { limit: 1, now, exceptShifts: [...absent] })
         : [];
       const points = newest.filter(({ id }) => !busy?.has(id));
-      return first || points.length ? () => this.exchange.push(entries, points) : null;
+      return first || points.length ? () => this.sifter.push(entries, points) : null;
     });
   }
 
   /** Records and points together, in one request if they fit. */
   bulk(withPull: boolean): Promise<Sending | null> {
-    const { store, clock } = this.account;
+    const { store } = this.account;
     return store.write(async (tx) => {
       const halvings = (await savedHalvings.read(tx)) ?? 0;
       const fit = (limit: number): number => Math.ceil(limit / 2 ** halvings);
-      const now = clock.now();
-      const queue = await unsentEntries(tx);
-      const room = fit(LIMITS.changesPerRequest);
-      const { entries, absent } = planRequest(queue, isBulk, room, now);
+      const { entries, points } = await nextBatch(tx, this.account, await unsentEntries(tx), fit);
       await freeze(tx, entries);
       const [first] = entries;
-      if (first?.op.type === 'action')
-        return this.exchange.act.bind(this.exchange, first, first.op);
-
-      // Old fixes wait until every record has gone.
-      const limit = entries.length === room ? 1 : fit(LIMITS.pointsPerRequest);
-      const points = await queuedPoints(tx, { limit, now, exceptShifts: [...absent] });
+      if (first?.op.type === 'action') return this.act(first, first.op);
       if (!first && !points.length) return null;
       // With records, the page would only repeat what their results say.
       const since =
@@ -86,7 +85,7 @@ export class Uploader {
           store.write((later) => savedHalvings.write(later, Math.min(to, MOST_HALVINGS)));
         this.pointsInFlight = new Set(points.map(({ id }) => id));
         try {
-          await this.exchange.push(entries, points, since);
+          await this.sifter.push(entries, points, since);
         } catch (error) {
           if (tooBig(error)) await resize(halvings + 2);
           throw error;
