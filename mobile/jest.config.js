@@ -8,6 +8,7 @@ const FAKES = {
   'expo-clipboard': 'clipboard',
   'expo-constants': 'constants',
   'expo-crypto': 'crypto',
+  'expo-device': 'device',
   'expo-file-system': 'fileSystem',
   'expo-font': 'font',
   'expo-haptics': 'haptics',

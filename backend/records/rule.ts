@@ -37,6 +37,8 @@ export interface KindRules<K extends Kind> {
   dueAt?(entry: Entry<K>): number | null;
   /** That work, which the sweeper runs once for each version. A number is when to run it again. */
   whenDue?(writer: Writer, id: string, photos: PhotoStore, dueAt: number): Promise<unknown>;
+  /** Mends a record that is dated in the future and was written while the server's clock was ahead. */
+  whenAhead?(writer: Writer, id: string): Promise<unknown>;
   /** The users whose grants at the record's property must be worked out again after a write. */
   regrant?(writer: Writer, write: Write<K>): Promise<(string | undefined)[]>;
 }
@@ -150,4 +152,4 @@ export const eventFlags = (
   event: Parameters<typeof deviceFlags>[0],
   at: Instant,
   now: number,
-): Flag[] => joinFlags(deviceFlags(event), isInFuture(at, now) ? ['wrong_clock'] : []);
+): Flag[] => joinFlags(deviceFlags(event, at), isInFuture(at, now) ? ['wrong_clock'] : []);

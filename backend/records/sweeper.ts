@@ -60,11 +60,15 @@ export async function sweep(deps: Deps): Promise<void> {
 }
 
 /** Sweeps until the returned function is called. */
-export function startSweeper(deps: Deps, onError: (error: unknown) => void): () => Promise<void> {
+export function startSweeper(
+  deps: Deps,
+  sweepNow: () => Promise<void>,
+  onError: (error: unknown) => void,
+): () => Promise<void> {
   let sweeps = 0;
   let running: Promise<void> | null = null;
   async function turn(): Promise<void> {
-    await sweep(deps);
+    await sweepNow();
     if (++sweeps % SWEEPS_PER_PRESENCE_SAVE === 0) await deps.presence.save(deps.db);
   }
   const timer = setInterval(() => {

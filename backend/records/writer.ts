@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   LIMITS,
   Refusal,
+  isInFuture,
   toInstant,
   withPast,
   type Instant,
@@ -77,7 +78,9 @@ export class Writer extends Reader {
 
   /** A `createdAt` that orders records as they were made, also within one millisecond. */
   creationTime(): Instant {
-    return toInstant(Math.max(this.counters.stamp + 1, this.now));
+    const next = Math.max(this.counters.stamp + 1, this.now);
+    // Stamps stay ahead for as long as a wrong clock once was.
+    return toInstant(isInFuture(next, this.now) ? this.now : next);
   }
 
   /** Whether the record differs from the version that was read. */

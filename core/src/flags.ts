@@ -1,9 +1,12 @@
-import { MINUTE, type Instant } from './time';
+import { MINUTE, spanMs, type Instant } from './time';
 
 /** Doubts about a record. It is kept whole, and everyone who reads it sees these. */
 export const FLAG_LABELS = {
   mock_location: 'Simulated location',
   wrong_clock: "Phone's clock was wrong",
+  clock_set_back: "Phone's clock had been set back, so the time is not proven",
+  server_clock: "Server's clock was wrong, so the time is not proven",
+  misdated_fix: "Position's date was wrong, and was corrected",
   out_of_range: 'Out of range, not counted',
   poor_accuracy: 'Position too uncertain, not counted',
   impossible_travel: 'Too far from another check-in for the time between',
@@ -35,13 +38,24 @@ export const CLOCK_TOLERANCE_MS = 2 * MINUTE;
 export const isInFuture = (at: Instant | number, now: number): boolean =>
   +new Date(at) > now + CLOCK_TOLERANCE_MS;
 
-/** The flags that follow from what the phone said about itself. */
-export function deviceFlags(event: {
-  mocked?: boolean | null;
-  clockOffsetMs?: number | null;
-}): Flag[] {
+/** The flags that follow from what the phone said about itself, and about an event dated `at`. */
+export function deviceFlags(
+  event: {
+    mocked?: boolean | null;
+    clockOffsetMs?: number | null;
+    heardAt?: Instant | null;
+    setBackMs?: number | null;
+    redatedMs?: number | null;
+  },
+  at?: Instant,
+): Flag[] {
   const flags: Flag[] = [];
   if (event.mocked) flags.push('mock_location');
   if (Math.abs(event.clockOffsetMs ?? 0) > CLOCK_TOLERANCE_MS) flags.push('wrong_clock');
+  const beforeHeardMs = at && event.heardAt ? spanMs(at, event.heardAt) : 0;
+  if (Math.max(beforeHeardMs, event.setBackMs ?? 0) > CLOCK_TOLERANCE_MS) {
+    flags.push('clock_set_back');
+  }
+  if (Math.abs(event.redatedMs ?? 0) > CLOCK_TOLERANCE_MS) flags.push('misdated_fix');
   return flags;
 }

@@ -50,6 +50,7 @@ export * from './time';
 export * from './patrol/offer';
 export * from './trail';
 export * from './alarm/concerns';
+export * from './clock';
 export * from './coordinates';
 export * from './patrol/repeat';
 export * from './alarm/responders';

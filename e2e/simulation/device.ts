@@ -7,6 +7,7 @@ import { MONITORS } from '@/lib/services/monitors';
 import { runMonitors, type RunningMonitors } from '@/lib/services/monitors/monitor';
 import { memoryVault, sqliteConnection, uploadCall } from '../../testkit/phone/nodePhone';
 import type { Dice } from '../../testkit/dice';
+import { PhoneClock } from './clocks';
 import type { Network } from './network';
 import { letPhonesRun, type Time } from '../../testkit/time';
 
@@ -23,7 +24,7 @@ const never = () => new Promise<never>(() => {});
 /** One phone: storage that lasts, and an app that can be killed at any await. */
 export class Device {
   online = true;
-  clockErrorMs = 0;
+  readonly clock: PhoneClock;
   /** Null while the app is dead or starting. */
   phone: Phone | null = null;
   /** True during a sign-in or sign-out. */
@@ -40,7 +41,9 @@ export class Device {
   constructor(
     readonly name: string,
     private readonly world: Surroundings,
-  ) {}
+  ) {
+    this.clock = new PhoneClock(world.time);
+  }
 
   get alive() {
     return this.life.alive;
@@ -129,10 +132,11 @@ export class Device {
         },
       }),
       clock: {
-        now: () => time.ms + this.clockErrorMs,
+        now: this.clock.now,
+        uptime: this.clock.uptime,
         after: (ms, callback) => time.after(ms, () => life.alive && callback()),
       },
-      newId: dice.uuid,
+      newId: () => this.clock.witness(dice.uuid()),
       random: dice.fraction,
     };
   }

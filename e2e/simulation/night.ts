@@ -25,6 +25,7 @@ import { OFFICER_ACTIONS } from './actions';
 import * as audit from './audit';
 import { auditAssignments, auditDispatches, auditReviews } from './auditOrders';
 import { auditServices } from './auditServices';
+import { auditClocks, restartOnAnotherClock } from './clocks';
 import { Device } from './device';
 import { Dice } from '../../testkit/dice';
 import { Network, SERVER } from './network';
@@ -89,6 +90,11 @@ export class Night {
         [some(1, 0.3), (device) => this.setClock(device)],
         [some(1, 0.05), () => this.restartServer()],
         [some(2, 0.2), () => this.backUpOrRestore()],
+        [
+          some(2, 0.3),
+          async (device) =>
+            this.note(device, 'set back', await restartOnAnotherClock(device, dice)),
+        ],
       ];
       await this.openCompany();
       this.network.faultRate = faultRate;
@@ -207,7 +213,7 @@ export class Night {
   }
 
   private setClock(device: Device) {
-    device.clockErrorMs = this.note(device, 'clock', this.dice.pick([-2 * HOUR, 0, 2 * HOUR])!);
+    device.clock.errorMs = this.note(device, 'clock', this.dice.pick([-2 * HOUR, 0, 2 * HOUR])!);
   }
 
   private async restartServer() {
@@ -329,6 +335,7 @@ export class Night {
     auditDispatches(truth, this.witness);
     auditReviews(truth, this.witness);
     auditServices(truth, this.witness);
+    auditClocks(truth, this.devices);
     this.devices.forEach((device) => audit.rangOnlyForItsUser(device, truth));
   }
 }

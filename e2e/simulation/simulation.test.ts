@@ -8,6 +8,7 @@ import {
   type ServiceDetails,
 } from '@patrol/core';
 import { afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { savedClock } from '@/lib/services/serverClock';
 import { Writer } from '../../backend/records/writer';
 import { Receipts } from '../../backend/sync/receipts';
 import { noisyJpeg } from '../../testkit/jpeg';
@@ -85,6 +86,22 @@ const BUGS: Bug[] = [
       });
     },
     complaint: /holds the wrong/,
+    seed: 1,
+  },
+  {
+    name: "a phone that forgets its clock's state at a restart",
+    plant: () => vi.spyOn(savedClock, 'read').mockResolvedValue(null),
+    complaint: /unmarked backdating/,
+    seed: 1,
+  },
+  {
+    name: 'a server that doubts all work which arrives late',
+    plant: () =>
+      misstore(
+        'scan',
+        ({ scannedAt, receivedAt = '' }) => receivedAt > scannedAt && { flags: ['clock_set_back'] },
+      ),
+    complaint: /honest work .* is marked/,
     seed: 1,
   },
   {

@@ -11,6 +11,7 @@ import {
   type Shift,
 } from '@patrol/core';
 import type { Session } from '@/lib/services/phone';
+import { savedClock } from '@/lib/services/serverClock';
 import { addPoints } from '@/lib/services/store/points';
 import { systemClock } from '@/lib/services/systemClock';
 import { checkIn } from '@/lib/services/work/commands/patrols';
@@ -90,7 +91,11 @@ export async function workOffline(
   let now: number | null = null;
   const clock = { ...systemClock, now: () => now ?? Date.now() };
   let device = await openNodePhone(dir, { clock });
-  await (await device.signIn(url, officer)).sync.pull();
+  const { sync, store } = await device.signIn(url, officer);
+  await sync.pull();
+  // The server's clock cannot be moved, so the phone is made to have last heard it before the first night.
+  const heardAt = toInstant(nights[0]!.start);
+  await store.write((tx) => savedClock.write(tx, { offsetMs: 0, setBackMs: 0, heardAt }));
   now = nights[0]!.start;
   device = await device.restart();
   const session = device.phone.session!;

@@ -5,7 +5,7 @@ import type { Feature } from '../../feature';
 import { recordsOf } from '../../records/rows';
 import type { ActionHandler } from '../../records/rule';
 import { ownersIn } from '../../records/writer';
-import { actOnAlarm, changeAlarm } from './rules';
+import { actOnAlarm, changeAlarm, redateAlarm } from './rules';
 
 const { type, note } = dispatchInput.shape;
 
@@ -29,6 +29,7 @@ export const alarms = {
     alarm: {
       change: changeAlarm,
       rest: { path: '/alarms', create: dispatchInput.shape, edit: { type, note } },
+      whenAhead: redateAlarm,
       regrant: async (_writer, write) =>
         !write.before || write.after.record?.status === 'cleared' ? ownersIn(write) : [],
     },

@@ -2,6 +2,7 @@ import {
   applyAlarmAction,
   dispatchInput,
   draftAlarmReport,
+  isInFuture,
   joinFlags,
   newAlarm,
   owesReport,
@@ -11,6 +12,7 @@ import {
   type Alarm,
   type DatedAlarmAction,
   type DispatchInput,
+  type Instant,
   type User,
 } from '@patrol/core';
 import { requireActiveUser } from '../accounts/users';
@@ -107,8 +109,36 @@ export async function actOnAlarm(
     eventFlags(action, action.at, writer.now),
     await lateFlags(writer, id, alarm.assignedTo),
   );
-  const next = writer.put('alarm', applyAlarmAction(alarm, action, { ...context, flags }));
+  const next = writer.put(
+    'alarm',
+    applyAlarmAction(alarm, action, { ...context, flags, receivedAt: writer.instant }),
+  );
   if (action.name === 'reassign') await handOver(writer, user, alarm, action);
   if (owesReport(next)) await generateDraft(writer, draftAlarmReport(next));
   return next;
+}
+
+/** An open alarm that is dated in the future would never call for a supervisor. */
+export async function redateAlarm(writer: Writer, id: string): Promise<void> {
+  const alarm = await writer.found('alarm', id);
+  if (alarm.status === 'cleared' || !isInFuture(alarm.createdAt, writer.now)) return;
+  const byNow = (at: Instant): Instant => (at < writer.instant ? at : writer.instant);
+  const times = Object.entries(alarm.statusTimes).map(([status, at]) => [status, byNow(at)]);
+  writer.put('alarm', {
+    ...alarm,
+    createdAt: writer.instant,
+    sentAt: writer.instant,
+    firstDispatchedAt: byNow(alarm.firstDispatchedAt),
+    statusTimes: { ...Object.fromEntries(times), dispatched: writer.instant },
+    timeline: alarm.timeline.map((event) =>
+      event.at > writer.instant
+        ? {
+            ...event,
+            at: writer.instant,
+            receivedAt: writer.instant,
+            flags: joinFlags(event.flags, ['server_clock']),
+          }
+        : event,
+    ),
+  });
 }

@@ -110,7 +110,8 @@ export async function recordRun(
   walked: Assignment,
   news: Partial<Run>,
 ): Promise<void> {
-  const run = withStart(mergeRun(runOf(walked), news));
+  const arrived = news.skips?.map((skip) => ({ ...skip, receivedAt: writer.instant }));
+  const run = withStart(mergeRun(runOf(walked), { ...news, skips: arrived }));
   if (!run.startedAt) return;
   // An earlier start may turn up from another phone, but not once a report has given the time.
   if (walked.startedAt && run.startedAt !== walked.startedAt) {
@@ -124,7 +125,7 @@ export async function recordRun(
     flags.push(
       await dutyFlags(writer, walked.officerId, run.startedAt, news.shiftId ?? null),
       await overtakenFlags(writer, patrol, walked.officerId),
-      eventFlags(run, run.startedAt, writer.now),
+      eventFlags({ ...news, ...run }, run.startedAt, writer.now),
     );
   }
   if (!walked.startedAt) {

@@ -1,5 +1,6 @@
 import { assignmentInput, type Assignment } from '@patrol/core';
 import type { Feature } from '../../feature';
+import type { Writer } from '../../records/writer';
 import { patrolGrants, regrantPatrol } from './grants';
 import { changeAssignment } from './rules';
 import { settled } from './runs';
@@ -14,14 +15,17 @@ function missedAt(patrol: Assignment): number | null {
   return waiting || running ? Date.parse(patrol.dueTo) : null;
 }
 
+const settleAnew = async (writer: Writer, id: string): Promise<Assignment> =>
+  writer.put('assignment', await settled(writer, await writer.found('assignment', id)));
+
 export const patrols = {
   kinds: {
     assignment: {
       change: changeAssignment,
       rest: { path: '/assignments', create: assignmentInput.shape, edit: assignmentInput.shape },
       dueAt: ({ record }) => record && missedAt(record),
-      whenDue: async (writer, id) =>
-        writer.put('assignment', await settled(writer, await writer.found('assignment', id))),
+      whenDue: settleAnew,
+      whenAhead: settleAnew,
       regrant: regrantPatrol,
     },
     scan: { change: changeScan },

@@ -66,7 +66,15 @@ async function checkIn(writer: Writer, user: User, id: string, input: ScanInput)
     // One that comes after the approval is told by its `updatedAt`.
     (await lateFlags(writer, patrol.id, user.id)).filter((flag) => flag !== 'after_approval'),
   );
-  writer.put('scan', { id, ...input, userId: user.id, ...verdict, flags, updatedAt: '' });
+  writer.put('scan', {
+    id,
+    ...input,
+    userId: user.id,
+    ...verdict,
+    flags,
+    receivedAt: writer.instant,
+    updatedAt: '',
+  });
   await recordRun(writer, patrol, walked, { startedAt: input.scannedAt, shiftId: input.shiftId });
 }
 

@@ -52,6 +52,7 @@ function checkpointRows(row: CheckpointRow, pictures: Pictures): TableCell[][] {
     cell(paragraph(visit?.time), paragraph(visit?.distance, 'detail')),
     cell(
       paragraph((visit ?? row).stateLabel, visit?.state === 'scanned' ? 'strong' : 'fault'),
+      paragraph(visit?.arrival, 'detail'),
       paragraph(visit?.note),
       seePhotos(visit?.photoIds ?? [], pictures),
       cautions(visit?.cautions ?? []),
@@ -81,6 +82,7 @@ const timelineRow = (row: AlarmRow): TableCell[] => [
   cell(
     paragraph(row.label, 'strong'),
     paragraph([row.byName, row.place].filter(Boolean).join(' · '), 'detail'),
+    paragraph(row.arrival, 'detail'),
     paragraph(row.note),
     cautions(row.cautions),
   ),

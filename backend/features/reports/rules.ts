@@ -141,7 +141,11 @@ async function write(
   const input = parseEdit(reportInput, current ?? { authorId: user.id }, change.record);
   if (input.authorId !== user.id) throw notYours('report');
   const status = current?.status ?? 'draft';
-  const next = { ...(current ?? newReport(change.id, input)), ...input, status };
+  const next = {
+    ...(current ?? { ...newReport(change.id, input), receivedAt: writer.instant }),
+    ...input,
+    status,
+  };
   const submits = input.status === 'submitted' && isEditable(next);
   const decides = input.status !== status && ['approved', 'returned'].includes(input.status);
   // An old copy may well carry an earlier status. On the present version that is a try to unlock.

@@ -56,6 +56,11 @@ async function openWorkOf(reader: Reader, kind: 'shift' | 'alarm', userId: strin
   );
 }
 
+export async function runningShifts(reader: Reader, userId: string): Promise<Shift[]> {
+  await openWorkOf(reader, 'shift', userId);
+  return reader.known('shift', (shift) => shift.userId === userId && !shift.endedAt);
+}
+
 /** Tells the supervisors of the alarms that an officer still had when they went off duty. */
 export async function leaveAlarmsBehind(writer: Writer, officer: User, at: Instant): Promise<void> {
   await openWorkOf(writer, 'alarm', officer.id);
@@ -79,8 +84,7 @@ export async function goOffDuty(
   officer: User,
   cause: 'officer' | 'supervisor',
 ): Promise<void> {
-  await openWorkOf(writer, 'shift', officer.id);
-  for (const shift of writer.known('shift', (s) => s.userId === officer.id && !s.endedAt)) {
+  for (const shift of await runningShifts(writer, officer.id)) {
     writer.put('shift', ended(shift, writer.instant, cause));
   }
   await leaveAlarmsBehind(writer, officer, writer.instant);

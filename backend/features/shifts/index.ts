@@ -7,7 +7,7 @@ import { sendList } from '../../http/jsonList';
 import { Reader } from '../../records/reader';
 import { requireOwnerOrSupervisor } from '../../records/rule';
 import { positionsOnDuty, trackOf } from './points';
-import { changeShift } from './rules';
+import { changeShift, redateShift } from './rules';
 
 function routes(api: Api, deps: Deps): void {
   api.get(
@@ -48,6 +48,7 @@ export const shifts = {
   kinds: {
     shift: {
       change: changeShift,
+      whenAhead: redateShift,
       rest: { path: '/shifts', edit: { endedAt: shiftInput.shape.endedAt } },
     },
   },

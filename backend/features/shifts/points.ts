@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import {
+  CLOCK_TOLERANCE_MS,
   isAccurate,
   isInFuture,
   pointInput,
@@ -146,7 +147,7 @@ async function pageOfTrack(
     lng: row.lng,
     accuracyM: row.accuracy_m,
     recordedAt: toInstant(row.recorded_at),
-    flagged: !isAccurate(row.accuracy_m),
+    flagged: !isAccurate(row.accuracy_m) || Math.abs(row.clock_offset_ms ?? 0) > CLOCK_TOLERANCE_MS,
     ...(row.mocked !== null && { mocked: row.mocked === 1 }),
     ...(row.clock_offset_ms !== null && { clockOffsetMs: row.clock_offset_ms }),
   }));

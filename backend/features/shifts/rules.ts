@@ -18,8 +18,8 @@ import {
   requireOwnerOrSupervisor,
   type ChangeRule,
 } from '../../records/rule';
+import { ended, inStartOrder, leaveAlarmsBehind, runningShifts, shiftsAround } from './duty';
 import { lastWorkBetween } from './work';
-import { ended, inStartOrder, leaveAlarmsBehind, shiftsAround } from './duty';
 
 type Fields = Record<string, unknown>;
 
@@ -53,6 +53,22 @@ async function endedAfterWork(
   return { ...ended(shift, work ?? at, cause), flags };
 }
 
+/** A user has one running shift at most. */
+async function endShiftsAhead(writer: Writer, userId: string): Promise<void> {
+  for (const shift of await runningShifts(writer, userId)) {
+    if (!isInFuture(shift.startedAt, writer.now)) continue;
+    writer.put('shift', ended(shift, shift.startedAt, 'newer_shift'));
+  }
+}
+
+/** For a shift begun while the server's clock was ahead. A running one would date all its work there. */
+export async function redateShift(writer: Writer, id: string): Promise<void> {
+  const shift = await writer.found('shift', id);
+  if (!isInFuture(shift.startedAt, writer.now)) return;
+  const input = startedByNow({ ...shift, clockOffsetMs: shift.clockOffsetMs ?? 0 }, writer.now);
+  writer.put('shift', { ...shift, ...input, flags: joinFlags(shift.flags, ['server_clock']) });
+}
+
 async function start(writer: Writer, user: User, id: string, fields: Fields): Promise<void> {
   const claimed = parseOrRefuse(shiftInput, { userId: user.id, ...fields });
   if (claimed.userId !== user.id) throw notYours('shift');
@@ -63,11 +79,15 @@ async function start(writer: Writer, user: User, id: string, fields: Fields): Pr
     status: input.endedAt ? 'ended' : 'active',
     endCause: input.endedAt ? 'officer' : null,
     flags: eventFlags(input, input.endedAt ?? input.startedAt, writer.now),
+    receivedAt: writer.instant,
     updatedAt: '',
   };
   const others = await shiftsAround(writer, user.id, shift.startedAt);
   const earlier = others.findLast((other) => inStartOrder(other, shift) < 0);
-  const later = others.find((other) => inStartOrder(other, shift) > 0);
+  const next = others.find((other) => inStartOrder(other, shift) > 0);
+  // One that is dated in the future has not begun, and ends nothing.
+  const later = next && !isInFuture(next.startedAt, writer.now) ? next : undefined;
+  if (!shift.endedAt && !later) await endShiftsAhead(writer, user.id);
   let placed = yieldTo(shift, later);
   // It takes over the rest of an earlier shift, and with that the work done there.
   if (earlier && placed.endedAt && (!earlier.endedAt || earlier.endedAt > placed.endedAt)) {

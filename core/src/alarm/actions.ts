@@ -26,6 +26,7 @@ export interface ActionContext {
   property: LatLng | null;
   /** What only the server knows, such as a shift that someone else ended. */
   flags?: Flag[];
+  receivedAt?: Instant;
 }
 
 const append = (alarm: Alarm, event: AlarmEvent): Alarm => ({
@@ -106,7 +107,7 @@ function takeStep(alarm: Alarm, step: Step, bare: AlarmEvent, property: LatLng |
 export function applyAlarmAction(
   alarm: Alarm,
   action: DatedAlarmAction,
-  { actor, property, flags = [] }: ActionContext,
+  { actor, property, flags = [], receivedAt }: ActionContext,
 ): Alarm {
   const assignee = alarm.assignedTo === actor.id;
   const supervisor = actor.role === 'supervisor';
@@ -117,7 +118,9 @@ export function applyAlarmAction(
     by: actor.id,
     byName: actor.displayName,
     clockOffsetMs: action.clockOffsetMs,
-    flags: joinFlags(deviceFlags(action), flags),
+    ...(action.heardAt && { heardAt: action.heardAt }),
+    ...(receivedAt && { receivedAt }),
+    flags: joinFlags(deviceFlags(action, action.at), flags),
     ...details,
   });
 

@@ -29,6 +29,6 @@ export function judgeScan(
   return {
     distanceM: roundMetres(distance),
     counted: faults.length === 0,
-    flags: [...faults, ...deviceFlags(scan)],
+    flags: [...faults, ...deviceFlags(scan, scan.scannedAt)],
   };
 }

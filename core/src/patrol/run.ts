@@ -49,13 +49,17 @@ export function patrolOf(patrol: Assignment, officerId: string): Assignment | nu
   return { ...current, ...run, withdrawn: true, flags: joinFlags(run.flags, ['reassigned']) };
 }
 
+/** By when a scan was surely made. After a clock was set back, only its arrival shows that. */
+const provenAt = ({ scannedAt, receivedAt = scannedAt, flags }: Scan): Instant =>
+  flags.includes('clock_set_back') && receivedAt > scannedAt ? receivedAt : scannedAt;
+
 /** The earliest counted scan of each checkpoint by the patrol's own officer. */
 export function countedScans(officerId: string, scans: Scan[]): Map<string, Scan> {
   const first = new Map<string, Scan>();
   for (const scan of scans) {
     if (!scan.counted || scan.userId !== officerId) continue;
     const earlier = first.get(scan.checkpointId);
-    if (!earlier || scan.scannedAt < earlier.scannedAt) first.set(scan.checkpointId, scan);
+    if (!earlier || provenAt(scan) < provenAt(earlier)) first.set(scan.checkpointId, scan);
   }
   return first;
 }
@@ -66,7 +70,10 @@ export function tallyScans(
 ): ScanTally {
   const counted = countedScans(patrol.officerId, scans);
   const route = patrol.checkpointIds ?? [];
-  const times = route.flatMap((id) => counted.get(id)?.scannedAt ?? []).sort();
+  const times = route
+    .flatMap((id) => counted.get(id) ?? [])
+    .map(provenAt)
+    .sort();
   return {
     scanned: times.length,
     allScannedAt: times.length === route.length ? (times.at(-1) ?? null) : null,

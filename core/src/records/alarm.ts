@@ -5,7 +5,7 @@ import type { Instant } from '../time';
 import {
   changeIdField,
   chosenId,
-  clockOffsetField,
+  clockFields,
   idField,
   instantField,
   optionalText,
@@ -13,6 +13,7 @@ import {
   replayField,
   requiredText,
   whereaboutsFields,
+  type Received,
   type Stored,
 } from './fields';
 
@@ -54,7 +55,7 @@ const reason = requiredText('a reason', LIMITS.noteCharacters);
 const event = z.object({
   changeId: changeIdField.optional(),
   at: instantField.optional(),
-  clockOffsetMs: clockOffsetField,
+  ...clockFields,
   replay: replayField,
 });
 
@@ -91,7 +92,7 @@ export type AlarmAction = {
   [Name in AlarmActionName]: { name: Name } & z.output<(typeof ALARM_ACTION_INPUTS)[Name]>;
 }[AlarmActionName];
 
-export interface AlarmEvent {
+export interface AlarmEvent extends Received {
   /** The `changeId` of the action that made it. */
   id: string;
   type:
@@ -115,6 +116,7 @@ export interface AlarmEvent {
   accuracyM?: number | null;
   distanceM?: number;
   clockOffsetMs?: number | null;
+  heardAt?: Instant;
   flags: Flag[];
 }
 

@@ -102,11 +102,23 @@ export const photoIdsField = z
   .overwrite((ids) => [...new Set(ids)])
   .max(LIMITS.photosPerParent, `Attach at most ${LIMITS.photosPerParent} photos.`);
 
-/**
- * The server's clock minus the device's when the event happened. Event times are already corrected
- * by it, so the device's own reading is the event time minus this.
- */
-export const clockOffsetField = orNull(z.int());
+/** What the device knew of its clock when the event happened. */
+export const clockFields = {
+  /**
+   * The server's clock minus the device's. Event times are already corrected by it, so the device's
+   * own reading is the event time minus this.
+   */
+  clockOffsetMs: orNull(z.int()),
+  /** The server's time in the last reply that the device had received. */
+  heardAt: timestampField.nullish(),
+  /** How far the device saw its clock go back since. The event is then dated as early as it can be. */
+  setBackMs: z.int().nullish(),
+};
+
+export interface Received {
+  /** When the server got it. Absent on a phone until then, and from what release 0.1.0 stored. */
+  receivedAt?: Instant;
+}
 
 /**
  * Set on what a server may have applied before it was restored from a backup. A supervisor's instruction

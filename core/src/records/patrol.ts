@@ -5,7 +5,7 @@ import type { Instant, LocalDate } from '../time';
 import {
   changeIdField,
   chosenId,
-  clockOffsetField,
+  clockFields,
   idField,
   instantField,
   latField,
@@ -17,6 +17,7 @@ import {
   requiredText,
   whereaboutsFields,
   workField,
+  type Received,
   type Stored,
 } from './fields';
 
@@ -46,10 +47,10 @@ export const skipInput = z.object({
   at: instantField,
   reason: requiredText('a reason', LIMITS.noteCharacters),
   photoIds: photoIdsField.default([]),
-  clockOffsetMs: clockOffsetField,
+  ...clockFields,
   ...whereaboutsFields,
 });
-export type Skip = z.output<typeof skipInput>;
+export type Skip = z.output<typeof skipInput> & Received;
 
 /** What the officer records about a patrol, besides its scans. */
 export const runInput = z.object({
@@ -61,9 +62,9 @@ export const runInput = z.object({
   /** When the officer finished, whether or not every checkpoint was scanned. */
   completedAt: orNull(instantField),
   finishReason: optionalText(),
-  clockOffsetMs: clockOffsetField,
+  ...clockFields,
 });
-export type Run = z.output<typeof runInput>;
+export type Run = Omit<z.output<typeof runInput>, 'skips'> & { skips: Skip[] };
 
 export interface ScanTally {
   /** Checkpoints of the route that have a counted scan. */
@@ -145,15 +146,17 @@ export const scanInput = z.object({
   lng: lngField,
   accuracyM: orNull(z.number()),
   mocked: orNull(z.boolean()),
+  /** What was added to the fix's date, if its receiver gave a wrong one. */
+  redatedMs: z.int().nullish(),
   /** The checkpoint as the phone knew it. */
   checkedAgainst: orNull(z.object({ lat: latField, lng: lngField, radiusM: radiusField })),
-  clockOffsetMs: clockOffsetField,
+  ...clockFields,
   note: optionalText(),
   photoIds: photoIdsField.default([]),
 });
 export type ScanInput = z.output<typeof scanInput>;
 
-export interface Scan extends Stored, ScanInput {
+export interface Scan extends Stored, Received, ScanInput {
   userId: string;
   /** Recomputed by the server. */
   distanceM: number;

@@ -6,7 +6,7 @@ import {
   boundedText,
   changeIdField,
   chosenId,
-  clockOffsetField,
+  clockFields,
   idField,
   instantField,
   latField,
@@ -15,6 +15,7 @@ import {
   orNull,
   photoIdsField,
   timestampField,
+  type Received,
   type Stored,
 } from './fields';
 import { serviceInput } from './service';
@@ -42,11 +43,11 @@ export const reportInput = z.object({
   sourceReportId: orNull(idField),
   /** True if the author typed `occurredAt` instead of keeping the moment of writing. */
   timeTyped: z.boolean().default(false),
-  clockOffsetMs: clockOffsetField,
+  ...clockFields,
 });
 export type ReportInput = z.output<typeof reportInput>;
 
-export interface Report extends Stored, ReportInput {
+export interface Report extends Stored, Received, ReportInput {
   /** The running number, given at first submission. */
   number: number | null;
   /** How many times it has been submitted. */

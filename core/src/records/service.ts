@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import {
   boundedText,
-  clockOffsetField,
+  clockFields,
   idField,
   instantField,
   orNull,
@@ -17,7 +17,7 @@ const shortText = boundedText(LIMITS.nameCharacters).default('');
 export const serviceStampInput = z.object({
   at: instantField,
   typed: z.boolean().default(true),
-  clockOffsetMs: clockOffsetField,
+  ...clockFields,
   ...whereaboutsFields,
 });
 export type ServiceStamp = z.output<typeof serviceStampInput>;

@@ -3,12 +3,13 @@ import { DOUBTS } from '../doubts';
 import type { Flag } from '../flags';
 import { HOUR } from '../time';
 import {
-  clockOffsetField,
+  clockFields,
   idField,
   instantField,
   latField,
   lngField,
   orNull,
+  type Received,
   type Stored,
 } from './fields';
 
@@ -17,7 +18,7 @@ export const shiftInput = z
     userId: idField,
     startedAt: instantField,
     endedAt: orNull(instantField),
-    clockOffsetMs: clockOffsetField,
+    ...clockFields,
   })
   .refine(({ startedAt, endedAt }) => !endedAt || endedAt >= startedAt, {
     path: ['endedAt'],
@@ -25,7 +26,7 @@ export const shiftInput = z
   });
 export type ShiftInput = z.output<typeof shiftInput>;
 
-export interface Shift extends Stored, ShiftInput {
+export interface Shift extends Stored, Received, ShiftInput {
   status: 'active' | 'ended';
   /** What ended it. Work that arrives late is kept unless the officer ended the shift before it. */
   endCause: 'officer' | 'supervisor' | 'newer_shift' | null;
@@ -46,7 +47,7 @@ export const pointInput = z.object({
 });
 
 export interface LocationPoint extends z.output<typeof pointInput> {
-  /** Set by the server on a point whose accuracy is unknown or worse than 50 m. */
+  /** Set by the server on a point whose accuracy is unknown or worse than 50 m, or whose date was corrected. */
   flagged?: boolean;
 }
 

@@ -5,6 +5,7 @@ import {
   ALARM_TYPE_LABELS,
 } from '../alarm/labels';
 import { callOff, findEvent } from '../alarm/progress';
+import { lateArrival } from '../clock';
 import { CLOCK_TOLERANCE_MS } from '../flags';
 import type { Alarm, AlarmEvent } from '../records/alarm';
 import { describeDuration, describeSpan, printedSpanMs, spanMs, type Instant } from '../time';
@@ -20,6 +21,8 @@ export interface AlarmRow {
   elapsed: string | null;
   byName: string;
   place: string | null;
+  /** When it reached the server, if that was late. */
+  arrival: string | null;
   /** A reason, or the clearing narrative. */
   note: string | null;
   cautions: string[];
@@ -51,6 +54,7 @@ export function alarmRows(alarm: Alarm, formatTime: FormatTime): AlarmRow[] {
         elapsed: dispatch && !alarm.reassignedFrom ? null : sinceDispatch(alarm, at),
         byName,
         place: distanceM === undefined ? null : describePlace(distanceM, accuracyM, 'the property'),
+        arrival: lateArrival(at, event.receivedAt, formatTime),
         note: event.note ?? (concern ? ALARM_CONCERN_LABELS[concern] : null),
         cautions: [...flagLabels(event.flags), ...(dispatch ? sendingDelay(alarm) : [])],
       };
@@ -61,6 +65,7 @@ export function alarmFacts(alarm: Alarm, formatTime: FormatTime): Fact[] {
   const calledOff = callOff(alarm);
   const step = (label: string, event: AlarmEvent | undefined, otherwise: string): Fact[] =>
     fact(label, event ? sinceDispatch(alarm, event.at) : otherwise, {
+      detail: event ? lateArrival(event.at, event.receivedAt, formatTime) : null,
       cautions: flagLabels(event?.flags ?? []),
     });
   return [

@@ -1,3 +1,4 @@
+import { lateArrival } from '../clock';
 import { deviceFlags } from '../flags';
 import { countedScans, tallyScans } from '../patrol/run';
 import { patrolState } from '../patrol/state';
@@ -33,6 +34,8 @@ export interface CheckpointVisit {
   time: string;
   /** From the checkpoint, with the accuracy of the fix. */
   distance: string | null;
+  /** When it reached the server, if that was late. */
+  arrival: string | null;
   /** The scan's note or the skip's reason. */
   note: string | null;
   photoIds: string[];
@@ -68,6 +71,7 @@ function scanVisit(
     at: scan.scannedAt,
     time: formatTime(scan.scannedAt),
     distance: describePlace(scan.distanceM, scan.accuracyM),
+    arrival: lateArrival(scan.scannedAt, scan.receivedAt, formatTime),
     note: scan.note,
     photoIds: scan.photoIds,
     cautions: [
@@ -84,9 +88,10 @@ const skipVisit = (skip: Skip, formatTime: FormatTime): CheckpointVisit => ({
   at: skip.at,
   time: formatTime(skip.at),
   distance: null,
+  arrival: lateArrival(skip.at, skip.receivedAt, formatTime),
   note: skip.reason,
   photoIds: skip.photoIds,
-  cautions: flagLabels(deviceFlags(skip)),
+  cautions: flagLabels(deviceFlags(skip, skip.at)),
 });
 
 const STRONGEST_FIRST = Object.keys(CHECKPOINT_STATE_LABELS);
@@ -144,6 +149,7 @@ export function patrolFacts(patrol: ReportedPatrol, formatTime: FormatTime, now:
   const { excuse, ...unexcused } = assignment;
   const state = patrolState(unexcused, tally, now);
   const counted = [...countedScans(assignment.officerId, scans).values()];
+  const [last] = [...counted].sort((a, b) => Date.parse(b.scannedAt) - Date.parse(a.scannedAt));
   const doubts = [
     ...flagLabels([
       ...assignment.flags,
@@ -160,6 +166,7 @@ export function patrolFacts(patrol: ReportedPatrol, formatTime: FormatTime, now:
     ...fact(
       'Checkpoints',
       checkpointIds && `${tally.scanned} of ${checkpointIds.length} checked in`,
+      { detail: last ? lateArrival(last.scannedAt, last.receivedAt, formatTime) : null },
     ),
     ...fact('Excused', excuse && `${formatTime(excuse.at)} by ${excuse.byName}`),
     ...fact('Due', `${formatTime(dueFrom)} to ${formatTime(dueTo)}`),

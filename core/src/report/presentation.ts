@@ -1,3 +1,4 @@
+import { lateArrival } from '../clock';
 import { deviceFlags } from '../flags';
 import type { Report, ReportStatus } from '../records/report';
 import { serviceOf } from '../service/details';
@@ -61,7 +62,10 @@ function summaryFacts(dossier: ReportDossier, formatTime: FormatTime): Fact[] {
     ...fact('Client', dossier.clientName),
     ...fact('Property', property.name, { detail: property.address }),
     ...fact('Officer', dossier.authorName),
-    ...fact('Time', formatTime(report.occurredAt), { cautions: flagLabels(flags) }),
+    ...fact('Time', formatTime(report.occurredAt), {
+      detail: lateArrival(report.occurredAt, report.receivedAt, formatTime),
+      cautions: flagLabels(flags),
+    }),
     ...fact('Checkpoint', checkpoints.find(({ id }) => id === report.checkpointId)?.label),
   ];
 }

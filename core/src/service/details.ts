@@ -74,7 +74,7 @@ export function stampDistanceM({ typed, lat, lng }: ServiceStamp, property: LatL
 }
 
 export function stampFlags(stamp: ServiceStamp, property: LatLng): Flag[] {
-  const flags = deviceFlags(stamp);
+  const flags = deviceFlags(stamp, stamp.typed ? undefined : stamp.at);
   const distance = stampDistanceM(stamp, property);
   if (distance === null) return [stamp.typed ? 'typed_time' : 'no_position', ...flags];
   return distance > FAR_FROM_PROPERTY_M ? ['far_from_property', ...flags] : flags;

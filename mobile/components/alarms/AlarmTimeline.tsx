@@ -8,11 +8,11 @@ export function AlarmTimeline({ alarm }: { alarm: Alarm }): ReactElement {
   const formatTime = (at: string): string =>
     format(at, isSameDay(at, alarm.createdAt) ? 'HH:mm:ss' : 'd MMM, HH:mm:ss');
   const taken = alarmRows(alarm, formatTime).map(
-    ({ label, time, byName, elapsed, place, note, cautions }): Step => ({
+    ({ label, time, byName, elapsed, place, arrival, note, cautions }): Step => ({
       label,
       state: 'done',
       time,
-      detail: [elapsed ? `After ${elapsed} · ${byName}` : byName, place, note, ...cautions]
+      detail: [elapsed ? `After ${elapsed} · ${byName}` : byName, place, arrival, note, ...cautions]
         .filter(Boolean)
         .join('\n'),
     }),

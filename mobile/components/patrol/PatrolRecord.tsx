@@ -46,7 +46,7 @@ function Visit({ visit, photos }: { visit: CheckpointVisit; photos?: Photo[] }):
         <Icon name={STATE_ICONS[visit.state]} size={16} />
         <Text variant="label">{visit.stateLabel}</Text>
       </Row>
-      <Meta>{[visit.time, visit.distance].filter(Boolean).join(' · ')}</Meta>
+      <Meta>{[visit.time, visit.distance, visit.arrival].filter(Boolean).join(' · ')}</Meta>
       <Cautions cautions={visit.cautions} />
       {visit.note ? <Text selectable>{visit.note}</Text> : null}
       {visit.photoIds.length > 0 && <PhotoStrip ids={visit.photoIds} known={photos} />}

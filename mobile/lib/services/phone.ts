@@ -12,7 +12,7 @@ import { ServerRefusal } from '../api/errors';
 import { within } from '../utils/within';
 import type { Account } from './account';
 import type { DeviceClock, PhotoFiles, SqlConnection, TokenVault } from './ports';
-import { savedClockOffset, ServerClock } from './serverClock';
+import { ServerClock } from './serverClock';
 import { SignOuts } from './signOuts';
 import { Database, type Store, type Tx } from './store/database';
 import { saved } from './store/saved';
@@ -121,7 +121,6 @@ export class Phone {
     const session = await this.resume(stored);
     session.clock.observe(now, sentAt);
     await session.store.write(async (tx) => {
-      await savedClockOffset.write(tx, session.clock.offsetMs);
       await keepsEpoch(tx, session, epoch);
       if (((await savedRole.read(tx)) ?? user.role) !== user.role) await pullAfresh(tx);
       await savedRole.write(tx, user.role);
@@ -181,8 +180,10 @@ export class Phone {
   }
 
   private async resume(stored: SavedSession): Promise<Session> {
-    const { vault, photos, clock, newId, random } = this.ports;
-    const store = this.database.storeFor(stored.account);
+    const { vault, photos, newId, random } = this.ports;
+    const own = this.database.storeFor(stored.account);
+    const clock = await ServerClock.open(this.ports.clock, own);
+    const store = clock.keptIn(own);
     let token: string | null = null;
 
     const onRevoked = async (refusal: ServerRefusal): Promise<void> => {
@@ -201,7 +202,7 @@ export class Phone {
       user: stored.user,
       store,
       api: new Api(this.ports, stored.server, { token: readToken, onRevoked }),
-      clock: new ServerClock(clock, (await store.read(savedClockOffset.read)) ?? 0),
+      clock,
       ...{ photos, newId, random },
     };
     const session: Session = {

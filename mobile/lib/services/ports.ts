@@ -44,6 +44,11 @@ export interface TokenVault {
 export interface DeviceClock {
   /** Milliseconds since 1970 by the device's own clock, which may be wrong. */
   now(): number;
+  /**
+   * Milliseconds since the device started, which no setting of its clock moves. It may stop in sleep.
+   * Without it, a clock is seen to be set back only when it reads earlier than before.
+   */
+  uptime?(): number;
   /** Calls back after `ms`; the result cancels it. */
   after(ms: number, callback: () => void): () => void;
 }
@@ -54,8 +59,10 @@ export interface DeviceFix {
   lng: number;
   /** Unfiltered: null, zero and negative values all mean unknown. */
   accuracyM: number | null;
-  /** By the device's clock. */
+  /** As the receiver dated it, until `ServerClock` has put it on the device's clock. */
   timestamp: number;
+  /** What that added. */
+  redatedMs?: number;
   /** Null where the platform cannot tell. */
   mocked: boolean | null;
 }

@@ -11,6 +11,7 @@ import { cancelAllNotices, cancelNotice, scheduleNotice, showNotice } from './de
 import { photoFiles } from './device/photoFiles';
 import { openConnection } from './device/sqlite';
 import { tokenVault } from './device/tokenVault';
+import { openUptime } from './device/uptime';
 import { Phone, type Session } from './phone';
 import type { DeviceFix } from './ports';
 import { storeFixes, switchTracking, trackedShiftId } from './shiftTracking';
@@ -113,6 +114,7 @@ export class Runtime {
 /** One for screens and task alike. */
 export const openRuntime = once(async (): Promise<Runtime> => {
   const connection = await openConnection();
-  const ports = { vault: tokenVault, photos: photoFiles, clock, newId, random: Math.random };
-  return new Runtime(await Phone.open({ connection, ...transport, ...ports }));
+  const ports = { vault: tokenVault, photos: photoFiles, newId, random: Math.random };
+  const withUptime = { ...clock, uptime: await openUptime() };
+  return new Runtime(await Phone.open({ connection, clock: withUptime, ...transport, ...ports }));
 });

@@ -5,6 +5,8 @@ import { presentDue } from '../fakes/tray';
 export function installPhoneClock(): void {
   const realNow = Date.now.bind(Date);
   const now = (): number => realNow() + world.clockOffsetMs;
+  // The runtime's own count keeps step, or time that a test lets pass would not count as uptime.
+  performance.now = now;
   globalThis.Date = new Proxy(Date, {
     construct: (target, args, newTarget) =>
       Reflect.construct(target, args.length > 0 ? args : [now()], newTarget),

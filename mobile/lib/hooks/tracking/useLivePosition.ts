@@ -3,6 +3,7 @@ import { allowsLocation } from '@/lib/services/device/allowsLocation';
 import { readLocationAccess, watchPosition } from '@/lib/services/device/location';
 import type { DeviceFix } from '@/lib/services/ports';
 import { errorMessage } from '@/lib/utils/errorMessage';
+import { useSession } from '../account/useSession';
 import { useInSight } from '../ui/useOnScreen';
 
 export interface LivePosition {
@@ -14,6 +15,7 @@ export interface LivePosition {
 /** Follows the phone while the screen is in sight. It never asks for permission; `key` looks again. */
 export function useLivePosition(key?: unknown): LivePosition {
   const [position, setPosition] = useState<LivePosition>({ fix: null, error: null });
+  const { clock } = useSession();
   const inSight = useInSight();
   useEffect(() => {
     if (!inSight) return;
@@ -23,12 +25,12 @@ export function useLivePosition(key?: unknown): LivePosition {
     readLocationAccess().then((access) => {
       if (!stop) return;
       if (!allowsLocation(access)) return fail('Location is not allowed.');
-      stop = watchPosition((fix) => setPosition({ fix, error: null }), fail);
+      stop = watchPosition((fix) => setPosition({ fix: clock.dateFix(fix), error: null }), fail);
     }, fail);
     return () => {
       stop?.();
       stop = null;
     };
-  }, [inSight, key]);
+  }, [clock, inSight, key]);
   return position;
 }

@@ -1,4 +1,5 @@
 import {
+  isInFuture,
   markTrail,
   SECOND,
   splitTrail,
@@ -35,7 +36,7 @@ export interface ShiftTrail extends Trail {
 
 /** A shift's track, or a stretch of it. It grows by itself while the shift runs. */
 export function useTrail({ shiftId, from, to }: TrailSpan): ShiftTrail {
-  const { api } = useSession();
+  const { api, clock } = useSession();
   const shift = useRecord('shift', shiftId).data;
   const conditions = [Boolean(shiftId), useInSight()];
   const stored = useQuery({
@@ -55,10 +56,10 @@ export function useTrail({ shiftId, from, to }: TrailSpan): ShiftTrail {
     const onShift = (own ?? []).filter(({ recordedAt }) => !endedAt || recordedAt <= endedAt);
     const all = [...onShift, ...(stored.data ?? [])];
     const points = [...new Map(all.map((point) => [point.id, point])).values()]
-      .filter(({ recordedAt }) => !to || recordedAt <= to)
+      .filter(({ recordedAt }) => (!to || recordedAt <= to) && !isInFuture(recordedAt, clock.now()))
       .sort((a, b) => Date.parse(a.recordedAt) - Date.parse(b.recordedAt));
     const marked = markTrail(points, endedAt);
     return { points: marked, ...splitTrail(marked) };
-  }, [own, stored.data, endedAt, to]);
+  }, [clock, own, stored.data, endedAt, to]);
   return { ...trail, loading: stored.isLoading, error: stored.error, refetch: stored.refetch };
 }

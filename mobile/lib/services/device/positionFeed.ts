@@ -69,9 +69,12 @@ export function createPositionFeed(source: Watch): PositionFeed {
         resolve(fix);
       };
       const timeout = setTimeout(() => finish(null), timeoutMs);
+      let first: number | undefined;
       const stop = watch(
         (fix) => {
-          if (Date.now() - fix.timestamp <= FRESH_MS) finish(fix);
+          first ??= fix.timestamp;
+          // A receiver whose dates advance is live, however wrong they are.
+          if (Date.now() - fix.timestamp <= FRESH_MS || fix.timestamp > first) finish(fix);
         },
         () => finish(null),
       );

@@ -13,4 +13,5 @@ export type Twins = [
   Twin<typeof import('./sqlite'), typeof import('./sqlite.web')>,
   Twin<typeof import('./tokenVault'), typeof import('./tokenVault.web')>,
   Twin<typeof import('./tracking'), typeof import('./tracking.web')>,
+  Twin<typeof import('./uptime'), typeof import('./uptime.web')>,
 ];

@@ -12,7 +12,6 @@ import {
 } from '@patrol/core';
 import { LinkFailure, ServerRefusal } from '../../api/errors';
 import type { Account } from '../account';
-import { savedClockOffset } from '../serverClock';
 import type { Tx } from '../store/database';
 import { REPLAY, type Entry, type Op } from '../store/outbox';
 import type { QueuedPoint } from '../store/points';
@@ -52,7 +51,7 @@ export class Exchange {
   /** Up to when this phone is known to hold all that the server had for it, by the device's clock. */
   caughtUpAt = -Infinity;
   /** What the last reply left in the database, which the next seldom changes. */
-  private saved: { epoch: string; offsetMs: number } | null = null;
+  private saved: { epoch: string } | null = null;
 
   constructor(
     private readonly account: Account,
@@ -174,9 +173,8 @@ export class Exchange {
     const { clock, store } = this.account;
     this.refuseIfStopped();
     clock.observe(reply.now, sentAt);
-    const heard = { epoch: reply.epoch, offsetMs: clock.offsetMs };
+    const heard = { epoch: reply.epoch };
     const left = await store.write(async (tx) => {
-      if (heard.offsetMs !== this.saved?.offsetMs) await savedClockOffset.write(tx, heard.offsetMs);
       const kept =
         heard.epoch === this.saved?.epoch || (await keepsEpoch(tx, this.account, heard.epoch));
       return kept && apply(tx);

@@ -34,7 +34,12 @@ export const keepAsPatrolNote = (account: Account, changeId: string): Promise<st
     await unqueuePhotos(tx, account, photoIds);
     const reportId = await addDraft(tx, account, {
       ...{ type: 'patrol', propertyId, checkpointId: scan.checkpointId, photoIds },
-      ...{ narrative: note ?? '', occurredAt: scan.scannedAt, clockOffsetMs: scan.clockOffsetMs },
+      ...{
+        narrative: note ?? '',
+        occurredAt: scan.scannedAt,
+        clockOffsetMs: scan.clockOffsetMs,
+        setBackMs: scan.setBackMs,
+      },
     });
     for (const photo of photos) await queuePhoto(tx, account, photo, { reportId });
     return reportId;

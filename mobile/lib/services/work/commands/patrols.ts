@@ -70,13 +70,13 @@ async function runningPatrol(tx: Tx, account: Account, id: string): Promise<Assi
   await savedLastRun.write(tx, id);
   if (patrol.startedAt) return patrol;
 
-  const { shiftId, at, clockOffsetMs } = await momentOnShift(tx, account);
+  const { shiftId, at, ...clockFacts } = await momentOnShift(tx, account);
   const checkpoints = await findRecords(tx, 'checkpoint', { propertyId: patrol.propertyId });
   const route = checkpoints.filter(({ active }) => active).sort(inRouteOrder);
   if (!route.length) {
     throw new Refusal('no_checkpoints', "This property's checkpoints are not on the phone yet.");
   }
-  const start = { shiftId, startedAt: at, checkpointIds: route.map((c) => c.id), clockOffsetMs };
+  const start = { shiftId, startedAt: at, checkpointIds: route.map((c) => c.id), ...clockFacts };
   await recordRun(tx, account, patrol, start, shiftId);
   return { ...patrol, ...start };
 }
@@ -92,9 +92,10 @@ export const checkIn = (
   fix: DeviceFix,
 ): Promise<Scan> =>
   account.store.write(async (tx) => {
-    const fault = fixFault(fix, account.clock.device.now());
+    const dated = account.clock.dateFix(fix);
+    const fault = fixFault(dated, account.clock.device.now());
     if (fault) throw new Refusal('invalid', FIX_FAULT_MESSAGES[fault]);
-    const { shiftId, at, clockOffsetMs } = await momentOnShift(tx, account);
+    const { shiftId, at, ...clockFacts } = await momentOnShift(tx, account);
     const patrol = await runningPatrol(tx, account, assignmentId);
     const scans = await findRecords(tx, 'scan', { parentId: assignmentId });
     const earlier = countedScans(account.user.id, scans).get(checkpointId);
@@ -103,8 +104,9 @@ export const checkIn = (
     const { lat, lng, radiusM } = await requireRecord(tx, 'checkpoint', checkpointId);
     const checkedAgainst = { lat, lng, radiusM };
     const input = parseOrRefuse(scanInput, {
-      ...{ assignmentId, checkpointId, shiftId, clockOffsetMs, checkedAgainst },
+      ...{ assignmentId, checkpointId, shiftId, ...clockFacts, checkedAgainst },
       ...whereabouts(fix),
+      ...(dated.redatedMs && { redatedMs: dated.redatedMs }),
       scannedAt: at,
     });
     const verdict = judgeScan(input, checkedAgainst);
@@ -181,11 +183,11 @@ export const skipCheckpoint = (
   skip: { checkpointId: string; reason: string; fix: DeviceFix | null; photos: KeptPhoto[] },
 ): Promise<void> =>
   account.store.write(async (tx) => {
-    const { shiftId, at, clockOffsetMs } = await momentOnShift(tx, account);
+    const { shiftId, at, ...clockFacts } = await momentOnShift(tx, account);
     const patrol = await runningPatrol(tx, account, assignmentId);
     if (patrol.skips.some(({ checkpointId }) => checkpointId === skip.checkpointId)) return;
     const entry = parseOrRefuse(skipInput, {
-      ...{ id: account.newId(), at, clockOffsetMs },
+      ...{ id: account.newId(), at, ...clockFacts },
       ...skip,
       ...whereabouts(skip.fix),
       photoIds: skip.photos.map(({ id }) => id),
@@ -200,7 +202,7 @@ export async function finishPatrol(account: Account, id: string, reason?: string
   const { reportId, unused } = await account.store.write(async (tx) => {
     let patrol = await ownPatrol(tx, account, id);
     if (!patrol.completedAt) {
-      const { shiftId, at } = await momentOnShift(tx, account);
+      const { shiftId, at, ...clockFacts } = await momentOnShift(tx, account);
       patrol = await runningPatrol(tx, account, id);
       const { allScannedAt } = tallyScans(patrol, await findRecords(tx, 'scan', { parentId: id }));
       const { finishReason } = parseOrRefuse(runInput, { finishReason: reason });
@@ -208,7 +210,7 @@ export async function finishPatrol(account: Account, id: string, reason?: string
         throw new Refusal('reason_required', 'Say why you are finishing early.');
       }
       const finish = { completedAt: at, finishReason, checkpointIds: patrol.checkpointIds };
-      await recordRun(tx, account, patrol, finish, shiftId);
+      await recordRun(tx, account, patrol, { ...finish, ...clockFacts }, shiftId);
     }
     return {
       reportId: await ensureDraft(tx, account, draftPatrolReport(patrol)),

@@ -65,11 +65,12 @@ async function copyToDraft(
   mine: Report,
   copies: Map<string, KeptPhoto>,
 ): Promise<string> {
-  const { propertyId, narrative, occurredAt, timeTyped, clockOffsetMs, checkpointId } = mine;
+  const { propertyId, narrative, occurredAt, timeTyped, clockOffsetMs, setBackMs, checkpointId } =
+    mine;
   const reportId = await addDraft(tx, account, {
     // A patrol or an alarm has one report, so further text about it is a note or an incident.
     type: mine.type === 'alarm' ? 'incident' : mine.type,
-    ...{ propertyId, narrative, occurredAt, timeTyped, clockOffsetMs, checkpointId },
+    ...{ propertyId, narrative, occurredAt, timeTyped, clockOffsetMs, setBackMs, checkpointId },
     ...mapChecks(mine, ({ photoId }) => ({ photoId: copies.get(photoId ?? '')?.id ?? null })),
     photoIds: (mine.photoIds ?? []).flatMap((photoId) => copies.get(photoId)?.id ?? []),
   });

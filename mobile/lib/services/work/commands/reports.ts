@@ -94,8 +94,10 @@ export async function addDraft(
   account: Account,
   content: ReportEdit & Pick<ReportInput, 'type' | 'propertyId'>,
 ): Promise<string> {
-  const { at, clockOffsetMs } = account.clock.stamp();
-  const input = { occurredAt: at, clockOffsetMs, ...content, authorId: account.user.id };
+  const { at, heardAt, ...clockFacts } = account.clock.stamp();
+  // A time that is carried over from earlier work is not held against what has been heard since.
+  const moment = content.occurredAt ? {} : { occurredAt: at, heardAt };
+  const input = { ...moment, ...clockFacts, ...content, authorId: account.user.id };
   const draft = newReport(account.newId(), parseOrRefuse(reportInput, input));
   await saveReport(tx, account, draft);
   return draft.id;

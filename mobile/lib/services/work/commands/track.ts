@@ -6,6 +6,7 @@ import {
   roundDegrees,
   roundMetres,
   toInstant,
+  type DatedFix,
   type Fix,
   type LocationPoint,
   type Shift,
@@ -33,7 +34,12 @@ export function whereabouts(fix: DeviceFix | null): Whereabouts {
   };
 }
 
-async function recordForShift(tx: Tx, shift: Shift, fixes: Fix[], offsetMs: number): Promise<void> {
+async function recordForShift(
+  tx: Tx,
+  shift: Shift,
+  fixes: DatedFix<Fix>[],
+  offsetMs: number,
+): Promise<void> {
   const [start, end] = [Date.parse(shift.startedAt), Date.parse(shift.endedAt ?? '') || Infinity];
   const within = fixes.filter(({ timestamp }) => timestamp >= start && timestamp <= end);
   if (!within.length) return;
@@ -42,14 +48,15 @@ async function recordForShift(tx: Tx, shift: Shift, fixes: Fix[], offsetMs: numb
     (point): Fix => ({ ...point, mocked: null, timestamp: Date.parse(point.recordedAt) }),
   );
   const points = fixesToRecord(recorded, within).map((fix): LocationPoint => ({
-    id: pointId(shift.id, fix.timestamp - offsetMs),
+    id: pointId(shift.id, fix.timestamp - offsetMs - fix.redatedMs),
     shiftId: shift.id,
     lat: roundDegrees(fix.lat),
     lng: roundDegrees(fix.lng),
     accuracyM: whereabouts(fix).accuracyM,
     recordedAt: toInstant(fix.timestamp),
     mocked: fix.mocked ?? undefined,
-    clockOffsetMs: offsetMs || undefined,
+    // A fix in true time needed no correction, but its phone's clock was wrong all the same.
+    clockOffsetMs: offsetMs + fix.redatedMs || offsetMs || undefined,
   }));
   await addPoints(tx, points);
 }
@@ -61,9 +68,9 @@ async function recordForShift(tx: Tx, shift: Shift, fixes: Fix[], offsetMs: numb
 export const recordFixes = (account: Account, fixes: DeviceFix[]): Promise<void> =>
   account.store.write(async (tx) => {
     const { clockOffsetMs } = account.clock.stamp();
-    const corrected = fixes.map((fix) => ({
+    const corrected = account.clock.dateFixes(fixes).map((fix) => ({
       ...fix,
-      timestamp: Math.round(fix.timestamp) + clockOffsetMs,
+      timestamp: fix.timestamp + clockOffsetMs,
     }));
     const filter = { ownerId: account.user.id, order: 'newest', limit: 2 } as const;
     for (const shift of await findRecords(tx, 'shift', filter)) {
