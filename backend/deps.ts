@@ -21,7 +21,7 @@ export interface Deps {
   presence: Presence;
   wakeups: Wakeups;
   backups: Readonly<BackupStatus>;
-  /** The zone in which documents give times, unless the reader names another. */
+  /** The company's first values. From then on its record has them. */
   timeZone: string;
   companyName: string | null;
 }

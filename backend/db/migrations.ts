@@ -97,6 +97,12 @@ const migrationsFor = (engine: Engine): Record<string, Migration> => ({
       await sql`create index points_by_time on points (shift_id, recorded_at, id)`.execute(db);
     },
   },
+  '006-visits-by-time': {
+    async up(db: Db): Promise<void> {
+      await sql`create index visits_by_time on records (kind, at, id)
+        where kind = 'assignment' or kind = 'uncovered'`.execute(db);
+    },
+  },
 });
 
 /** Kysely holds a lock meanwhile, so several processes may start at once. */

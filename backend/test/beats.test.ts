@@ -130,6 +130,23 @@ test("a disabled officer's visits become uncovered, and the beat's come back wit
   expect(idsOf(await uncovered())).toEqual([single.id]);
 });
 
+test('a visit that was moved to someone who is then disabled goes back to its beat', async () => {
+  const { supervisor, officer, colleague, beat, visits } = await startPlanned();
+  const [tonight] = await visits();
+  await supervisor.ok('PATCH', `/assignments/${tonight!.id}`, { officerId: colleague.id });
+  await supervisor.ok('PATCH', `/users/${colleague.id}`, { active: false });
+  expect((await visits())[0]).toMatchObject({ officerId: officer.id, alone: [] });
+  const cover = { date: '2027-03-01', officerId: colleague.id };
+  expect((await supervisor.call('POST', `/beats/${beat.id}/cover`, cover)).status).toBe(400);
+  expect((await supervisor.sees('beat', beat.id)).covers).toEqual([]);
+});
+
+test('a service reveals access notes, and no checkpoints', async () => {
+  const { company, officer } = await startPlanned({ work: 'lock_up' });
+  expect((await officer.sees('property', company.property.id)).accessNotes).toBe('Gate code 4711');
+  expect(await officer.all('checkpoint')).toEqual([]);
+});
+
 test.each([
   ['client', 'clients', 0],
   ['property', 'properties', 0],

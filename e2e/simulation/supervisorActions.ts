@@ -56,11 +56,14 @@ export const SUPERVISOR_ACTIONS: [number, string, Action][] = [
     const { id, active } = await user.choose('property');
     const regular = await user.choose('user');
     const edits = [{ name: user.witness.newWord() }, { regularOfficerIds: [regular.id] }, { regularOfficerIds: [] }, { active: !active }];
-    await editSetup(user.session, 'property', id, user.dice.pick(edits)!);
+    const edit = user.dice.pick(edits)!;
+    if (edit.active === false) user.witness.retiredSites.add(id);
+    await editSetup(user.session, 'property', id, edit);
   }],
   [2, 'move or retire checkpoint', async (user) => {
     const checkpoint = await user.choose('checkpoint');
     const change = user.dice.chance(0.7) ? offsetM(checkpoint, 0, 90) : { active: !checkpoint.active };
+    if ('active' in change && !change.active) user.witness.retiredSites.add(checkpoint.propertyId);
     await editSetup(user.session, 'checkpoint', checkpoint.id, change);
   }],
   [8, 'dispatch', async (user) => {

@@ -54,6 +54,8 @@ export class Witness {
 
   readonly plans: (Tap & Omit<AssignmentInput, 'withdrawn'>)[] = [];
   readonly replans: (Tap & { id: string; officerId?: string; withdrawn?: boolean })[] = [];
+  /** Properties that someone retired, or where they retired a checkpoint. */
+  readonly retiredSites = new Set<string>();
   readonly dispatches: (Tap & Omit<DispatchInput, 'createdAt'>)[] = [];
   readonly standDowns: (AlarmOrder & { outcome: AlarmOutcome })[] = [];
   readonly reassignments: (AlarmOrder & { assignedTo: string })[] = [];

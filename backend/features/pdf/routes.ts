@@ -3,7 +3,9 @@ import { presentReport, toInstant, type Report } from '@patrol/core';
 import type { Deps } from '../../deps';
 import { idParams, type Api } from '../../http/api';
 import { loggable } from '../../http/errors';
+import { Reader } from '../../records/reader';
 import { Turns } from '../../turns';
+import { readCompany, zoneAt } from '../company';
 import { loadDossier } from '../reports/dossier';
 import { layOutProof, photosOf } from './document';
 import { printPhotos } from './photos';
@@ -36,8 +38,12 @@ export function registerPdfRoutes(api: Api, deps: Deps): void {
     ({ user, params, query, log }, reply) =>
       printing.run(async () => {
         const dossier = await loadDossier(deps.db, user, params.id);
-        const { companyName } = deps;
-        const timeZone = query.timeZone ?? dossier.report.timeZone ?? deps.timeZone;
+        const reader = new Reader(deps.db);
+        const { name: companyName } = await readCompany(reader);
+        const timeZone =
+          query.timeZone ??
+          dossier.report.timeZone ??
+          (await zoneAt(reader, dossier.report.propertyId));
         const formatTime = timeFormatter(timeZone);
         const now = deps.now();
         const presentation = presentReport(dossier, formatTime, now);

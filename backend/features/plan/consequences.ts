@@ -118,7 +118,13 @@ const CONSEQUENCES: { [K in Kind]?: (reach: Reach, write: Write<K>) => Promise<v
     if (visit && arrived) await removeUncovered(reach.writer, visit.id);
     await whenPutBack(reach, write);
   },
-  uncovered: whenPutBack,
+  async uncovered(reach, write) {
+    // After a restore a device can bring back one that has since been given an officer.
+    const assignment = write.after.record && (await reach.writer.get('assignment', write.id));
+    if (assignment && (!assignment.dropped || assignment.startedAt))
+      await removeUncovered(reach.writer, write.id);
+    await whenPutBack(reach, write);
+  },
 };
 
 /** Keeps the visits in step with whatever a transaction changed, by whichever route it came. */

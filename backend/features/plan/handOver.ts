@@ -3,10 +3,12 @@ import {
   countedScans,
   draftPatrolReport,
   isPatrol,
+  officerOn,
   remainderId,
   underWayOn,
   type ActionInput,
   type Assignment,
+  type Beat,
 } from '@patrol/core';
 import { plainAction } from '../../records/actions';
 import type { ActionHandler } from '../../records/rule';
@@ -33,19 +35,23 @@ async function carryOn(writer: Writer, visit: Assignment): Promise<void> {
 
 export const close = plainAction('visit.close', (writer, _user, visit) => carryOn(writer, visit));
 
-/** The night's visits that have not started follow the beat. This deals with the rest. */
-export const cover: ActionHandler<ActionInput<'beat.cover'>> = (writer, user, beatId, input) =>
-  plainAction('beat.cover', async () => {
-    const { date, officerId, handOver, at } = input;
-    if (officerId) await requireActiveUser(writer, officerId);
-    await writer.load('assignment', 'open on beats', (all) =>
-      all.where('open_until', '>', writer.now).where('status', '<>', 'assigned'),
-    );
-    const started = writer.known('assignment', (visit) => visit.officerId !== officerId);
-    for (const visit of handOver && officerId
-      ? underWayOn(started, { beatId, date }, writer.now)
-      : []) {
-      const closing = { at, byName: user.displayName, reason: null, officerId };
-      await carryOn(writer, writer.put('assignment', closeVisit(visit, closing)));
-    }
-  })(writer, user, beatId, input);
+const coverNight = plainAction('beat.cover');
+
+/** The night's visits that have not started follow the beat. This deals with those under way. */
+export const cover: ActionHandler<ActionInput<'beat.cover'>> = async (writer, user, id, input) => {
+  const { date, officerId, handOver, at } = input;
+  const beat = (await coverNight(writer, user, id, input)) as Beat;
+  // A repeat of a cover that has since been replaced does nothing more.
+  if (!officerId || officerOn(beat, date) !== officerId) return beat;
+  await requireActiveUser(writer, officerId);
+  if (!handOver) return beat;
+  await writer.load('assignment', 'started', (all) =>
+    all.where('open_until', '>', writer.now).where('status', '<>', 'assigned'),
+  );
+  const ofOthers = writer.known('assignment', (visit) => visit.officerId !== officerId);
+  for (const visit of underWayOn(ofOthers, { beatId: id, date }, writer.now)) {
+    const closing = { at, byName: user.displayName, reason: null, officerId };
+    await carryOn(writer, writer.put('assignment', closeVisit(visit, closing)));
+  }
+  return beat;
+};

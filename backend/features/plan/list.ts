@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import {
   dateField,
+  DAY,
   idField,
   recordReply,
   timestampField,
@@ -55,6 +56,12 @@ export async function listVisits<K extends 'assignment' | 'uncovered'>(
   if (clientId) {
     const properties = recordsOf(reader.db, 'property').where('parent_id', '=', clientId);
     query = query.where('property_id', 'in', properties.clearSelect().select('id'));
+  }
+  if (to) {
+    // Only a window that a supervisor set by hand can close more than two days after it opened.
+    const byHand = sql<boolean>`(body not like '%"scheduleId":"%' or body like '%"alone":%')`;
+    const latest = to < '2200' ? toInstant(Date.parse(to) + 2 * DAY) : to;
+    query = query.where((is) => is('at', '<=', latest).or(byHand));
   }
   query = query.where('status', status ? '=' : '<>', sql.lit(status ?? 'withdrawn'));
   query = query

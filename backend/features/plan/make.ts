@@ -51,11 +51,8 @@ async function termsOf(reader: Reader, schedule: Schedule, beat: Beat): Promise<
   return { schedule, beat, company, zone: zoneOf(property, company), closures };
 }
 
-/** The first of these who can be given work. */
-async function firstActive(reader: Reader, ...ids: (string | null)[]): Promise<string | null> {
-  for (const id of ids) if (id && (await reader.get('user', id))?.active) return id;
-  return null;
-}
+const ifActive = async (reader: Reader, id: string | null | undefined): Promise<string | null> =>
+  id && (await reader.get('user', id))?.active ? id : null;
 
 interface Round {
   writer: Writer;
@@ -79,13 +76,14 @@ async function follow(
   const { dueFrom, dueTo } = current && (closed || alone.includes('window')) ? current : slot;
   if (dueTo <= toInstant(since)) return;
   const place = placeOf(terms, { dueFrom, dueTo });
-  const own = alone.includes('officer') ? (current?.officerId ?? null) : null;
+  const own = await ifActive(writer, alone.includes('officer') ? current?.officerId : null);
   const plan = {
     ...(current && planOf(current)),
     ...{ id: slot.id, date: slot.date, propertyId, dueFrom, dueTo, ...place },
+    ...(alone.length && !own ? { alone: alone.filter((part) => part !== 'officer') } : {}),
     work: current && alone.includes('work') ? planOf(current).work : work,
   };
-  await oweVisit(writer, plan, await firstActive(writer, own, officerOn(beat, place.beatDate)));
+  await oweVisit(writer, plan, own ?? (await ifActive(writer, officerOn(beat, place.beatDate))));
 }
 
 /** One that the schedule no longer has stays only if it was edited alone, and never on a skipped date. */
