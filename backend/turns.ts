@@ -3,14 +3,25 @@ import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promi
 /** Long enough for a waiting request to be read and answered, which takes the event loop several turns. */
 const REST_MS = 3;
 
+/** After a slice that could not be kept this short, others get the excess to catch up in. */
+const SLICE_MS = 25;
+
 let lastInLine: Promise<void> = Promise.resolve();
 
 /**
  * Long work awaits this between its slices. However many requests are at such work, the process
  * then runs one slice at a time, and whatever else has come in between.
  */
-export const makeWay = (): Promise<void> =>
-  (lastInLine = lastInLine.then(() => nextTurn()).then(() => pause(REST_MS)));
+export function makeWay(): Promise<void> {
+  const mine = lastInLine.then(() => nextTurn()).then(() => pause(REST_MS));
+  lastInLine = mine.then(async () => {
+    const start = performance.now();
+    await nextTurn();
+    const excess = performance.now() - start - SLICE_MS;
+    if (excess > 0) await pause(excess);
+  });
+  return mine;
+}
 
 /** Shares out something scarce, first come first served. */
 export class Turns {
