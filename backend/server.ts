@@ -31,7 +31,7 @@ export interface ServerOptions {
   /** Which reverse proxies may name the caller's address. */
   trustProxy?: FastifyServerOptions['trustProxy'];
   tiles?: ConfigReply['tiles'];
-  /** For documents. The default is the machine's own. */
+  /** The company's first zone. The default is the machine's own. */
   timeZone?: string;
   companyName?: string;
   /** Kept up to date by whatever makes the backups. */

@@ -159,11 +159,3 @@ export const ACTION_NAMES = Object.keys(ACTIONS) as ActionName[];
 
 /** A row, for code that handles every action alike. */
 export const actionRow = (name: ActionName): ActionRow => ACTIONS[name];
-export * from '../plan/calendar';
-export * from '../plan/cover';
-export * from '../plan/grid';
-export * from '../plan/visits';
-export * from '../plan/warnings';
-export * from '../plan/words';
-export * from './company';
-export * from './plan';
