@@ -1,13 +1,15 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { ACCOUNT_DISABLED, DAY, Refusal, type User } from '@patrol/core';
 import { prepared } from '../db/prepared';
-import type { Db } from '../db/tables';
 import type { Deps } from '../deps';
 import type { Writer } from '../records/writer';
 import { parseBody } from '../records/rows';
 
 const TOKEN_IDLE_MS = 30 * DAY;
+
+/** Not revoked by anyone: the account may have been changed since the backup. */
+export const ENDED_BY_RESTORE = 2;
 
 export interface Session {
   user: User;
@@ -49,7 +51,7 @@ export async function authenticate(
   const hash = hashOf(/^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1] ?? '');
   const [row] = await findToken(db, hash);
   const user = row?.body ? parseBody<'user'>(row.body) : null;
-  if (user && !user.active) throw accountDisabled();
+  if (user && !user.active && row?.revoked !== ENDED_BY_RESTORE) throw accountDisabled();
   const usedAt = Math.max(row?.used_at ?? 0, presence.lastUse(hash));
   if (!user || row?.revoked || now() - usedAt > TOKEN_IDLE_MS) {
     throw new Refusal('unauthorized', 'Sign in again.');
@@ -68,17 +70,4 @@ export async function revokeTokens(
   if (which.except) query = query.where('hash', '<>', which.except);
   await query.execute();
   writer.alsoWake.add(userId);
-}
-
-/**
- * For a database that was restored from a backup: everyone signs in again, and the new epoch makes
- * their phones replay what the backup lacks.
- */
-export function renewEpoch({ db }: { db: Db }): Promise<string> {
-  return db.transaction().execute(async (trx) => {
-    const epoch = randomUUID();
-    await trx.updateTable('meta').set({ epoch }).execute();
-    await trx.deleteFrom('tokens').execute();
-    return epoch;
-  });
 }

@@ -3,12 +3,17 @@ import { mkdir, rename, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import Database from 'better-sqlite3';
 import { toInstant } from '@patrol/core';
-import { renewEpoch } from '../auth/tokens';
+import { renewEpoch } from '../auth/restoreGate';
 import { CommandError } from '../cli/failure';
 import { dataPaths } from '../db/dataPaths';
 import { flushFolder } from '../db/flush';
 import { openStorage } from '../db/storage';
 import { copyDatabase, copyPhotos, listPhotos, readDatabase, type PhotoCount } from './files';
+
+interface Staged {
+  photos: PhotoCount;
+  code: string;
+}
 
 /** What a data folder holds now, the database and its log last. */
 function contentsOf(dataDir: string): string[] {
@@ -43,15 +48,14 @@ function requireSoundBackup(source: string): void {
 }
 
 /** Makes a folder that a server could run on, with a new epoch. */
-async function stage(source: string, folder: string): Promise<PhotoCount> {
+async function stage(source: string, folder: string): Promise<Staged> {
   const [backup, staged] = [dataPaths(source), dataPaths(folder)];
   await mkdir(folder);
   await copyDatabase(backup.database, staged.database);
   const photos = await copyPhotos(listPhotos(staged.database), backup.photos, staged.photos);
   await flushFolder(staged.photos);
   const storage = await openStorage({ dataDir: folder }, console.error);
-  await renewEpoch(storage).finally(storage.close);
-  return photos;
+  return { photos, code: await renewEpoch(storage.db, Date.now()).finally(storage.close) };
 }
 
 /** The present data is touched only once the backup is ready beside it, and is never deleted. */
@@ -59,7 +63,7 @@ export async function restoreBackup(
   source: string,
   dataDir: string,
   { replace }: { replace: boolean },
-): Promise<{ photos: PhotoCount; setAsideIn: string | null }> {
+): Promise<Staged & { setAsideIn: string | null }> {
   requireSoundBackup(source);
   const inUse = contentsOf(dataDir).length > 0;
   if (inUse && !replace) {
@@ -71,12 +75,12 @@ export async function restoreBackup(
   const clearStaging = (): Promise<void> => rm(staging, { recursive: true, force: true });
   await clearStaging();
   try {
-    const photos = await stage(source, staging);
+    const staged = await stage(source, staging);
     const moment = toInstant(Date.now()).replaceAll(':', '');
     const setAsideIn = inUse ? join(dataDir, `replaced-${moment}`) : null;
     if (setAsideIn) await moveContents(dataDir, setAsideIn);
     await moveContents(staging, dataDir);
-    return { photos, setAsideIn };
+    return { ...staged, setAsideIn };
   } finally {
     await clearStaging();
   }

@@ -1,13 +1,14 @@
 import { text } from 'node:stream/consumers';
 import { newPasswordField, parseOrRefuse } from '@patrol/core';
-import { renewEpoch } from '../auth/tokens';
+import { renewEpoch } from '../auth/restoreGate';
 import { ensureSupervisor } from '../features/accounts/operator';
 import { CommandError } from './failure';
 import { open, requireDatabase } from './open';
 import { readDatabaseUrl, type DataSettings } from './settings';
 
-export const EPOCH_NOTICE =
-  'Everyone must sign in again. Their phones then send the work that this database lacks.';
+export const describeRestore = (code: string): string =>
+  'A supervisor must sign in with the restore code and check the accounts. Then everyone signs in ' +
+  `again, and their devices bring back what this database lacks.\nRestore code: ${code}`;
 
 export const describeSignIn = (
   heading: string,
@@ -51,6 +52,6 @@ export async function newEpoch({ data }: DataSettings): Promise<void> {
   const databaseUrl = readDatabaseUrl();
   if (!databaseUrl) requireDatabase(data);
   const server = await open({ dataDir: databaseUrl ? null : data, databaseUrl });
-  await renewEpoch(server.deps).finally(server.close);
-  console.log(`The epoch is changed. ${EPOCH_NOTICE}`);
+  const code = await renewEpoch(server.deps.db, Date.now()).finally(server.close);
+  console.log(`The epoch is changed. ${describeRestore(code)}`);
 }

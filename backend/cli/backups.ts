@@ -1,7 +1,7 @@
 import { restoreBackup } from '../backup/restore';
 import { PHOTOS_MISSING, writeBackup } from '../backup/write';
 import type { PhotoCount } from '../backup/files';
-import { EPOCH_NOTICE } from './accounts';
+import { describeRestore } from './accounts';
 import { CommandError } from './failure';
 import { lockFolder } from './folderLock';
 import { requireDatabase } from './open';
@@ -41,8 +41,10 @@ export async function restore(
 ): Promise<void> {
   requireSqlite();
   const unlock = lockFolder(data);
-  const { photos, setAsideIn } = await restoreBackup(source, data, { replace }).finally(unlock);
-  console.log(`Restored ${source} to ${data}. ${EPOCH_NOTICE}`);
+  const { photos, code, setAsideIn } = await restoreBackup(source, data, { replace }).finally(
+    unlock,
+  );
+  console.log(`Restored ${source} to ${data}. ${describeRestore(code)}`);
   if (setAsideIn) console.log(`What was there before is in ${setAsideIn}.`);
   reportPhotos(photos, source);
 }

@@ -3,11 +3,12 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { SECOND } from '@patrol/core';
+import { restoreCodeOf } from '../auth/restoreGate';
 import { RollingBackups } from '../backup/rolling';
 import { createFirstSupervisor, hasAccounts } from '../features/accounts/users';
 import { newDemoAccounts, seedDemo, type DemoAccount } from '../demo/seed';
 import type { PatrolServer, ServerOptions } from '../server';
-import { describeSignIn } from './accounts';
+import { describeRestore, describeSignIn } from './accounts';
 import { lockFolder } from './folderLock';
 import { open } from './open';
 import { readDatabaseUrl, type ServeSettings } from './settings';
@@ -82,6 +83,8 @@ async function welcome(server: PatrolServer, options: Options): Promise<string[]
       `There is no account yet, and the journal is no place for a password. Run:\n  ${command}`,
     ];
   }
+  const code = await restoreCodeOf(server.deps.db);
+  if (code) lines.push(describeRestore(code));
   const first = await createFirstSupervisor(server.deps, FIRST_SUPERVISOR);
   if (!first) return lines;
   const heading = 'The first supervisor. Note the password: it is shown only this once.';

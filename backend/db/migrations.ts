@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { Migrator, sql, type Migration } from 'kysely';
 import { fillFormerValues } from './formerValues';
-import type { Db, Engine } from './tables';
+import type { Db, Engine, MetaRow } from './tables';
 
 function firstSchema(engine: Engine): string[] {
   const [bytes, clustered] = engine === 'sqlite' ? ['blob', 'without rowid'] : ['bytea', ''];
@@ -78,7 +78,10 @@ const migrationsFor = (engine: Engine): Record<string, Migration> => ({
     async up(db: Db): Promise<void> {
       for (const statement of firstSchema(engine)) await sql.raw(statement).execute(db);
       const meta = { id: 1, epoch: randomUUID(), stamp: 0, report_number: 0 } as const;
-      await db.insertInto('meta').values(meta).execute();
+      await db
+        .insertInto('meta')
+        .values(meta as MetaRow)
+        .execute();
     },
   },
   '002-alarm-feed': {
@@ -101,6 +104,23 @@ const migrationsFor = (engine: Engine): Record<string, Migration> => ({
     async up(db: Db): Promise<void> {
       await sql`create index visits_by_time on records (kind, at, id)
         where kind = 'assignment' or kind = 'uncovered'`.execute(db);
+    },
+  },
+  '007-seals': {
+    async up(db: Db): Promise<void> {
+      for (const column of [
+        `meta add seal_key text not null default ''`,
+        'meta add restored_at bigint',
+        'meta add lost_since bigint not null default 0',
+        'meta add restore_code text',
+        'records add seal text',
+      ]) {
+        await sql.raw(`alter table ${column}`).execute(db);
+      }
+      await db
+        .updateTable('meta')
+        .set({ seal_key: randomBytes(36).toString('base64url') })
+        .execute();
     },
   },
 });

@@ -20,6 +20,8 @@ export interface RecordRow {
   review_at: number | null;
   /** The record as JSON. Null once it is deleted. */
   body: string | null;
+  /** Of a deletion. A record has its own. */
+  seal: string | null;
 }
 
 export interface GrantRow {
@@ -67,8 +69,21 @@ export interface PointRow extends FixColumns {
   clock_offset_ms: number | null;
 }
 
+export interface MetaRow {
+  id: 1;
+  epoch: string;
+  stamp: number;
+  report_number: number;
+  seal_key: string;
+  restored_at: number | null;
+  /** The last stamp that the restored backup held. */
+  lost_since: number;
+  /** Set until a supervisor has checked the accounts after a restore. */
+  restore_code: string | null;
+}
+
 export interface Tables {
-  meta: { id: 1; epoch: string; stamp: number; report_number: number };
+  meta: MetaRow;
   records: RecordRow;
   grants: GrantRow;
   history: HistoryRow;
@@ -77,7 +92,7 @@ export interface Tables {
   positions: FixColumns & { shift_id: string };
   contacts: { user_id: string; at: number };
   accounts: { user_id: string; email: string; password_hash: string };
-  tokens: { hash: string; user_id: string; used_at: number; revoked: 0 | 1 };
+  tokens: { hash: string; user_id: string; used_at: number; revoked: 0 | 1 | 2 };
 }
 
 export type Db = Kysely<Tables>;

@@ -29,7 +29,7 @@ export function plainAction<Name extends ActionName>(
   name: Name,
   afterwards?: (writer: Writer, user: User, record: ActedOn<Name>) => unknown,
 ): ActionHandler<{ changeId?: string; clockOffsetMs?: number | null }> {
-  const { kind, apply, measured, onShift, carried } = actionRow(name);
+  const { kind, access, apply, measured, onShift, carried } = actionRow(name);
   if (onShift || carried) throw new Error(`The action ${name} needs a handler of its own.`);
   return async (writer, user, id, input) => {
     const record = await writer.parent(kind, id);
@@ -41,8 +41,9 @@ export function plainAction<Name extends ActionName>(
     const propertyId = measured && keysOf(kind, record).propertyId;
     const property = propertyId ? await writer.parent('property', propertyId) : null;
     const flags = eventFlags(input, input.at, writer.now);
-    const next = writer.put(kind, apply(record, input, { actor: user, property, flags }));
-    await afterwards?.(writer, user, next as ActedOn<Name>);
+    const acted = apply(record, input, { actor: user, property, flags });
+    const next = writer.put(kind, acted, { edited: access === 'supervisor' });
+    if (next !== record) await afterwards?.(writer, user, next as ActedOn<Name>);
     receipts.add(change, next.updatedAt);
     await receipts.save();
     return next;

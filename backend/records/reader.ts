@@ -112,9 +112,14 @@ export class Reader {
 
   private remember<K extends Kind>(kind: K, rows: StoredRow[]): void {
     const cached: Map<string, Entry<K> | null> = this.cache[kind];
-    for (const { id, stamp, owner_id: ownerId, body } of rows) {
+    for (const { id, stamp, owner_id: ownerId, body, seal } of rows) {
       if (!cached.has(id))
-        cached.set(id, { record: body ? parseBody<K>(body) : null, ownerId, stamp });
+        cached.set(id, {
+          record: body ? parseBody<K>(body) : null,
+          ownerId,
+          stamp,
+          seal: seal ?? undefined,
+        });
     }
   }
 }

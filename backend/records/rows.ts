@@ -10,7 +10,10 @@ export const NOBODY = '';
 export interface Entry<K extends Kind = Kind> {
   record: RecordOf[K] | null;
   ownerId: string;
+  /** Its place in the feed. A record that was brought back keeps an earlier `updatedAt`. */
   stamp: number;
+  /** Of a deletion. */
+  seal?: string;
 }
 
 export type Timers = { [K in Kind]: { dueAt?(entry: Entry<K>): number | null } };
@@ -21,7 +24,7 @@ export function feedOwner<K extends Kind>(kind: K, record: RecordOf[K]): string 
   return (shared ? null : keysOf(kind, record).ownerId) ?? NOBODY;
 }
 
-const STORED_COLUMNS = ['kind', 'id', 'stamp', 'owner_id', 'body'] as const;
+const STORED_COLUMNS = ['kind', 'id', 'stamp', 'owner_id', 'body', 'seal'] as const;
 export type StoredRow = Pick<RecordRow, (typeof STORED_COLUMNS)[number]>;
 export type RecordQuery = SelectQueryBuilder<Tables, 'records', StoredRow>;
 
@@ -106,5 +109,6 @@ export function toRow<K extends Kind>(
     open_until: keys?.openUntil ?? null,
     review_at: timers[kind].dueAt?.(entry) ?? null,
     body: record && JSON.stringify(record),
+    seal: entry.seal ?? null,
   };
 }

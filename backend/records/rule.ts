@@ -28,11 +28,38 @@ import type { Write, Writer } from './writer';
 /** Judges one change to one kind of record, and writes it or throws a refusal. */
 export type ChangeRule = (writer: Writer, user: User, change: Change) => Promise<void>;
 
+/** Two versions of a record, from before and after a restore, neither of which follows the other. */
+export interface Fork<R> {
+  /** Null if it was deleted. */
+  stored: R | null;
+  returned: R;
+  /** The same two, in the order in which they were issued. */
+  first: R;
+  second: R;
+  /** The one that a supervisor edited last, or else the first. */
+  preferred: R;
+}
+
+/** What a kind needs, beyond storing it, when a device brings a version back after a restore. */
+export interface Returned<K extends Kind> {
+  accepts?(user: User): boolean;
+  /** The users, besides its owner, who must be back first. */
+  names?(record: RecordOf[K]): string[];
+  /** What comes of a fork, or null to leave it. If left out, the preferred version. */
+  join?(writer: Writer, fork: Fork<RecordOf[K]>, user: User): Promise<RecordOf[K] | null>;
+  /** Runs for every version that is brought, also one that changed nothing. */
+  afterwards?(
+    writer: Writer,
+    versions: { id: string } & Record<'before' | 'after' | 'returned', RecordOf[K] | null>,
+  ): Promise<unknown>;
+}
+
 /** What the server does with one kind of record. */
 export interface KindRules<K extends Kind> {
   change: ChangeRule;
   /** Lets a supervisor make the same changes by `POST path` and `PATCH path/:id`. */
   rest?: { path: string; create?: z.ZodRawShape; edit: z.ZodRawShape };
+  returned?: Returned<K>;
   /** When time alone next calls for work on a record, or on a deleted one. */
   dueAt?(entry: Entry<K>): number | null;
   /** That work, which the sweeper runs once for each version. A number is when to run it again. */
@@ -114,7 +141,7 @@ export function saveAdminEdit<K extends Kind>(
   if (!writer.alters(change.kind, next)) return;
   if (current && isStale(change, current)) throw changedMeanwhile(change.kind);
   if (current) writer.archive<K>(change.kind, current, user.displayName);
-  writer.put<K>(change.kind, next);
+  writer.put<K>(change.kind, next, { edited: current !== null });
 }
 
 /** Past work refers to these records, so deleting one only retires it. */

@@ -13,7 +13,7 @@ const takeLock = prepared((db) =>
   db
     .updateTable('meta')
     .set({ stamp: sql`stamp` })
-    .returning(['epoch', 'stamp', 'report_number']),
+    .returning(['epoch', 'stamp', 'report_number', 'seal_key']),
 );
 
 const saveCounters = prepared((db, stamp: number, report_number: number) =>
@@ -71,7 +71,7 @@ export async function transact<Result>(
     const counters = onlyRow(await takeLock(trx));
     const writer = new Writer(trx, now(), counters, timeZone);
     const result = await work(writer);
-    if (!writer.writes.length && !writer.alsoWake.size) return { result, audience: null };
+    if (writer.isIdle) return { result, audience: null };
 
     for (const follow of rules.afterWrites) await follow(writer);
     await writer.flush(rules.kinds);

@@ -13,6 +13,7 @@ import type { Db, HistoryRow, RecordRow, Tables } from '../db/tables';
 import { fromNewRow, inserter } from '../db/prepared';
 import { Reader } from './reader';
 import { feedOwner, historyOf, parseBody, toRow, type Entry, type Timers } from './rows';
+import { descentFrom, epochTag, sealOf, storedVersion, type Version } from './seal';
 
 /** One write to one record. */
 export interface Write<K extends Kind = Kind> {
@@ -27,7 +28,7 @@ export const ownersIn = ({ before, after }: Write): (string | undefined)[] => [
   after.ownerId,
 ];
 
-export type Counters = Pick<Tables['meta'], 'epoch' | 'stamp' | 'report_number'>;
+export type Counters = Pick<Tables['meta'], 'epoch' | 'stamp' | 'report_number' | 'seal_key'>;
 
 const RECORD_UPDATE = fromNewRow(
   'stamp',
@@ -40,12 +41,13 @@ const RECORD_UPDATE = fromNewRow(
   'open_until',
   'review_at',
   'body',
+  'seal',
 );
 
 const saveRecords = inserter('records', (taken) =>
   taken.columns(['kind', 'id']).doUpdateSet(RECORD_UPDATE),
 );
-const saveHistory = inserter('history');
+const saveHistory = inserter('history', (taken) => taken.doNothing());
 
 const isActive = (row: RecordRow): number => +(row.status === 'active');
 
@@ -71,6 +73,10 @@ export class Writer extends Reader {
     this.instant = toInstant(now);
   }
 
+  get isIdle(): boolean {
+    return !this.writes.length && !this.history.length && !this.alsoWake.size;
+  }
+
   /** Unique and rising, whatever the clock does. */
   nextStamp(): number {
     return (this.counters.stamp = Math.max(this.counters.stamp + 1, this.now));
@@ -87,42 +93,63 @@ export class Writer extends Reader {
   alters<K extends Kind>(kind: K, record: RecordOf[K]): boolean {
     const current = this.cache[kind].get(record.id)?.record;
     if (!current) return true;
+    const issued = { updatedAt: '', seal: '' };
     const next = withPast(kind, current, record, { until: this.instant });
-    return !isDeepStrictEqual(current, { ...next, updatedAt: current.updatedAt });
+    return !isDeepStrictEqual({ ...current, ...issued }, { ...next, ...issued });
   }
 
-  /** Stores a new record, or one that was read here, and stamps it unless nothing changed. */
-  put<K extends Kind>(kind: K, record: RecordOf[K]): RecordOf[K] {
+  /** The version that was read or written here, if there is one. */
+  versionOf<K extends Kind>(kind: K, id: string): Version<K> | null {
+    const entry = this.cache[kind].get(id);
+    return entry ? storedVersion(this.counters.seal_key, kind, id, entry) : null;
+  }
+
+  /**
+   * Stores a new record, or one that was read here, and stamps it unless nothing changed. After a
+   * restore an `edited` version wins over earlier edits, and a `secret` comes back with its record.
+   */
+  put<K extends Kind>(
+    kind: K,
+    record: RecordOf[K],
+    { edited, secret }: { edited?: boolean; secret?: string } = {},
+  ): RecordOf[K] {
     const current = this.cache[kind].get(record.id)?.record;
-    if (current && !this.alters(kind, record)) return current;
-    const stamp = this.nextStamp();
-    const edit = { until: this.instant, version: toInstant(stamp) };
+    if (current && !secret && !this.alters(kind, record)) return current;
+    const version = this.nextVersion(kind, record.id, feedOwner(kind, record));
+    if (edited) version.descent.editedAt = version.issuedAt;
+    if (secret) version.secret = { value: secret, setAt: version.issuedAt };
+    const edit = { until: this.instant, version: toInstant(version.issuedAt) };
     const next = current ? withPast(kind, current, record, edit) : record;
-    if (
-      next.formerly !== current?.formerly &&
-      (next.formerly?.length ?? 0) > LIMITS.editsPerRecord
-    ) {
-      throw new Refusal(
-        'invalid',
-        `This has been edited ${LIMITS.editsPerRecord} times, the limit.`,
-      );
+    const most = LIMITS.editsPerRecord;
+    if (next.formerly !== current?.formerly && (next.formerly?.length ?? 0) > most) {
+      throw new Refusal('invalid', `This has been edited ${most} times, the limit.`);
     }
-    const stamped = { ...next, updatedAt: edit.version };
-    const ownerId = feedOwner(kind, record);
-    this.write(kind, record.id, { record: stamped, ownerId, stamp });
-    return stamped;
+    return this.issue(kind, next, version);
   }
 
   remove<K extends Kind>(kind: K, record: RecordOf[K]): void {
-    const ownerId = feedOwner(kind, record);
-    this.write(kind, record.id, { record: null, ownerId, stamp: this.nextStamp() });
+    this.bury(kind, record.id, this.nextVersion(kind, record.id, feedOwner(kind, record)));
+  }
+
+  /** Stores a version from before a restore as it was issued. Only its place in the feed is new. */
+  reinstate<K extends Kind>(kind: K, id: string, returned: Version<K>): void {
+    const { record, ownerId, issuedAt } = returned;
+    if (!record) return this.bury(kind, id, this.nextVersion(kind, id, ownerId, returned));
+    this.counters.stamp = Math.max(this.counters.stamp, issuedAt);
+    this.write(kind, id, { record, ownerId: feedOwner(kind, record), stamp: this.nextStamp() });
+  }
+
+  /** Stores what comes of the present version and one from before a restore. */
+  join<K extends Kind>(kind: K, record: RecordOf[K], returned: Version<K>): void {
+    this.issue(kind, record, this.nextVersion(kind, record.id, feedOwner(kind, record), returned));
   }
 
   /** Keeps this version for good. */
-  archive<K extends Kind>(kind: K, record: RecordOf[K], byName: string): void {
+  archive<K extends Kind>(kind: K, record: RecordOf[K], byName: string, at?: Instant | null): void {
     const { id, updatedAt } = record;
-    const version = { kind, id, stamp: Date.parse(updatedAt), body: JSON.stringify(record) };
-    this.history.push({ ...version, at: this.instant, by_name: byName });
+    const body = JSON.stringify({ ...record, seal: undefined });
+    const version = { kind, id, stamp: Date.parse(updatedAt), body };
+    this.history.push({ ...version, at: at ?? this.instant, by_name: byName });
   }
 
   async archived<K extends Kind>(kind: K, id: string): Promise<RecordOf[K][]> {
@@ -155,6 +182,32 @@ export class Writer extends Reader {
       .sort((a, b) => isActive(a) - isActive(b));
     await saveRecords(this.db, rows);
     await saveHistory(this.db, this.history);
+  }
+
+  private nextVersion<K extends Kind>(
+    kind: K,
+    id: string,
+    ownerId: string,
+    returned?: Version<K>,
+  ): Version<K> {
+    const sources = [this.versionOf(kind, id) ?? [], returned ?? []].flat();
+    const secrets = sources.flatMap(({ secret }) => secret ?? []).sort((a, b) => b.setAt - a.setAt);
+    this.counters.stamp = Math.max(this.counters.stamp, returned?.issuedAt ?? 0);
+    const descent = descentFrom(epochTag(this.counters.epoch), sources);
+    return { record: null, ownerId, issuedAt: this.nextStamp(), descent, secret: secrets[0] };
+  }
+
+  private issue<K extends Kind>(kind: K, content: RecordOf[K], version: Version<K>): RecordOf[K] {
+    const { ownerId, issuedAt: stamp } = version;
+    const record = { ...content, updatedAt: toInstant(stamp) };
+    record.seal = sealOf(this.counters.seal_key, kind, record.id, { ...version, record });
+    this.write(kind, record.id, { record, ownerId, stamp });
+    return record;
+  }
+
+  private bury<K extends Kind>(kind: K, id: string, version: Version<K>): void {
+    const seal = sealOf(this.counters.seal_key, kind, id, version);
+    this.write(kind, id, { record: null, ownerId: version.ownerId, stamp: version.issuedAt, seal });
   }
 
   private cached(kind: Kind): Map<string, Entry | null> {

@@ -8,11 +8,14 @@ import {
   type Change,
   type ChangeResult,
   type Instant,
+  type Kind,
   type RefusalCode,
   type User,
 } from '@patrol/core';
 import type { Deps } from '../deps';
-import type { Rules } from '../records/rule';
+import { takeBack } from '../records/returns';
+import type { KindRules, Rules } from '../records/rule';
+import { openSeal } from '../records/seal';
 import { bytesOf, refuseOvergrown, refuseOversized } from '../records/size';
 import { transact } from '../records/transact';
 import type { Writer } from '../records/writer';
@@ -54,16 +57,23 @@ export async function applyChange(
   change: Change,
   receipts: Receipts,
 ): Promise<Instant> {
+  const { kind, id, record, seal } = change;
+  if (seal) {
+    const version = openSeal(writer.counters.seal_key, kind, id, record, seal);
+    const rules = kinds[kind] as KindRules<Kind>;
+    await writer.attempt(() => takeBack(writer, rules, user, change, version));
+    return toInstant(version.issuedAt);
+  }
   const earlier = receipts.find(change);
   if (earlier) return earlier;
-  refuseOversized(change.record);
+  refuseOversized(record);
   await writer.attempt(async () => {
     const { length } = writer.writes;
-    await kinds[change.kind].change(writer, user, change);
+    await kinds[kind].change(writer, user, change);
     refuseOvergrown(user, writer.writes.slice(length));
   });
-  const entry = await writer.entry(change.kind, change.id);
-  const updatedAt = toInstant(entry?.stamp ?? writer.counters.stamp);
+  const entry = await writer.entry(kind, id);
+  const updatedAt = entry?.record?.updatedAt ?? toInstant(entry?.stamp ?? writer.counters.stamp);
   receipts.add(change, updatedAt);
   return updatedAt;
 }

@@ -1,4 +1,11 @@
-import { Refusal, type Change, type ChangeResult, type Instant, type User } from '@patrol/core';
+import {
+  Refusal,
+  toInstant,
+  type Change,
+  type ChangeResult,
+  type Instant,
+  type User,
+} from '@patrol/core';
 import { showRecord } from '../access/views';
 import { bytesOf } from '../records/size';
 import type { Writer } from '../records/writer';
@@ -21,10 +28,14 @@ export function verdictOn(outcome: Outcome | undefined): Omit<ChangeResult, 'cha
   return { status: code === 'conflict' ? 'conflict' : 'rejected', error: code, message };
 }
 
-type View = Pick<ChangeResult, 'record'>;
+type View = Pick<ChangeResult, 'record' | 'seal' | 'cursor'>;
 
 async function viewFor(writer: Writer, user: User, { kind, id }: Named): Promise<View> {
-  return { record: await showRecord(writer.db, user, kind, await writer.get(kind, id)) };
+  const entry = await writer.entry(kind, id);
+  const record = await showRecord(writer.db, user, kind, entry?.record ?? null);
+  const moved = entry && record && Date.parse(record.updatedAt) !== entry.stamp;
+  const cursor = moved ? toInstant(entry.stamp) : undefined;
+  return { record, cursor, seal: entry?.ownerId === user.id ? entry.seal : undefined };
 }
 
 /** The records that a batch's results show, as far as a reply has room for them. */

@@ -24,6 +24,7 @@ const ROUTES: Record<string, Who[]> = {
   'POST /sync': STAFF,
   'GET /backups': SUPERVISOR,
   'POST /users': SUPERVISOR,
+  'POST /restore/finish': SUPERVISOR,
   'PATCH /users/{id}': SUPERVISOR,
   'GET /company': STAFF,
   'PATCH /company': SUPERVISOR,

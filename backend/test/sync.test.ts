@@ -84,7 +84,7 @@ describe('sending changes', () => {
     expect(results[0]?.record).toMatchObject({ narrative: 'Fuller.', status: 'submitted' });
   });
 
-  test('a replay without a base creates or edits, and still obeys the rules', async () => {
+  test('a change without a base creates or edits, and still obeys the rules', async () => {
     const company = await startCompany();
     const { id, record } = company.report();
     await company.officer.apply(change('report', id, record));

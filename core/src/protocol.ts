@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { changeIdField, idField, replayField, timestampField } from './records/fields';
+import { changeIdField, idField, timestampField } from './records/fields';
 import { KINDS, type AnyRecord } from './records/kinds';
 import type { User } from './records/user';
 
@@ -20,7 +20,8 @@ export const changeInput = z.object({
   baseUpdatedAt: timestampField.nullish(),
   /** The whole record, or just the fields that changed. Null deletes. */
   record: jsonObject<Record<string, unknown>>().nullable(),
-  replay: replayField,
+  /** Brings back a version that a restore may have lost: the `seal` that it was issued with. */
+  seal: z.string().optional(),
 });
 export type Change = z.output<typeof changeInput>;
 
@@ -61,6 +62,10 @@ const changeResult = z.object({
   updatedAt: z.string().optional(),
   /** The record as the caller may see it now; null if it is gone or hidden. */
   record: recordReply.nullish(),
+  /** Of a record that came back after a restore: its place in the feed, later than its version. */
+  cursor: z.string().optional(),
+  /** Of a deletion. */
+  seal: z.string().optional(),
   error: z.string().optional(),
   message: z.string().optional(),
 });
@@ -76,9 +81,22 @@ export const pushReply = pullReply.partial({ changes: true, cursor: true, more: 
 });
 export type PushReply = z.output<typeof pushReply>;
 
+/** The server's last restore from a backup. */
+const restoreReply = z.object({
+  at: z.string(),
+  /** A version issued after this may have been lost. */
+  lostSince: z.string(),
+  /** How the seals begin that the server can check. */
+  sealPrefix: z.string(),
+  /** True until a supervisor has checked the accounts. */
+  pending: z.boolean(),
+});
+export type Restore = z.output<typeof restoreReply>;
+
 export const signInReply = z.object({
   token: z.string(),
   user: jsonObject<User>(),
+  restore: restoreReply.nullish(),
   epoch: z.string(),
   now: z.string(),
 });

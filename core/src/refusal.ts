@@ -13,6 +13,7 @@ export const REFUSAL_STATUS = {
   unauthorized: 401,
   forbidden: 403,
   account_disabled: 403,
+  restore_pending: 403,
   not_found: 404,
   /** What the record belongs to has not arrived yet: try again later. */
   unknown_parent: 404,

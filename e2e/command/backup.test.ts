@@ -4,7 +4,7 @@ import type { PullReply } from '@patrol/core';
 import { expect, test } from 'vitest';
 import { Api } from '../../testkit/api/api';
 import { scratchFolder } from '../../testkit/scratch';
-import { patrolCommand } from './patrol';
+import { patrolCommand, restoreCodeIn } from './patrol';
 import { Uploads } from './uploads';
 
 const patrol = patrolCommand();
@@ -34,10 +34,13 @@ test('a backup taken during uploads restores all earlier work, with a new epoch 
   expect(await backingUp).toMatchObject({ code: 0, stderr: '' });
   await uploads.promised()(api);
 
-  expect(await patrol.run(['restore', backup, '--data', restored])).toMatchObject({ code: 0 });
-  const { url } = await patrol.serve(['--data', restored]);
+  const outcome = await patrol.run(['restore', backup, '--data', restored]);
+  expect(outcome).toMatchObject({ code: 0 });
+  const restoreCode = restoreCodeIn(outcome.stdout);
+  const { url, output } = await patrol.serve(['--data', restored]);
+  expect(restoreCodeIn(output())).toBe(restoreCode);
   await expect(api.at(url).get('/sync')).rejects.toMatchObject({ status: 401 });
-  const again = await Api.signIn(url, api.user);
+  const again = await Api.signIn(url, { ...api.user, restoreCode });
   expect(await epochOf(again)).not.toBe(await epochOf(api));
   await expectEarlierWork(again);
 });
@@ -53,7 +56,10 @@ test('a restore leaves a running server alone, and sets data aside only when ask
   expect(await restore()).toMatchObject(refusal('Add --replace'));
 
   const { stdout } = await restore('--replace');
-  const restored = await Api.signIn((await patrol.serve(['--data', data])).url, api.user);
+  const restored = await Api.signIn((await patrol.serve(['--data', data])).url, {
+    ...api.user,
+    restoreCode: restoreCodeIn(stdout),
+  });
   expect(await restored.all('report')).toHaveLength(1);
   const setAside = /before is in (.+)\.\n/.exec(stdout)![1]!;
   await uploads.promised()(api.at((await patrol.serve(['--data', setAside])).url));

@@ -78,3 +78,5 @@ export function patrolCommand(file?: string) {
 
   return { launch, run, serve, serveNew };
 }
+
+export const restoreCodeIn = (printed: string) => /^Restore code: (\S+)$/m.exec(printed)![1]!;

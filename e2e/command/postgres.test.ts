@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { freshDatabase, TEST_DATABASE_URL } from '../../testkit/server/database';
 import { Api } from '../../testkit/api/api';
 import { scratchFolder } from '../../testkit/scratch';
-import { patrolCommand, printedSignIns } from './patrol';
+import { patrolCommand, printedSignIns, restoreCodeIn } from './patrol';
 import { Uploads } from './uploads';
 
 const patrol = patrolCommand();
@@ -24,9 +24,9 @@ test.skipIf(!TEST_DATABASE_URL)(
     await uploads.promised()(api.at(other.url));
 
     const before = await api.get<PullReply>('/sync');
-    expect(await patrol.run(['new-epoch'], { env })).toMatchObject({ code: 0 });
+    const restoreCode = restoreCodeIn((await patrol.run(['new-epoch'], { env })).stdout);
     await expect(api.at(other.url).get('/sync')).rejects.toMatchObject({ status: 401 });
-    const after = await (await api.as(api.user)).get<PullReply>('/sync');
+    const after = await (await api.as({ ...api.user, restoreCode })).get<PullReply>('/sync');
     expect(after.epoch).not.toBe(before.epoch);
   },
 );

@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { backupName, listBackups, surplusBackups, timeOfBackup } from '../../backend/backup/shelf';
 import { Api } from '../../testkit/api/api';
 import { scratchFolder } from '../../testkit/scratch';
-import { patrolCommand } from './patrol';
+import { patrolCommand, restoreCodeIn } from './patrol';
 import { Uploads } from './uploads';
 
 const patrol = patrolCommand();
@@ -38,8 +38,9 @@ test('a start is followed by a backup that restores, shares photos and pushes ou
 
   const restored = await patrol.run(['restore', join(folder, made), '--data', data, '--replace']);
   expect(restored.code).toBe(0);
+  const restoreCode = restoreCodeIn(restored.stdout);
   const { url } = await patrol.serve(['--data', data]);
-  await uploads.promised()(await Api.signIn(url, api.user));
+  await uploads.promised()(await Api.signIn(url, { ...api.user, restoreCode }));
 });
 
 test('a backup that fails says why, and the server goes on', async () => {

@@ -9,8 +9,8 @@ import { savedClearing } from '@/lib/services/work/commands/alarms';
 import { readSkipDraft } from '@/lib/services/work/commands/skipDrafts';
 import { readPending } from '@/lib/services/work/queries/pending';
 import { typedContent } from '@/lib/services/work/queries/reports';
-import { renewEpoch } from '../../backend/auth/tokens';
 import { signIn, type Caller } from '../../testkit/api/caller';
+import { restoreAndCheck, takeSnapshot } from '../../testkit/server/snapshot';
 import {
   answers,
   expectKept,
@@ -40,15 +40,17 @@ async function syncAll(sessions: Session[]) {
 }
 
 /** Versions follow the order of the uploads, and the server draws the ids of its own events. */
-const asUploaded = (record: object): object =>
+const asUploaded = (record: object, afresh: string[]): object =>
   JSON.parse(JSON.stringify(record), (key, value) => {
     if (key === 'updatedAt') return expect.any(String);
+    if (value && afresh.includes(key)) return expect.anything();
     return value?.type === 'left_behind' ? { ...value, id: expect.any(String) } : value;
   });
 
-async function expectUploaded(supervisor: Caller) {
+async function expectUploaded(supervisor: Caller, afresh: string[] = []) {
   const expected = Object.entries({ ...answers.records, ...answers.uploaded }).flatMap(
-    ([key, record]) => (record ? [[key, asUploaded(record)] as const] : []),
+    ([key, record]) =>
+      record ? [[key, asUploaded(record, key in answers.uploaded ? afresh : [])] as const] : [],
   );
   const records = await recordsSeenBy(supervisor);
   expect(Object.keys(records).sort()).toEqual(expected.map(([key]) => key).sort());
@@ -122,11 +124,26 @@ describe('a phone upgraded from 0.1.0', () => {
     expect(await recordsSeenBy(server.as('supervisor'))).toEqual(before);
   });
 
-  it('replays after a restore what it sent before the upgrade', async () => {
+  it('brings back after a restore what it sent since the upgrade', async () => {
+    const { server, phones } = await upgradeAll();
+    const backup = await takeSnapshot(server.deps.db);
+    await syncAll(PHONES.map((who) => phones[who].session));
+    await restoreAndCheck(server.deps, backup);
+    const sessions = [];
+    for (const who of PHONES)
+      sessions.push(await phones[who].signIn(server.url, answers.people[who]));
+    await syncAll(sessions);
+    const { email, password } = answers.people.supervisor;
+    await expectUploaded(await signIn(server.url, email, password));
+  });
+
+  it('sends its changes again to a restored backup that 0.1.0 made', async () => {
     const { server, phones } = await upgradeAll();
     await syncAll(PHONES.map((who) => phones[who].session));
-    await renewEpoch(server.deps);
+    // Upgraded on its own, the same backup has another key, and can check none of the seals.
+    await restoreAndCheck(server.deps, await takeSnapshot((await upgradeServer()).deps.db));
 
+    const sessions = [];
     for (const who of PHONES) {
       const session = await phones[who].signIn(server.url, answers.people[who]);
       const sent = await storedRows<{ change_id: string }>(
@@ -137,10 +154,14 @@ describe('a phone upgraded from 0.1.0', () => {
       expect((await queueOn(session)).map(({ changeId }) => changeId)).toEqual(
         expect.arrayContaining(sent.map((row) => row.change_id)),
       );
-      await syncAll([session]);
-      expectKept(await queueOn(session), answers.phones[who].setAside);
+      sessions.push(session);
+    }
+    await syncAll(sessions);
+    for (const [index, who] of PHONES.entries()) {
+      expectKept(await queueOn(sessions[index]!), answers.phones[who].setAside);
     }
     const { email, password } = answers.people.supervisor;
-    await expectUploaded(await signIn(server.url, email, password));
+    // With no seal to vouch for them, the server's own numbers and times are given afresh.
+    await expectUploaded(await signIn(server.url, email, password), ['number', 'createdAt']);
   });
 });

@@ -191,11 +191,11 @@ function visibleTo(user: User, truth: Truth, now: number): Record<Kind, AnyRecor
     report: own('report'),
     photo: own('photo'),
     assignment: patrols,
-    client: truth.client.map(({ contactNote: _, ...client }) => client),
+    client: truth.client.map(({ contactNote: _, seal: _seal, ...client }) => client),
     checkpoint: truth.checkpoint.filter(({ propertyId }) => isAt(propertyId, patrols)),
     property: truth.property
       .filter(({ id, active }) => active || isAt(id, anyWork))
-      .map(({ accessNotes, regularOfficerIds, ...listed }) =>
+      .map(({ accessNotes, regularOfficerIds, seal: _, ...listed }) =>
         isAt(listed.id, openWork) || (listed.active && regularOfficerIds?.includes(user.id))
           ? { ...listed, accessNotes }
           : listed,

@@ -10,13 +10,16 @@ const isConfirmed = ({ confirmed }: Tap) => confirmed;
 const predatesRestore = ({ epoch }: Tap, truth: Truth) => epoch !== truth.epoch;
 
 function auditReplans(patrol: Assignment, firstOfficers: string[], witness: Witness) {
-  const { id, officerId, withdrawn } = patrol;
+  const { id, officerId, dropped } = patrol;
+  // A disabled officer's coming patrols wait for another, which is no withdrawal.
+  assert(!dropped || witness.disabledUsers.has(officerId), `patrol ${id} lost its officer`);
+  const withdrawn = patrol.withdrawn && !dropped;
   const replans = witness.replans.filter((replan) => replan.id === id);
   const binds = (tap: Tap) => tap.confirmed && !witness.refusedRecords.has(`${tap.seat} ${id}`);
 
   const withdrawals = replans.filter((replan) => replan.withdrawn);
   const hadCause = withdrawals.length || witness.retiredSites.has(patrol.propertyId);
-  assert(withdrawn ? hadCause : !withdrawals.some(binds), `wrong withdrawal of ${id}`);
+  assert(withdrawn ? hadCause : dropped || !withdrawals.some(binds), `wrong withdrawal of ${id}`);
 
   // Phones' moves arrive in any order, but a phone's later move replaces its earlier ones.
   const moves = replans.filter((replan) => replan.officerId);

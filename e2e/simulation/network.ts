@@ -26,6 +26,7 @@ export class Network {
   faultRate = 0;
   /** Lets a test plant a bug in what the server says. */
   tamper: (answer: Answer) => Answer = (answer) => answer;
+  observe: (path: string, answer: Answer) => void = () => {};
   requests = 0;
   private packets: Packet[] = [];
   private readonly applied = new Map<string, string | undefined>();
@@ -117,6 +118,7 @@ export class Network {
       : this.servers.answer(path, call, toss()));
     const failed = answer.status >= 500 || answer.text.includes('"not_stored"');
     assert(faulty || !failed, `${path} drew a fault`);
+    this.observe(path, answer);
     packet.answer = this.tamper(answer);
     if (path !== '/sync' || call.method !== 'POST') return;
 

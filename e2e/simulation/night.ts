@@ -1,26 +1,17 @@
 import assert from 'node:assert/strict';
 import crypto from 'node:crypto';
 import { syncBuiltinESMExports } from 'node:module';
-import {
-  HOUR,
-  MINUTE,
-  Refusal,
-  SECOND,
-  type Assignment,
-  type Report,
-  type Role,
-  type User as Account,
-} from '@patrol/core';
-import { LinkFailure } from '@/lib/api/errors';
-import { isSetAside, needsConfirming, unsentEntries } from '@/lib/services/store/outbox';
+import { HOUR, MINUTE, Refusal, SECOND, type Assignment, type Report } from '@patrol/core';
+import { LinkFailure, ServerRefusal } from '@/lib/api/errors';
+import { isSetAside, needsConfirming, queuedEntries } from '@/lib/services/store/outbox';
 import { readPending } from '@/lib/services/work/queries/pending';
-import { canDiscard, discardSetAside } from '@/lib/services/sync/setAside';
+import { canDiscard, discardSetAside, retrySetAside } from '@/lib/services/sync/setAside';
 import { confirmDispatch } from '@/lib/services/work/commands/alarms';
 import { keepAsPatrolNote } from '@/lib/services/work/commands/lockedRemarks';
 import { isLockedRemark } from '@/lib/services/work/queries/lockedRemarks';
+import { finishRestore } from '@/lib/services/work/commands/restore';
 import { settleConflict } from '@/lib/services/work/commands/reportConflicts';
 import { startShift } from '@/lib/services/work/commands/shifts';
-import { createUser } from '../../backend/features/accounts/users';
 import { OFFICER_ACTIONS } from './actions';
 import * as audit from './audit';
 import { auditAssignments, auditDispatches, auditReviews } from './auditOrders';
@@ -29,17 +20,25 @@ import { auditClocks, restartOnAnotherClock } from './clocks';
 import { Device } from './device';
 import { Dice } from '../../testkit/dice';
 import { Network, SERVER } from './network';
+import { Restores } from './restores';
 import type { Servers } from './servers';
-import type { Snapshot } from '../../testkit/server/snapshot';
+import { Staff, type Member } from './staff';
 import { letPhonesRun, Time } from '../../testkit/time';
 import { addSite, assignPatrol, reopenSite, SUPERVISOR_ACTIONS } from './supervisorActions';
-import { readTruth } from './truth';
+import { find, readTruth } from './truth';
 import { NothingToDo, User, type Action } from './user';
 import { Witness } from './witness';
 
-const PASSWORD = 'only for the simulation';
-const STAFF: Role[] = ['supervisor', 'officer', 'officer', 'supervisor'];
 const EVENTS = 260;
+
+const ANSWERS = ['restore_pending', 'account_disabled', 'unauthorized', 'not_stored'].concat(
+  // About someone whose invitation a restore has lost.
+  ['wrong_credentials', 'not_found'],
+);
+
+/** What a user is told of a call that needs the server, and that is no fault of the app's. */
+const isAnswer = (error: unknown): error is Error =>
+  error instanceof LinkFailure || (error instanceof ServerRefusal && ANSWERS.includes(error.code));
 
 /** One seeded night of several phones, a bad network and the real server. */
 export class Night {
@@ -49,11 +48,11 @@ export class Night {
   private readonly time = new Time();
   private readonly witness = new Witness();
   private readonly devices: Device[];
-  private readonly staff: Account[] = [];
+  private readonly staff: Staff;
+  private readonly restores: Restores;
   private readonly surprises: unknown[] = [];
   /** The actions that this night dwells on, so that their rarer sequences come up. */
   private readonly focus: RegExp;
-  private backup: Snapshot | null = null;
 
   constructor(
     seed: number,
@@ -67,9 +66,13 @@ export class Night {
       /alarm|dispatch|stand/,
       /patrol|check|scan/,
       /service|submit|review/,
+      /invite|disable|edit property/,
     ])!;
     const world = { time: this.time, dice, network, jpeg };
-    this.devices = STAFF.slice(0, 3).map((_, index) => new Device(`phone ${index}`, world));
+    this.devices = [0, 1, 2].map((index) => new Device(`phone ${index}`, world));
+    this.staff = new Staff(servers);
+    this.restores = new Restores(servers, this.devices);
+    network.observe = (path, answer) => this.restores.observe(path, answer);
   }
 
   /** Throws if any promise was broken. */
@@ -114,14 +117,14 @@ export class Night {
       for (const step of script) {
         if (step === 'back up' || step === 'restore') await this.backUpOrRestore();
         else {
-          const choices = [...OFFICER_ACTIONS, ...SUPERVISOR_ACTIONS];
+          const choices = [...OFFICER_ACTIONS, ...this.supervisorActions];
           await this.act(
             device,
             choices.find(([, name]) => name === step)!,
           );
         }
         await this.pass(MINUTE);
-        await this.become(device, this.staff[0]!.id);
+        await this.become(device, this.staff.keeper.id);
       }
       await this.settleAndAudit();
     } finally {
@@ -135,6 +138,10 @@ export class Night {
     return detail;
   }
 
+  private get supervisorActions() {
+    return [...SUPERVISOR_ACTIONS, ...this.staff.actions];
+  }
+
   private userOf({ name, session }: Device) {
     return new User(session!, `${name} ${session!.user.id}`, this.dice, this.witness);
   }
@@ -144,15 +151,12 @@ export class Night {
     // The server's own ids decide the order of some lists, so they follow the seed too.
     Object.assign(crypto, { randomUUID: this.dice.uuid });
     syncBuiltinESMExports();
-    await this.servers.restore();
-    for (const [index, role] of STAFF.entries()) {
-      const person = { email: `${index}@example.com`, displayName: `${role} ${index}`, role };
-      this.staff.push((await createUser(this.servers.deps, person, PASSWORD)).user);
-    }
+    await this.servers.empty();
+    await this.staff.hire();
     for (const [index, device] of this.devices.entries()) {
       if (this.dice.chance(0.3)) this.setClock(device);
       await device.launch();
-      this.signIn(device, this.staff[index]!);
+      this.signIn(device, this.staff.all[index]!);
     }
     await this.quiet();
     const first = this.userOf(this.devices[0]!);
@@ -167,11 +171,12 @@ export class Night {
     if (!device.alive) return device.launch();
     const { session, phone } = device;
     if (!session) {
-      const user = phone?.session?.user ?? this.dice.pick(this.staff)!;
+      const user =
+        find(this.staff.all, phone?.session?.user.id ?? '') ?? this.dice.pick(this.staff.all)!;
       return device.busy || this.signIn(device, user);
     }
     const supervises = session.user.role === 'supervisor' && this.dice.chance(0.7);
-    const choices = supervises ? SUPERVISOR_ACTIONS : OFFICER_ACTIONS;
+    const choices = supervises ? this.supervisorActions : OFFICER_ACTIONS;
     const choice = this.dice.weighted(
       choices.map((choice) => [choice[0] * (this.focus.test(choice[1]) ? 8 : 1), choice]),
     );
@@ -185,7 +190,7 @@ export class Night {
     action(user).then(
       () => this.note(device, name, 'done'),
       (error) => {
-        if (error instanceof Refusal) this.note(device, name, error.code);
+        if (error instanceof Refusal || isAnswer(error)) this.note(device, name, error.message);
         else if (!(error instanceof NothingToDo)) this.surprises.push(error);
       },
     );
@@ -195,14 +200,15 @@ export class Night {
   private occupy(device: Device, work: Promise<unknown>) {
     device.busy = true;
     work
-      .catch((error) => error instanceof LinkFailure || this.surprises.push(error))
+      .catch((error) => isAnswer(error) || this.surprises.push(error))
       .finally(() => (device.busy = false));
   }
 
-  private signIn(device: Device, { id, email }: Account) {
+  private signIn(device: Device, { id, email, password, role }: Member) {
     device.users.add(id);
     this.note(device, 'sign in', email);
-    this.occupy(device, device.phone!.signIn(SERVER, { email, password: PASSWORD }));
+    const restoreCode = role === 'supervisor' ? this.restores.code : undefined;
+    this.occupy(device, device.phone!.signIn(SERVER, { email, password, restoreCode }));
   }
 
   private async handOver(device: Device) {
@@ -223,11 +229,11 @@ export class Night {
   }
 
   private async backUpOrRestore() {
-    this.note(null, this.backup ? 'restore' : 'backup', '');
-    if (!this.backup) return void (this.backup = await this.servers.backup());
-    await this.servers.restore(this.backup);
+    const step = this.restores.next;
+    this.note(null, step, '');
+    await this.restores.backUpOrRestore(this.staff.keeper);
+    if (step === 'backup') return;
     this.time.ms += MINUTE;
-    this.backup = null;
     this.network.forgetResults();
     await this.network.reset();
   }
@@ -259,11 +265,9 @@ export class Night {
 
   private async become(device: Device, userId: string): Promise<User> {
     if (device.session?.user.id !== userId) {
-      this.signIn(
-        device,
-        this.staff.find(({ id }) => id === userId)!,
-      );
+      this.signIn(device, find(this.staff.all, userId)!);
       await this.quiet();
+      assert(device.session, `${userId} cannot sign in`);
     }
     await this.pass(1);
     void device.session!.sync.syncNow();
@@ -276,10 +280,12 @@ export class Night {
   private async tidy(user: User): Promise<string[]> {
     const { session } = user;
     await user.seeRefusals();
-    const queue = await session.store.read((tx) => unsentEntries(tx));
+    const queue = await session.store.read((tx) => queuedEntries(tx));
     for (const entry of queue) {
       const { kind, id, op, state, changeId } = entry;
-      if (isSetAside(entry) && kind === 'assignment' && op.type === 'put') {
+      if (isSetAside(entry) && (op.type === 'return' || entry.message?.includes('is disabled'))) {
+        await retrySetAside(session, changeId);
+      } else if (isSetAside(entry) && kind === 'assignment' && op.type === 'put') {
         await reopenSite(session, (op.record as Assignment).propertyId);
         break;
       } else if (isSetAside(entry) && canDiscard(entry)) await discardSetAside(session, changeId);
@@ -299,6 +305,17 @@ export class Night {
     return points ? [...waiting, `${points} points`] : waiting;
   }
 
+  /** The first supervisor's devices return, and then everyone is let in again. */
+  private async checkAccounts() {
+    const { id } = this.staff.keeper;
+    for (const device of this.devices.filter(({ users }) => users.has(id))) {
+      this.occupy(device, finishRestore((await this.become(device, id)).session));
+      await this.quiet();
+    }
+    this.restores.auditEdits((await readTruth(this.servers)).user);
+    await this.staff.readmit();
+  }
+
   /** The network heals, and everyone who left work on a phone comes back to it. */
   private async settleAndAudit() {
     this.network.faultRate = 0;
@@ -311,6 +328,7 @@ export class Night {
     await this.pass(20 * MINUTE);
     await this.quiet();
 
+    await this.checkAccounts();
     const accounts = this.devices.flatMap((device) =>
       [...device.users].map((id) => [device, id] as const),
     );
@@ -336,6 +354,7 @@ export class Night {
     auditReviews(truth, this.witness);
     auditServices(truth, this.witness);
     auditClocks(truth, this.devices);
+    this.restores.audit(truth);
     this.devices.forEach((device) => audit.rangOnlyForItsUser(device, truth));
   }
 }

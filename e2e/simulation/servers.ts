@@ -7,7 +7,12 @@ import { openServer, type PatrolServer } from '../../backend/server';
 import { freshDatabase, TEST_DATABASE_URL } from '../../testkit/server/database';
 import { untilListening, type Listening } from '../../testkit/server/child';
 import { send, type Call } from '../../testkit/api/http';
-import { restoreSnapshot, takeSnapshot, type Snapshot } from '../../testkit/server/snapshot';
+import {
+  loadSnapshot,
+  restoreSnapshot,
+  takeSnapshot,
+  type Snapshot,
+} from '../../testkit/server/snapshot';
 
 export interface Answer {
   status: number;
@@ -20,9 +25,10 @@ export interface Answer {
  */
 export class Servers {
   now: () => number = () => 0;
+  private calls = 0;
   private server!: PatrolServer;
   private second: Listening | null = null;
-  private empty!: Snapshot;
+  private nothing!: Snapshot;
 
   private constructor(
     private readonly dataDir: string,
@@ -34,7 +40,7 @@ export class Servers {
     const database = TEST_DATABASE_URL ? await freshDatabase(TEST_DATABASE_URL) : null;
     const servers = new Servers(dataDir, database);
     await servers.start();
-    servers.empty = await servers.backup();
+    servers.nothing = await servers.backup();
     if (database) {
       const args = ['--import', 'tsx', 'e2e/simulation/secondProcess.ts', dataDir, database.url];
       servers.second = await untilListening(spawn(process.execPath, args));
@@ -70,6 +76,8 @@ export class Servers {
       url: path,
       headers,
       payload,
+      // Wrong passwords are counted in real time, which would tie one night to the next.
+      remoteAddress: `127.0.${++this.calls % 256}.${(this.calls >> 8) % 256}`,
     });
     return { status: reply.statusCode, text: reply.body };
   }
@@ -101,10 +109,15 @@ export class Servers {
     return takeSnapshot(this.deps.db);
   }
 
-  /** With no backup, the tables are emptied. */
-  async restore(backup: Snapshot = this.empty) {
+  async empty() {
     await this.sweep();
-    await restoreSnapshot(this.deps.db, backup);
+    await loadSnapshot(this.deps.db, this.nothing);
+  }
+
+  /** Gives the restore code. */
+  async restore(backup: Snapshot) {
+    await this.sweep();
+    return restoreSnapshot(this.deps, backup);
   }
 
   async close() {

@@ -40,7 +40,7 @@ interface Bug {
   seed: number;
 }
 
-const { put, archive } = Writer.prototype;
+const { put, archive, reinstate } = Writer.prototype;
 
 /** Makes the server store something else than it should. */
 function misstore<K extends Kind>(
@@ -54,12 +54,26 @@ function misstore<K extends Kind>(
     this: Writer,
     anyKind,
     record,
+    options,
   ) {
     const wrong =
       anyKind === kind && change(record as RecordOf[K], (other) => put.call(this, kind, other));
-    return put.call(this, anyKind, { ...record, ...wrong });
+    return put.call(this, anyKind, { ...record, ...wrong }, options);
   });
 }
+
+/** Makes the server store something else than a device brought back. */
+const misreturn = <K extends Kind>(kind: K, change: (record: RecordOf[K]) => object | '' | null) =>
+  vi.spyOn(Writer.prototype, 'reinstate').mockImplementation(function (
+    this: Writer,
+    anyKind,
+    id,
+    version,
+  ) {
+    const record = version.record as RecordOf[K] | null;
+    const wrong = anyKind === kind && record && change(record);
+    reinstate.call(this, anyKind, id, { ...version, record: record && { ...record, ...wrong } });
+  });
 
 const misstoreService = (change: (service: ServiceDetails) => Partial<ServiceDetails>) =>
   misstore('report', ({ service }) => service && { service: { ...service, ...change(service) } });
@@ -212,6 +226,28 @@ const BUGS: Bug[] = [
       ),
     script: ['dispatch', 'back up', 'restore', 'reassign alarm'],
     complaint: /handed on twice/,
+    seed: 1,
+  },
+  {
+    name: 'a report that comes back from a restore with a new time',
+    plant: () =>
+      misreturn('report', (report) => report.submittedAt && { submittedAt: toInstant(0) }),
+    script: ['back up', 'new report', 'submit report', 'restore'],
+    complaint: /a restore changed the submission/,
+    seed: 1,
+  },
+  {
+    name: 'an edit that a restore loses',
+    plant: () => misreturn('property', () => ({ name: 'Older' })),
+    script: ['back up', 'edit property', 'restore'],
+    complaint: /an older edit/,
+    seed: 1,
+  },
+  {
+    name: 'a disabling that a restore loses',
+    plant: () => misreturn('user', () => ({ active: true })),
+    script: ['back up', 'disable or enable', 'restore'],
+    complaint: /an older edit/,
     seed: 1,
   },
   {

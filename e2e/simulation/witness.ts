@@ -30,6 +30,7 @@ export interface AlarmOrder extends Tap {
 /** What users were told had been saved. The server must hold all of it in the end, once. */
 export class Witness {
   readonly records = new Map<string, Kind>();
+  readonly disabledUsers = new Set<string>();
   readonly endedShifts = new Set<string>();
   readonly finishes: { patrolId: string; userId: string }[] = [];
   readonly skips: { patrolId: string; userId: string; checkpointId: string }[] = [];

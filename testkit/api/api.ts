@@ -25,6 +25,7 @@ import { multipart, send, type Call, type Reply } from './http';
 export interface Credentials {
   email: string;
   password: string;
+  restoreCode?: string;
 }
 export type Account = User & Credentials;
 
@@ -62,9 +63,13 @@ export class Api {
     readonly user: Account,
   ) {}
 
-  static async signIn(url: string, { email, password }: Credentials): Promise<Api> {
+  static async signIn(url: string, { email, password, restoreCode }: Credentials): Promise<Api> {
     const anonymous = new Api(url, '', {} as Account);
-    const reply = await anonymous.post<SignInReply>('/auth/sign-in', { email, password });
+    const reply = await anonymous.post<SignInReply>('/auth/sign-in', {
+      email,
+      password,
+      restoreCode,
+    });
     return new Api(url, reply.token, { ...reply.user, password });
   }
 

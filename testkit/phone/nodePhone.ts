@@ -84,7 +84,7 @@ export async function openNodePhone(
   };
   return {
     phone,
-    signIn: (server, { email, password }) => phone.signIn(server, { email, password }),
+    signIn: (server, user) => phone.signIn(server, user),
     restart: () => (close(), openNodePhone(dir, kept)),
     close,
   };

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { renewEpoch } from '../../backend/auth/tokens';
+import { renewEpoch } from '../../backend/auth/restoreGate';
+import type { Deps } from '../../backend/deps';
 import type { Db } from '../../backend/db/tables';
 
 /** Parents first. */
@@ -22,8 +23,8 @@ export async function takeSnapshot(db: Db): Promise<Snapshot> {
   return snapshot;
 }
 
-/** Puts the tables back as they were, and starts a new epoch. */
-export async function restoreSnapshot(db: Db, snapshot: Snapshot) {
+/** Puts the tables back as they were. */
+export async function loadSnapshot(db: Db, snapshot: Snapshot) {
   await db.transaction().execute(async (trx) => {
     for (const table of TABLES.toReversed())
       await sql`delete from ${sql.table(table)}`.execute(trx);
@@ -36,5 +37,16 @@ export async function restoreSnapshot(db: Db, snapshot: Snapshot) {
           .execute();
     }
   });
-  await renewEpoch({ db });
+}
+
+/** Restores a backup, and gives the code that the first supervisor needs. */
+export async function restoreSnapshot({ db, now }: Pick<Deps, 'db' | 'now'>, snapshot: Snapshot) {
+  await loadSnapshot(db, snapshot);
+  return renewEpoch(db, now());
+}
+
+/** Restores a backup, as if a supervisor had then checked the accounts. */
+export async function restoreAndCheck(deps: Pick<Deps, 'db' | 'now'>, snapshot: Snapshot) {
+  await restoreSnapshot(deps, snapshot);
+  await deps.db.updateTable('meta').set({ restore_code: null }).execute();
 }

@@ -7,6 +7,7 @@ import { idParams, type Api } from '../../http/api';
 import { editBody, editEnvelope } from '../../records/routes';
 import { transact } from '../../records/transact';
 import { invite } from './invitations';
+import { returnedUser } from './returned';
 import { registerSessionRoutes } from './sessionRoutes';
 import { accountFields, changeUser, editAccount, resetPassword } from './users';
 
@@ -14,6 +15,18 @@ const credentialsReply = z.object({ user: recordReply, password: z.string() });
 
 function routes(api: Api, deps: Deps): void {
   registerSessionRoutes(api, deps);
+
+  api.post(
+    '/restore/finish',
+    {
+      config: { access: 'supervisor', reply: z.object({}) },
+      schema: { summary: 'After a restore: the accounts are checked, so everyone may sign in' },
+    },
+    async () => {
+      await deps.db.updateTable('meta').set({ restore_code: null }).execute();
+      return {};
+    },
+  );
 
   api.post(
     '/users',
@@ -49,4 +62,7 @@ function routes(api: Api, deps: Deps): void {
   );
 }
 
-export const accounts = { kinds: { user: { change: changeUser } }, routes } satisfies Feature;
+export const accounts = {
+  kinds: { user: { change: changeUser, returned: returnedUser } },
+  routes,
+} satisfies Feature;

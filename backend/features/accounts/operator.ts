@@ -25,6 +25,6 @@ export async function ensureSupervisor(
       : await addAccount(writer, { ...person, role: 'supervisor' }, hash);
     const fields = { role: 'supervisor', active: true, pushToken: null } as const;
     const user = { ...current, ...fields, ...(!chosen && { passwordWasPrinted: true }) };
-    return { user: writer.put('user', user), password, existed: !!account };
+    return { user: writer.put('user', user, { edited: true }), password, existed: !!account };
   });
 }

@@ -14,6 +14,7 @@ import type { Deps } from '../../deps';
 import type { Api } from '../../http/api';
 import type { Writer } from '../../records/writer';
 import { transact } from '../../records/transact';
+import { lastRestore, requireRestoreCode, restorePending } from '../../auth/restoreGate';
 import { passwordThrottle } from '../../auth/throttle';
 import { accountDisabled, issueToken, revokeTokens } from '../../auth/tokens';
 import { leaveDuty } from './signOut';
@@ -56,14 +57,17 @@ export function registerSessionRoutes(api: Api, deps: Deps): void {
       schema: { summary: 'Sign in', body: signInInput },
     },
     async (request): Promise<SignInReply> => {
+      await requireRestoreCode(deps.db, request.body.restoreCode);
       const account = await accountWith(request, request.body.email, request.body.password);
       if (!account) throw wrongCredentials();
       return transact(deps, async (writer) => {
         if (!(await confirm(writer, account))) throw wrongCredentials();
         const user = await writer.found('user', account.user_id);
+        const restore = await lastRestore(writer.db);
         if (!user.active) throw accountDisabled();
+        if (restore?.pending && user.role !== 'supervisor') throw restorePending();
         const token = await issueToken(writer, user.id);
-        return { token, user, epoch: writer.counters.epoch, now: writer.instant };
+        return { token, user, restore, epoch: writer.counters.epoch, now: writer.instant };
       });
     },
   );

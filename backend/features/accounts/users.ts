@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  derivedId,
   inviteInput,
   newPasswordField,
   parseEdit,
@@ -48,21 +49,27 @@ export const hasAccounts = async ({ db }: Pick<Deps, 'db'>): Promise<boolean> =>
 
 export async function addAccount(writer: Writer, invite: InviteInput, hash: string): Promise<User> {
   const input = parseOrRefuse(inviteInput, invite);
-  const id = randomUUID();
   await requireFreeEmail(writer, input.email);
+  // Invited again after a restore has lost them, someone is the same user, with the same work.
+  const derived = derivedId(`user/${input.email}`);
+  const id = (await writer.entry('user', derived)) ? randomUUID() : derived;
   await writer.db
     .insertInto('accounts')
     .values({ user_id: id, email: input.email, password_hash: hash })
     .execute();
   const createdAt = writer.instant;
-  return writer.put('user', {
-    id,
-    ...input,
-    active: true,
-    pushToken: null,
-    createdAt,
-    updatedAt: '',
-  });
+  return writer.put(
+    'user',
+    {
+      id,
+      ...input,
+      active: true,
+      pushToken: null,
+      createdAt,
+      updatedAt: '',
+    },
+    { secret: hash },
+  );
 }
 
 /** Creates an account, with a generated password unless one is given. */
@@ -92,7 +99,7 @@ export async function createFirstSupervisor(
 
 export async function setPasswordHash(writer: Writer, userId: string, hash: string): Promise<void> {
   const { passwordWasPrinted: _, ...user } = await writer.found('user', userId);
-  writer.put('user', user);
+  writer.put('user', user, { secret: hash });
   await writer.db
     .updateTable('accounts')
     .set({ password_hash: hash })
@@ -150,7 +157,7 @@ export async function editAccount(
     next.pushToken = null;
   }
   writer.archive('user', { ...current, pushToken: null }, supervisor.displayName);
-  return writer.put('user', next);
+  return writer.put('user', next, { edited: true });
 }
 
 /** Through sync a user sets their own push token and nothing else. */

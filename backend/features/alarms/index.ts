@@ -5,6 +5,7 @@ import type { Feature } from '../../feature';
 import { recordsOf } from '../../records/rows';
 import type { ActionHandler } from '../../records/rule';
 import { ownersIn } from '../../records/writer';
+import { returnedAlarm } from './returned';
 import { actOnAlarm, changeAlarm, redateAlarm } from './rules';
 
 const { type, note } = dispatchInput.shape;
@@ -28,6 +29,7 @@ export const alarms = {
   kinds: {
     alarm: {
       change: changeAlarm,
+      returned: returnedAlarm,
       rest: { path: '/alarms', create: dispatchInput.shape, edit: { type, note } },
       whenAhead: redateAlarm,
       regrant: async (_writer, write) =>

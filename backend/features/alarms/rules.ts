@@ -48,7 +48,7 @@ export const changeAlarm: ChangeRule = async (writer, user, change) => {
 
   const input = parseEdit(dispatchInput, current, change.record);
   if (!current) {
-    if (!change.replay) await requireActiveUser(writer, input.assignedTo);
+    await requireActiveUser(writer, input.assignedTo);
     writer.put('alarm', await dispatched(writer, user, change.id, input));
     return;
   }
@@ -81,11 +81,13 @@ async function handOver(
   action: Extract<DatedAlarmAction, { name: 'reassign' }>,
 ): Promise<void> {
   const id = action.newAlarmId ?? action.changeId;
-  if (await writer.get('alarm', id)) {
+  const taken = await writer.get('alarm', id);
+  // After a restore it may have come back from its officer's phone.
+  if (taken?.reassignedFrom === alarm.id) return;
+  if (taken) {
     throw new Refusal('conflict', 'Another alarm already has the id given for the new one.');
   }
-  await writer.parent('user', action.assignedTo);
-  if (!action.replay) await requireActiveUser(writer, action.assignedTo);
+  await requireActiveUser(writer, action.assignedTo);
   const at = action.at < writer.instant ? action.at : writer.instant;
   const successor = successorAlarm(id, alarm, action.assignedTo, user, at);
   writer.put('alarm', { ...successor, sentAt: writer.instant });

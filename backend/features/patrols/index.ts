@@ -2,6 +2,7 @@ import { assignmentInput, type Assignment } from '@patrol/core';
 import type { Feature } from '../../feature';
 import type { Writer } from '../../records/writer';
 import { patrolGrants, regrantPatrol } from './grants';
+import { returnedPatrol, returnedScan } from './returned';
 import { changeAssignment } from './rules';
 import { settled } from './runs';
 import { changeScan } from './scans';
@@ -27,8 +28,9 @@ export const patrols = {
       whenDue: settleAnew,
       whenAhead: settleAnew,
       regrant: regrantPatrol,
+      returned: returnedPatrol,
     },
-    scan: { change: changeScan },
+    scan: { change: changeScan, returned: returnedScan },
   },
   grants: patrolGrants,
 } satisfies Feature;

@@ -33,8 +33,6 @@ import { moveTo, settled } from './runs';
 async function create(writer: Writer, change: Change, plan: AssignmentInput): Promise<Assignment> {
   const place = { work: workOf(plan), scheduleId: null, night: await nightOf(writer, plan) };
   const patrol = { ...newAssignment(change.id, plan, writer.creationTime()), ...place };
-  await writer.parent('user', plan.officerId);
-  if (change.replay) return patrol;
   await requireActiveUser(writer, plan.officerId);
   await requirePlannable(writer, plan);
   return patrol;
@@ -65,7 +63,7 @@ async function changePlan(
   const plan = parseEdit(assignmentInput, current, fields);
   if (current) {
     if (isDeepStrictEqual({ ...current, ...plan }, current)) return;
-    if (!change.replay) requireStillAhead(current, plan, writer.now);
+    requireStillAhead(current, plan, writer.now);
     if (isStale(change, current)) throw changedMeanwhile('assignment');
   }
   const next = current ? await replan(writer, current, plan) : await create(writer, change, plan);

@@ -15,7 +15,7 @@ export function runOf(source: Run): Run {
   return { shiftId, startedAt, checkpointIds, skips, completedAt, finishReason, clockOffsetMs };
 }
 
-function toEarlierRun(patrol: Assignment): EarlierRun {
+export function toEarlierRun(patrol: Assignment): EarlierRun {
   const { officerId, status, tally, flags } = patrol;
   return { ...runOf(patrol), officerId, status, tally, flags };
 }

@@ -16,6 +16,7 @@ import { idParams, type Api } from '../../http/api';
 import { Reader } from '../../records/reader';
 import { requireOwnerOrSupervisor } from '../../records/rule';
 import { imageTypeOf } from './image';
+import { restorePhoto } from './returned';
 import { storePhoto } from './rules';
 
 const FORM_LIMITS = { fileSize: LIMITS.photoBytes, files: 1, fields: 20, fieldSize: 1000 };
@@ -45,6 +46,7 @@ async function readForm(
     for await (const part of request.parts()) {
       if (part.type === 'file') bytes = await part.toBuffer();
       else if (BLANKS.includes(String(part.value))) continue;
+      else if (part.fieldname === 'returned') fields.returned = JSON.parse(String(part.value));
       else if (['lat', 'lng'].includes(part.fieldname)) {
         fields[part.fieldname] = readNumber(String(part.value));
       } else fields[part.fieldname] = part.value;
@@ -65,7 +67,7 @@ function routes(api: Api, deps: Deps): void {
     '/photos',
     {
       config: {
-        body: z.object({ ...photoInput.shape, file: z.file() }),
+        body: z.object({ ...photoInput.shape, returned: z.string().optional(), file: z.file() }),
         reply: recordReply,
       },
       decompress: false,
@@ -73,6 +75,7 @@ function routes(api: Api, deps: Deps): void {
     },
     async (request) => {
       const { fields, bytes } = await readForm(request);
+      if (fields.returned) return restorePhoto(deps, request.user, fields.returned, bytes);
       return storePhoto(deps, request.user, parseOrRefuse(photoInput, fields), bytes);
     },
   );
@@ -93,6 +96,8 @@ export const photos = {
   kinds: {
     photo: {
       change: () => Promise.reject(new Refusal('forbidden', 'Upload photos through POST /photos.')),
+      // Its record is taken back only with its file.
+      returned: { accepts: () => false },
       dueAt: ({ record, stamp }) => (record ? null : stamp + FILE_GRACE_MS),
       whenDue: (_writer, id, files) => files.remove(id),
     },

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import {
   isEditable,
   keysOf,
@@ -14,6 +15,8 @@ import { Reader } from '../../records/reader';
 import { notYours } from '../../records/rule';
 import { transact } from '../../records/transact';
 import { verifyImage } from './image';
+
+export const digestOf = (bytes: Buffer): string => createHash('sha256').update(bytes).digest('hex');
 
 function requireRoom(takenIds: string[]): void {
   if (new Set(takenIds).size >= LIMITS.photosPerParent) {
@@ -69,7 +72,8 @@ export async function storePhoto(
   input: PhotoInput,
   bytes: Buffer,
 ): Promise<Photo> {
-  const photo = { ...input, userId: user.id, remotePath: `/photos/${input.id}`, updatedAt: '' };
+  const file = { remotePath: `/photos/${input.id}`, sha256: digestOf(bytes) };
+  const photo = { ...input, ...file, userId: user.id, updatedAt: '' };
   // Judged before the costly work, and again under the lock.
   const stored = await admit(new Reader(deps.db), photo);
   if (stored) return stored;

@@ -69,6 +69,13 @@ export const closure = supervisorEdited(
 
 export const uncovered: KindRules<'uncovered'> = {
   rest: { path: '/uncovered', edit: uncoveredInput.shape },
+  returned: {
+    // No device holds the deletion that giving the visit an officer made.
+    async afterwards(writer, { id, after }) {
+      const assignment = await writer.get('assignment', id);
+      if (after && assignment && !assignment.dropped) writer.remove('uncovered', after);
+    },
+  },
   async change(writer, user, change) {
     requireSupervisor(user);
     const current = await writer.get('uncovered', change.id);

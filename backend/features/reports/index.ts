@@ -10,6 +10,7 @@ import { parseBody } from '../../records/rows';
 import { ownersIn } from '../../records/writer';
 import { loadDossier, readableReport } from './dossier';
 import { listReports, reportFilter } from './list';
+import { returnedReport } from './returned';
 import { changeReport } from './rules';
 
 /** One at a time, since each is a whole report. */
@@ -63,6 +64,7 @@ export const reports = {
   kinds: {
     report: {
       change: changeReport,
+      returned: returnedReport,
       // A retired property stays with the officers who have a record there.
       async regrant(writer, write) {
         const ids = [write.before, write.after].flatMap((entry) => entry?.record?.propertyId ?? []);

@@ -30,7 +30,6 @@ import {
 import { zoneAt } from '../company';
 import { coverageFlags } from '../shifts/work';
 import { isUntouchedDraft, reportOn, subjectOf } from './generated';
-import { rebasedIfReplayed } from './replay';
 
 /** The author's phone makes a generated draft too, and sends it as new. */
 async function restsOnOlderVersion(
@@ -77,7 +76,11 @@ async function checkSubject(writer: Writer, report: Report): Promise<void> {
   writer.remove('report', rival);
 }
 
-async function removeDroppedPhotos(writer: Writer, before: Report, after: Report): Promise<void> {
+export async function removeDroppedPhotos(
+  writer: Writer,
+  before: Report,
+  after: Report,
+): Promise<void> {
   const kept = after.photoIds;
   const dropped = (kept && before.photoIds?.filter((id) => !kept.includes(id))) ?? [];
   if (!dropped.length) return;
@@ -155,6 +158,8 @@ async function write(
 
   // Only an old copy of a Returned report can honestly carry a decision that is not the present one.
   const stale = current !== null && (await restsOnOlderVersion(writer, change, current));
+  // After a restore, a submission whose reply was lost may have come back already reviewed.
+  if (stale && submits && status === 'returned' && !writer.alters('report', next)) return;
   if (decides && !(stale && input.status === 'returned')) {
     throw new Refusal('forbidden', "Only a supervisor's review can approve or return a report.");
   }
@@ -171,10 +176,9 @@ async function write(
   else writer.put('report', next);
 }
 
-export const changeReport: ChangeRule = async (writer, user, sent) => {
-  const entry = await writer.entry('report', sent.id);
+export const changeReport: ChangeRule = async (writer, user, change) => {
+  const entry = await writer.entry('report', change.id);
   if (entry && entry.ownerId !== user.id) throw notYours('report');
-  const change = await rebasedIfReplayed(writer, sent);
   const current = entry?.record ?? null;
   if (!change.record) return current ? removeDraft(writer, change, current) : undefined;
   if (!current && change.baseUpdatedAt) {

@@ -78,6 +78,24 @@ export const ended = (shift: Shift, at: Instant, endCause: Shift['endCause']): S
   endCause,
 });
 
+/** Of two shifts that overlap, the earlier ends where the later starts. */
+export const yieldTo = (shift: Shift, later: Shift | undefined): Shift =>
+  later && (!shift.endedAt || shift.endedAt > later.startedAt)
+    ? ended(shift, later.startedAt, 'newer_shift')
+    : shift;
+
+export async function neighboursOf(
+  reader: Reader,
+  shift: Shift,
+): Promise<{ earlier?: Shift; later?: Shift }> {
+  const around = await shiftsAround(reader, shift.userId, shift.startedAt);
+  const others = around.filter(({ id }) => id !== shift.id);
+  return {
+    earlier: others.findLast((other) => inStartOrder(other, shift) < 0),
+    later: others.find((other) => inStartOrder(other, shift) > 0),
+  };
+}
+
 /** For a user who signs out or is disabled. */
 export async function goOffDuty(
   writer: Writer,

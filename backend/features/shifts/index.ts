@@ -7,6 +7,7 @@ import { sendList } from '../../http/jsonList';
 import { Reader } from '../../records/reader';
 import { requireOwnerOrSupervisor } from '../../records/rule';
 import { positionsOnDuty, trackOf } from './points';
+import { returnedShift } from './returned';
 import { changeShift, redateShift } from './rules';
 
 function routes(api: Api, deps: Deps): void {
@@ -49,6 +50,7 @@ export const shifts = {
     shift: {
       change: changeShift,
       whenAhead: redateShift,
+      returned: returnedShift,
       rest: { path: '/shifts', edit: { endedAt: shiftInput.shape.endedAt } },
     },
   },

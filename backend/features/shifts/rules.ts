@@ -18,16 +18,10 @@ import {
   requireOwnerOrSupervisor,
   type ChangeRule,
 } from '../../records/rule';
-import { ended, inStartOrder, leaveAlarmsBehind, runningShifts, shiftsAround } from './duty';
+import { ended, leaveAlarmsBehind, neighboursOf, runningShifts, yieldTo } from './duty';
 import { lastWorkBetween } from './work';
 
 type Fields = Record<string, unknown>;
-
-/** Of two shifts that overlap, the earlier ends where the later starts. */
-const yieldTo = (shift: Shift, later: Shift | undefined): Shift =>
-  later && (!shift.endedAt || shift.endedAt > later.startedAt)
-    ? ended(shift, later.startedAt, 'newer_shift')
-    : shift;
 
 /**
  * A phone whose clock was set forward with no signal dates its shift in the future, where it would
@@ -82,9 +76,7 @@ async function start(writer: Writer, user: User, id: string, fields: Fields): Pr
     receivedAt: writer.instant,
     updatedAt: '',
   };
-  const others = await shiftsAround(writer, user.id, shift.startedAt);
-  const earlier = others.findLast((other) => inStartOrder(other, shift) < 0);
-  const next = others.find((other) => inStartOrder(other, shift) > 0);
+  const { earlier, later: next } = await neighboursOf(writer, shift);
   // One that is dated in the future has not begun, and ends nothing.
   const later = next && !isInFuture(next.startedAt, writer.now) ? next : undefined;
   if (!shift.endedAt && !later) await endShiftsAhead(writer, user.id);
@@ -119,17 +111,11 @@ async function end(writer: Writer, user: User, shift: Shift, fields: Fields): Pr
   }
 }
 
-/** Brought back after a restore, a shift that was dated in the future starts later than it first did. */
-const notBeforeStart = (fields: Fields, { startedAt }: Shift): Fields =>
-  Date.parse(String(fields.endedAt)) < Date.parse(startedAt)
-    ? { ...fields, endedAt: startedAt }
-    : fields;
-
 export const changeShift: ChangeRule = async (writer, user, change) => {
-  const { id, record, baseUpdatedAt, replay } = change;
+  const { id, record, baseUpdatedAt } = change;
   if (!record) throw new Refusal('forbidden', 'A shift cannot be deleted.');
   const current = await writer.get('shift', id);
-  if (current) return end(writer, user, current, replay ? notBeforeStart(record, current) : record);
+  if (current) return end(writer, user, current, record);
   if (baseUpdatedAt !== null && !('startedAt' in record)) throw unknownParent('shift');
   return start(writer, user, id, record);
 };

@@ -11,7 +11,7 @@ import {
 import { holdersOf, ownersAt } from '../../access/grants';
 import type { Feature } from '../../feature';
 import type { Reader } from '../../records/reader';
-import { supervisorEdited, type KindRules } from '../../records/rule';
+import { supervisorEdited, type KindRules, type Returned } from '../../records/rule';
 import { knownZone } from '../company/zones';
 
 export async function activeRoute(reader: Reader, propertyId: string): Promise<Checkpoint[]> {
@@ -35,6 +35,7 @@ const property: KindRules<'property'> = {
     for (const id of input.regularOfficerIds) await writer.parent('user', id);
     return input.timeZone ? { ...input, timeZone: knownZone(input.timeZone) } : input;
   }),
+  returned: { names: ({ regularOfficerIds = [] }) => regularOfficerIds },
   async regrant({ db }, write) {
     const [before, after] = [write.before?.record, write.after.record];
     const regulars = [...(before?.regularOfficerIds ?? []), ...(after?.regularOfficerIds ?? [])];
@@ -64,8 +65,17 @@ const checkpoint = supervisorEdited(
   },
 );
 
+/** A scan made against an earlier circle counts only if the history has that circle. */
+const returnedCheckpoint: Returned<'checkpoint'> = {
+  async afterwards(writer, { before, after, returned }) {
+    for (const former of [before, returned]) {
+      if (former && former.updatedAt !== after?.updatedAt) writer.archive('checkpoint', former, '');
+    }
+  },
+};
+
 export const sites = {
-  kinds: { client, property, checkpoint },
+  kinds: { client, property, checkpoint: { ...checkpoint, returned: returnedCheckpoint } },
   async grants(writer, { user_id, property_id }) {
     const { active, regularOfficerIds } = await writer.parent('property', property_id);
     if (active) return { notes: regularOfficerIds?.includes(user_id) ? FOREVER : 0 };

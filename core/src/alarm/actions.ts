@@ -132,7 +132,7 @@ export function applyAlarmAction(
   if (!officersOwn && !supervisor) throw new Refusal('forbidden', 'Only a supervisor can do this.');
   if (alarm.timeline.some(({ id, by }) => id === action.changeId && by === actor.id)) return alarm;
 
-  const open = alarm.status !== 'cleared' || action.replay === true;
+  const open = alarm.status !== 'cleared';
   switch (action.name) {
     case 'status': {
       if (assignee) return takeStep(alarm, action, event(action.status), property);
@@ -152,7 +152,11 @@ export function applyAlarmAction(
     case 'reassign':
       if (!open) throw new Refusal('invalid_transition', 'This alarm has already been cleared.');
       return {
-        ...close(alarm, event('reassigned', { note: action.reason }), 'other'),
+        ...close(
+          alarm,
+          event('reassigned', { note: action.reason, to: action.assignedTo }),
+          'other',
+        ),
         reassignedTo: action.newAlarmId ?? action.changeId,
       };
   }

@@ -10,7 +10,6 @@ import {
   instantField,
   optionalText,
   orNull,
-  replayField,
   requiredText,
   whereaboutsFields,
   type Received,
@@ -56,7 +55,6 @@ const event = z.object({
   changeId: changeIdField.optional(),
   at: instantField.optional(),
   ...clockFields,
-  replay: replayField,
 });
 
 /** What can be done to an alarm. Each key is the last segment of its route. */
@@ -111,6 +109,8 @@ export interface AlarmEvent extends Received {
   outcome?: AlarmOutcome | null;
   policeReference?: string | null;
   concern?: AlarmConcern;
+  /** The officer whom a reassignment sent. */
+  to?: string;
   lat?: number | null;
   lng?: number | null;
   accuracyM?: number | null;

@@ -1,3 +1,4 @@
+import { v5 as uuidv5 } from 'uuid';
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { countCharacters } from '../text';
@@ -5,6 +6,10 @@ import { toInstant, type Instant } from '../time';
 
 export const idField = z.guid('Give a UUID.').toLowerCase();
 export const chosenId = (what: string): z.ZodGUID => z.guid(`Choose ${what}.`).toLowerCase();
+
+/** The same name gives the same id wherever and however often a record is made. */
+export const derivedId = (name: string): string =>
+  uuidv5(name, '7d1c0b52-6f0e-4a57-9c3b-2e8f5a41d6b9');
 
 /** Any short name that its sender never uses twice. */
 export const changeIdField = z
@@ -120,13 +125,6 @@ export interface Received {
   receivedAt?: Instant;
 }
 
-/**
- * Set on what a server may have applied before it was restored from a backup. A supervisor's instruction
- * then stands although later work has come back ahead of it, since other work rests on it. A report's
- * base may then be a version that the server has lost.
- */
-export const replayField = z.boolean().optional();
-
 /** Where the phone was, for events that do not depend on it. */
 export const whereaboutsFields = {
   lat: orNull(latField),
@@ -139,6 +137,8 @@ export interface Stored {
   id: string;
   /** Issued by the server alone. Empty on a phone until the server has the record. */
   updatedAt: Instant;
+  /** Proves that the server issued this version, so that a device can bring it back after a restore. */
+  seal?: string;
   /** What each edit replaced, oldest first, of the fields that its kind `remembers`. */
   formerly?: FormerValues[];
 }

@@ -59,6 +59,9 @@ export interface KindRow<R, Kind> {
   /** The fields that past work shows as they were. An edit leaves their old values in `formerly`. */
   remembers?: string[];
 
+  /** Whether `fields` leaves something out of what its owner or a supervisor is shown. */
+  isShownInPart?(record: R): boolean;
+
   /** On a device: for good, for `DEVICE_HISTORY_MS` and while it is open, or as long as its parent. */
   keep: 'always' | 'recent' | 'withParent';
   /** The statuses in which it waits for its owner or for a supervisor, who keep it however old. */
@@ -85,8 +88,6 @@ export interface KindRow<R, Kind> {
   isLost?(record: R, error: string | null): boolean;
   /** Each save holds all of it, and a later one supersedes a save in any of these statuses. */
   savedWhole?: { supersededIn: string[] };
-  /** The fields that the server may correct on arrival, which a replay takes from its copy. */
-  correctedFields?: string[];
   /** What to show while a whole save is unsent. If left out, the server's copy once there is one. */
   withSave?(server: R | null, mine: R, verdict: Verdict): R;
   /** What to show while changed fields are unsent. If left out, they replace the record's. */

@@ -55,6 +55,7 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
       officer: OWN,
     },
     remembers: ['displayName'],
+    isShownInPart: () => true,
     keep: 'always',
     comesFirst: true,
     lane: 'bulk',
@@ -153,7 +154,6 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
     lane: 'bulk',
     enclosesWork: true,
     fieldwork: true,
-    correctedFields: ['startedAt', 'clockOffsetMs'],
     withFields: (shift, fields) => (shift.status === 'ended' ? shift : { ...shift, ...fields }),
   },
   assignment: {
@@ -179,6 +179,7 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
       },
     },
     remembers: ['dueFrom', 'dueTo'],
+    isShownInPart: ({ earlierRuns }) => !!earlierRuns,
     keep: 'recent',
     isPressing: ({ startedAt, dueFrom }, now) => !!startedAt || dueFrom <= toInstant(now + DAY),
     needs: ['checkpoint'],

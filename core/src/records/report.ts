@@ -95,4 +95,6 @@ export interface Photo extends Stored, PhotoInput {
   userId: string;
   /** The route that serves it. Null on the phone until the server has stored it. */
   remotePath: string | null;
+  /** Of the file, so that no other can take its place after a restore. */
+  sha256?: string;
 }

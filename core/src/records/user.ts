@@ -43,6 +43,7 @@ const typedPassword = z.string('Enter the password.').max(200, 'Use at most 200 
 export const signInInput = z.object({
   email: emailField,
   password: typedPassword.min(1, 'Enter the password.'),
+  restoreCode: z.string().max(100, 'Use at most 100 characters.').nullish(),
 });
 export type SignInInput = z.output<typeof signInInput>;
 

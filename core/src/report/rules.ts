@@ -1,6 +1,6 @@
-import { v5 as uuidv5 } from 'uuid';
 import { findEvent, type Actor } from '../alarm/progress';
 import type { Alarm } from '../records/alarm';
+import { derivedId } from '../records/fields';
 import type { Verdict } from '../records/kindRow';
 import type { Assignment } from '../records/patrol';
 import {
@@ -56,11 +56,9 @@ export const newReport = (id: string, content: ReportInput): Report => ({
   updatedAt: '',
 });
 
-const REPORT_NAMESPACE = '7d1c0b52-6f0e-4a57-9c3b-2e8f5a41d6b9';
-
 /** Phone and server derive the same id, so making the report twice makes one. */
 export const generatedReportId = (patrolOrAlarmId: string, authorId: string): string =>
-  uuidv5(`${patrolOrAlarmId}/${authorId}`, REPORT_NAMESPACE);
+  derivedId(`${patrolOrAlarmId}/${authorId}`);
 
 export function draftPatrolReport(patrol: Assignment): Report {
   const { id, officerId, propertyId, startedAt, dueFrom } = patrol;
@@ -100,6 +98,10 @@ export function applyReview(
     (review.version ?? report.version) !== report.version ||
     (review.baseUpdatedAt ?? report.updatedAt) !== report.updatedAt;
   if (stale) throw new Refusal('conflict', 'The report has changed since you read it.');
+  // Its own decision may have come back, after a restore, ahead of the repeat of it.
+  const same =
+    report.reviewedByName === reviewer.displayName && report.reviewComment === review.reviewComment;
+  if (same && report.status === review.status && review.version !== undefined) return report;
   if (report.status !== 'submitted') {
     throw new Refusal(
       'invalid_transition',

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { RestoreCheck } from '@/components/admin/RestoreCheck';
 import { ROLE_LABELS } from '@/components/admin/roles';
 import { Button, List, ListRow, Pill, Screen } from '@/components/ui';
 import { useUserList } from '@/lib/hooks/admin/useSetupLists';
@@ -16,6 +17,7 @@ export function UsersScreen({ navigation }: ScreenProps<'Users'>): ReactElement 
       <List
         divided
         items={users}
+        header={<RestoreCheck on="accounts" />}
         error={error}
         onRetry={refetch}
         keyOf={({ id }) => id}

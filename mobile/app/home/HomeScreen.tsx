@@ -1,5 +1,6 @@
 import { DAY, spanMs } from '@patrol/core';
 import type { ReactElement } from 'react';
+import { RestoreCheck } from '@/components/admin/RestoreCheck';
 import { OpenAlarms } from '@/components/alarms/OpenAlarms';
 import { NotificationWarning } from '@/components/home/NotificationWarning';
 import { PasswordReminder } from '@/components/home/PasswordReminder';
@@ -122,6 +123,7 @@ export function HomeScreen(): ReactElement {
       wide={twoPanes}
       footer={!twoPanes && shift !== undefined && mainAction}
     >
+      {supervises && <RestoreCheck on="home" />}
       {twoPanes ? (
         <Row align="start" gap="xxl">
           <Stack grow={3} gap="xl">

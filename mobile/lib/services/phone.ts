@@ -108,7 +108,7 @@ export class Phone {
     const body = parseOrRefuse(signInInput, typed);
     await this.signOuts.resume();
     const sentAt = this.ports.clock.now();
-    const { token, user, epoch, now } = await this.apiFor(server)
+    const { token, user, epoch, now, restore } = await this.apiFor(server)
       .call({
         method: 'POST',
         path: '/auth/sign-in',
@@ -121,7 +121,7 @@ export class Phone {
     const session = await this.resume(stored);
     session.clock.observe(now, sentAt);
     await session.store.write(async (tx) => {
-      await keepsEpoch(tx, session, epoch);
+      await keepsEpoch(tx, session, epoch, restore);
       if (((await savedRole.read(tx)) ?? user.role) !== user.role) await pullAfresh(tx);
       await savedRole.write(tx, user.role);
     });

@@ -3,6 +3,7 @@ import { sameData } from '../../utils/sameData';
 import type { Notice } from '../device/types';
 import { saved } from '../store/saved';
 import { findRecords, getRecord } from '../store/records';
+import { savedRestore } from '../sync/epoch';
 import { savedFeedPosition } from '../sync/feed';
 import { onlyOnChange } from './onChange';
 import { describePatrols } from './patrolWords';
@@ -23,7 +24,11 @@ export const missedPatrols = onlyOnChange(({ store, clock, user }, notifier) => 
       const told = await savedTold.read(tx);
       if (sameData(told, ids)) return null;
 
-      const fresh = missed.filter(({ id }) => told && !told.includes(id));
+      // A restored server marks as missed what phones have yet to bring back.
+      const restoredAt = (await savedRestore.read(tx))?.at ?? '';
+      const fresh = missed.filter(
+        ({ id, dueTo }) => told && !told.includes(id) && dueTo > restoredAt,
+      );
       const [first, second] = fresh;
       const officer = first && (await getRecord(tx, 'user', first.officerId))?.displayName;
       const notice: Notice | undefined = first && {

@@ -3,6 +3,7 @@ import type { Account } from '../account';
 import type { Tx } from '../store/database';
 import { saved } from '../store/saved';
 import { findRecords } from '../store/records';
+import { savedRestore } from '../sync/epoch';
 import { readLiveAlarms, viewAlarms } from '../work/queries/alarms';
 import type { AlarmNews } from './pushes';
 
@@ -24,7 +25,8 @@ export async function readAlarmNews(tx: Tx, user: User): Promise<AlarmNews & { t
   const id = Object.keys(told).filter((known) => !live.some(({ alarm }) => alarm.id === known));
   const closed = id.length ? await findRecords(tx, 'alarm', { id }) : [];
   const calledOff = closed.filter((alarm) => concernsOfficer(alarm, user));
-  return { live, told, calledOff: await viewAlarms(tx, calledOff) };
+  const restoredAt = (await savedRestore.read(tx))?.at ?? '';
+  return { live, told, restoredAt, calledOff: await viewAlarms(tx, calledOff) };
 }
 
 export function toldAfter(user: User, news: AlarmNews & { told: Told }, now: number): Told {

@@ -6,7 +6,9 @@ import {
   hasDroppedOut,
   SECOND,
   unansweredConcerns,
+  type Alarm,
   type Concern,
+  type Instant,
   type User,
 } from '@patrol/core';
 import { DISPATCH_PATIENCE_MS } from '../sync/setAside';
@@ -26,7 +28,13 @@ export interface AlarmNews {
   live: AlarmView[];
   /** The user's own alarms whose stand-down they have not yet confirmed reading. */
   calledOff: AlarmView[];
+  /** Empty if the server was never restored. */
+  restoredAt: Instant;
 }
+
+/** It may have been dealt with in the time that the restore lost, so it is shown but rings nobody. */
+export const cameBack = ({ sentAt, timeline }: Alarm, restoredAt: Instant): boolean =>
+  sentAt !== null && sentAt < restoredAt && timeline.every(({ at }) => at < restoredAt);
 
 const lines = (...parts: (string | null | undefined)[]): string => parts.filter(Boolean).join('\n');
 
@@ -42,7 +50,7 @@ const dispatchPush = (view: AlarmView): AlarmPush => ({
   ring: 'untilAnswered',
 });
 
-function callOffPush(view: AlarmView): AlarmPush {
+function callOffPush(view: AlarmView, restoredAt: Instant): AlarmPush {
   const { alarm } = view;
   const event = callOff(alarm);
   const what = event?.type === 'reassigned' ? 'Another officer has been sent.' : 'Do not go in.';
@@ -52,7 +60,7 @@ function callOffPush(view: AlarmView): AlarmPush {
     reason: 'called_off',
     title: `Stand down: ${placeOf(view)}`,
     body: lines(what, event && `${event.byName}: ${event.note}`),
-    ring: hasDroppedOut(alarm) ? 'quiet' : 'once',
+    ring: hasDroppedOut(alarm) || cameBack(alarm, restoredAt) ? 'quiet' : 'once',
   };
 }
 
@@ -91,12 +99,14 @@ function unsentPushes(view: AlarmView, now: number): AlarmPush[] {
 }
 
 /** Everything that calls for this user at this moment, most pressing first. */
-export function pushesFor(user: User, { live, calledOff }: AlarmNews, now: number): AlarmPush[] {
-  const own = live.filter(({ alarm }) => alarm.assignedTo === user.id);
-  const watched = user.role === 'supervisor' ? live.filter((view) => !own.includes(view)) : [];
+export function pushesFor(user: User, news: AlarmNews, now: number): AlarmPush[] {
+  const { live, calledOff, restoredAt } = news;
+  const current = live.filter(({ alarm }) => !cameBack(alarm, restoredAt));
+  const own = current.filter(({ alarm }) => alarm.assignedTo === user.id);
+  const watched = user.role === 'supervisor' ? current.filter((view) => !own.includes(view)) : [];
   return [
     ...own.filter(({ alarm }) => awaitsAnswer(alarm)).map(dispatchPush),
-    ...calledOff.map(callOffPush),
+    ...calledOff.map((view) => callOffPush(view, restoredAt)),
     ...live.flatMap((view) => unsentPushes(view, now)),
     ...watched.flatMap((view) =>
       unansweredConcerns(view.alarm, now).map((concern) => concernPush(view, concern)),

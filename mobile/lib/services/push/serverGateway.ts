@@ -3,7 +3,7 @@ import type { Account } from '../account';
 import { actOnAlarm } from '../work/commands/alarms';
 import { LocalGateway, type AlarmHandler, type AlarmPush, type PushGateway } from './gateway';
 import { readAlarmNews, toldAfter, savedTold } from './news';
-import { pushesFor } from './pushes';
+import { cameBack, pushesFor } from './pushes';
 
 /**
  * Listens to the company's own server. The sync engine holds a pull open and polls from the location
@@ -38,7 +38,8 @@ export class ServerGateway implements PushGateway {
     if (sameData(told, news.told)) return;
     for (const { alarm } of news.live) {
       const fresh = alarm.id in told && !(alarm.id in news.told) && alarm.status === 'dispatched';
-      if (fresh) await actOnAlarm(this.account, alarm.id, 'received', {});
+      if (fresh && !cameBack(alarm, news.restoredAt))
+        await actOnAlarm(this.account, alarm.id, 'received', {});
     }
     await store.write((tx) => savedTold.write(tx, told));
   }

@@ -1,7 +1,7 @@
 import { ACTIONS, keysOf, type Actor, type AnyRecord, type Kind } from '@patrol/core';
 import type { SqlValue } from '../ports';
 import { LIST, runForRows, type Tx } from './database';
-import { unsentEntries, type Entry } from './outbox';
+import { queuedEntries, type Entry } from './outbox';
 import { overlay } from './overlay';
 import { getRecord, type SyncState } from './records';
 
@@ -107,7 +107,7 @@ export async function refresh(tx: Tx, actor: Actor, targets: Refresh[]): Promise
   }
   const unsent = new Map<string, Entry[]>(targets.map((target) => [refKey(target), []]));
   const ids = targets.map(({ id }) => id);
-  for (const entry of await unsentEntries(tx, ids)) unsent.get(refKey(entry))?.push(entry);
+  for (const entry of await queuedEntries(tx, ids)) unsent.get(refKey(entry))?.push(entry);
 
   const rows: SqlValue[][] = [];
   const gone: RecordRef[] = [];

@@ -82,4 +82,8 @@ export const MIGRATIONS = [
     'input', json_set(op -> '$.review', '$.at', op ->> '$.at', '$.changeId', change_id))
     WHERE op ->> '$.type' = 'review';
   `,
+  `
+  ALTER TABLE outbox ADD answer TEXT;
+  ALTER TABLE records ADD fed_at TEXT NOT NULL DEFAULT ''; -- where the feed will bring it again
+  `,
 ];

@@ -12,6 +12,13 @@ import {
 import type { SqlValue } from '../ports';
 import { LIST, type Tx } from './database';
 
+/** A version that the server issued at this time. With no record it is a deletion. */
+export interface Sealed {
+  record: AnyRecord | null;
+  seal: string;
+  at: Instant;
+}
+
 /** One thing that the user did to one record. */
 export type Op =
   /** The whole record: any creation, and every save of a kind that is saved whole. */
@@ -22,16 +29,15 @@ export type Op =
   | { type: 'fact'; fields: object }
   | { type: 'delete' }
   /** A row of the table of actions, which goes through its own route. */
-  | { type: 'action'; name: ActionName; input: Dated<object> };
+  | { type: 'action'; name: ActionName; input: Dated<object> }
+  /** Not the user's doing: a version that a restore may have lost. */
+  | ({ type: 'return' } & Sealed);
 
 /**
  * `waiting` has never left the phone and may still be merged with a later edit. `sent` may have
- * reached the server, so it is frozen. `done` is kept for replay after a restored backup.
+ * reached the server, so it is frozen. `done` is kept for a restored backup.
  */
 export type EntryState = 'waiting' | 'sent' | 'refused' | 'conflict' | 'done';
-
-/** An entry that was made before the server was restored rests on versions that it may have lost. */
-export const REPLAY = { no: 0, neverSent: 1, maybeApplied: 2 } as const;
 
 export interface Entry {
   seq: number;
@@ -46,7 +52,8 @@ export interface Entry {
   /** The server's version that this was made on. */
   base: Instant | null;
   state: EntryState;
-  replay: (typeof REPLAY)[keyof typeof REPLAY];
+  /** Not 0 if it is sent again to a backup that could check no seal. */
+  replay: number;
   tries: number;
   madeAt: number;
   notBefore: number;
@@ -57,6 +64,8 @@ export interface Entry {
   doneAt: number | null;
   error: string | null;
   message: string | null;
+  /** What the server first answered, where its later versions do not tell of it. */
+  answer?: Sealed;
 }
 
 const COLUMNS: Record<keyof Entry, string> = {
@@ -78,6 +87,7 @@ const COLUMNS: Record<keyof Entry, string> = {
   doneAt: 'done_at',
   error: 'error',
   message: 'message',
+  answer: 'answer',
 };
 const SELECTION = Object.entries(COLUMNS)
   .map(([key, column]) => `${column} AS ${key}`)
@@ -118,7 +128,7 @@ export const needsConfirming = ({ askAfter }: Entry, now: number): boolean =>
   askAfter !== null && now > askAfter;
 
 /** Oldest first: all that the server has not acknowledged, or only that of the given records. */
-export async function unsentEntries(tx: Tx, ids?: string[]): Promise<Entry[]> {
+export async function queuedEntries(tx: Tx, ids?: string[]): Promise<Entry[]> {
   const rows = await tx.all<Omit<Entry, 'op' | 'parents'> & { op: string; parents: string }>(
     `SELECT ${SELECTION} FROM outbox WHERE account = ? AND state <> 'done'
      ${ids ? `AND id IN ${LIST}` : ''} ORDER BY seq`,
@@ -128,8 +138,13 @@ export async function unsentEntries(tx: Tx, ids?: string[]): Promise<Entry[]> {
   return rows.map((row) => ({ ...row, op: JSON.parse(row.op), parents: JSON.parse(row.parents) }));
 }
 
+/** The same, without what is only being brought back after a restore. */
+export const unsentEntries = async (tx: Tx, ids?: string[]): Promise<Entry[]> =>
+  (await queuedEntries(tx, ids)).filter(({ op }) => op.type !== 'return');
+
 export type NewEntry = Pick<Entry, 'changeId' | 'kind' | 'id' | 'op' | 'parents' | 'sequence'> &
-  Pick<Entry, 'base' | 'madeAt' | 'notBefore' | 'askAfter'>;
+  Pick<Entry, 'base' | 'madeAt' | 'notBefore' | 'askAfter'> &
+  Partial<Pick<Entry, 'seq'>>;
 
 export async function addEntry(tx: Tx, entry: NewEntry): Promise<void> {
   const { columns, values } = toColumns({ ...entry, state: 'waiting' });

@@ -19,6 +19,7 @@ function overlayEntry(
   const { withSave, withFields } = kindRow(kind);
   const verdict = state === 'refused' || state === 'conflict' ? state : null;
   if (op.type === 'put') return withSave?.(record, op.record, verdict) ?? record ?? op.record;
+  if (op.type === 'return') return (record?.updatedAt ?? '') < op.at ? op.record : record;
   if (verdict) return record;
   if (op.type === 'delete') return null;
   if (op.type !== 'action') {

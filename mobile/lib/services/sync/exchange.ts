@@ -13,7 +13,7 @@ import {
 import { LinkFailure, ServerRefusal } from '../../api/errors';
 import type { Account } from '../account';
 import type { Tx } from '../store/database';
-import { REPLAY, type Entry, type Op } from '../store/outbox';
+import { type Entry, type Op } from '../store/outbox';
 import type { QueuedPoint } from '../store/points';
 import { keepsEpoch } from './epoch';
 import { applyPage, finishPage, resumable, savedFeedPosition, type Page } from './feed';
@@ -22,20 +22,15 @@ import { settleEntries, settlePoints } from './settle';
 
 const FILE_TIMEOUT_MS = 3 * MINUTE;
 
-/** What is saved whole needs the mark to be rebased, even if it never left the phone. */
-const replayMark = ({ kind, replay }: Entry): true | undefined =>
-  (kindRow(kind).savedWhole ? replay !== REPLAY.no : replay === REPLAY.maybeApplied) || undefined;
-
 function toChange(entry: Entry): Change {
   const { changeId, kind, id, op, base } = entry;
-  const record = op.type === 'put' ? op.record : 'fields' in op ? op.fields : null;
   return {
     changeId,
     kind,
     id,
     baseUpdatedAt: needsVersion(entry) ? base : undefined,
-    record: record as Change['record'],
-    replay: replayMark(entry),
+    record: ('record' in op ? op.record : 'fields' in op ? op.fields : null) as Change['record'],
+    seal: op.type === 'return' ? op.seal : undefined,
   };
 }
 
@@ -110,12 +105,11 @@ export class Exchange {
   /** A named action, through its own route. */
   act(entry: Entry, { name, input }: Extract<Op, { type: 'action' }>): Promise<void> {
     const path = actionRow(name).path.replace(':id', entry.id);
-    const body = { ...input, replay: replayMark(entry) };
     return this.settleOne(entry, () =>
       this.account.api.call({
         method: 'POST',
         path,
-        body,
+        body: input,
         reply: recordReply,
         signal: this.signal,
       }),
@@ -125,11 +119,13 @@ export class Exchange {
   uploadFile(entry: Entry): Promise<void> {
     const { api, photos, clock } = this.account;
     const { path = '', fields: names = [] } = kindRow(entry.kind).form ?? {};
+    const record = entry.op.type === 'put' ? entry.op.record : null;
     const fields = Object.fromEntries(
-      Object.entries(entry.op.type === 'put' ? entry.op.record : {})
+      Object.entries(record ?? {})
         .filter(([name, value]) => names.includes(name) && value !== null)
         .map(([name, value]) => [name, String(value)]),
     );
+    if (record?.seal) fields.returned = JSON.stringify(record);
     return this.settleOne(entry, async () => {
       const address = await api.authorize(path);
       const upload = new AbortController();

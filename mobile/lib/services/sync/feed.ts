@@ -3,7 +3,7 @@ import type { Account } from '../account';
 import { refKey, refresh, runOnRecords, storePulled, type RecordRef } from '../store/copies';
 import type { Tx } from '../store/database';
 import { saved } from '../store/saved';
-import { tookEffect, unsentEntries, updateEntries, type Entry } from '../store/outbox';
+import { tookEffect, queuedEntries, updateEntries, type Entry } from '../store/outbox';
 
 export interface FeedPosition {
   cursor: string;
@@ -29,7 +29,7 @@ const isKnownKind = (change: PullReply['changes'][number]): change is Pulled =>
 async function purgeRemoved(tx: Tx, unsent: Entry[], cursor: string): Promise<void> {
   const removed = await tx.all<RecordRef & { propertyId: string | null }>(
     `SELECT kind, id, property_id AS propertyId FROM records INDEXED BY records_removed
-     WHERE account = ? AND removed = 1 AND updated_at <= ?`,
+     WHERE account = ? AND removed = 1 AND max(updated_at, fed_at) <= ?`,
     tx.account,
     cursor,
   );
@@ -86,7 +86,7 @@ export async function applyPage(tx: Tx, account: Account, page: Page): Promise<P
   if (position ? !since || since > position.cursor || page.cursor < position.cursor : since) {
     return null;
   }
-  const unsent = await unsentEntries(tx);
+  const unsent = await queuedEntries(tx);
   // A first page names no removals, so whatever the phone holds stays only if the feed brings it.
   if (!position) await tx.run('UPDATE records SET removed = 1 WHERE account = ?', tx.account);
 

@@ -4,14 +4,11 @@ import { actionOf, isSetAside, laneOf, needsConfirming, type Entry } from '../st
 /** Actions have routes of their own; the rest goes in batches. */
 const hasOwnRoute = ({ op }: Entry): boolean => op.type === 'action';
 
-const creates = ({ op, base }: Entry): boolean => op.type === 'put' && base === null;
+const creates = ({ op, base }: Entry): boolean =>
+  (op.type === 'put' && base === null) || op.type === 'return';
 
-/**
- * A change that can conflict needs the version that the change before it made. After a restore only
- * whole saves keep theirs, since each replaces all of the text.
- */
-export const needsVersion = ({ kind, op, replay }: Entry): boolean =>
-  op.type !== 'fact' && (!replay || !!kindRow(kind).savedWhole);
+/** A change that can conflict needs the version that the change before it made. */
+export const needsVersion = ({ op }: Entry): boolean => op.type !== 'fact' && op.type !== 'return';
 
 /** A fault on the server gets this long to pass. */
 const FAULT_PATIENCE_MS = 5 * MINUTE;

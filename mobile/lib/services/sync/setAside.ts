@@ -7,7 +7,7 @@ import {
   dropEntries,
   isFieldwork,
   isSetAside,
-  unsentEntries,
+  queuedEntries,
   updateEntries,
   type Entry,
 } from '../store/outbox';
@@ -44,7 +44,7 @@ export const retrySetAside = (account: Account, changeId?: string): Promise<void
   account.store.write(async (tx) => {
     const chosen = (entry: Entry): boolean =>
       changeId ? entry.changeId === changeId : entry.state === 'refused';
-    const entries = (await unsentEntries(tx)).filter(isSetAside).filter(canRetry).filter(chosen);
+    const entries = (await queuedEntries(tx)).filter(isSetAside).filter(canRetry).filter(chosen);
     await requeue(tx, account, entries);
     if (changeId) return;
     tx.touch('outbox');
@@ -56,7 +56,7 @@ export const retrySetAside = (account: Account, changeId?: string): Promise<void
 
 export const discardSetAside = (account: Account, changeId: string): Promise<void> =>
   account.store.write(async (tx) => {
-    const queue = await unsentEntries(tx);
+    const queue = await queuedEntries(tx);
     const entry = queue.find((candidate) => candidate.changeId === changeId);
     if (!entry || !isSetAside(entry)) return;
     const dependents = queue.filter(

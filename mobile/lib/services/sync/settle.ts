@@ -6,15 +6,13 @@ import {
   dropEntries,
   isFieldwork,
   laneOf,
-  REPLAY,
   tookEffect,
-  unsentEntries,
+  queuedEntries,
   updateEntries,
   type Entry,
 } from '../store/outbox';
 import { markPoints, type QueuedPoint } from '../store/points';
 import { retryDelayMs, URGENT_BACKOFF_MS } from './backoff';
-import { needsVersion } from './plan';
 
 const LONGEST_DEFERRAL_MS = 5 * MINUTE;
 const FEWEST_TRIES = 8;
@@ -26,7 +24,7 @@ const FEWEST_TRIES = 8;
  */
 const mayYetSucceed = (entry: Entry, error: string, deferred: Entry[]): boolean =>
   ['unknown_parent', 'not_stored', isFieldwork(entry) && 'forbidden'].includes(error) ||
-  (entry.replay !== REPLAY.no && !entry.askAfter) ||
+  (entry.replay > 0 && !entry.askAfter) ||
   deferred.some(({ sequence, id }) => sequence === entry.sequence || entry.parents.includes(id));
 
 /** What may yet succeed is deferred, for a day in all; the rest is set aside. */
@@ -55,7 +53,7 @@ async function settleFailure(
   });
   if (!hopeless) return;
   // What has waited behind it has had its day too.
-  const behind = (await unsentEntries(tx)).filter(({ sequence }) => sequence === entry.sequence);
+  const behind = (await queuedEntries(tx)).filter(({ sequence }) => sequence === entry.sequence);
   await updateEntries(tx, behind, { tries, failedAt });
 }
 
@@ -73,6 +71,18 @@ async function dropSupersededSaves(tx: Tx, { kind, id, seq, base }: Entry): Prom
   );
 }
 
+/** Submissions, decisions and deletions leave no trace in a later version, so each is kept as issued. */
+async function keepAnswer(tx: Tx, entry: Entry, result: ChangeResult): Promise<void> {
+  const { record = null, seal = record?.seal, updatedAt } = result;
+  const at = record?.updatedAt ?? updatedAt;
+  if (!kindRow(entry.kind).savedWhole || !seal || !at) return;
+  await updateEntries(tx, [entry], { answer: { record, seal, at } });
+}
+
+/** Nobody else could have made it, so after a restore it has come back from another device. */
+const cameBack = ({ kind, op, base }: Entry, { status, record }: ChangeResult): boolean =>
+  op.type === 'put' && !base && !kindRow(kind).savedWhole && status === 'conflict' && !!record;
+
 /** Takes the server's verdicts. An entry that the reply does not name stays unsent. */
 export async function settleEntries(
   tx: Tx,
@@ -82,14 +92,18 @@ export async function settleEntries(
 ): Promise<void> {
   if (!sent.length) return;
   const verdicts = new Map(results.map((result) => [result.changeId, result]));
+  // A full reply leaves records out. Without its sealed copy, a change could not outlive a restore.
+  const shown = sent.filter(({ changeId }) => verdicts.get(changeId)?.record !== undefined);
+  const copied = new Set(shown.map(refKey));
   const applied: Entry[] = [];
+  const returned: Entry[] = [];
   const deferred: Entry[] = [];
   const targets: Refresh[] = [];
   const versions = new Map<string, string | null>();
 
   // Read again: another request may have settled an entry, and later edits may have joined it.
   const ids = sent.map(({ id }) => id);
-  for (const entry of await unsentEntries(tx, ids)) {
+  for (const entry of await queuedEntries(tx, ids)) {
     const result = verdicts.get(entry.changeId);
     if (!result) {
       const base = versions.get(refKey(entry));
@@ -98,24 +112,38 @@ export async function settleEntries(
       if (base !== undefined && !ahead) await updateEntries(tx, [entry], { base });
       continue;
     }
-    const deleted = result.status === 'applied' && entry.op.type === 'delete' && !result.record;
+    if (result.status === 'applied' && !copied.has(refKey(entry))) continue;
+    const deleted =
+      result.status === 'applied' &&
+      !result.record &&
+      (entry.op.type === 'delete' || !!result.seal);
     const arrived = deleted ? null : (result.record ?? undefined);
     targets.push({ kind: entry.kind, id: entry.id, arrived, deletedAt: result.updatedAt });
-    if (result.status !== 'applied') {
+    if (result.status !== 'applied' && !cameBack(entry, result)) {
       await settleFailure(tx, account, entry, result, deferred);
       continue;
     }
+    if (entry.op.type === 'return') {
+      returned.push(entry);
+      continue;
+    }
+    await keepAnswer(tx, entry, result);
     // An order that did nothing must do nothing after a restore either.
     if (result.record && !tookEffect(entry, result.record)) await dropEntries(tx, [entry]);
     else applied.push(entry);
-    const version =
-      needsVersion(entry) || !entry.replay ? result.updatedAt : result.record?.updatedAt;
-    versions.set(refKey(entry), deleted ? null : (version ?? entry.base));
+    versions.set(refKey(entry), deleted ? null : (result.updatedAt ?? entry.base));
     await dropSupersededSaves(tx, entry);
   }
   const done = { state: 'done', doneAt: account.clock.now(), error: null, message: null } as const;
   await updateEntries(tx, applied, done);
+  await dropEntries(tx, returned);
   await refresh(tx, account.user, targets);
+  for (const { changeId, kind, id } of sent) {
+    const cursor = verdicts.get(changeId)?.cursor;
+    if (!cursor) continue;
+    const mark = 'UPDATE records SET fed_at = ? WHERE account = ? AND kind = ? AND id = ?';
+    await tx.run(mark, cursor, tx.account, kind, id);
+  }
 }
 
 export async function settlePoints(

@@ -2,7 +2,7 @@ import { LinkFailure, ServerRefusal } from '../../api/errors';
 import type { Account } from '../account';
 import type { Tx } from '../store/database';
 import { saved } from '../store/saved';
-import { unsentEntries, updateEntries, type Entry, type Op } from '../store/outbox';
+import { queuedEntries, updateEntries, type Entry, type Op } from '../store/outbox';
 import { queuedPoints } from '../store/points';
 import { nextBatch } from './batch';
 import type { Exchange } from './exchange';
@@ -49,7 +49,7 @@ export class Uploader {
   urgent(): Promise<Sending | null> {
     const { store, clock } = this.account;
     return store.write(async (tx) => {
-      const queue = await unsentEntries(tx);
+      const queue = await queuedEntries(tx);
       const now = clock.now();
       const { entries, absent } = planRequest(queue, urgentAmong(queue), 50, now);
       await freeze(tx, entries);
@@ -71,7 +71,7 @@ export class Uploader {
     return store.write(async (tx) => {
       const halvings = (await savedHalvings.read(tx)) ?? 0;
       const fit = (limit: number): number => Math.ceil(limit / 2 ** halvings);
-      const { entries, points } = await nextBatch(tx, this.account, await unsentEntries(tx), fit);
+      const { entries, points } = await nextBatch(tx, this.account, await queuedEntries(tx), fit);
       await freeze(tx, entries);
       const [first] = entries;
       if (first?.op.type === 'action') return this.act(first, first.op);
@@ -100,7 +100,7 @@ export class Uploader {
   file(): Promise<Sending | null> {
     const { store, clock } = this.account;
     return store.write(async (tx) => {
-      const entry = nextFile(await unsentEntries(tx), clock.now());
+      const entry = nextFile(await queuedEntries(tx), clock.now());
       if (!entry) return null;
       await freeze(tx, [entry]);
       return async () => {

@@ -1,6 +1,6 @@
 import type { Photo } from '@patrol/core';
 import type { Tx } from '../../store/database';
-import { isSetAside, unsentEntries, type Entry } from '../../store/outbox';
+import { isSetAside, queuedEntries, type Entry } from '../../store/outbox';
 
 /** All that the server does not have yet. */
 export interface Pending {
@@ -18,12 +18,12 @@ export interface Pending {
 
 function reportOf({ kind, id, op }: Entry): string | null {
   if (kind === 'photo' && op.type === 'put') return (op.record as Photo).reportId;
-  return kind === 'report' && op.type !== 'action' ? id : null;
+  return kind === 'report' && (op.type === 'put' || op.type === 'delete') ? id : null;
 }
 
 /** The push token is the phone's own business: nobody recorded it, or would miss it. */
 export const unsentWork = async (tx: Tx): Promise<Entry[]> =>
-  (await unsentEntries(tx)).filter(({ kind }) => kind !== 'user');
+  (await queuedEntries(tx)).filter(({ kind }) => kind !== 'user');
 
 export async function readPending(tx: Tx): Promise<Pending> {
   const entries = await unsentWork(tx);

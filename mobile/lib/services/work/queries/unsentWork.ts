@@ -29,6 +29,7 @@ export interface UnsentWork {
 const WAITING_SHOWN = 30;
 
 function titleOf({ kind, op }: Entry): string {
+  if (op.type === 'return') return `For the restored server: ${kindRow(kind).noun}`;
   if (op.type === 'action') return actionRow(op.name).title(op.input);
   if (kind === 'report' && op.type === 'put') return `Report: ${reportTitle(op.record as Report)}`;
   if (kind === 'assignment' && op.type === 'fact') {
