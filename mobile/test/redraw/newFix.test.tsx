@@ -15,13 +15,13 @@ const mockDrawn = new Set<string>();
 const mockWords = (children: ReactNode) => Children.toArray(children).join('');
 
 jest.mock('@/components/ui/Text', () => {
-  const { Text } = jest.requireActual('@/components/ui/Text');
-  return {
-    Text(props: { children: ReactNode }) {
-      mockDrawn.add(mockWords(props.children));
-      return <Text {...props} />;
-    },
-  };
+  const { Text, Meta } = jest.requireActual('@/components/ui/Text');
+  const noted = (Part: typeof Text) =>
+    function Noted(props: { children: ReactNode }) {
+      if (props.children) mockDrawn.add(mockWords(props.children));
+      return <Part {...props} />;
+    };
+  return { Text: noted(Text), Meta: noted(Meta) };
 });
 jest.mock('react-native-maps', () => {
   const maps = jest.requireActual('../fakes/maps');
