@@ -43,6 +43,8 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     supportsTablet: true,
     infoPlist: {
+      // Lets the alarm play while the phone is locked and muted.
+      UIBackgroundModes: ['audio'],
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
@@ -71,6 +73,12 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     './plugins/withoutRemotePush',
+    './plugins/withBackgroundLaunch',
+    './plugins/withoutCloudBackup',
+    './plugins/withLastingRuntime',
+    './plugins/withoutScannerMetrics',
+    // Built with the iOS 27 SDK, an app that lacks the scene lifecycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-dev-client',
     'expo-asset',
     'expo-font',
@@ -103,6 +111,7 @@ const config: ExpoConfig = {
     ],
     [
       'expo-audio',
+      // Background playback would also add a media service to Android, which an alarm does not need.
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
     [
