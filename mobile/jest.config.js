@@ -1,9 +1,11 @@
 /** Each device library is replaced whole by the file of this name in test/fakes. */
 const FAKES = {
+  '@/modules/patrol-system': 'patrolSystem',
   '@react-native-community/datetimepicker': 'datetimepicker',
   '@react-native-community/netinfo': 'netinfo',
   axios: 'axios',
   'expo-audio': 'audio',
+  'expo-battery': 'battery',
   'expo-camera': 'camera',
   'expo-clipboard': 'clipboard',
   'expo-constants': 'constants',
@@ -22,12 +24,15 @@ const FAKES = {
   'react-native-maps': 'maps',
 };
 
+/** A benchmark that needs the fakes asks for its figures in a file. */
+const SUFFIX = process.env.FIGURES_FILE ? 'bench' : 'test';
+
 function project(platform, testPathIgnorePatterns) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
-    testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+    testMatch: [`<rootDir>/test/**/*.${SUFFIX}.ts?(x)`],
     testPathIgnorePatterns,
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     moduleNameMapper: {

@@ -118,6 +118,7 @@ const RECORDS: Record<Kind, { read: Who[]; write: Who[]; edit: object }> = {
   closure: { read: SUPERVISOR, write: SUPERVISOR, edit: { name: 'Edited' } },
   uncovered: { read: SUPERVISOR, write: SUPERVISOR, edit: { withdrawn: true } },
   shift: { read: OWNER_AND_SUPERVISOR, write: OWNER_AND_SUPERVISOR, edit: { endedAt: null } },
+  readiness: { read: OWNER_AND_SUPERVISOR, write: OWNER, edit: { batteryPercent: 50 } },
   assignment: { read: OWNER_AND_SUPERVISOR, write: OWNER_AND_SUPERVISOR, edit: { skips: [] } },
   scan: { read: OWNER_AND_SUPERVISOR, write: OWNER, edit: { note: 'Edited' } },
   alarm: { read: OWNER_AND_SUPERVISOR, write: SUPERVISOR, edit: { note: 'Edited' } },

@@ -21,6 +21,7 @@ export const FLAG_LABELS = {
   property_retired: 'Property had been retired',
   far_from_property: 'Far from the property',
   no_position: 'No position recorded',
+  silenced: 'May not have sounded',
   typed_time: 'Time typed in',
   future_time: 'Gives a time that was still to come',
   outside_shift: 'Done outside a shift, wholly or in part',

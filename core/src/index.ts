@@ -30,6 +30,7 @@ export * from './records/formerly';
 export * from './records/kinds';
 export * from './records/patrol';
 export * from './records/plan';
+export * from './records/readiness';
 export * from './records/report';
 export * from './records/service';
 export * from './records/shift';

@@ -144,3 +144,18 @@ describe('who to send', () => {
     expect(ranked.some(({ outOfContact }) => outOfContact)).toBe(false);
   });
 });
+
+test('a receipt from a phone that could not ring needs a supervisor until something shows that it was heard', () => {
+  const silenced = act(sent, 0, 'received', { silenced: true });
+  const told = (alarm: Alarm) => [
+    alarmStage(alarm).stage,
+    alarmConcerns(alarm, minute(1)).map(({ kind }) => kind),
+  ];
+  expect(told(silenced)).toEqual(['received_silently', ['silenced']]);
+  expect(act(silenced, 1, 'received', { silenced: true })).toBe(silenced);
+  expect(told(step(silenced, 1, 'acknowledged'))).toEqual(['acknowledged', []]);
+
+  const rangElsewhere = act(silenced, 1, 'received');
+  expect(told(rangElsewhere)).toEqual(['received', []]);
+  expect(act(rangElsewhere, 1, 'received', { silenced: true })).toBe(rangElsewhere);
+});

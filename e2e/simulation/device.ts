@@ -76,6 +76,7 @@ export class Device {
     const phone = await Phone.open(this.ports(life));
     const show = async (notice: Notice) => {
       if (life.alive) this.notices.push({ ...notice, userId: phone.session?.user.id });
+      return 'sounded' as const;
     };
     let watches: RunningMonitors | undefined;
     const serve = ({ session }: { session: Session | null }) => {

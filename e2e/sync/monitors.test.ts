@@ -25,7 +25,11 @@ test('a notice that is being posted at sign-out is taken back, and no other foll
     },
   });
 
-  const monitors = runMonitors(session, { show: post, schedule: post, cancel }, [ringing]);
+  const monitors = runMonitors(
+    session,
+    { show: (shown) => post(shown).then(() => 'sounded'), schedule: post, cancel },
+    [ringing],
+  );
   monitors.stop();
   posted();
   await monitors.check();

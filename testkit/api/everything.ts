@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { COMPANY_ID, type Kind } from '@patrol/core';
-import type { Caller } from './caller';
+import { creation, type Caller } from './caller';
 import { type Company } from './company';
 import { jpeg } from '../jpeg';
 
@@ -8,6 +8,8 @@ import { jpeg } from '../jpeg';
 export async function oneOfEach(company: Company): Promise<Record<Kind, { id: string }>> {
   const { officer, client, property } = company;
   const shift = await company.startShift();
+  const check = { shiftId: shift.id, checkedAt: company.at(), faults: [], appVersion: '1.0.0' };
+  const readiness = await officer.apply(creation('readiness', check));
   const assignment = await company.assign();
   const scan = await officer.apply(company.scan(assignment, 0));
   const alarm = await company.dispatch();
@@ -31,6 +33,7 @@ export async function oneOfEach(company: Company): Promise<Record<Kind, { id: st
     closure,
     uncovered: visits[0],
     shift,
+    readiness,
     assignment,
     scan,
     alarm,

@@ -7,6 +7,7 @@ import { sendList } from '../../http/jsonList';
 import { Reader } from '../../records/reader';
 import { requireOwnerOrSupervisor } from '../../records/rule';
 import { positionsOnDuty, trackOf } from './points';
+import { changeReadiness } from './readiness';
 import { returnedShift } from './returned';
 import { changeShift, redateShift } from './rules';
 
@@ -53,6 +54,7 @@ export const shifts = {
       returned: returnedShift,
       rest: { path: '/shifts', edit: { endedAt: shiftInput.shape.endedAt } },
     },
+    readiness: { change: changeReadiness },
   },
   routes,
 } satisfies Feature;

@@ -15,7 +15,7 @@ import { requiredText } from '../records/fields';
 import { Refusal } from '../refusal';
 import { spanMs, type Instant } from '../time';
 import { ALARM_EVENT_LABELS } from './labels';
-import { findEvent, officerProgress, statusAfter, type Actor } from './progress';
+import { findEvent, silencedReceipt, officerProgress, statusAfter, type Actor } from './progress';
 
 export type DatedAlarmAction = AlarmAction & { changeId: string; at: Instant };
 type Step = Extract<DatedAlarmAction, { name: 'status' }>;
@@ -139,8 +139,13 @@ export function applyAlarmAction(
       const { outcome, note } = clearing(action);
       return open ? close(alarm, event('stood_down', { note }), outcome) : alarm;
     }
-    case 'received':
-      return findEvent(alarm, 'received') ? alarm : append(alarm, event('received'));
+    case 'received': {
+      // The first receipt stands, unless another device of the officer's rings where that one did not.
+      const news = !findEvent(alarm, 'received') || (silencedReceipt(alarm) && !action.silenced);
+      const receipt = event('received');
+      if (action.silenced) receipt.flags.push('silenced');
+      return news ? append(alarm, receipt) : alarm;
+    }
     case 'decline':
       return append(alarm, event('declined', { note: action.reason }));
     case 'respond':

@@ -6,7 +6,7 @@ import {
   type AlarmEvent,
 } from '../records/alarm';
 import { MINUTE, toInstant, type Instant } from '../time';
-import { findEvent, officerProgress } from './progress';
+import { findEvent, officerProgress, silencedReceipt } from './progress';
 
 const ACKNOWLEDGE_WITHIN_MS = 2 * MINUTE;
 const ON_SCENE_WITHIN_MS = 20 * MINUTE;
@@ -63,9 +63,13 @@ export function alarmConcerns(alarm: Alarm, now: number): Concern[] {
       const cause = dropOut(alarm, kind);
       return cause ? [concern(kind, cause.at, cause)] : [];
     }
+    const unanswered = officerProgress(alarm) === 'dispatched' && !hasDroppedOut(alarm);
+    if (kind === 'silenced') {
+      const receipt = unanswered && silencedReceipt(alarm);
+      return receipt ? [concern(kind, receipt.at, receipt)] : [];
+    }
     if (kind === 'unacknowledged') {
-      const silent = officerProgress(alarm) === 'dispatched' && !hasDroppedOut(alarm);
-      return silent ? overdue(kind, Date.parse(sentAt) + ACKNOWLEDGE_WITHIN_MS) : [];
+      return unanswered ? overdue(kind, Date.parse(sentAt) + ACKNOWLEDGE_WITHIN_MS) : [];
     }
     const arrived = findEvent(alarm, 'on_scene');
     return arrived ? [] : overdue(kind, onSceneBy(alarm.firstDispatchedAt, sentAt));

@@ -31,6 +31,7 @@ export const ALARM_EVENT_LABELS: Record<AlarmEvent['type'], string> = {
 export const ALARM_CONCERN_LABELS: Record<AlarmConcern, string> = {
   declined: "Officer can't attend",
   left_behind: 'Officer went off duty',
+  silenced: "Officer's phone is silenced",
   unacknowledged: 'Not acknowledged',
   not_on_scene: 'Not on scene yet',
 };

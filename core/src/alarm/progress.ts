@@ -47,6 +47,12 @@ export function successorAlarm(
 export const findEvent = (alarm: Alarm, type: AlarmEvent['type']): AlarmEvent | undefined =>
   alarm.timeline.find((event) => event.type === type);
 
+/** The receipt, if the only device known to have the alarm could not ring. */
+export function silencedReceipt({ timeline }: Alarm): AlarmEvent | undefined {
+  const latest = timeline.filter(({ type }) => type === 'received').at(-1);
+  return latest?.flags.includes('silenced') ? latest : undefined;
+}
+
 /** The supervisor's stand-down or reassignment, if that is how the alarm ended. */
 export const callOff = (alarm: Alarm): AlarmEvent | undefined =>
   findEvent(alarm, 'stood_down') ?? findEvent(alarm, 'reassigned');
@@ -67,6 +73,7 @@ export type AlarmStage =
   | 'not_sent'
   | 'sent'
   | 'received'
+  | 'received_silently'
   | Exclude<AlarmStatus, 'dispatched'>
   | 'stood_down'
   | 'reassigned';
@@ -79,6 +86,9 @@ export function alarmStage(alarm: Alarm): { stage: AlarmStage; since: Instant } 
   }
   if (status !== 'dispatched') return { stage: status, since: statusTimes[status] ?? createdAt };
   if (!sentAt) return { stage: 'not_sent', since: createdAt };
-  const receipt = findEvent(alarm, 'received') ?? findEvent(alarm, 'declined');
+  const declined = findEvent(alarm, 'declined');
+  const silenced = !declined && silencedReceipt(alarm);
+  if (silenced) return { stage: 'received_silently', since: silenced.at };
+  const receipt = findEvent(alarm, 'received') ?? declined;
   return receipt ? { stage: 'received', since: receipt.at } : { stage: 'sent', since: sentAt };
 }

@@ -35,6 +35,7 @@ export type AlarmOutcome = (typeof ALARM_OUTCOMES)[number];
 export const ALARM_CONCERNS = [
   'declined',
   'left_behind',
+  'silenced',
   'unacknowledged',
   'not_on_scene',
 ] as const;
@@ -67,7 +68,8 @@ export const ALARM_ACTION_INPUTS = {
     policeReference: optionalText(LIMITS.nameCharacters),
     ...whereaboutsFields,
   }),
-  received: event,
+  /** `silenced`: the phone has the alarm, but its settings kept it from ringing. */
+  received: event.extend({ silenced: z.boolean().optional() }),
   decline: event.extend({ reason }),
   respond: event.extend({ concern: z.enum(ALARM_CONCERNS) }),
   'stand-down': event.extend({

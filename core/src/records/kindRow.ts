@@ -82,6 +82,8 @@ export interface KindRow<R, Kind> {
   followsParent?: true;
   /** Other work happens within it, so it goes ahead of urgent work and behind actions taken on shift. */
   enclosesWork?: true;
+  /** A device sends it by itself. Nobody recorded it or would miss it, so it is not unsent work. */
+  automatic?: true;
   /** It is recorded in the field, so a refused one is never discarded. */
   fieldwork?: true;
   /** The exception: a refusal after which it would count as pending for ever. */

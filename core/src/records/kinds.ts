@@ -8,6 +8,7 @@ import type { Company } from './company';
 import { FOREVER, type KindRow, type RecordKeys } from './kindRow';
 import type { Assignment, Scan } from './patrol';
 import type { Beat, Closure, Schedule, UncoveredVisit } from './plan';
+import type { Readiness } from './readiness';
 import { photoInput, type Photo, type Report } from './report';
 import type { Shift } from './shift';
 import {
@@ -30,6 +31,7 @@ export interface RecordOf {
   closure: Closure;
   uncovered: UncoveredVisit;
   shift: Shift;
+  readiness: Readiness;
   assignment: Assignment;
   scan: Scan;
   alarm: Alarm;
@@ -59,6 +61,7 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
     keep: 'always',
     comesFirst: true,
     lane: 'bulk',
+    automatic: true,
   },
   company: {
     noun: 'company',
@@ -155,6 +158,20 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
     enclosesWork: true,
     fieldwork: true,
     withFields: (shift, fields) => (shift.status === 'ended' ? shift : { ...shift, ...fields }),
+  },
+  readiness: {
+    noun: 'phone check',
+    titles: ['Check of the phone', 'Check of the phone'],
+    keys: ({ userId, shiftId, checkedAt }) => ({
+      ownerId: userId,
+      parentId: shiftId,
+      at: checkedAt,
+    }),
+    parents: ['shift'],
+    seenBy: { supervisor: ALL, officer: OWN },
+    keep: 'withParent',
+    lane: 'bulk',
+    automatic: true,
   },
   assignment: {
     noun: 'patrol',

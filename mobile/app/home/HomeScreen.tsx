@@ -2,10 +2,10 @@ import { DAY, spanMs } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { RestoreCheck } from '@/components/admin/RestoreCheck';
 import { OpenAlarms } from '@/components/alarms/OpenAlarms';
-import { NotificationWarning } from '@/components/home/NotificationWarning';
 import { PasswordReminder } from '@/components/home/PasswordReminder';
 import { TeamOverview } from '@/components/home/TeamOverview';
 import { TodaysPatrols } from '@/components/patrol/TodaysPatrols';
+import { ShiftReadiness } from '@/components/readiness/ShiftReadiness';
 import { OpenReports } from '@/components/reports/OpenReports';
 import { describeEnd } from '@/components/shift/endCauses';
 import { LeaveDutyButton } from '@/components/shift/LeaveDutyButton';
@@ -93,7 +93,7 @@ export function HomeScreen(): ReactElement {
       {error && <ErrorState error={error} onRetry={() => refetch()} />}
       {shift && <RunningShift shift={shift} />}
       {shift === null && <OffShift />}
-      <NotificationWarning onShift={Boolean(shift)} />
+      <ShiftReadiness onShift={Boolean(shift)} />
       <PasswordReminder />
       {home?.awaitsFirstSync && <FirstSync />}
     </>

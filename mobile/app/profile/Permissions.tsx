@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
-import { Button, Card, Meta, Row, Section, StatusRow } from '@/components/ui';
+import { PhoneFaults } from '@/components/readiness/PhoneFaults';
+import { Button, Card, Meta, Section, StatusRow } from '@/components/ui';
 import { useDeviceAccess } from '@/lib/hooks/device/useDeviceAccess';
 import { tracksWhileLocked } from '@/lib/services/device/location';
-import {
-  canOpenBatterySettings,
-  canOpenSettings,
-  openAppSettings,
-  openBatterySettings,
-} from '@/lib/services/device/settings';
+import { canOpenSettings, openAppSettings } from '@/lib/services/device/settings';
 import type { LocationAccess } from '@/lib/services/device/types';
+import { appVersion } from '@/lib/services/device/version';
+import { testAlarmSound } from '@/lib/services/push/soundTest';
 import { BROWSER_SETTINGS_HINT } from '@/lib/services/settingsPrompt';
 import { allowsLocation } from '@/lib/services/device/allowsLocation';
 
@@ -30,6 +28,7 @@ export function Permissions(): ReactElement {
   const access = useDeviceAccess();
   return (
     <Section title="Permissions">
+      {access && <PhoneFaults faults={access.check.faults} />}
       {access && (
         <Card>
           <StatusRow
@@ -54,23 +53,20 @@ export function Permissions(): ReactElement {
             value={WORDS[access.camera]}
             tone={access.camera === 'denied' ? 'danger' : 'text'}
           />
+          <StatusRow icon="info-outline" label="App version" value={appVersion} />
         </Card>
       )}
       {canOpenSettings ? (
-        <Row>
-          <Button grow variant="outlined" label="Open settings" onPress={openAppSettings} />
-          {canOpenBatterySettings && (
-            <Button
-              grow
-              variant="outlined"
-              label="Battery settings"
-              onPress={openBatterySettings}
-            />
-          )}
-        </Row>
+        <Button variant="outlined" label="Open settings" onPress={openAppSettings} />
       ) : (
         <Meta>{BROWSER_SETTINGS_HINT}</Meta>
       )}
+      <Button
+        variant="outlined"
+        icon="volume-up"
+        label="Test the alarm sound"
+        onPress={testAlarmSound}
+      />
     </Section>
   );
 }

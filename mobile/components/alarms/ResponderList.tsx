@@ -2,6 +2,7 @@ import { describeDistance, spanMs, TRAIL_GAP_MS, type Responder } from '@patrol/
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Field } from '@/components/forms';
+import { describeFaults, hasGraveFault, PhoneLines } from '@/components/readiness/PhoneLines';
 import { Button, ListRow, Loading, Meta, Text } from '@/components/ui';
 import { useDirectory } from '@/lib/hooks/data/useRecords';
 import type { Responders } from '@/lib/hooks/alarms/useResponders';
@@ -25,13 +26,20 @@ export function describeWhereabouts({ distanceM, fixAt }: Responder, now: number
 }
 
 /** Why sending this officer may not work. */
-export function responderWarning({ ranked }: Responders, id: string | undefined): string | null {
+export function responderWarning(
+  { ranked, readiness }: Responders,
+  id: string | undefined,
+): string | null {
   const responder = ranked?.find(({ user }) => user.id === id);
   if (!responder) return null;
   const name = responder.user.displayName;
   if (!responder.onShift)
     return `${name} is off shift, so their phone may not ring. Call them too.`;
   if (responder.outOfContact) return `${name} is out of contact. Call them too.`;
+  const phone = readiness[responder.user.id];
+  if (phone && hasGraveFault(phone)) {
+    return `${name}'s phone is not ready: ${describeFaults(phone)}. Call them too.`;
+  }
   return responder.job?.kind === 'alarm' ? `${name} is already on an alarm.` : null;
 }
 
@@ -44,6 +52,7 @@ interface ResponderListProps extends Responders {
 export function ResponderList({
   ranked,
   stale,
+  readiness,
   value,
   onChange,
   error,
@@ -95,6 +104,7 @@ export function ResponderList({
                 {describeContact(responder, now)}
               </Text>
               <Meta numberOfLines={1}>{job}</Meta>
+              <PhoneLines readiness={readiness[user.id]} />
             </ListRow>
           );
         })}

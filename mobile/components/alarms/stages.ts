@@ -20,6 +20,11 @@ export const STAGES: Record<AlarmStage, Required<PillProps>> = {
   not_sent: { label: 'Not sent', icon: 'cloud-off', tone: 'danger' },
   sent: { label: 'Sent, not received', icon: 'done', tone: 'danger' },
   received: { label: ALARM_EVENT_LABELS.received, icon: 'done-all', tone: 'normal' },
+  received_silently: {
+    label: 'Received, may not have sounded',
+    icon: 'volume-off',
+    tone: 'danger',
+  },
   acknowledged: { label: ALARM_EVENT_LABELS.acknowledged, icon: 'thumb-up', tone: 'solid' },
   en_route: { label: ALARM_EVENT_LABELS.en_route, icon: 'directions-car', tone: 'solid' },
   on_scene: { label: ALARM_EVENT_LABELS.on_scene, icon: 'place', tone: 'solid' },

@@ -7,6 +7,7 @@ import {
 } from '@patrol/core';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { PhoneLines } from '@/components/readiness/PhoneLines';
 import { ListRow, Meta, Pill, Stack, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
@@ -38,7 +39,7 @@ function describePlace(
 
 interface LinesProps extends Pick<
   OfficerOnDuty,
-  'shiftId' | 'name' | 'lat' | 'lng' | 'accuracyM' | 'mocked' | 'doubt'
+  'shiftId' | 'name' | 'lat' | 'lng' | 'accuracyM' | 'mocked' | 'doubt' | 'readiness'
 > {
   properties: readonly Property[];
   fixAge: string | null;
@@ -48,7 +49,7 @@ interface LinesProps extends Pick<
 
 const Lines = memo(function Lines(props: LinesProps): ReactElement {
   const { shiftId, name, lat, lng, accuracyM, mocked, properties } = props;
-  const { fixAge, contactAge, silence, doubt } = props;
+  const { fixAge, contactAge, silence, doubt, readiness } = props;
   const navigation = useAppNavigation();
   const place = useMemo(() => describePlace(lat, lng, properties), [lat, lng, properties]);
   return (
@@ -60,6 +61,7 @@ const Lines = memo(function Lines(props: LinesProps): ReactElement {
       {place ? <Text variant="meta">{place}</Text> : null}
       <Meta>{fixAge ? `Last fix ${fixAge} · ${describeAccuracy(accuracyM)}` : 'No fix yet'}</Meta>
       <Meta>{contactAge ? `Last contact ${contactAge}` : 'No contact yet'}</Meta>
+      <PhoneLines readiness={readiness} />
       <Stack gap="xs" style={styles.pills}>
         {silence ? (
           <Pill tone="danger" icon="location-disabled" label={`No position for ${silence}`} />
@@ -76,10 +78,10 @@ const Lines = memo(function Lines(props: LinesProps): ReactElement {
 /** Puts the times into words first, so that a row is drawn again only when it would read differently. */
 export function OfficerRow({ officer, properties, now }: OfficerRowProps): ReactElement {
   const { shiftId, name, lat, lng, accuracyM, mocked } = officer;
-  const { recordedAt, lastContactAt, silentMs, doubt } = officer;
+  const { recordedAt, lastContactAt, silentMs, doubt, readiness } = officer;
   return (
     <Lines
-      {...{ shiftId, name, lat, lng, accuracyM, mocked, doubt, properties }}
+      {...{ shiftId, name, lat, lng, accuracyM, mocked, doubt, readiness, properties }}
       fixAge={recordedAt && ageOf(recordedAt, now)}
       contactAge={lastContactAt && ageOf(lastContactAt, now)}
       silence={silentMs === null ? null : describeSpan(silentMs)}

@@ -3,11 +3,7 @@ import { Notice, type Action } from '@/components/ui';
 import { useAccessRequests } from '@/lib/hooks/device/useDeviceAccess';
 import { useRuntime } from '@/lib/hooks/data/useRuntime';
 import { allowsLocation } from '@/lib/services/device/allowsLocation';
-import {
-  canOpenSettings,
-  openAppSettings,
-  openBatterySettings,
-} from '@/lib/services/device/settings';
+import { canOpenSettings, openAppSettings, openSettings } from '@/lib/services/device/settings';
 import { promptForSettings } from '@/lib/services/settingsPrompt';
 import {
   trackingProblem,
@@ -28,7 +24,7 @@ export function TrackingNotice({ facts }: { facts: TrackingFacts }): ReactElemen
   const remedies: Record<NonNullable<TrackingProblem['remedy']>, Action | undefined> = {
     permission: { label: 'Allow location', onPress: allowLocation },
     settings: canOpenSettings ? { label: 'Open settings', onPress: openAppSettings } : undefined,
-    battery: { label: 'Battery settings', onPress: openBatterySettings },
+    battery: { label: 'Battery settings', onPress: () => openSettings('batteryUse') },
     restart: { label: 'Try again', onPress: () => runtime.restartTracking() },
   };
   return (

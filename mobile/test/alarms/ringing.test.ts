@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@patrol/core';
+import { alarmConcerns, alarmStage, MINUTE, SECOND } from '@patrol/core';
 import { ORIGIN } from '../../../testkit/api/api';
 import { eventually, killApp, runtime, session, signIn } from '../support/app';
 import { load, phone } from '../support/phone';
@@ -51,6 +51,17 @@ test('7. Alarm flow: a locked phone rings within 15 s with no held pull, and all
   );
   expect((await company.events(alarm.id)).filter((type) => type === 'received')).toHaveLength(1);
   await expectSilence();
+});
+
+test('a phone that could not ring says so in its receipt, which needs a supervisor at once', async () => {
+  const { officer } = await officerOnShift();
+  phone.state.notificationAccess = 'denied';
+  phone.lock();
+  const { id } = await company.dispatchTo(officer);
+  await eventually(async () => expect(await company.events(id)).toContain('received'));
+  const alarm = await company.onServer(id);
+  expect(alarmStage(alarm).stage).toBe('received_silently');
+  expect(alarmConcerns(alarm, Date.now())).toMatchObject([{ kind: 'silenced' }]);
 });
 
 test('it rings every 20 to 30 s until acknowledged, also across a kill', async () => {

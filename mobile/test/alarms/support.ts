@@ -2,6 +2,7 @@ import type { Alarm, Property } from '@patrol/core';
 import type { Session } from '@/lib/services/phone';
 import { ORIGIN, type Account } from '../../../testkit/api/api';
 import { startServerProcess, type ServerProcess } from '../../../testkit/server/serverProcess';
+import { untilQuiet } from '../fakes/jobs';
 import { eventually, killApp, runtime, startApp } from '../support/app';
 import { load, phone } from '../support/phone';
 
@@ -58,6 +59,7 @@ export const rings = ({ id }: { id: string }): string[] =>
 export async function after(ms: number): Promise<void> {
   await phone.passTime(ms);
   await (await runtime()).onFixes([]);
+  await untilQuiet();
 }
 
 /** No alarm is showing or set to ring. */

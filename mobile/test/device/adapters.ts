@@ -1,10 +1,12 @@
 import { load } from '../support/phone';
 
 interface Adapters {
+  alerting: typeof import('@/lib/services/device/alerting');
   appState: typeof import('@/lib/services/device/appState');
   camera: typeof import('@/lib/services/device/camera');
   connectivity: typeof import('@/lib/services/device/connectivity');
   files: typeof import('@/lib/services/device/files');
+  http: typeof import('@/lib/services/device/http');
   location: typeof import('@/lib/services/device/location');
   notifications: typeof import('@/lib/services/device/notifications');
   photoFiles: typeof import('@/lib/services/device/photoFiles');

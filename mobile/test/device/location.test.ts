@@ -28,6 +28,8 @@ async function startShift() {
 }
 
 describe('permission', () => {
+  const explain = async () => phone.state.prompts.push('explanation') > 0;
+
   test.each([
     ['always', ['location', 'location always']],
     ['whileUsing', ['location', 'location always']],
@@ -37,10 +39,21 @@ describe('permission', () => {
     async (answer, prompts) => {
       expect((await adapter('location').readLocationAccess()).permission).toBe('undetermined');
       phone.state.answers.location = answer;
-      expect((await adapter('location').requestLocationAccess()).permission).toBe(answer);
-      expect(phone.state.prompts).toEqual(prompts);
+      expect((await adapter('location').requestTrackingAccess(explain)).permission).toBe(answer);
+      expect(phone.state.prompts).toEqual(['explanation', ...prompts]);
     },
   );
+
+  test('nothing is asked without the explanation, nor explained where nothing will be asked', async () => {
+    const { requestTrackingAccess, requestLocationAccess } = adapter('location');
+    expect((await requestTrackingAccess(async () => false)).permission).toBe('undetermined');
+    expect((await requestLocationAccess()).permission).toBe('whileUsing');
+    for (const permission of ['always', 'denied'] as const) {
+      phone.state.location.permission = permission;
+      await requestTrackingAccess(explain);
+    }
+    expect(phone.state.prompts).toEqual(['location']);
+  });
 
   test('approximate location and the system switch are reported beside the grant', async () => {
     phone.state.location = { permission: 'always', precise: false, servicesOn: false };

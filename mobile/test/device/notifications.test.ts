@@ -1,4 +1,5 @@
 import type { Notice } from '@/lib/services/device/types';
+import { untilQuiet } from '../fakes/jobs';
 import { phone } from '../support/phone';
 import { adapter } from './adapters';
 
@@ -28,15 +29,15 @@ test.each(['granted', 'denied'] as const)(
   'access goes from undetermined to %s at the prompt',
   async (answer) => {
     phone.state.answers.notifications = answer;
-    expect(await notices().readNotificationAccess()).toBe('undetermined');
-    expect(await notices().requestNotificationAccess()).toBe(answer);
-    expect(await notices().readNotificationAccess()).toBe(answer);
+    expect(await adapter('alerting').readNotificationAccess()).toBe('undetermined');
+    expect(await adapter('alerting').requestNotificationAccess()).toBe(answer);
+    expect(await adapter('alerting').readNotificationAccess()).toBe(answer);
   },
 );
 
 test('with notifications denied, an alarm still sounds in the open app', async () => {
   phone.state.notificationAccess = 'denied';
-  await notices().showNotice(ALARM);
+  expect(await notices().showNotice(ALARM)).toBe('sounded');
   await notices().showNotice(REMINDER);
   await notices().scheduleNotice({ ...REMINDER, at: Date.now() + 60_000 });
   expect(phone.state.sounds).toEqual(['alarm']);
@@ -60,6 +61,53 @@ describe('when allowed', () => {
       expect(phone.state.channels.get(alarm!.channelId!)).toMatchObject(loud);
       expect(phone.state.channels.get(reminder!.channelId!)).not.toHaveProperty('sound');
     }
+  });
+
+  test('an alarm is heard on a phone that is muted and locked, and no beep cuts it off', async () => {
+    phone.state.muted = true;
+    phone.lock();
+    expect(await notices().showNotice(ALARM)).toBe('sounded');
+    // Android's channel plays at alarm volume, which the ringer switch leaves alone.
+    expect([rung(), phone.state.sounds]).toEqual(
+      phone.isAndroid ? [['alarm-1'], []] : [[], ['alarm']],
+    );
+
+    phone.open();
+    const heard = [...phone.state.sounds];
+    for (const ms of [0, 5000]) {
+      await phone.passTime(ms);
+      adapter('signals').signal('success');
+      await untilQuiet();
+    }
+    expect(phone.state.sounds).toEqual(heard);
+  });
+
+  const SILENCERS: [string, Partial<typeof phone.state>][] = phone.isAndroid
+    ? [
+        ['the channel blocked', { alarmChannel: { bypassDnd: true, importance: 2 } }],
+        ['the channel made silent', { alarmChannel: { bypassDnd: true, sound: null } }],
+        ['Do Not Disturb on', { interruptionFilter: 2, alarmChannel: { bypassDnd: false } }],
+        ['total silence', { interruptionFilter: 3 }],
+      ]
+    : [['sounds switched off', { noticeSounds: false }]];
+
+  test.each([...SILENCERS, ['notifications denied', { notificationAccess: 'denied' }]])(
+    'with %s a locked phone tries the player, and does not claim to have rung',
+    async (_name, settings) => {
+      Object.assign(phone.state, settings);
+      phone.lock();
+      expect(await notices().showNotice(ALARM)).toBe('silenced');
+      expect([rung(), phone.state.sounds]).toEqual([[], ['alarm']]);
+    },
+  );
+
+  test('Do Not Disturb is no obstacle while it is off, or once alarms override it', async () => {
+    phone.lock();
+    phone.state.interruptionFilter = 2;
+    expect(await notices().showNotice(ALARM)).toBe('sounded');
+    Object.assign(phone.state, { interruptionFilter: 1, alarmChannel: { bypassDnd: false } });
+    expect(await notices().showNotice(ALARM)).toBe('sounded');
+    expect(rung()).toHaveLength(2);
   });
 
   test('showing an id again in the open app rings again and leaves one notice', async () => {

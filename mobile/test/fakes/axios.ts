@@ -22,13 +22,12 @@ axios.defaults.adapter = (config: InternalAxiosRequestConfig) => {
     return Promise.reject(networkError());
   const sent = { ...config, ...nativeBody(config) };
   return overNetwork(
-    config.signal as AbortSignal | undefined,
     (signal) =>
       http({ ...sent, signal }).catch((error: AxiosError) => {
         // OkHttp's limit on a whole call is not the exception that React Native calls a timeout.
         throw isAndroid && error.code === 'ETIMEDOUT' ? networkError() : error;
       }),
-    networkError,
+    { signal: config.signal as AbortSignal, held: Boolean(config.params?.wait), networkError },
   );
 };
 

@@ -83,7 +83,7 @@ export class File extends Entry {
 
   /** Resolves on any status. Unless told otherwise it sends the bare file, as the library does. */
   upload(url: string, options: UploadOptions = {}): Promise<{ status: number; body: string }> {
-    return overNetwork(options.signal, (signal) => {
+    const send = (signal: AbortSignal): Promise<{ status: number; body: string }> => {
       const boundary = randomUUID();
       const isForm = options.uploadType === UploadType.MULTIPART;
       const body = isForm ? multipart(this, boundary, options) : fs.readFileSync(this.path);
@@ -99,7 +99,8 @@ export class File extends Entry {
           .on('error', (cause) => reject(new Error(cause.message, { cause })))
           .end(body);
       });
-    });
+    };
+    return overNetwork(send, { signal: options.signal });
   }
 }
 

@@ -1,4 +1,5 @@
 import type { LocationObject, LocationOptions } from 'expo-location';
+import { runTask } from './jobs';
 import { isAndroid, type Place, type RegisteredTask, world } from './state';
 
 /** Android's interval (ms) and distance (m) for each accuracy, used for an option left out. */
@@ -82,23 +83,6 @@ function runsInBackground(task: RegisteredTask, fix: LocationObject): boolean {
   const mayPause = task.options.pausesUpdatesAutomatically ?? true;
   task.paused ||= mayPause && fix.timestamp - movedAt >= IOS_PAUSE_AFTER_MS;
   return task.keptAwake && !task.paused;
-}
-
-/** Hands an event to a registered task, starting the app without a screen if it is not running. */
-export async function runTask(name: string, data: unknown, error: unknown = null): Promise<void> {
-  if (!world.process.tasks) world.device.entry?.();
-  const { tasks, events } = world.process;
-  if (!tasks) return;
-  const executor = tasks.get(name);
-  if (!executor) return void world.device.registeredTasks.delete(name);
-  await new Promise((resolve, reject) => {
-    const killed = (): void => resolve(null);
-    events.once('killed', killed);
-    // The library only logs a task's failure; a test should not pass over one.
-    executor({ data, error, executionInfo: { taskName: name, eventId: 'event' } })
-      .then(resolve, reject)
-      .finally(() => events.off('killed', killed));
-  });
 }
 
 /** One reading of the GPS, offered to every watch and task under the options that each gave. */

@@ -12,7 +12,13 @@ export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 function permission() {
   const access = world.device.notificationAccess;
-  const response = permissionResponse(access);
+  const { interruptionFilter, noticeSounds } = world.device;
+  const response = {
+    ...permissionResponse(access),
+    ...(isAndroid
+      ? { android: { importance: -1000, interruptionFilter } }
+      : { ios: { allowsSound: access === 'undetermined' ? null : noticeSounds } }),
+  };
   return isAndroid && access === 'undetermined' ? { ...response, status: 'denied' } : response;
 }
 
@@ -36,6 +42,14 @@ export function setNotificationHandler(handler: NotificationHandler | null): voi
 export const setNotificationChannelAsync = (id: string, channel: Record<string, unknown>) =>
   native(() => {
     if (isAndroid && !world.device.channels.has(id)) world.device.channels.set(id, channel);
+  });
+
+/** Android ignores `bypassDnd` from an app, unless the user has let it. */
+export const getNotificationChannelAsync = (id: string) =>
+  native(() => {
+    const { channels, alarmChannel } = world.device;
+    const channel = channels.get(id);
+    return channel ? { ...channel, sound: channel.sound ? 'custom' : null, ...alarmChannel } : null;
   });
 
 export const scheduleNotificationAsync = (request: {

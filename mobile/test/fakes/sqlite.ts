@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import type BetterSqlite from 'better-sqlite3';
-import { listen, native, requireOutsideJest, world } from './state';
+import { app, listen, native, requireOutsideJest, world } from './state';
 
 const Database: typeof BetterSqlite = requireOutsideJest('better-sqlite3');
 
@@ -14,8 +14,14 @@ export const openDatabaseAsync = (name: string) =>
     const database = new Database(join(world.device.folder, name), { timeout: 0 });
     // better-sqlite3 is built with this on, and expo-sqlite with it off.
     database.pragma('foreign_keys = OFF');
-    listen('killed', () => database.close());
-    listen('sqliteHandleLost', () => database.close());
+    const describe = (): string => (database.inTransaction ? 'transaction' : 'connection');
+    const close = (): void => {
+      database.close();
+      app.holds.delete(describe);
+      for (const ending of endings) ending.remove();
+    };
+    const endings = [listen('killed', close), listen('sqliteHandleLost', close)];
+    app.holds.add(describe);
 
     function call<Result>(method: string, work: () => Result): Promise<Result> {
       return native(() => {
@@ -51,6 +57,6 @@ export const openDatabaseAsync = (name: string) =>
             finalizeAsync: () => native(() => {}),
           };
         }),
-      closeAsync: () => native(() => void database.close()),
+      closeAsync: () => native(close),
     };
   });

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { EventEmitter } from 'node:events';
 import type { LocationObject, LocationTaskOptions } from 'expo-location';
 import type { NotificationContentInput, NotificationHandler } from 'expo-notifications';
+import config from '@/app.config';
 import type { Access, LocationAccess } from '@/lib/services/device/types';
 
 export const isAndroid = process.env.EXPO_OS === 'android';
@@ -46,6 +47,14 @@ function newProcess() {
     tasks: null as Map<string, (body: unknown) => Promise<unknown>> | null,
     noticeHandler: null as NotificationHandler | null,
     picker: null as OpenPicker | null,
+    /** Android started it for a task, and no screen has used it since. */
+    headless: false,
+    /** When the task library will next look whether it may destroy the runtime. */
+    idleChecks: [] as number[],
+    /** Native calls under way that will be answered. */
+    awaited: 0,
+    /** Open connections and requests, each able to say what it is. */
+    holds: new Set<() => string>(),
   };
 }
 
@@ -57,6 +66,17 @@ function newDevice(root: string) {
     locked: false,
     unlockedSinceBoot: true,
     network: 'wifi' as 'wifi' | 'cellular' | 'none',
+    /** A connection is there, but nothing comes back through it. */
+    linkDead: false,
+    roundTripMs: 300,
+    /** The location task's callbacks. Their time is counted only while the clock is stopped. */
+    jobs: { count: 0, spentMs: 0, leftBehind: new Set<string>() },
+    /** What the app's own configuration changes in the native projects. */
+    plugins: {
+      backgroundLaunch: Boolean(config.plugins?.includes('./plugins/withBackgroundLaunch')),
+      lastingRuntime: Boolean(config.plugins?.includes('./plugins/withLastingRuntime')),
+      backgroundAudio: Boolean(config.ios?.infoPlist?.UIBackgroundModes?.includes('audio')),
+    },
     /** Loads the app's entry file, when the system or the user starts it. */
     entry: null as (() => unknown) | null,
     /** The `extra` of the app's build configuration. */
@@ -65,6 +85,16 @@ function newDevice(root: string) {
     location: { permission: 'undetermined', precise: true, servicesOn: true } as LocationAccess,
     notificationAccess: 'undetermined' as Access,
     cameraAccess: 'undetermined' as Access,
+    /** The ringer switch, which no library can read. */
+    muted: false,
+    /** iOS's "Sounds" switch among the app's notification settings. */
+    noticeSounds: true,
+    /** Android's interruption filter: 1 lets all through, 2 priority, 3 nothing, 4 alarms. */
+    interruptionFilter: 1,
+    /** What the user has made of the alarm channel, over what the app asked for. */
+    alarmChannel: { bypassDnd: false } as Record<string, unknown>,
+    exactAlarms: true,
+    battery: { level: 0.8, charging: false, saving: false, optimised: false },
     /** What the user will choose at each system prompt. */
     answers: {
       location: 'always' as 'always' | 'whileUsing' | 'denied',
@@ -96,7 +126,9 @@ function newDevice(root: string) {
 
 function newWorld() {
   const root = mkdtempSync(join(tmpdir(), 'patrol-phone-'));
-  return { root, device: newDevice(root), process: newProcess(), clockOffsetMs: 0 };
+  /** Once set, the phone's time, which then passes only where a test or a fake says so. */
+  const stoppedAt = null as number | null;
+  return { root, device: newDevice(root), process: newProcess(), clockOffsetMs: 0, stoppedAt };
 }
 
 // On the global object, so that it survives `jest.resetModules()` as a phone survives its apps.
@@ -117,18 +149,34 @@ export function replaceDevice(): void {
   world.device = newDevice(world.root);
 }
 
+export const now = (): number => Date.now();
+
+/** Counts on a stopped clock. A running one has seen the real time pass. */
+export function spend(ms: number): void {
+  if (world.stoppedAt !== null && ms > 0) world.stoppedAt += ms;
+}
+
+/** An assumption, of the order of a call to SQLite on a mid-range phone. */
+const NATIVE_CALL_MS = 1;
 const never = new Promise<never>(() => {});
 
 /** An asynchronous native call. Code left over from a killed app neither acts nor resumes. */
-export async function native<Result>(work: () => Result | Promise<Result>): Promise<Result> {
-  await Promise.resolve();
-  if (!app.alive) return never;
+export async function native<Result>(
+  work: () => Result | Promise<Result>,
+  { awaited = true } = {},
+): Promise<Result> {
+  app.awaited += Number(awaited);
   try {
+    await Promise.resolve();
+    if (!app.alive) return never;
+    spend(NATIVE_CALL_MS);
     const result = await work();
     return app.alive ? result : never;
   } catch (error) {
     if (!app.alive) return never;
     throw error;
+  } finally {
+    app.awaited -= Number(awaited);
   }
 }
 

@@ -4,6 +4,13 @@ export function toNotification({ id, content, at }: PostedNotice) {
   return { date: at, request: { identifier: id, content, trigger: null } };
 }
 
+function isSilenced(): boolean {
+  const { muted, noticeSounds, interruptionFilter, alarmChannel } = world.device;
+  if (!isAndroid) return muted || !noticeSounds;
+  const passes = interruptionFilter === 1 || (interruptionFilter !== 3 && alarmChannel.bypassDnd);
+  return !passes || alarmChannel.sound === null || Number(alarmChannel.importance) < 5;
+}
+
 /** Alerts the user, unless the system would drop the notification. */
 export async function present(notice: PostedNotice): Promise<void> {
   const { device, process } = world;
@@ -16,7 +23,7 @@ export async function present(notice: PostedNotice): Promise<void> {
   const known = isAndroid && device.channels.has(notice.channelId ?? '');
   const shown = { ...notice, channelId: known ? notice.channelId : null };
   device.tray.set(notice.id, shown);
-  device.rung.push(shown);
+  if (!isSilenced()) device.rung.push(shown);
 }
 
 export async function presentDue(): Promise<void> {

@@ -1,10 +1,11 @@
 import { world } from '../fakes/state';
 import { presentDue } from '../fakes/tray';
 
+const realNow = Date.now.bind(Date);
+
 /** Makes `Date` read the phone's clock, which keeps running but can be moved. */
 export function installPhoneClock(): void {
-  const realNow = Date.now.bind(Date);
-  const now = (): number => realNow() + world.clockOffsetMs;
+  const now = (): number => world.stoppedAt ?? realNow() + world.clockOffsetMs;
   // The runtime's own count keeps step, or time that a test lets pass would not count as uptime.
   performance.now = now;
   globalThis.Date = new Proxy(Date, {
@@ -17,7 +18,9 @@ export function installPhoneClock(): void {
 /** Under Jest's fake timers this runs the timers too; otherwise only the clock jumps. */
 export async function passTime(ms: number): Promise<void> {
   if ('clock' in setTimeout) await jest.advanceTimersByTimeAsync(ms);
-  else world.clockOffsetMs += ms;
+  else if (world.stoppedAt === null) world.clockOffsetMs += ms;
+  // A server that follows the offset keeps up with the stopped clock too.
+  else world.clockOffsetMs = (world.stoppedAt += ms) - realNow();
   await presentDue();
 }
 

@@ -1,7 +1,8 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import type { DeviceFix } from '@/lib/services/ports';
-import { metresApart, runTask, sense, toLocation } from '../fakes/gps';
+import { metresApart, sense, toLocation } from '../fakes/gps';
+import { runTask } from '../fakes/jobs';
 import {
   isAndroid,
   type OpenPicker,
@@ -52,6 +53,7 @@ function kill(): void {
 
 function open(): void {
   Object.assign(world.device, { locked: false, unlockedSinceBoot: true });
+  world.process.headless = false;
   setAppState('active');
   if (!world.process.tasks) world.device.entry?.();
 }
@@ -78,7 +80,7 @@ export const phone = {
   reset(): void {
     kill();
     replaceDevice();
-    world.clockOffsetMs = 0;
+    Object.assign(world, { clockOffsetMs: 0, stoppedAt: null });
   },
 
   /** Ends the app at once. Files, keychain and registrations stay; load its modules again. */
@@ -102,9 +104,10 @@ export const phone = {
   allowEverything(): void {
     world.device.location = { permission: 'always', precise: true, servicesOn: true };
     Object.assign(world.device, { notificationAccess: 'granted', cameraAccess: 'granted' });
+    world.device.alarmChannel = { bypassDnd: true };
   },
 
-  /** Any change cuts the requests that are under way. */
+  /** Losing the network fails the requests under way; moving to another leaves them hanging. */
   setNetwork(network: Device['network']): void {
     if (world.device.network === network) return;
     world.device.network = network;
@@ -113,6 +116,11 @@ export const phone = {
 
   /** Moves the clock and raises notifications that fall due, with no GPS reading. */
   passTime,
+
+  /** From now on time passes only by `passTime`, round trips and native calls, as jobs count it. */
+  stopClock(): void {
+    world.stoppedAt = Date.now();
+  },
 
   /** Puts the clock this far from the true time; negative is behind. */
   setClockOffset(ms: number): void {

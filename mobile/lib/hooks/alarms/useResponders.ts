@@ -1,8 +1,15 @@
-import { isUnderWay, rankResponders, type LatLng, type Responder } from '@patrol/core';
+import {
+  isUnderWay,
+  rankResponders,
+  type LatLng,
+  type Readiness,
+  type Responder,
+} from '@patrol/core';
 import { findRecords } from '@/lib/services/store/records';
 import { useAlarmNews } from './useAlarms';
 import { usePositions } from '../tracking/usePositions';
 import { useSession } from '../account/useSession';
+import { useReadiness } from '../shift/useReadiness';
 import { useStoreQuery } from '../data/useStoreQuery';
 
 export interface Responders {
@@ -10,12 +17,15 @@ export interface Responders {
   ranked: Responder[] | undefined;
   /** The server cannot be reached, so distances and contact times are old or missing. */
   stale: boolean;
+  /** By user. */
+  readiness: Record<string, Readiness>;
 }
 
 /** Who could be sent to this place. It needs no connection; positions are added when they come. */
 export function useResponders(property: LatLng | null): Responders {
   const { clock } = useSession();
   const positions = usePositions();
+  const readiness = useReadiness();
   const live = useAlarmNews().data?.live ?? [];
   const { data } = useStoreQuery(['roster'], ['user', 'shift', 'assignment'], async (tx) => ({
     users: await findRecords(tx, 'user'),
@@ -30,5 +40,9 @@ export function useResponders(property: LatLng | null): Responders {
     positions: positions.data ?? [],
     positionsAt: positions.dataUpdatedAt + clock.offsetMs,
   };
-  return { ranked: roster && rankResponders(roster, property), stale: positions.isError };
+  return {
+    ranked: roster && rankResponders(roster, property),
+    stale: positions.isError,
+    readiness,
+  };
 }

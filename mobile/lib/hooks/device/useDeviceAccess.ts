@@ -3,12 +3,11 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { onForegroundChange } from '@/lib/services/device/appState';
 import { readCameraAccess, requestCameraAccess } from '@/lib/services/device/camera';
-import { readLocationAccess, requestLocationAccess } from '@/lib/services/device/location';
-import {
-  readNotificationAccess,
-  requestNotificationAccess,
-} from '@/lib/services/device/notifications';
+import { readLocationAccess, requestTrackingAccess } from '@/lib/services/device/location';
+import { readNotificationAccess, requestNotificationAccess } from '@/lib/services/device/alerting';
 import type { Access, LocationAccess } from '@/lib/services/device/types';
+import { checkPhone, type PhoneCheck } from '@/lib/services/readiness';
+import { confirm } from '@/lib/stores/dialog';
 import { useInForeground, useInSight } from '../ui/useOnScreen';
 
 const KEY = ['deviceAccess'];
@@ -19,6 +18,7 @@ export interface DeviceAccess {
   location: LocationAccess;
   notifications: Access;
   camera: Access;
+  check: PhoneCheck;
 }
 
 /** What the system allows, read again on each return to the app. */
@@ -30,6 +30,7 @@ export function useDeviceAccess(): DeviceAccess | undefined {
       notifications: await readNotificationAccess(),
       // Some browsers cannot say before they have asked.
       camera: await readCameraAccess().catch((): Access => 'undetermined'),
+      check: await checkPhone(),
     }),
     enabled: useInSight(),
     refetchInterval: RECHECK_MS,
@@ -41,12 +42,22 @@ interface AccessRequests {
   askForNotifications: () => Promise<Access>;
 }
 
+/** Google Play requires this, in the app and just before the system asks. */
+const explainTracking = (): Promise<boolean> =>
+  confirm({
+    title: 'Your location on shift',
+    message:
+      'Patrol collects location data to record your patrols and to show your supervisors where you are, even when the app is closed or not in use. It does so only during a shift, and sends it only to your company.\n\nWhen asked, choose “Always” (“Allow all the time”).',
+    confirmLabel: 'Continue',
+    cancelLabel: 'Not now',
+  });
+
 /** The system's prompts. The screens show the answer at once. */
 export function useAccessRequests(): AccessRequests {
   const client = useQueryClient();
   const recheck = (): Promise<void> => client.invalidateQueries({ queryKey: KEY });
   return {
-    askForLocation: () => requestLocationAccess().finally(recheck),
+    askForLocation: () => requestTrackingAccess(explainTracking).finally(recheck),
     askForNotifications: () => requestNotificationAccess().finally(recheck),
   };
 }

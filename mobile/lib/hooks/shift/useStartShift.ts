@@ -18,6 +18,8 @@ export function useStartShift(): () => Promise<boolean> {
       );
       return false;
     }
+    // The officer put the question off, and the system's settings have no switch for it yet.
+    if (access.permission === 'undetermined') return false;
     if (!allowsLocation(access)) {
       await promptForSettings(
         'Location is needed for a shift',

@@ -1,6 +1,13 @@
-import { SECOND, silenceMs, SILENT_AFTER_MS, type OfficerPosition } from '@patrol/core';
+import {
+  SECOND,
+  silenceMs,
+  SILENT_AFTER_MS,
+  type OfficerPosition,
+  type Readiness,
+} from '@patrol/core';
 import { compareNames } from '@/lib/utils/compareNames';
 import { useServerNow } from '../ui/useNow';
+import { useReadiness } from '../shift/useReadiness';
 import { usePositions } from './usePositions';
 import { useDirectory, useRecords } from '../data/useRecords';
 
@@ -8,6 +15,7 @@ export interface OfficerOnDuty extends OfficerPosition {
   name: string;
   /** How long without a fix, once that is long enough to worry about. */
   silentMs: number | null;
+  readiness: Readiness | undefined;
 }
 
 interface OfficersOnDuty {
@@ -21,6 +29,7 @@ export function useOfficersOnDuty(): OfficersOnDuty {
   const now = useServerNow(5 * SECOND);
   const { data, error } = usePositions();
   const users = useDirectory('user');
+  const readiness = useReadiness();
   const shifts = useRecords('shift', { status: 'active' }).data;
   const officers = data
     ?.map((position): OfficerOnDuty => {
@@ -29,6 +38,7 @@ export function useOfficersOnDuty(): OfficersOnDuty {
       return {
         ...position,
         name: users[position.userId]?.displayName ?? 'Officer',
+        readiness: readiness[position.userId],
         silentMs: silence >= SILENT_AFTER_MS ? silence : null,
       };
     })

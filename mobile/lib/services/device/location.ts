@@ -24,10 +24,23 @@ export async function readLocationAccess(): Promise<LocationAccess> {
   return { permission: background.granted ? 'always' : 'whileUsing', precise, servicesOn };
 }
 
-/** Both systems offer "Always" only once "While using" has been granted. */
+/** For a screen that needs a position now. */
 export async function requestLocationAccess(): Promise<LocationAccess> {
-  const foreground = await Location.requestForegroundPermissionsAsync();
-  if (foreground.granted) await Location.requestBackgroundPermissionsAsync();
+  await Location.requestForegroundPermissionsAsync();
+  return readLocationAccess();
+}
+
+/** For a shift. `explain` comes before any prompt of the system's, and false from it means none. */
+export async function requestTrackingAccess(
+  explain: () => Promise<boolean>,
+): Promise<LocationAccess> {
+  const foreground = await Location.getForegroundPermissionsAsync();
+  const next = foreground.granted ? await Location.getBackgroundPermissionsAsync() : foreground;
+  if (!next.granted && next.canAskAgain && (await explain())) {
+    // Both systems offer "Always" only once "While using" has been granted.
+    const { granted } = await Location.requestForegroundPermissionsAsync();
+    if (granted) await Location.requestBackgroundPermissionsAsync();
+  }
   return readLocationAccess();
 }
 

@@ -39,6 +39,9 @@ export async function requestLocationAccess(): Promise<LocationAccess> {
   return readLocationAccess();
 }
 
+/** A page tracks nothing in the background, so there is nothing more to ask or to explain. */
+export const requestTrackingAccess = requestLocationAccess;
+
 function watchGeolocation(onFix: OnFix, onError: OnError): () => void {
   let located = false;
   const id = navigator.geolocation.watchPosition(

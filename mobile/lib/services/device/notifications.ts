@@ -1,38 +1,13 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { readAlerting, readNotificationAccess } from './alerting';
+import { ALARM_CHANNEL, ALARM_SOUND, createChannels, REMINDER_CHANNEL } from './channels';
 import { isInForeground } from './appState';
-import { once } from '../../utils/once';
-import { playSound } from './sounds';
-import type { Access, Notice, NoticeTarget, ScheduledNotice } from './types';
+import { playAlarm } from './signals';
+import type { Delivery, Notice, NoticeTarget, ScheduledNotice } from './types';
 
-// Android freezes a channel's sound and importance at creation: to change them, raise the number.
-const ALARM_CHANNEL = 'alarms-1';
-const REMINDER_CHANNEL = 'reminders-1';
-const ALARM_SOUND = 'alarm.wav';
 /** iOS rounds a trigger down to the second and throws if that has passed; Android drops it. */
 const SOONEST_MS = 2000;
-
-const createChannels = once(async () => {
-  if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync(ALARM_CHANNEL, {
-    name: 'Alarms',
-    description: 'Dispatches, stand-downs and alarms that nobody has answered',
-    importance: Notifications.AndroidImportance.MAX,
-    sound: ALARM_SOUND,
-    audioAttributes: {
-      usage: Notifications.AndroidAudioUsage.ALARM,
-      contentType: Notifications.AndroidAudioContentType.SONIFICATION,
-    },
-    bypassDnd: true,
-    enableVibrate: true,
-    vibrationPattern: [0, 600, 200, 600, 200, 600],
-  });
-  await Notifications.setNotificationChannelAsync(REMINDER_CHANNEL, {
-    name: 'Patrols and reminders',
-    importance: Notifications.AndroidImportance.HIGH,
-    enableVibrate: true,
-  });
-});
 
 /** Call from the entry file: without a handler, a notice raised in the foreground is dropped. */
 export function prepareNotifications(): void {
@@ -44,21 +19,6 @@ export function prepareNotifications(): void {
       shouldSetBadge: false,
     }),
   });
-}
-
-export async function readNotificationAccess(): Promise<Access> {
-  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (status === 'granted') return 'granted';
-  // Android 13's status reads 'denied' before anyone has been asked, and `granted` tells only of
-  // the permission, not of whether notifications are switched on.
-  return canAskAgain && !granted ? 'undetermined' : 'denied';
-}
-
-export async function requestNotificationAccess(): Promise<Access> {
-  // Android 13 shows no prompt until a channel exists.
-  await createChannels();
-  const { status } = await Notifications.requestPermissionsAsync();
-  return status === 'granted' ? 'granted' : 'denied';
 }
 
 async function post({ id, title, body, urgent, target }: Notice, at: number | null): Promise<void> {
@@ -83,18 +43,22 @@ async function post({ id, title, body, urgent, target }: Notice, at: number | nu
 }
 
 /** Replaces whatever is shown or scheduled under this id, and rings again. */
-export async function showNotice(notice: Notice): Promise<void> {
-  if ((await readNotificationAccess()) !== 'granted') {
-    if (notice.urgent && isInForeground()) await playSound('alarm');
-    return;
+export async function showNotice(notice: Notice): Promise<Delivery> {
+  const { access, sounds, doNotDisturb } = await readAlerting();
+  const rings = access === 'granted' && sounds && doNotDisturb !== 'silences';
+  if (access === 'granted') {
+    await cancelNotice(notice.id);
+    await post(notice, null);
   }
-  await cancelNotice(notice.id);
-  await post(notice, null);
+  // A notification obeys an iPhone's mute switch, which cannot be read. The player does not.
+  const played = notice.urgent && (!rings || Platform.OS === 'ios') && (await playAlarm());
+  // Behind a locked screen the player alone is too uncertain to vouch for.
+  return rings || (played && isInForeground()) ? 'sounded' : 'silenced';
 }
 
 /** Does nothing while notifications are not allowed, since iOS would refuse it. */
 export async function scheduleNotice(notice: ScheduledNotice): Promise<void> {
-  if (notice.at - Date.now() < SOONEST_MS) return showNotice(notice);
+  if (notice.at - Date.now() < SOONEST_MS) return void (await showNotice(notice));
   if ((await readNotificationAccess()) === 'granted') await post(notice, notice.at);
 }
 

@@ -1,8 +1,10 @@
+import { readNotificationAccess } from './alerting';
 import { playSound } from './sounds';
-import type { Access, Notice, NoticeTarget, ScheduledNotice } from './types';
+import type { Delivery, Notice, NoticeTarget, ScheduledNotice } from './types';
 
 /** A longer delay overflows `setTimeout`, which then fires at once. */
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
+const PLAY_PATIENCE_MS = 3000;
 
 const shown = new Map<string, Notification>();
 const scheduled = new Map<string, ReturnType<typeof setTimeout>>();
@@ -10,17 +12,6 @@ const tapHandlers = new Set<(target: NoticeTarget) => void>();
 
 /** A browser shows notifications without any handler. */
 export function prepareNotifications(): void {}
-
-export async function readNotificationAccess(): Promise<Access> {
-  // Safari on an iPhone has no notifications for an ordinary page.
-  if (!('Notification' in window)) return 'denied';
-  return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
-}
-
-export async function requestNotificationAccess(): Promise<Access> {
-  if ((await readNotificationAccess()) === 'undetermined') await Notification.requestPermission();
-  return readNotificationAccess();
-}
 
 function raise({ id, title, body, urgent, target }: Notice): void {
   const notification = new Notification(title, { body, requireInteraction: urgent });
@@ -33,26 +24,31 @@ function raise({ id, title, body, urgent, target }: Notice): void {
   shown.set(id, notification);
 }
 
-/** The sound plays even where notifications are denied. */
-export async function showNotice(notice: Notice): Promise<void> {
+/** The sound plays even where notifications are denied, but not in a page that nobody has touched. */
+export async function showNotice(notice: Notice): Promise<Delivery> {
   await cancelNotice(notice.id);
-  playSound(notice.urgent ? 'alarm' : 'success').catch((error: unknown) =>
-    console.warn('The browser played no sound', error),
+  const playing = playSound(notice.urgent ? 'alarm' : 'success').then(
+    (): Delivery => 'sounded',
+    (): Delivery => 'silenced',
   );
-  if ((await readNotificationAccess()) !== 'granted') return;
   try {
-    raise(notice);
+    if ((await readNotificationAccess()) === 'granted') raise(notice);
   } catch (error) {
     // Chrome on Android grants the permission, then allows only service workers to use it.
     console.warn('The browser showed no notification', error);
   }
+  // A hidden tab can leave the answer open until it is shown.
+  const unanswered = new Promise<Delivery>((resolve) =>
+    setTimeout(resolve, PLAY_PATIENCE_MS, 'silenced'),
+  );
+  return Promise.race([playing, unanswered]);
 }
 
 /** Holds only while the page stays open. */
 export async function scheduleNotice(notice: ScheduledNotice): Promise<void> {
   clearTimeout(scheduled.get(notice.id));
   const wait = notice.at - Date.now();
-  if (wait <= 0) return showNotice(notice);
+  if (wait <= 0) return void (await showNotice(notice));
   const timer = setTimeout(() => void scheduleNotice(notice), Math.min(wait, LONGEST_TIMER_MS));
   scheduled.set(notice.id, timer);
 }

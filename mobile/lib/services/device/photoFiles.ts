@@ -1,6 +1,7 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import type { PhotoFiles, PhotoUpload } from '../ports';
 import { deleteIfPresent, fileIn } from './folders';
+import { cuttable } from './requests';
 
 // Derived from the id on each use: iOS moves the app's folder when the app is updated.
 function photoFile(id: string): File {
@@ -26,16 +27,18 @@ export const photoFiles: PhotoFiles = {
   },
 
   async upload(request: PhotoUpload): Promise<{ status: number; body: string }> {
-    const { status, body } = await photoFile(request.id).upload(request.url, {
-      uploadType: UploadType.MULTIPART,
-      fieldName: 'file',
-      mimeType: 'image/jpeg',
-      parameters: request.fields,
-      headers: { Authorization: `Bearer ${request.token}` },
-      // iOS's default background session waits for a connection instead of failing.
-      sessionType: 'foreground',
-      signal: request.signal,
-    });
+    const { status, body } = await cuttable(request.signal, (signal) =>
+      photoFile(request.id).upload(request.url, {
+        uploadType: UploadType.MULTIPART,
+        fieldName: 'file',
+        mimeType: 'image/jpeg',
+        parameters: request.fields,
+        headers: { Authorization: `Bearer ${request.token}` },
+        // iOS's default background session waits for a connection instead of failing.
+        sessionType: 'foreground',
+        signal,
+      }),
+    );
     return { status, body };
   },
 };

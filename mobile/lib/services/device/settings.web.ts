@@ -1,10 +1,8 @@
 export const canOpenSettings: boolean = false;
 export const canOpenBatterySettings: boolean = false;
 
-export async function openAppSettings(): Promise<void> {
+export async function openSettings(): Promise<void> {
   throw new Error('Open the site settings from the icon beside the address bar.');
 }
 
-export async function openBatterySettings(): Promise<void> {
-  throw new Error('A browser has no battery settings.');
-}
+export const openAppSettings = openSettings;

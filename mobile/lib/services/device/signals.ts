@@ -14,3 +14,10 @@ function effectsOf(kind: SignalKind): Promise<void>[] {
 export function signal(kind: SignalKind): void {
   Promise.all(effectsOf(kind)).catch((error: unknown) => console.warn('Signal not given', error));
 }
+
+/** False if the speaker could not be had, as during a call. */
+export const playAlarm = (): Promise<boolean> =>
+  playSound('alarm').then(
+    () => true,
+    () => false,
+  );

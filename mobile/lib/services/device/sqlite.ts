@@ -1,6 +1,7 @@
-import type { SqlConnection, SqlValue } from '../ports';
+import type { SqlValue } from '../ports';
 import { once } from '../../utils/once';
 import { openSqliteFile, type SqliteFile } from './sqliteFile';
+import type { DeviceConnection } from './types';
 
 /** Android lost the handle. Outside a transaction nothing is written, so a retry doubles nothing. */
 const HANDLE_LOST = /Native(Database|Statement)\.\w+Async[\s\S]*NullPointerException/;
@@ -10,16 +11,22 @@ const ROLLS_BACK = /^\s*ROLLBACK\s*;?\s*$/i;
 /** These belong to a connection, not to the file, so a new handle needs them again. */
 const CONNECTION_PRAGMAS = /\bPRAGMA\s+(?!user_version)\w+\s*=\s*-?\w+/gi;
 
-async function connect(): Promise<SqlConnection> {
-  let file = await openSqliteFile();
+async function connect(): Promise<DeviceConnection> {
+  let file: SqliteFile | null = await openSqliteFile();
   let inTransaction = false;
   const pragmas = new Set<string>();
 
-  async function reopen(): Promise<void> {
-    await file.close().catch((error: unknown) => console.warn('Closing a lost database', error));
+  async function release(): Promise<void> {
+    const closing = file?.close();
+    file = null;
+    await closing?.catch((error: unknown) => console.warn('Closing the database', error));
+  }
+
+  async function reopen(): Promise<SqliteFile> {
+    await release();
     const fresh = await openSqliteFile();
-    for (const pragma of pragmas) await fresh.exec(pragma);
-    file = fresh;
+    await fresh.exec([...pragmas].join(';'));
+    return (file = fresh);
   }
 
   async function execute<Result>(
@@ -27,13 +34,13 @@ async function connect(): Promise<SqlConnection> {
     call: (target: SqliteFile) => Promise<Result>,
   ): Promise<Result> {
     if (ROLLS_BACK.test(sql)) inTransaction = false;
-    const result = await call(file).catch(async (error: unknown) => {
+    const result = await call(file ?? (await reopen())).catch(async (error: unknown) => {
       // On a new handle, the rest of a transaction would commit without its first half.
       if (inTransaction || !HANDLE_LOST.test(String(error))) throw error;
-      await reopen();
+      const fresh = await reopen();
       // The transaction went with the old handle; an empty one gives ROLLBACK something to end.
-      if (ROLLS_BACK.test(sql)) await file.exec('BEGIN');
-      return call(file);
+      if (ROLLS_BACK.test(sql)) await fresh.exec('BEGIN');
+      return call(fresh);
     });
     if (BEGINS.test(sql)) inTransaction = true;
     if (COMMITS.test(sql)) inTransaction = false;
@@ -42,6 +49,7 @@ async function connect(): Promise<SqlConnection> {
   }
 
   return {
+    release,
     exec: (sql: string): Promise<void> => execute(sql, (target) => target.exec(sql)),
     run: (sql: string, params: SqlValue[]): Promise<void> =>
       execute(sql, (target) => target.run(sql, params)),
@@ -51,4 +59,4 @@ async function connect(): Promise<SqlConnection> {
 }
 
 /** The runtime's one connection, shared by the screens and the background task. */
-export const openConnection: () => Promise<SqlConnection> = once(connect);
+export const openConnection: () => Promise<DeviceConnection> = once(connect);

@@ -1,6 +1,6 @@
-import type { SqlConnection } from '../ports';
 import { once } from '../../utils/once';
 import { openSqliteFile } from './sqliteFile';
+import type { DeviceConnection } from './types';
 
 /** After a reload, the page that is leaving may hold the lock a moment longer. */
 const LOCK_WAIT_MS = 3000;
@@ -26,7 +26,7 @@ const claimDatabase = once(
     }),
 );
 
-export const openConnection: () => Promise<SqlConnection> = once(async () => {
+export const openConnection: () => Promise<DeviceConnection> = once(async () => {
   if (!window.isSecureContext) {
     throw new Error(
       'Patrol needs a secure address to store records. Open it over https://, or as localhost on the server itself.',
@@ -37,5 +37,6 @@ export const openConnection: () => Promise<SqlConnection> = once(async () => {
   // A browser's files have no shared memory, so the write-ahead log works only for a sole owner.
   // Without it, each commit makes, flushes and deletes a journal.
   await file.exec('PRAGMA locking_mode = EXCLUSIVE');
-  return file;
+  // A page is never headless.
+  return { ...file, release: async (): Promise<void> => {} };
 });

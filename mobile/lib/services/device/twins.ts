@@ -2,6 +2,7 @@
 type Twin<Phone, Web extends Phone> = Web;
 
 export type Twins = [
+  Twin<typeof import('./alerting'), typeof import('./alerting.web')>,
   Twin<typeof import('./files'), typeof import('./files.web')>,
   Twin<typeof import('./http'), typeof import('./http.web')>,
   Twin<typeof import('./location'), typeof import('./location.web')>,

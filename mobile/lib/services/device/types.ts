@@ -1,3 +1,10 @@
+import type { SqlConnection } from '../ports';
+
+export interface DeviceConnection extends SqlConnection {
+  /** Closes the file until the next statement. Call it in a turn, so that no transaction is open. */
+  release(): Promise<void>;
+}
+
 export type Access = 'granted' | 'denied' | 'undetermined';
 
 export interface LocationAccess {
@@ -6,6 +13,38 @@ export interface LocationAccess {
   precise: boolean;
   servicesOn: boolean;
 }
+
+/** What the system's settings leave of an alarm's notification. */
+export interface Alerting {
+  access: Access;
+  /** False if the user has blocked the alarm channel or taken its sound away. */
+  sounds: boolean;
+  /** `wouldSilence` while it is off but alarms are no exception to it. */
+  doNotDisturb: 'passed' | 'wouldSilence' | 'silences';
+  /** Scheduled notices come on time. */
+  exact: boolean;
+}
+
+/** Whether a notice made a sound, as far as the device can tell. */
+export type Delivery = 'sounded' | 'silenced';
+
+export interface Power {
+  percent: number | null;
+  charging: boolean;
+  saving: boolean;
+  /** Android may hold the app back to save battery. */
+  restricted: boolean;
+}
+
+export type SettingsPage =
+  | 'app'
+  | 'location'
+  | 'notifications'
+  | 'alarmChannel'
+  | 'exactAlarms'
+  | 'batteryUse'
+  | 'batterySaver'
+  | 'battery';
 
 export interface NoticeTarget {
   kind: 'alarm' | 'assignment' | 'report' | 'shift' | 'home' | 'patrols' | 'signIn';

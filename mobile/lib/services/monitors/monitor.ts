@@ -1,11 +1,12 @@
 import { SECOND } from '@patrol/core';
+import { Chores } from '../../utils/chores';
 import { singleFlight } from '../../utils/singleFlight';
-import type { Notice, ScheduledNotice } from '../device/types';
+import type { Delivery, Notice, ScheduledNotice } from '../device/types';
 import type { Session } from '../phone';
 import type { Topic } from '../store/database';
 
 export interface Notifier {
-  show(notice: Notice): Promise<void>;
+  show(notice: Notice): Promise<Delivery>;
   schedule(notice: ScheduledNotice): Promise<void>;
   cancel(id: string): Promise<void>;
 }
@@ -24,6 +25,8 @@ export type MakeMonitor = (session: Session, notifier: Notifier) => Monitor;
 
 export interface RunningMonitors {
   check(): Promise<void>;
+  /** Resolves once the checks that changes have set off are over. */
+  settled(): Promise<void>;
   stop(): void;
 }
 
@@ -33,16 +36,18 @@ export function runMonitors(
   session: Session,
   notifier: Notifier,
   makers: MakeMonitor[],
+  { ticks }: { ticks: boolean } = { ticks: true },
 ): RunningMonitors {
   let stopped = false;
   // A check that is under way at sign-out must not ring for the next user.
-  const post = async ({ id }: Notice, send: () => Promise<void>): Promise<void> => {
+  const post = async <T>({ id }: Notice, send: () => Promise<T>): Promise<T | undefined> => {
     if (stopped) return;
-    await send();
+    const result = await send();
     if (stopped) await notifier.cancel(id);
+    return result;
   };
   const guarded: Notifier = {
-    show: (notice) => post(notice, () => notifier.show(notice)),
+    show: async (notice) => (await post(notice, () => notifier.show(notice))) ?? 'silenced',
     schedule: (notice) => post(notice, () => notifier.schedule(notice)),
     cancel: (id) => notifier.cancel(id),
   };
@@ -57,19 +62,21 @@ export function runMonitors(
   const check = async (): Promise<void> =>
     void (await Promise.all(monitors.map(({ run }) => run())));
 
+  const checks = new Chores(console.error);
   const unsubscribe = session.store.subscribe((topics) => {
     for (const { monitor, run } of monitors)
-      if (monitor.topics.some((t) => topics.has(t))) void run();
+      if (monitor.topics.some((t) => topics.has(t))) checks.add(run());
   });
   let cancelTick = (): void => {};
   const tick = (): void => {
     void check();
     cancelTick = session.clock.device.after(TICK_MS, tick);
   };
-  tick();
+  if (ticks) tick();
 
   return {
     check,
+    settled: () => checks.settled(),
     stop() {
       stopped = true;
       unsubscribe();

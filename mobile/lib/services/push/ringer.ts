@@ -19,7 +19,7 @@ const STANDBY_GAP_MS = 30 * SECOND;
 const RECORD_PATIENCE_MS = 5 * MINUTE;
 
 /** Times are by the device's clock, as the system's notifications are. */
-type Heard = AlarmPush & { heardAt: number };
+type Heard = AlarmPush & { heardAt: number; silenced?: boolean };
 interface Ringing {
   heard: Heard[];
   /** The push that is being repeated, and when it last rang. */
@@ -49,8 +49,11 @@ export class Ringer {
 
   readonly hear = (push: AlarmPush): void => void this.inbox.push(push);
 
-  /** `unanswered` is what the phone's records still call for, most pressing first. One call at a time. */
-  readonly ring = async (unanswered: AlarmPush[]): Promise<void> => {
+  /**
+   * `unanswered` is what the phone's records still call for, most pressing first. One call at a time.
+   * It gives the pushes that made no sound when they arrived.
+   */
+  readonly ring = async (unanswered: AlarmPush[]): Promise<AlarmPush[]> => {
     const { store, clock } = this.account;
     const now = clock.device.now();
     const before = (await store.read(savedRinging.read)) ?? { heard: [], last: null };
@@ -60,8 +63,8 @@ export class Ringer {
     for (const push of [...before.heard, ...arrivals]) {
       if (among(heard, push)) continue;
       if (among(unanswered, push) || (await this.outranItsAlarm(push, now))) {
-        heard.push(push);
-        if (!among(before.heard, push)) await this.notifier.show(noticeOf(push));
+        const delivery = !among(before.heard, push) && (await this.notifier.show(noticeOf(push)));
+        heard.push(delivery === 'silenced' ? { ...push, silenced: true } : push);
       } else await this.notifier.cancel(push.id);
     }
 
@@ -83,6 +86,7 @@ export class Ringer {
     }
     // Only now, so that a failure above loses no push.
     this.inbox.splice(0, arrivals.length);
+    return heard.filter(({ silenced }) => silenced);
   };
 
   private async outranItsAlarm({ alarmId, heardAt, reason }: Heard, now: number): Promise<boolean> {

@@ -25,21 +25,22 @@ export class ServerGateway implements PushGateway {
   }
 
   /** Passes on what is new, then gives `ring` every push that still stands. */
-  async listen(ring: (unanswered: AlarmPush[]) => Promise<void>): Promise<void> {
+  async listen(ring: (unanswered: AlarmPush[]) => Promise<AlarmPush[]>): Promise<void> {
     const { store, user, clock } = this.account;
     const news = await store.read((tx) => readAlarmNews(tx, user));
     const pushes = pushesFor(user, news, clock.now());
     for (const push of pushes) if (!this.passedOn.has(push.id)) await this.handlers.fire(push);
     this.passedOn = new Set(pushes.map(({ id }) => id));
-    // Before any write, so that "received" means that it rang, and a full disk silences nothing.
-    await ring(pushes);
+    // Before any write, so that the receipt can say whether it rang, and a full disk silences nothing.
+    const unheard = await ring(pushes);
 
     const told = toldAfter(user, news, clock.now());
     if (sameData(told, news.told)) return;
     for (const { alarm } of news.live) {
       const fresh = alarm.id in told && !(alarm.id in news.told) && alarm.status === 'dispatched';
+      const silenced = unheard.some(({ alarmId }) => alarmId === alarm.id) || undefined;
       if (fresh && !cameBack(alarm, news.restoredAt))
-        await actOnAlarm(this.account, alarm.id, 'received', {});
+        await actOnAlarm(this.account, alarm.id, 'received', { silenced });
     }
     await store.write((tx) => savedTold.write(tx, told));
   }

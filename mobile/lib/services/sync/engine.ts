@@ -31,6 +31,8 @@ export class SyncEngine {
   private readonly timers: Record<'urgent' | 'bulk', WakeTimer>;
   private running = false;
   private pullsWanted = 0;
+  /** The caller has no time for a long upload. */
+  private filesWait = false;
   private urgentRun: Promise<void> = Promise.resolve();
 
   private constructor(private readonly account: Account) {
@@ -93,8 +95,10 @@ export class SyncEngine {
   }
 
   /** For the location task: uploads, and asks for news if none has come lately. */
-  poll(): Promise<void> {
-    return this.uploadAndPull(this.account.clock.device.now() - POLL_AFTER_MS);
+  async poll({ files }: { files: boolean } = { files: true }): Promise<void> {
+    this.filesWait = !files;
+    await this.uploadAndPull(this.account.clock.device.now() - POLL_AFTER_MS);
+    this.filesWait = false;
   }
 
   private async uploadAndPull(unlessCaughtUpSince: number): Promise<void> {
@@ -122,7 +126,9 @@ export class SyncEngine {
       this.timers.bulk.mark();
       sent =
         (await this.sendInSight(bulk, () => this.uploader.bulk(this.pullsWanted > 0))) ||
-        (!bulk.setback && (await this.sendInSight(file, () => this.uploader.file())));
+        (!bulk.setback &&
+          !this.filesWait &&
+          (await this.sendInSight(file, () => this.uploader.file())));
     }
     this.attempts.publish({ uploading: false });
     // Files wait for the bulk lane, so while that is held their own delay does not count.

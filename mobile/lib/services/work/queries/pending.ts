@@ -1,4 +1,4 @@
-import type { Photo } from '@patrol/core';
+import { kindRow, type Photo } from '@patrol/core';
 import type { Tx } from '../../store/database';
 import { isSetAside, queuedEntries, type Entry } from '../../store/outbox';
 
@@ -21,9 +21,8 @@ function reportOf({ kind, id, op }: Entry): string | null {
   return kind === 'report' && (op.type === 'put' || op.type === 'delete') ? id : null;
 }
 
-/** The push token is the phone's own business: nobody recorded it, or would miss it. */
 export const unsentWork = async (tx: Tx): Promise<Entry[]> =>
-  (await queuedEntries(tx)).filter(({ kind }) => kind !== 'user');
+  (await queuedEntries(tx)).filter(({ kind }) => !kindRow(kind).automatic);
 
 export async function readPending(tx: Tx): Promise<Pending> {
   const entries = await unsentWork(tx);
