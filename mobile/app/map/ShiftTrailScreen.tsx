@@ -73,7 +73,7 @@ function TrailLine({ line }: { line: Line }): ReactElement {
 function Summary({ shift, trail }: { shift: Shift; trail: ShiftTrail }): ReactElement {
   const now = useServerNow(5 * SECOND);
   const { points, gaps } = trail;
-  const last = points.findLast(({ doubt }) => !doubt);
+  const last = points.filter(({ doubt }) => !doubt).at(-1);
   const poor = points.filter(({ accuracyM, doubt }) => !doubt && !isAccurate(accuracyM)).length;
   const doubted = points.filter(({ doubt }) => doubt).length;
   const late = points.filter(({ afterShift }) => afterShift).length;
