@@ -10,7 +10,7 @@ import type { Turns } from './turns';
 
 /** All that a route or a rule needs from outside. */
 export interface Deps {
-  rules: Rules;
+  rules: Rules & { chores: ((deps: Deps) => Promise<void>)[] };
   db: Db;
   now: () => number;
   photos: PhotoStore;

@@ -9,10 +9,12 @@ export interface Feature {
   actions?: Rules['actions'];
   grants?: GrantTerms;
   afterWrites?: Rules['afterWrites'][number];
+  /** A bounded share of housekeeping, in every sweep and outside the write lock. */
+  chore?(deps: Deps): Promise<void>;
   routes?(api: Api, deps: Deps): void;
 }
 
-export type Features = Rules & Required<Pick<Feature, 'routes'>>;
+export type Features = Deps['rules'] & Required<Pick<Feature, 'routes'>>;
 
 type KindsOf<F> = F extends { kinds: infer Kinds } ? keyof Kinds & Kind : never;
 
@@ -24,5 +26,6 @@ export const combine = <List extends Feature[]>(
   actions: Object.assign({}, ...all.map(({ actions }) => actions)),
   grants: all.flatMap(({ grants }) => grants ?? []),
   afterWrites: all.flatMap(({ afterWrites }) => afterWrites ?? []),
+  chores: all.flatMap(({ chore }) => chore ?? []),
   routes: (api, deps) => all.forEach(({ routes }) => routes?.(api, deps)),
 });

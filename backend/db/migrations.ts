@@ -123,6 +123,22 @@ const migrationsFor = (engine: Engine): Record<string, Migration> => ({
         .execute();
     },
   },
+  '008-tracks': {
+    async up(db: Db): Promise<void> {
+      for (const statement of [
+        `alter table points add column private_off_duty smallint`,
+        `create table tracks (
+          shift_id text primary key, age_from bigint, duty_from bigint, doubt text,
+          doubted_at bigint)`,
+        `insert into tracks (shift_id, age_from) select shift_id, recorded_at from positions`,
+        `create index tracks_by_age on tracks (age_from) where age_from is not null`,
+        `create index tracks_by_duty on tracks (duty_from) where duty_from is not null`,
+        `create index scans_by_owner on records (owner_id, kind, at) where kind = 'scan'`,
+      ]) {
+        await sql.raw(statement).execute(db);
+      }
+    },
+  },
 });
 
 /** Kysely holds a lock meanwhile, so several processes may start at once. */

@@ -1,5 +1,5 @@
 import type { Kysely } from 'kysely';
-import type { GrantScope, Kind } from '@patrol/core';
+import type { Doubt, GrantScope, Kind } from '@patrol/core';
 
 // Times are milliseconds since 1970, except `at`, which is copied from the record.
 
@@ -67,6 +67,19 @@ export interface PointRow extends FixColumns {
   shift_id: Buffer;
   id: Buffer;
   clock_offset_ms: number | null;
+  /** Null on the points of release 0.1.0, which stay in sight after their shift's end. */
+  private_off_duty: 1 | null;
+}
+
+export interface TrackRow {
+  shift_id: string;
+  /** The oldest point that is still to be held against the company's period. */
+  age_from: number | null;
+  /** The oldest point that is still to be held against the shift's end. */
+  duty_from: number | null;
+  /** The newest fix, if it was not believed. */
+  doubt: Doubt | null;
+  doubted_at: number | null;
 }
 
 export interface MetaRow {
@@ -90,6 +103,7 @@ export interface Tables {
   changes: ChangeRow;
   points: PointRow;
   positions: FixColumns & { shift_id: string };
+  tracks: TrackRow;
   contacts: { user_id: string; at: number };
   accounts: { user_id: string; email: string; password_hash: string };
   tokens: { hash: string; user_id: string; used_at: number; revoked: 0 | 1 | 2 };

@@ -57,6 +57,7 @@ export async function sweep(deps: Deps): Promise<void> {
     });
     await nextTurn();
   }
+  for (const chore of deps.rules.chores) await chore(deps);
 }
 
 /** Sweeps until the returned function is called. */

@@ -7,14 +7,14 @@ export const DOUBTS = ['no_place', 'vague', 'jump'] as const;
 export type Doubt = (typeof DOUBTS)[number];
 
 export const DOUBT_LABELS: Record<Doubt, string> = {
-  no_place: 'Not a real position (0, 0)',
+  no_place: 'Not a real position',
   vague: 'Too vague to place',
   jump: 'Impossible jump',
 };
 
 export type Reading = Pick<Fix, 'lat' | 'lng' | 'accuracyM' | 'timestamp'>;
 
-const VAGUE_M = 1000;
+export const VAGUE_M = 1000;
 /** 200 km/h. */
 const TOP_SPEED_M_PER_S = 55;
 /** Between buildings a fix leaps further than its accuracy admits, and a scan's may be 30 s old. */

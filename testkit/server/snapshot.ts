@@ -9,6 +9,7 @@ const TABLES = ['meta', 'records', 'accounts', 'tokens', 'contacts', 'grants'].c
   'changes',
   'points',
   'positions',
+  'tracks',
 ]);
 
 /** A backup that is restored without stopping the server. */

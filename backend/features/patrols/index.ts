@@ -5,6 +5,7 @@ import { patrolGrants, regrantPatrol } from './grants';
 import { returnedPatrol, returnedScan } from './returned';
 import { changeAssignment } from './rules';
 import { settled } from './runs';
+import { holdAgainstTrack, TRACK_SETTLES_MS } from './scanDoubts';
 import { changeScan } from './scans';
 
 /** The moment at which time alone will make the patrol missed, for any of its officers. */
@@ -30,7 +31,12 @@ export const patrols = {
       regrant: regrantPatrol,
       returned: returnedPatrol,
     },
-    scan: { change: changeScan, returned: returnedScan },
+    scan: {
+      change: changeScan,
+      returned: returnedScan,
+      dueAt: ({ stamp }) => stamp + TRACK_SETTLES_MS,
+      whenDue: holdAgainstTrack,
+    },
   },
   grants: patrolGrants,
 } satisfies Feature;

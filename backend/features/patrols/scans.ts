@@ -22,6 +22,7 @@ import { eventFlags, notYours, type ChangeRule } from '../../records/rule';
 import { lateFlags, reportOn } from '../reports/generated';
 import { dutyFlags } from '../shifts/duty';
 import { overtakenFlags, recordRun } from './facts';
+import { withDoubts } from './scanDoubts';
 
 const annotationInput = scanInput.pick({ note: true, photoIds: true });
 
@@ -66,7 +67,7 @@ async function checkIn(writer: Writer, user: User, id: string, input: ScanInput)
     // One that comes after the approval is told by its `updatedAt`.
     (await lateFlags(writer, patrol.id, user.id)).filter((flag) => flag !== 'after_approval'),
   );
-  writer.put('scan', {
+  const scan = {
     id,
     ...input,
     userId: user.id,
@@ -74,7 +75,8 @@ async function checkIn(writer: Writer, user: User, id: string, input: ScanInput)
     flags,
     receivedAt: writer.instant,
     updatedAt: '',
-  });
+  };
+  writer.put('scan', await withDoubts(writer, scan));
   await recordRun(writer, patrol, walked, { startedAt: input.scannedAt, shiftId: input.shiftId });
 }
 

@@ -6,8 +6,10 @@ import { idParams, type Api } from '../../http/api';
 import { sendList } from '../../http/jsonList';
 import { Reader } from '../../records/reader';
 import { requireOwnerOrSupervisor } from '../../records/rule';
+import { onDutyUntil } from './offDuty';
 import { positionsOnDuty, trackOf } from './points';
 import { changeReadiness } from './readiness';
+import { expirePoints } from './retention';
 import { returnedShift } from './returned';
 import { changeShift, redateShift } from './rules';
 
@@ -30,9 +32,11 @@ function routes(api: Api, deps: Deps): void {
       },
     },
     async ({ user, params, query }, reply) => {
-      const shift = await new Reader(deps.db).found('shift', params.id);
+      const reader = new Reader(deps.db);
+      const shift = await reader.found('shift', params.id);
       requireOwnerOrSupervisor(user, 'shift', shift.userId);
-      return sendList(reply, trackOf(deps.db, shift, query));
+      const stretch = { ...query, onDutyUntil: await onDutyUntil(reader, shift, deps.now()) };
+      return sendList(reply, trackOf(deps.db, shift, stretch));
     },
   );
 
@@ -57,4 +61,5 @@ export const shifts = {
     readiness: { change: changeReadiness },
   },
   routes,
+  chore: expirePoints,
 } satisfies Feature;

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import {
   CLOCK_TOLERANCE_MS,
   isAccurate,
-  isInFuture,
+  isNowhere,
   pointInput,
   toInstant,
   type Instant,
@@ -12,27 +12,16 @@ import {
   type Shift,
   type User,
 } from '@patrol/core';
-import type { Db, FixColumns, PointRow } from '../../db/tables';
-import { fromNewRow, inserter } from '../../db/prepared';
+import type { Db, PointRow } from '../../db/tables';
+import { inserter } from '../../db/prepared';
 import type { Deps } from '../../deps';
 import type { SavePoints } from '../../sync/pushPoints';
 import { textField } from '../../sync/unparsed';
 import { covers, wasCutShortBefore } from './duty';
-
-// Points outnumber all else, so their ids are stored as 16 bytes.
-const packId = (id: string): Buffer => Buffer.from(id.replaceAll('-', ''), 'hex');
-const unpackId = (bytes: Buffer): string =>
-  bytes.toString('hex').replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
-
-const FIX_COLUMNS = ['recorded_at', 'lat', 'lng', 'accuracy_m', 'mocked'] as const;
+import { followTrack } from './pin';
+import { FIX_COLUMNS, packId, unpackId } from './pointRows';
 
 const insertPoints = inserter('points', (taken) => taken.doNothing());
-const advancePosition = inserter('positions', (taken) =>
-  taken
-    .column('shift_id')
-    .doUpdateSet(fromNewRow(...FIX_COLUMNS))
-    .whereRef('excluded.recorded_at', '>', 'positions.recorded_at'),
-);
 
 function faultOf(point: LocationPoint, shift: Shift | undefined, user: User): string | null {
   if ((point.userId ?? user.id) !== user.id) return 'forbidden';
@@ -44,31 +33,24 @@ function faultOf(point: LocationPoint, shift: Shift | undefined, user: User): st
 
 async function saveTrack(
   db: Db,
-  shiftId: string,
+  shift: Shift,
   points: LocationPoint[],
   now: number,
 ): Promise<void> {
-  const shift_id = packId(shiftId);
-  let latest: FixColumns | undefined;
-  const rows = points.map((point): PointRow => {
-    const row = {
-      shift_id,
-      id: packId(point.id),
-      recorded_at: Date.parse(point.recordedAt),
-      lat: point.lat,
-      lng: point.lng,
-      accuracy_m: point.accuracyM,
-      mocked: point.mocked == null ? null : point.mocked ? 1 : 0,
-      clock_offset_ms: point.clockOffsetMs ?? null,
-    } as const;
-    const newer = !latest || row.recorded_at > latest.recorded_at;
-    if (newer && !isInFuture(row.recorded_at, now)) latest = row;
-    return row;
-  });
+  const shift_id = packId(shift.id);
+  const rows = points.map((point): PointRow => ({
+    shift_id,
+    id: packId(point.id),
+    recorded_at: Date.parse(point.recordedAt),
+    lat: point.lat,
+    lng: point.lng,
+    accuracy_m: point.accuracyM,
+    mocked: point.mocked == null ? null : point.mocked ? 1 : 0,
+    clock_offset_ms: point.clockOffsetMs ?? null,
+    private_off_duty: 1,
+  }));
   await insertPoints(db, rows);
-  if (!latest) return;
-  const { recorded_at, lat, lng, accuracy_m, mocked } = latest;
-  await advancePosition(db, [{ shift_id: shiftId, recorded_at, lat, lng, accuracy_m, mocked }]);
+  await followTrack(db, shift, rows, now);
 }
 
 export const savePoints: SavePoints = async (reader, user, unparsed, now) => {
@@ -91,7 +73,7 @@ export const savePoints: SavePoints = async (reader, user, unparsed, now) => {
     if (error) rejected.push({ id: point.id, error });
     else track?.kept.push(point);
   }
-  for (const [shiftId, { kept }] of tracks) await saveTrack(reader.db, shiftId, kept, now);
+  for (const { shift, kept } of tracks.values()) await saveTrack(reader.db, shift, kept, now);
   return { received: unparsed.length - rejected.length, rejected };
 };
 
@@ -101,6 +83,8 @@ export interface Stretch {
   /** The id of the point at `from` with which the page before ended. */
   after?: string;
   limit?: number;
+  /** Later points are the officer's own time. */
+  onDutyUntil: number;
 }
 
 const PAGE_POINTS = 1000;
@@ -129,12 +113,13 @@ export async function* trackOf(
 async function pageOfTrack(
   db: Db,
   shift: Shift,
-  { from, to, after }: Stretch,
+  { from, to, after, onDutyUntil }: Stretch,
   limit: number,
 ): Promise<LocationPoint[]> {
   let query = db.selectFrom('points').selectAll().where('shift_id', '=', packId(shift.id));
   if (from) query = query.where('recorded_at', '>=', Date.parse(from));
   if (to) query = query.where('recorded_at', '<=', Date.parse(to));
+  query = query.where(sql<boolean>`(recorded_at <= ${onDutyUntil} or private_off_duty is null)`);
   if (from && after) {
     query = query.where(sql<boolean>`(recorded_at, id) > (${Date.parse(from)}, ${packId(after)})`);
   }
@@ -147,7 +132,11 @@ async function pageOfTrack(
     lng: row.lng,
     accuracyM: row.accuracy_m,
     recordedAt: toInstant(row.recorded_at),
-    flagged: !isAccurate(row.accuracy_m) || Math.abs(row.clock_offset_ms ?? 0) > CLOCK_TOLERANCE_MS,
+    flagged:
+      !isAccurate(row.accuracy_m) ||
+      Math.abs(row.clock_offset_ms ?? 0) > CLOCK_TOLERANCE_MS ||
+      isNowhere(row) ||
+      !covers(shift, toInstant(row.recorded_at)),
     ...(row.mocked !== null && { mocked: row.mocked === 1 }),
     ...(row.clock_offset_ms !== null && { clockOffsetMs: row.clock_offset_ms }),
   }));
@@ -157,13 +146,15 @@ export async function positionsOnDuty({ db, presence }: Deps): Promise<OfficerPo
   const rows = await db
     .selectFrom('records')
     .leftJoin('positions', 'positions.shift_id', 'records.id')
+    .leftJoin('tracks', 'tracks.shift_id', 'records.id')
     .leftJoin('contacts', 'contacts.user_id', 'records.owner_id')
-    .select(['id', 'owner_id', 'contacts.at as contact_at', ...FIX_COLUMNS])
+    .select(['id', 'owner_id', 'contacts.at as contact_at', 'doubt', 'doubted_at', ...FIX_COLUMNS])
     .where('kind', '=', sql.lit('shift'))
     .where('open_until', '>', 0)
     .execute();
   return rows.map((row) => {
     const contactAt = Math.max(row.contact_at ?? 0, presence.lastContact(row.owner_id));
+    const doubt = (row.doubted_at ?? 0) > (row.recorded_at ?? 0) && row.doubt;
     return {
       userId: row.owner_id,
       shiftId: row.id,
@@ -172,6 +163,7 @@ export async function positionsOnDuty({ db, presence }: Deps): Promise<OfficerPo
       accuracyM: row.accuracy_m,
       mocked: row.mocked === null ? null : row.mocked === 1,
       recordedAt: row.recorded_at === null ? null : toInstant(row.recorded_at),
+      ...(doubt && { doubt }),
       lastContactAt: contactAt ? toInstant(contactAt) : null,
     };
   });

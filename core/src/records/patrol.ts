@@ -161,5 +161,7 @@ export interface Scan extends Stored, Received, ScanInput {
   /** Recomputed by the server. */
   distanceM: number;
   counted: boolean;
+  /** Its `updatedAt` before other scans or its track changed its flags. */
+  stampBeforeMarks?: Instant;
   flags: Flag[];
 }

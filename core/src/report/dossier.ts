@@ -45,7 +45,10 @@ export interface ReportHistoryEntry {
 }
 
 /** From when to when the reported patrol or service ran. It has no end while it runs. */
-function workSpan(report: Report, patrol: Assignment | null): [Instant, Instant | null] | null {
+export function workSpan(
+  report: Report,
+  patrol: Assignment | null,
+): [Instant, Instant | null] | null {
   if (patrol?.startedAt) {
     return [patrol.startedAt, patrol.completedAt ?? toInstant(openUntil(patrol) ?? 0)];
   }

@@ -55,8 +55,10 @@ export interface CheckpointRow {
   visits: CheckpointVisit[];
 }
 
-const cameAfterApproval = ({ updatedAt }: Scan, approvedAt?: Instant | null): boolean =>
-  updatedAt > (approvedAt ?? updatedAt);
+const cameAfterApproval = (
+  { updatedAt, stampBeforeMarks }: Scan,
+  approvedAt?: Instant | null,
+): boolean => (stampBeforeMarks ?? updatedAt) > (approvedAt ?? updatedAt);
 
 function scanVisit(
   scan: Scan,

@@ -16,6 +16,7 @@ const MENU = {
   'Set-up': [
     { to: 'Clients', title: 'Clients', icon: 'business-center' },
     { to: 'Properties', title: 'Properties', icon: 'apartment' },
+    { to: 'Company', title: 'Company', icon: 'settings' },
     { to: 'Users', title: 'Users', icon: 'group' },
   ],
 } as const satisfies Record<string, { to: string; title: string; icon: IconName }[]>;

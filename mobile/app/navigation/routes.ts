@@ -52,6 +52,7 @@ export type SupervisorRoutes = {
     radiusM?: string;
   };
   AssignmentEditor: { id?: string; propertyId?: string } | undefined;
+  Company: undefined;
   Users: undefined;
   InviteUser: undefined;
   UserAccount: { id: string };

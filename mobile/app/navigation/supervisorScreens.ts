@@ -6,6 +6,7 @@ export { PropertyEditorScreen as PropertyEditor } from '../admin/PropertyEditorS
 export { CheckpointsScreen as Checkpoints } from '../admin/CheckpointsScreen';
 export { CheckpointEditorScreen as CheckpointEditor } from '../admin/CheckpointEditorScreen';
 export { AssignmentEditorScreen as AssignmentEditor } from '../admin/AssignmentEditorScreen';
+export { CompanyScreen as Company } from '../admin/CompanyScreen';
 export { UsersScreen as Users } from '../admin/UsersScreen';
 export { InviteUserScreen as InviteUser } from '../admin/InviteUserScreen';
 export { UserAccountScreen as UserAccount } from '../admin/UserAccountScreen';

@@ -14,6 +14,8 @@ const KEYPADS = {
   name: { autoCapitalize: 'words', autoCorrect: false },
   email: { ...VERBATIM, keyboardType: 'email-address' },
   url: { ...VERBATIM, keyboardType: 'url' },
+  code: VERBATIM,
+  phone: { keyboardType: 'phone-pad' },
   integer: { keyboardType: 'number-pad' },
   decimal: { keyboardType: 'decimal-pad' },
   // The decimal pad of iOS has no minus sign.

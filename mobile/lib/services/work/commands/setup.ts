@@ -2,6 +2,7 @@ import {
   assignmentInput,
   checkpointInput,
   clientInput,
+  companyInput,
   excuseInput,
   excusePatrol,
   inRouteOrder,
@@ -26,6 +27,7 @@ import { findRecords, requireRecord } from '../../store/records';
 import { enqueueAction, enqueue, parentsOf } from '../../sync/enqueue';
 
 const INPUTS = {
+  company: companyInput,
   client: clientInput,
   property: propertyInput,
   checkpoint: checkpointInput,
