@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useMapTiles } from '@/components/map';
-import { DialogHost, ErrorState, fontAssets, Screen, ToastHost } from '@/components/ui';
+import { DialogHost, ErrorState, fontAssets, Screen, TapShield, ToastHost } from '@/components/ui';
 import { useServerConfig } from '@/lib/hooks/account/useServerConfig';
 import { SessionContext } from '@/lib/hooks/account/useSession';
 import { useQueryClientFor } from '@/lib/hooks/data/useQueryClientFor';
@@ -72,6 +72,7 @@ export function App(): ReactElement {
       )}
       <DialogHost />
       <ToastHost />
+      <TapShield />
     </SafeAreaProvider>
   );
 }

@@ -92,6 +92,12 @@ export async function annotateScan(writer: Writer, scan: Scan, fields: object): 
     );
   }
   writer.put('scan', next);
+  // A version that was once submitted may have shown them.
+  if (report?.version) return;
+  const dropped = scan.photoIds.filter((id) => !next.photoIds.includes(id));
+  for (const photo of await writer.getAll('photo', dropped)) {
+    if (photo.scanId === scan.id) writer.remove('photo', photo);
+  }
 }
 
 /** A whole scan that is sent again may predate a note or a photo, so it takes neither away. */

@@ -76,6 +76,7 @@ export function PatrolBoardScreen({ navigation, route }: ScreenProps<'PatrolBoar
                 outlined
                 icon="chevron-left"
                 label="Previous day"
+                repeats
                 onPress={() => setDaysAhead(daysAhead - 1)}
               />
               <Text variant="heading" align="center" grow>
@@ -85,6 +86,7 @@ export function PatrolBoardScreen({ navigation, route }: ScreenProps<'PatrolBoar
                 outlined
                 icon="chevron-right"
                 label="Next day"
+                repeats
                 onPress={() => setDaysAhead(daysAhead + 1)}
               />
             </Row>

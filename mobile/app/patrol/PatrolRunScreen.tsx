@@ -10,6 +10,7 @@ import { GpsRow, UploadRow } from '@/components/patrol/RunStatus';
 import { stopPins } from '@/components/patrol/stopPins';
 import { StopRow, stopSummary } from '@/components/patrol/StopRow';
 import { TargetCard } from '@/components/patrol/TargetCard';
+import { UnrecordedReasons } from '@/components/patrol/UnrecordedReasons';
 import { Card, EmptyState, List, ListRow, Notice, Screen, Section, Stack } from '@/components/ui';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { GuidanceContext, useGuidance, useLiveGuidance } from '@/lib/hooks/patrol/useGuidance';
@@ -114,7 +115,8 @@ function Run({ data }: { data: PatrolData }): ReactElement {
           onPress={() => pressStop(last.id)}
         />
       )}
-      <TargetCard patrol={patrol} stops={stops} />
+      <TargetCard patrol={patrol} stops={stops} last={last} />
+      <UnrecordedReasons id={patrol.id} stops={stops} />
       {last && accessNotes}
       <Card filled>
         <GpsRow />

@@ -1,4 +1,11 @@
-import { describeDistance, flagLabels, LIMITS, type Checkpoint, type Scan } from '@patrol/core';
+import {
+  countCharacters,
+  describeDistance,
+  flagLabels,
+  LIMITS,
+  type Checkpoint,
+  type Scan,
+} from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Field, TextField } from '@/components/forms';
 import { Cautions } from '@/components/patrol/Cautions';
@@ -7,6 +14,7 @@ import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Button, Notice, Screen } from '@/components/ui';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { useTypedNote } from '@/lib/hooks/patrol/usePatrol';
 import { useReportIncident } from '@/lib/hooks/patrol/usePatrolActions';
 import { useRecord } from '@/lib/hooks/data/useRecords';
 import { useSavedAsTyped } from '@/lib/hooks/ui/useSavedAsTyped';
@@ -15,16 +23,20 @@ import { addScanPhoto, removeScanPhoto, setScanNote } from '@/lib/services/work/
 import { timeOfDay } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';
 
+const LONG_NOTE = `All of it is saved. What is past ${LIMITS.noteCharacters} characters joins the report's narrative when you submit.`;
+
 function Remarks({
   scan,
   checkpoint,
+  typed,
 }: {
+  typed: string;
   scan: Scan;
   checkpoint: Checkpoint | null;
 }): ReactElement {
   const session = useSession();
   const navigation = useAppNavigation();
-  const note = useSavedAsTyped(scan.note ?? '', (text) => setScanNote(session, scan.id, text));
+  const note = useSavedAsTyped(typed, (text) => setScanNote(session, scan.id, text));
   const addPhoto = useAction(addScanPhoto);
   const removePhoto = useAction(removeScanPhoto);
   const reportIncident = useReportIncident();
@@ -47,7 +59,11 @@ function Remarks({
       <TextField
         {...note}
         label="Note"
-        hint="Saved as you type. It goes into the patrol report."
+        hint={
+          countCharacters(note.value) > LIMITS.noteCharacters
+            ? LONG_NOTE
+            : 'Saved as you type. It goes into the patrol report.'
+        }
         multiline
         lines={4}
         counter={LIMITS.noteCharacters}
@@ -73,10 +89,9 @@ function Remarks({
 
 /** The note and photos of one check-in. */
 export function PatrolScanScreen({ route }: ScreenProps<'PatrolScan'>): ReactElement {
-  const { data: scan, error, isFetchedAfterMount, isStale } = useRecord('scan', route.params.id);
+  const { data: scan, error } = useRecord('scan', route.params.id);
   const checkpoint = useRecord('checkpoint', scan?.checkpointId).data ?? null;
-  // The field takes its first value once, so that must not come from an outdated cache.
-  const fresh = isFetchedAfterMount || !isStale;
-  if (!scan || !fresh) return <PatrolAbsent loading={scan !== null} error={error} />;
-  return <Remarks scan={scan} checkpoint={checkpoint} />;
+  const typed = useTypedNote(route.params.id);
+  if (!scan || typed === undefined) return <PatrolAbsent loading={scan !== null} error={error} />;
+  return <Remarks scan={scan} checkpoint={checkpoint} typed={typed} />;
 }

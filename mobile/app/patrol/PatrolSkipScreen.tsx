@@ -1,9 +1,9 @@
-import { LIMITS, type Assignment } from '@patrol/core';
+import { plural, type Assignment } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { Field, ReasonField } from '@/components/forms';
 import { PatrolAbsent } from '@/components/patrol/PatrolAbsent';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
-import { Button, Screen, Text } from '@/components/ui';
+import { Button, Notice, Screen, Text } from '@/components/ui';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { useRecord } from '@/lib/hooks/data/useRecords';
 import { useSkipDraft } from '@/lib/hooks/patrol/usePatrol';
@@ -20,6 +20,7 @@ import {
   type SkipDraft,
   type SkipPlace,
 } from '@/lib/services/work/commands/skipDrafts';
+import { timeOfDay } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';
 
 const REASONS = ['Gate or door locked', 'No GPS signal', 'Way blocked', 'Unsafe to enter'];
@@ -44,10 +45,12 @@ function SkipForm({ patrol, place, draft }: SkipFormProps): ReactElement {
   const [tried, setTried] = useState(false);
 
   const text = reason.value.trim();
+  const recorded = patrol.skips.filter((earlier) => earlier.checkpointId === checkpointId);
+  const enough = text !== '' || (recorded.length > 0 && draft.photos.length > 0);
 
   async function save(): Promise<void> {
     setTried(true);
-    if (!text || !(await mayStart(patrol))) return;
+    if (!enough || !(await mayStart(patrol))) return;
     const fix = await positionNow(POSITION_PATIENCE_MS);
     await skip(patrol.id, { checkpointId, reason: text, fix, photos: draft.photos });
     if (navigation.isFocused()) navigation.goBack();
@@ -62,12 +65,19 @@ function SkipForm({ patrol, place, draft }: SkipFormProps): ReactElement {
       <Text tone="muted">
         Your supervisor sees the reason. It is not a check-in, and you can still check in later.
       </Text>
+      {recorded.map(({ id, at, reason, photoIds }) => (
+        <Notice
+          key={id}
+          icon="check"
+          title={`Recorded ${timeOfDay(at)}${photoIds.length ? `, with ${plural(photoIds.length, 'photo')}` : ''}`}
+          message={reason}
+        />
+      ))}
       <ReasonField
         {...reason}
-        label="Reason"
-        common={REASONS}
-        counter={LIMITS.noteCharacters}
-        error={tried && !text ? 'Choose or type a reason.' : reason.error}
+        label={recorded.length ? 'More to tell' : 'Reason'}
+        common={recorded.length ? [] : REASONS}
+        error={tried && !enough ? 'Choose or type a reason.' : reason.error}
       />
       <Field label="Photos" optional>
         <PhotoStrip

@@ -32,12 +32,14 @@ export function CheckpointRow({
           <>
             <IconButton
               icon="arrow-upward"
+              repeats
               label={`Move ${label} up`}
               disabled={place === 1}
               onPress={() => move(id, -1)}
             />
             <IconButton
               icon="arrow-downward"
+              repeats
               label={`Move ${label} down`}
               disabled={place === routeLength}
               onPress={() => move(id, 1)}

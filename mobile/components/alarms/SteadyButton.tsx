@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button, type ButtonProps } from '@/components/ui';
+import { DOUBLE_TAP_MS } from '@/components/ui/TapShield';
 
-export const DOUBLE_TAP_MS = 700;
+export { DOUBLE_TAP_MS };
 
 /**
  * The large button of an alarm. It changes meaning under the finger, so each meaning waits out the

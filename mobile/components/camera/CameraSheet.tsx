@@ -1,9 +1,10 @@
 import { CameraView } from 'expo-camera';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Notice, Sheet } from '@/components/ui';
 import { darkTheme, radius } from '@/constants/theme';
 import { takePhoto } from '@/lib/services/device/camera';
+import { discardCapture } from '@/lib/services/device/files';
 import { errorMessage } from '@/lib/utils/errorMessage';
 
 interface CameraSheetProps {
@@ -23,6 +24,9 @@ const NO_CAMERA: Problem = {
   message: 'Close other apps that use it, check that Patrol may use it, and open it again.',
 };
 
+/** A camera says that it is ready before it has found its exposure, and its first frames are black. */
+const SETTLE_MS = 800;
+
 /** Ask for camera access before showing it. Each opening starts afresh, with the torch off. */
 export function CameraSheet({ visible, ...handlers }: CameraSheetProps): ReactElement | null {
   return visible ? <OpenCamera {...handlers} /> : null;
@@ -30,18 +34,28 @@ export function CameraSheet({ visible, ...handlers }: CameraSheetProps): ReactEl
 
 function OpenCamera({ onClose, onPhoto }: Omit<CameraSheetProps, 'visible'>): ReactElement {
   const camera = useRef<CameraView>(null);
-  const [ready, setReady] = useState(false);
+  const [settled, setSettled] = useState<Promise<void> | null>(null);
+  /** The last picture taken. It is held until it is saved, so that saving can be tried again. */
+  const [unsaved, setUnsaved] = useState<string | null>(null);
+  useEffect(() => () => void (unsaved && discardCapture(unsaved)), [unsaved]);
   const [busy, setBusy] = useState(false);
   const [torch, setTorch] = useState(false);
   const [problem, setProblem] = useState<Problem | null>(null);
 
-  async function shoot(): Promise<void> {
-    if (!camera.current) return;
+  async function shoot(): Promise<string> {
+    setUnsaved(null);
+    await settled;
+    if (!camera.current) throw new Error('The camera was closed.');
+    return takePhoto(camera.current);
+  }
+
+  async function save(picture: () => Promise<string> | string): Promise<void> {
     setProblem(null);
     setBusy(true);
     let title = 'No photo was taken';
     try {
-      const uri = await takePhoto(camera.current);
+      const uri = await picture();
+      setUnsaved(uri);
       title = 'The photo was not saved';
       await onPhoto(uri);
       onClose();
@@ -70,8 +84,22 @@ function OpenCamera({ onClose, onPhoto }: Omit<CameraSheetProps, 'visible'>): Re
       }
       footer={
         <>
-          {problem && <Notice tone="danger" {...problem} />}
-          <Button large icon="photo-camera" label="Take photo" disabled={!ready} onPress={shoot} />
+          {problem && (
+            <Notice
+              tone="danger"
+              {...problem}
+              action={
+                unsaved ? { label: 'Try again', onPress: () => save(() => unsaved) } : undefined
+              }
+            />
+          )}
+          <Button
+            large
+            icon="photo-camera"
+            label="Take photo"
+            disabled={!settled}
+            onPress={() => save(shoot)}
+          />
         </>
       }
     >
@@ -81,7 +109,7 @@ function OpenCamera({ onClose, onPhoto }: Omit<CameraSheetProps, 'visible'>): Re
           style={StyleSheet.absoluteFill}
           facing="back"
           enableTorch={torch}
-          onCameraReady={() => setReady(true)}
+          onCameraReady={() => setSettled(new Promise((resolve) => setTimeout(resolve, SETTLE_MS)))}
           onMountError={() => setProblem(NO_CAMERA)}
         />
       </View>

@@ -15,9 +15,19 @@ export const FIT_MARGIN = { controls: 72, edge: 24 } as const;
 export function MapControls({ onRecentre, onZoom }: MapControlsProps): ReactElement {
   return (
     <View style={styles.controls}>
-      <IconButton outlined icon="filter-center-focus" label="Recentre" onPress={onRecentre} />
-      {onZoom && <IconButton outlined icon="add" label="Zoom in" onPress={() => onZoom(1)} />}
-      {onZoom && <IconButton outlined icon="remove" label="Zoom out" onPress={() => onZoom(-1)} />}
+      <IconButton
+        outlined
+        repeats
+        icon="filter-center-focus"
+        label="Recentre"
+        onPress={onRecentre}
+      />
+      {onZoom && (
+        <IconButton outlined repeats icon="add" label="Zoom in" onPress={() => onZoom(1)} />
+      )}
+      {onZoom && (
+        <IconButton outlined repeats icon="remove" label="Zoom out" onPress={() => onZoom(-1)} />
+      )}
     </View>
   );
 }

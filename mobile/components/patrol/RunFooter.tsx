@@ -49,10 +49,10 @@ function Confirmation({ stop }: { stop: Stop }): ReactElement {
 /** The one large button: Check in, then Finish patrol. */
 export function RunFooter({ patrol, stops }: { patrol: Assignment; stops: Stop[] }): ReactElement {
   const guidance = useGuidance();
-  const { target, offered, fix } = guidance;
+  const { target, offered } = guidance;
   const shift = useActiveShift().data;
   const startShift = useStartShift();
-  const scan = useScanStop(patrol);
+  const scan = useScanStop(patrol, guidance);
   const finish = useFinishPatrol(patrol, stops);
   const [tap, setTap] = useState<{ stop: Stop; saved: boolean } | null>(null);
   useEffect(() => {
@@ -63,11 +63,11 @@ export function RunFooter({ patrol, stops }: { patrol: Assignment; stops: Stop[]
   }, [tap]);
 
   async function checkIn(): Promise<void> {
-    if (!offered || !fix) return;
+    if (!offered) return;
     let saved = false;
     setTap({ stop: offered, saved });
     try {
-      saved = await scan(offered, fix);
+      saved = await scan(offered);
     } finally {
       setTap(saved ? { stop: offered, saved } : null);
     }

@@ -5,12 +5,15 @@ import type { Stop } from '@/lib/utils/patrolStops';
 import { STATE_ICONS } from './icons';
 
 /** What has happened at a checkpoint, or else what is asked there. */
-export function stopSummary({ visits: [visit], instruction }: Stop): string | undefined {
+export function stopSummary({ visits, instruction }: Stop): string | undefined {
+  const [visit] = visits;
+  const photos = visits.flatMap(({ photoIds }) => photoIds).length;
   if (!visit) return instruction ?? undefined;
   return [
     `${visit.stateLabel} ${visit.time}`,
     visit.note && (visit.state === 'skipped' ? visit.note : 'Note'),
-    visit.photoIds.length && plural(visit.photoIds.length, 'photo'),
+    visit.state === 'skipped' && visits.length > 1 && plural(visits.length - 1, 'addition'),
+    photos && plural(photos, 'photo'),
     ...visit.cautions,
   ]
     .filter(Boolean)

@@ -26,18 +26,24 @@ function Direction({ target }: { target: Stop }): ReactElement | null {
 export function TargetCard({
   patrol,
   stops,
+  last,
 }: {
   patrol: Assignment;
   stops: Stop[];
+  /** The checkpoint just scanned. */
+  last: Stop | undefined;
 }): ReactElement | null {
   const navigation = useAppNavigation();
   const reportIncident = useReportIncident();
-  const { target } = useGuidance();
+  const { target, offered, fix } = useGuidance();
   if (!target) {
     if (!stops.some(({ skipped }) => skipped)) return null;
-    const message = 'To try again where you could not check in, tap that checkpoint in the list.';
+    const message = 'To try again or add to a reason, tap that checkpoint in the list.';
     return <Notice title="Every checkpoint is accounted for" message={message} />;
   }
+  // An incident is about the checkpoint just scanned until the officer has left it for another.
+  const stillAtLast = last && fix && approach(fix, last).inRange;
+  const here = stillAtLast ? last : (offered ?? last ?? target);
   const cannot = (): void =>
     navigation.navigate('PatrolSkip', { id: patrol.id, checkpointId: target.id });
   return (
@@ -53,14 +59,17 @@ export function TargetCard({
       </Row>
       {target.instruction ? <Text>{target.instruction}</Text> : null}
       <Row>
-        {!target.skipped && (
-          <Button grow variant="outlined" label="Can't check in here" onPress={cannot} />
-        )}
+        <Button
+          grow
+          variant="outlined"
+          label={target.skipped ? 'Add to the reason' : "Can't check in here"}
+          onPress={cannot}
+        />
         <Button
           grow
           variant="outlined"
           label="Report an incident"
-          onPress={() => reportIncident(patrol.propertyId, target.id)}
+          onPress={() => reportIncident(patrol.propertyId, here.id)}
         />
       </Row>
     </Card>

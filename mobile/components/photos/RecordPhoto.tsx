@@ -14,7 +14,7 @@ interface RecordPhotoProps {
 
 export function RecordPhoto({ id, photo, label, onRemove }: RecordPhotoProps): ReactElement {
   const stored = Boolean(photo?.remotePath);
-  const { uri, failed } = usePhotoUri(id, stored);
+  const { uri, failed, retry } = usePhotoUri(id, stored);
   const [open, setOpen] = useState(false);
   const source = uri ? { uri } : null;
   const unstored = uri ? 'On phone' : 'Awaited';
@@ -23,9 +23,9 @@ export function RecordPhoto({ id, photo, label, onRemove }: RecordPhotoProps): R
       <PhotoTile
         source={source}
         label={label}
-        status={failed ? 'Offline' : stored ? undefined : unstored}
+        status={failed ? 'Try again' : stored ? undefined : unstored}
         placeholderIcon={failed ? 'cloud-off' : 'hourglass-empty'}
-        onPress={source ? () => setOpen(true) : undefined}
+        onPress={source ? () => setOpen(true) : failed ? retry : undefined}
         onRemove={onRemove}
       />
       {source && open && (

@@ -9,10 +9,12 @@ import {
 } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { UploadPill } from '@/components/sync/UploadPill';
-import { Button, Card, Notice, Screen, Section, Text } from '@/components/ui';
+import { Button, Card, Detail, Notice, Screen, Section, Text } from '@/components/ui';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useSession } from '@/lib/hooks/account/useSession';
+import { downloadPhoto } from '@/lib/hooks/data/usePhotoUri';
+import { useDirectory } from '@/lib/hooks/data/useRecords';
 import { settleConflict } from '@/lib/services/work/commands/reportConflicts';
 import type { ReportConflict } from '@/lib/services/work/queries/reports';
 import { confirm } from '@/lib/stores/dialog';
@@ -28,7 +30,7 @@ interface ConflictViewProps {
 const LOSSES = {
   mine: {
     title: "Replace the server's version?",
-    message: 'What was written on the other device will be lost.',
+    message: 'What was written on the other device will be lost. The photos of both are kept.',
     confirmLabel: 'Replace',
   },
   theirs: {
@@ -45,13 +47,23 @@ function whatHappened(theirs: Report | null): string {
     : `This report is already ${REPORT_STATUS_LABELS[theirs.status]} and can no longer be edited.`;
 }
 
-function Version({ title, text }: { title: string; text: string }): ReactElement {
+interface VersionProps {
+  title: string;
+  text: string;
+  /** Those in which the two versions differ. */
+  facts: [label: string, value: string][];
+}
+
+function Version({ title, text, facts }: VersionProps): ReactElement {
   return (
     <Section title={title}>
       <Card testID={title}>
         <Text selectable tone={text ? 'text' : 'muted'}>
           {text || 'No narrative.'}
         </Text>
+        {facts.map(([label, value]) => (
+          <Detail key={label} inline label={label} value={value} />
+        ))}
       </Card>
     </Section>
   );
@@ -60,7 +72,9 @@ function Version({ title, text }: { title: string; text: string }): ReactElement
 /** The author's text beside the server's, until they say which to keep. */
 export function ConflictView({ dossier, conflict }: ConflictViewProps): ReactElement {
   const { mine, typed, theirs } = conflict;
-  const { clock } = useSession();
+  const session = useSession();
+  const { clock } = session;
+  const properties = useDirectory('property');
   const navigation = useAppNavigation();
   const settle = useAction(settleConflict);
 
@@ -76,13 +90,23 @@ export function ConflictView({ dossier, conflict }: ConflictViewProps): ReactEle
     return <ReportSections dossier={dossier} sections={sections} />;
   };
 
+  const factsOf = (report: Report): VersionProps['facts'] => [
+    ['Property', properties[report.propertyId]?.name ?? 'Another property'],
+    ['Time', fullDateTime(report.occurredAt)],
+    ['Status', REPORT_STATUS_LABELS[report.status]],
+  ];
+  const ownFacts = (report: Report, other: Report | null): VersionProps['facts'] =>
+    factsOf(report).filter((fact, at) => !other || !sameData(fact, factsOf(other)[at]));
+
   async function keep(which: Parameters<typeof settleConflict>[2]): Promise<void> {
-    const next = await settle(mine.id, which);
+    const next = await settle(mine.id, which, (id) => downloadPhoto(session, id));
     if (!next) navigation.goBack();
     else if (next !== mine.id) navigation.replace('Report', { id: next });
   }
   async function keepOnly(which: keyof typeof LOSSES): Promise<void> {
-    if (await confirm({ ...LOSSES[which], danger: true })) await keep(which);
+    const submits = which === 'mine' && mine.status === 'submitted';
+    const wording = submits ? { confirmLabel: 'Replace and submit' } : {};
+    if (await confirm({ ...LOSSES[which], ...wording, danger: true })) await keep(which);
   }
 
   return (
@@ -104,9 +128,11 @@ export function ConflictView({ dossier, conflict }: ConflictViewProps): ReactEle
         title={whatHappened(theirs)}
         message="Your text is safe on this phone."
       />
-      <Version title="Your text" text={typed} />
+      <Version title="Your text" text={typed} facts={ownFacts(mine, theirs)} />
       {differences(mine, theirs, 'yours')}
-      {theirs && <Version title="On the server" text={theirs.narrative} />}
+      {theirs && (
+        <Version title="On the server" text={theirs.narrative} facts={ownFacts(theirs, mine)} />
+      )}
       {theirs && differences(theirs, mine, 'on the server')}
       {theirs && isEditable(theirs) && (
         <Button variant="outlined" label="Replace it with mine" onPress={() => keepOnly('mine')} />

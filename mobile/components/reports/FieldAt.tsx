@@ -13,6 +13,12 @@ export const FormPlacesContext = createContext<FormPlaces>({ errors: {}, views: 
 export const messageAt = (errors: FieldErrors, path: string): string | undefined =>
   (get(errors, path) as FieldError | undefined)?.message;
 
+/** For a field that the answers have hidden: one that holds up the form must show all the same. */
+export function useHasIssue(): (path: string) => boolean {
+  const { errors } = useContext(FormPlacesContext);
+  return (path) => messageAt(errors, path) !== undefined;
+}
+
 interface FieldAtProps {
   path: string;
   children: (error: string | undefined) => ReactNode;

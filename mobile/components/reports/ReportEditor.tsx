@@ -18,6 +18,7 @@ import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useReportForm } from '@/lib/hooks/reports/useReportForm';
 import { useSession } from '@/lib/hooks/account/useSession';
+import { reportForm } from '@/lib/schemas/reportForm';
 import { signal } from '@/lib/services/device/signals';
 import type { LocalDossier } from '@/lib/services/work/queries/dossier';
 import { deleteReport, submitReport } from '@/lib/services/work/commands/reports';
@@ -82,7 +83,12 @@ export function ReportEditor({ dossier }: { dossier: LocalDossier }): ReactEleme
     Keyboard.dismiss();
     if (!(await checkForSubmission())) {
       signal('failure');
-      return reveal();
+      reveal();
+      // With no field to point at, the button must still say why.
+      const [issue] =
+        reportForm(report, clock.now(), true).safeParse(form.getValues()).error?.issues ?? [];
+      if (issue && !views.has(issue.path.join('.'))) throw new Error(issue.message);
+      return;
     }
     // A service has had its deliberate last steps already: the finish and the result.
     if (!service && !(await confirm(SUBMIT_QUESTION))) return;

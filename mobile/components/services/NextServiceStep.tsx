@@ -8,9 +8,6 @@ import { stampService, type ServiceMoment } from '@/lib/services/work/commands/s
 import { confirm } from '@/lib/stores/dialog';
 import type { ServiceFormProps } from './serviceForm';
 
-/** The next step takes the same spot, so the second half of a double tap must find it busy. */
-const DOUBLE_TAP_MS = 500;
-
 const END_WATCH_QUESTION = {
   title: 'Finish the watch?',
   message: 'The reminders for its rounds will stop.',
@@ -27,13 +24,11 @@ export function NextServiceStep({
 }: ServiceFormProps & { submission: Action; onFinish: () => void }): ReactElement {
   const record = useAction(stampService);
   async function stamp(moment: ServiceMoment): Promise<void> {
-    const pause = new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
     // With the tap, and not once a position has come: by then a thumb is on its way.
     if (moment === 'end') onFinish();
     await record(report.id, moment, positionNow);
     signal('success');
     await save();
-    await pause;
   }
 
   const running = service.start !== null && service.end === null;

@@ -1,5 +1,6 @@
 import { findServiceKind, shownQuestions, type ServiceQuestion } from '@patrol/core';
 import type { ReactElement } from 'react';
+import { useHasIssue } from '@/components/reports/FieldAt';
 import { Notice, Section, Stack } from '@/components/ui';
 import { ChecklistItem } from './ChecklistItem';
 import { QuestionField } from './QuestionField';
@@ -11,6 +12,7 @@ import { ServiceTimer } from './ServiceTimer';
 /** A service's form, drawn from its row in the table of kinds. */
 export function ServiceFields(form: ServiceFormProps): ReactElement {
   const { report, service } = form;
+  const hasIssue = useHasIssue();
   const kind = findServiceKind(service.kind);
   if (!kind) {
     return <Notice tone="warning" message="Update the app to fill in this kind of service." />;
@@ -20,7 +22,10 @@ export function ServiceFields(form: ServiceFormProps): ReactElement {
     key === kind.titleKey || key === kind.roundIntervalKey;
   const fields = (questions: ServiceQuestion[]): ReactElement[] =>
     questions.map((question) => <QuestionField key={question.key} {...form} question={question} />);
-  const questions = shownQuestions(service);
+  const shown = shownQuestions(service);
+  const questions = kind.questions.filter(
+    (question) => shown.includes(question) || hasIssue(`service.answers.${question.key}`),
+  );
   const later = questions.filter((question) => !isEarly(question));
   const marked = kind.checklist.filter(({ key }) => service.checklist[key]).length;
 

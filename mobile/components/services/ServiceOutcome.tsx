@@ -1,7 +1,7 @@
 import { SERVICE_RESULT_LABELS } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { ChipsField, TextField } from '@/components/forms';
-import { FieldAt } from '@/components/reports/FieldAt';
+import { FieldAt, useHasIssue } from '@/components/reports/FieldAt';
 import { Button, optionsOf } from '@/components/ui';
 import type { ServiceFormProps } from './serviceForm';
 
@@ -38,6 +38,7 @@ function ServiceText({ form, name, ...field }: ServiceTextProps): ReactElement {
 
 export function ServiceResultField(form: ServiceFormProps): ReactElement {
   const { result } = form.service;
+  const hasIssue = useHasIssue();
   return (
     <>
       <FieldAt path="service.result">
@@ -52,7 +53,7 @@ export function ServiceResultField(form: ServiceFormProps): ReactElement {
           />
         )}
       </FieldAt>
-      {result && result !== 'done' ? (
+      {(result && result !== 'done') || hasIssue('service.resultReason') ? (
         <ServiceText multiline form={form} name="resultReason" label="Reason" />
       ) : null}
     </>

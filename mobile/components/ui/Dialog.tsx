@@ -5,6 +5,7 @@ import { radius, size, space } from '@/constants/theme';
 import type { ConfirmOptions } from '@/lib/stores/dialog';
 import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { Button } from './Button';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 import type { PressHandler } from './usePress';
 
@@ -65,6 +66,7 @@ export function Dialog({
           </View>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

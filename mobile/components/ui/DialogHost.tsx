@@ -1,3 +1,4 @@
+import { countCharacters } from '@patrol/core';
 import { useEffect, useId, useState, type ReactElement } from 'react';
 import { ReasonField } from '@/components/forms/ReasonField';
 import {
@@ -40,11 +41,13 @@ function TextQuestion({ options, answer }: TextQuestionProps): ReactElement {
   const [text, setText] = useState(initial ?? '');
   const [tried, setTried] = useState(false);
   const trimmed = text.trim();
+  const excess = countCharacters(trimmed) - (maxLength ?? Infinity);
+  const missing = tried && !trimmed ? (requiredMessage ?? 'Fill this in to continue') : undefined;
   return (
     <Dialog
       {...dialog}
       visible
-      onConfirm={() => (trimmed ? answer(trimmed) : setTried(true))}
+      onConfirm={() => (trimmed && excess <= 0 ? answer(trimmed) : setTried(true))}
       onCancel={() => answer(null)}
     >
       <ReasonField
@@ -53,10 +56,11 @@ function TextQuestion({ options, answer }: TextQuestionProps): ReactElement {
         placeholder={placeholder}
         value={text}
         onChange={setText}
-        maxLength={maxLength}
         lines={choices ? 2 : 3}
         autoFocus={!choices}
-        error={tried && !trimmed ? (requiredMessage ?? 'Fill this in to continue') : undefined}
+        error={
+          excess > 0 ? `Use at most ${maxLength} characters. Shorten it by ${excess}.` : missing
+        }
       />
     </Dialog>
   );

@@ -12,6 +12,8 @@ interface IconButtonProps {
   onPress: PressHandler;
   outlined?: boolean;
   disabled?: boolean;
+  /** For stepping and zooming, where every tap counts. */
+  repeats?: boolean;
 }
 
 export function IconButton({
@@ -20,9 +22,10 @@ export function IconButton({
   onPress,
   outlined,
   disabled,
+  repeats,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
-  const { press, pending } = usePress(onPress);
+  const { press, pending } = usePress(onPress, repeats);
   const off = disabled || pending;
   return (
     <Pressable

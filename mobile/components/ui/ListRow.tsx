@@ -44,7 +44,7 @@ export function ListRow({
   testID,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const { press } = usePress(onPress);
+  const { press } = usePress(onPress, choice?.role === 'checkbox');
   const content = (
     <>
       {leading}

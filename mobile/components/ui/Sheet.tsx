@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 import { DialogHost } from './DialogHost';
 import { IconButton } from './IconButton';
 import { Page, type PageProps } from './Page';
+import { TapShield } from './TapShield';
 
 interface SheetProps extends PageProps {
   visible: boolean;
@@ -28,6 +29,7 @@ export function Sheet({ visible, onClose, ...page }: SheetProps): ReactElement |
         aboveTabBar={false}
       />
       <DialogHost />
+      <TapShield />
     </Modal>
   );
 }

@@ -25,5 +25,6 @@ export { Sheet } from './Sheet';
 export { Divider, Row, Stack } from './Stack';
 export { EmptyState, ErrorState, Loading } from './States';
 export { StepTrail, type Step } from './StepTrail';
+export { TapShield } from './TapShield';
 export { Meta, Text, type Tone } from './Text';
 export { ToastHost } from './ToastHost';

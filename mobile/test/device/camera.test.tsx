@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { pathOf } from '../fakes/fileSystem';
 import { loadSharp } from '../fakes/pictures';
 import { codedError } from '../fakes/state';
@@ -47,11 +47,10 @@ test('a double tap on a camera still warming up hands over one shrunk photo, the
   expect(await measure(onPhoto.mock.calls[0]![0])).toMatchObject({ width: 1600, height: 1200 });
 });
 
-test('a failed capture and a failed save are shown, and the camera stays open', async () => {
+test('a failed capture and a failed save are shown, and the same picture can be saved again', async () => {
   phone.state.camera.failures.push(new Error('Capture failed'));
-  const { onClose } = openCamera(
-    jest.fn(async (_uri: string) => Promise.reject(new Error('Storage is full'))),
-  );
+  const { onClose, onPhoto } = openCamera();
+  onPhoto.mockRejectedValueOnce(new Error('Storage is full'));
   press('Take photo');
   await screen.findByText('No photo was taken', {}, PATIENT);
   await waitFor(
@@ -61,6 +60,9 @@ test('a failed capture and a failed save are shown, and the camera stays open', 
   press('Take photo');
   await screen.findByText('Storage is full', {}, PATIENT);
   expect(onClose).not.toHaveBeenCalled();
+  press('Try again');
+  await waitFor(() => expect(onClose).toHaveBeenCalled(), PATIENT);
+  expect(onPhoto.mock.calls[1]).toEqual(onPhoto.mock.calls[0]);
 });
 
 test('a camera that does not start says so and disables the shutter', () => {
@@ -68,6 +70,18 @@ test('a camera that does not start says so and disables the shutter', () => {
   openCamera();
   expect(screen.getByText('The camera did not start')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+});
+
+test('no picture is taken until the camera has had time to find its exposure', async () => {
+  jest.useFakeTimers();
+  phone.state.camera.failures.push(new Error('Capture failed'));
+  openCamera();
+  press('Take photo');
+  await act(() => jest.advanceTimersByTimeAsync(700));
+  expect(phone.state.camera.failures).toHaveLength(1);
+  await act(() => jest.advanceTimersByTimeAsync(200));
+  expect(phone.state.camera.failures).toHaveLength(0);
+  jest.useRealTimers();
 });
 
 test('the torch can be turned on', () => {

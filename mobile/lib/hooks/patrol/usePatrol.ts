@@ -1,8 +1,11 @@
-import { useMemo } from 'react';
-import type { Local } from '@/lib/services/store/records';
+import { useId, useMemo } from 'react';
+import { getRecord, type Local } from '@/lib/services/store/records';
+import { savedNoteRests } from '@/lib/services/work/commands/longNotes';
 import {
   readSkipDraft,
+  readSkipDrafts,
   savedSkipDrafts,
+  type PlacedSkipDraft,
   type SkipDraft,
   type SkipPlace,
 } from '@/lib/services/work/commands/skipDrafts';
@@ -51,3 +54,16 @@ export function useSkipDraft(place: SkipPlace): SkipDraft | undefined {
   );
   return isFetchedAfterMount || !isStale ? data : undefined;
 }
+
+export const useSkipDrafts = (patrolId: string): PlacedSkipDraft[] | undefined =>
+  useStoreQuery(['skipDrafts', patrolId], [savedSkipDrafts(patrolId).topic], (tx) =>
+    readSkipDrafts(tx, patrolId),
+  ).data;
+
+/** A scan's note as it was typed, read afresh for each field that opens on it. */
+export const useTypedNote = (id: string): string | undefined =>
+  useStoreQuery(['typedNote', id, useId()], [], async (tx) => {
+    const scan = await getRecord(tx, 'scan', id);
+    const rests = scan && (await savedNoteRests(scan.assignmentId).read(tx));
+    return `${scan?.note ?? ''}${rests?.[id] ?? ''}`;
+  }).data;

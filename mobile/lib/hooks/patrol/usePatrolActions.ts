@@ -1,14 +1,16 @@
-import { LIMITS, plural, type Assignment } from '@patrol/core';
+import { approach, LIMITS, plural, type Assignment } from '@patrol/core';
+import { useLayoutEffect, useRef } from 'react';
 import { signal } from '@/lib/services/device/signals';
-import type { DeviceFix } from '@/lib/services/ports';
 import { checkIn, finishPatrol, startPatrol } from '@/lib/services/work/commands/patrols';
-import { createReport } from '@/lib/services/work/commands/reports';
+import { createReport, discardIfEmpty } from '@/lib/services/work/commands/reports';
+import { momentOnShift } from '@/lib/services/work/commands/shifts';
 import { askText, confirm } from '@/lib/stores/dialog';
 import { dayAndTime } from '@/lib/utils/dates';
 import type { Stop } from '@/lib/utils/patrolStops';
 import { useAction } from '../ui/useAction';
 import { useAppNavigation } from '../ui/useAppNavigation';
 import { useSession } from '../account/useSession';
+import type { Guidance } from './useGuidance';
 
 const EARLY_REASONS = ['Called to an alarm', 'No access', 'Unsafe to go on', 'End of shift'];
 
@@ -34,14 +36,27 @@ export function useStartPatrol(patrol: Assignment): () => Promise<void> {
 }
 
 /**
- * False if the officer thought better of it. It resolves on the commit, without waiting for the
- * route to be read again, so that the confirmation is as quick with 200 checkpoints as with 3.
+ * False if the officer thought better of it, or is no longer in range once they have answered. It
+ * resolves on the commit, without waiting for the route to be read again, so that the confirmation
+ * is as quick with 200 checkpoints as with 3.
  */
-export function useScanStop(patrol: Assignment): (stop: Stop, fix: DeviceFix) => Promise<boolean> {
+export function useScanStop(
+  patrol: Assignment,
+  guidance: Guidance,
+): (stop: Stop) => Promise<boolean> {
   const mayStart = useMayStart();
   const session = useSession();
-  return async (stop, fix) => {
+  // The question can stay open for longer than the fix of the tap lasts.
+  const latest = useRef(guidance);
+  useLayoutEffect(() => void (latest.current = guidance));
+  return async (stop) => {
     if (!(await mayStart(patrol))) return false;
+    const { fix } = latest.current;
+    if (!fix || !approach(fix, stop).inRange) {
+      await startPatrol(session, patrol.id);
+      signal('failure');
+      return false;
+    }
     await checkIn(session, patrol.id, stop.id, fix).catch((error: unknown) => {
       signal('failure');
       throw error;
@@ -53,8 +68,11 @@ export function useScanStop(patrol: Assignment): (stop: Stop, fix: DeviceFix) =>
 
 export function useFinishPatrol(patrol: Assignment, stops: Stop[]): () => Promise<void> {
   const navigation = useAppNavigation();
+  const session = useSession();
   const finish = useAction(finishPatrol, 'Patrol finished. Its report is in your drafts.');
   return async () => {
+    // Off shift, this refuses before anything is typed.
+    await session.store.read((tx) => momentOnShift(tx, session));
     const scanned = stops.filter(({ state }) => state === 'scanned').length;
     const missing = (patrol.checkpointIds ?? stops).length - scanned;
     const given = new Set(
@@ -81,9 +99,14 @@ export function useFinishPatrol(patrol: Assignment, stops: Stop[]): () => Promis
 
 export function useReportIncident(): (propertyId: string, checkpointId: string) => Promise<void> {
   const navigation = useAppNavigation();
+  const session = useSession();
   const create = useAction(createReport);
   return async (propertyId, checkpointId) => {
     const id = await create({ type: 'incident', propertyId, checkpointId });
     navigation.navigate('Report', { id });
+    const stop = navigation.addListener('focus', () => {
+      stop();
+      discardIfEmpty(session, id).catch((error: unknown) => console.error(error));
+    });
   };
 }

@@ -10,7 +10,7 @@ function photoFile(id: string): File {
 
 export const photoFiles: PhotoFiles = {
   async keep(id: string, sourceUri: string): Promise<void> {
-    await new File(sourceUri).move(photoFile(id), { overwrite: true });
+    await new File(sourceUri).copy(photoFile(id), { overwrite: true });
   },
 
   async copy(fromId: string, toId: string): Promise<void> {

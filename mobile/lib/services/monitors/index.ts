@@ -1,4 +1,5 @@
 import { alarmMonitor } from './alarms';
+import { deletedPhotos } from './deletedPhotos';
 import { dutyReminders } from './dutyReminders';
 import { housekeeping } from './housekeeping';
 import { missedPatrols } from './missedPatrols';
@@ -16,5 +17,6 @@ export const MONITORS: MakeMonitor[] = [
   missedPatrols,
   silentOfficers,
   housekeeping,
+  deletedPhotos,
   roundReminders,
 ];

@@ -113,10 +113,14 @@ export async function settleEntries(
       continue;
     }
     if (result.status === 'applied' && !copied.has(refKey(entry))) continue;
+    // A whole save in conflict with nothing was of a record that has been deleted elsewhere.
     const deleted =
-      result.status === 'applied' &&
-      !result.record &&
-      (entry.op.type === 'delete' || !!result.seal);
+      result.status === 'applied'
+        ? !result.record && (entry.op.type === 'delete' || !!result.seal)
+        : result.status === 'conflict' &&
+          result.record === null &&
+          entry.op.type === 'put' &&
+          !!kindRow(entry.kind).savedWhole;
     const arrived = deleted ? null : (result.record ?? undefined);
     targets.push({ kind: entry.kind, id: entry.id, arrived, deletedAt: result.updatedAt });
     if (result.status !== 'applied' && !cameBack(entry, result)) {

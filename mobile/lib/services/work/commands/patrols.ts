@@ -18,6 +18,7 @@ import {
   type Assignment,
   type Run,
   type Scan,
+  type Skip,
 } from '@patrol/core';
 import type { Account } from '../../account';
 import type { DeviceFix } from '../../ports';
@@ -26,8 +27,10 @@ import { dropEntries, unsentEntries } from '../../store/outbox';
 import { findRecords, getRecord, requireRecord } from '../../store/records';
 import { enqueue } from '../../sync/enqueue';
 import { savedLastRun } from '../queries/patrols';
+import { activeShift } from '../queries/shifts';
+import { keepNoteRest, splitNote } from './longNotes';
 import {
-  keepShot,
+  attachShot,
   queuePhoto,
   removePhotoFiles,
   unqueuePhotos,
@@ -36,7 +39,7 @@ import {
   type Shot,
 } from './photos';
 import { ensureDraft } from './reports';
-import { momentOnShift } from './shifts';
+import { momentOnShift, type ShiftMoment } from './shifts';
 import { takeSkipDrafts } from './skipDrafts';
 import { whereabouts } from './track';
 
@@ -155,12 +158,16 @@ async function remarkOnScan(
   });
 }
 
-export const setScanNote = (account: Account, id: string, note: string): Promise<void> =>
-  account.store.write((tx) => remarkOnScan(tx, account, id, () => ({ note })));
+/** What the note cannot hold waits on the phone, and joins the report's narrative at submission. */
+export const setScanNote = (account: Account, id: string, text: string): Promise<void> =>
+  account.store.write(async (tx) => {
+    const [note, rest] = splitNote(text);
+    await remarkOnScan(tx, account, id, () => ({ note }));
+    await keepNoteRest(tx, (await requireRecord(tx, 'scan', id)).assignmentId, id, rest);
+  });
 
 export async function addScanPhoto(account: Account, scanId: string, shot: Shot): Promise<void> {
-  const kept = await keepShot(account, shot);
-  await account.store.write(async (tx) => {
+  await attachShot(account, shot, async (tx, kept) => {
     await remarkOnScan(tx, account, scanId, (s) => ({ photoIds: withPhoto(s.photoIds, kept.id) }));
     await queuePhoto(tx, account, kept, { scanId });
   });
@@ -176,50 +183,78 @@ export async function removeScanPhoto(account: Account, scanId: string, id: stri
   await removePhotoFiles(account, [id]);
 }
 
-/** "Can't check in here". The checkpoint stays unscanned, and can still be scanned later. */
-export const skipCheckpoint = (
+interface SkipAccount {
+  checkpointId: string;
+  reason: string;
+  fix: DeviceFix | null;
+  photos: KeptPhoto[];
+}
+
+/** A reason that one entry cannot hold goes on in the next. */
+async function recordSkip(
+  tx: Tx,
   account: Account,
-  assignmentId: string,
-  skip: { checkpointId: string; reason: string; fix: DeviceFix | null; photos: KeptPhoto[] },
-): Promise<void> =>
+  patrol: Assignment,
+  { checkpointId, reason, fix, photos }: SkipAccount,
+  { shiftId, ...stamp }: ShiftMoment,
+): Promise<void> {
+  const skips: Skip[] = [];
+  let rest = reason.trim() || (photos.length ? 'See the photo.' : '');
+  do {
+    const [part, more] = splitNote(rest);
+    const photoIds = skips.length ? [] : photos.map(({ id }) => id);
+    const entry = { id: account.newId(), checkpointId, reason: part, photoIds };
+    skips.push(parseOrRefuse(skipInput, { ...entry, ...stamp, ...whereabouts(fix) }));
+    rest = more.trim();
+  } while (rest);
+  await recordRun(tx, account, patrol, { skips }, shiftId);
+  for (const photo of photos) await queuePhoto(tx, account, photo, { assignmentId: patrol.id });
+}
+
+/** "Can't check in here", or more about one. The checkpoint can still be scanned later. */
+export const skipCheckpoint = (account: Account, id: string, skip: SkipAccount): Promise<void> =>
   account.store.write(async (tx) => {
-    const { shiftId, at, ...clockFacts } = await momentOnShift(tx, account);
-    const patrol = await runningPatrol(tx, account, assignmentId);
-    if (patrol.skips.some(({ checkpointId }) => checkpointId === skip.checkpointId)) return;
-    const entry = parseOrRefuse(skipInput, {
-      ...{ id: account.newId(), at, ...clockFacts },
-      ...skip,
-      ...whereabouts(skip.fix),
-      photoIds: skip.photos.map(({ id }) => id),
-    });
-    await recordRun(tx, account, patrol, { skips: [entry] }, shiftId);
-    for (const photo of skip.photos) await queuePhoto(tx, account, photo, { assignmentId });
-    await takeSkipDrafts(tx, assignmentId, skip.checkpointId);
+    const moment = await momentOnShift(tx, account);
+    const patrol = await runningPatrol(tx, account, id);
+    const repeated = patrol.skips.some(
+      ({ checkpointId, reason }) => checkpointId === skip.checkpointId && reason === skip.reason,
+    );
+    if (!repeated || skip.photos.length) await recordSkip(tx, account, patrol, skip, moment);
+    await takeSkipDrafts(tx, id, skip.checkpointId);
   });
 
-/** Finishes the patrol and makes its Draft report, whose id it gives. Also remakes a deleted draft. */
-export async function finishPatrol(account: Account, id: string, reason?: string): Promise<string> {
-  const { reportId, unused } = await account.store.write(async (tx) => {
+/** A shift that is ended while its officer types why they stop does not undo their finish. */
+async function momentOfFinish(
+  tx: Tx,
+  account: Account,
+  { shiftId }: Assignment,
+  reason?: string,
+): Promise<ShiftMoment> {
+  const overtaken = reason && shiftId && !(await activeShift(tx, account.user.id));
+  return overtaken ? { shiftId, ...account.clock.stamp() } : momentOnShift(tx, account);
+}
+
+/**
+ * Finishes the patrol, recording the reasons that were begun and left, and makes its Draft report,
+ * whose id it gives. Also remakes a deleted draft.
+ */
+export const finishPatrol = (account: Account, id: string, reason?: string): Promise<string> =>
+  account.store.write(async (tx) => {
     let patrol = await ownPatrol(tx, account, id);
     if (!patrol.completedAt) {
-      const { shiftId, at, ...clockFacts } = await momentOnShift(tx, account);
+      const moment = await momentOfFinish(tx, account, patrol, reason);
       patrol = await runningPatrol(tx, account, id);
       const { allScannedAt } = tallyScans(patrol, await findRecords(tx, 'scan', { parentId: id }));
       const { finishReason } = parseOrRefuse(runInput, { finishReason: reason });
       if (!allScannedAt && !finishReason) {
         throw new Refusal('reason_required', 'Say why you are finishing early.');
       }
+      for (const { stamp, ...draft } of await takeSkipDrafts(tx, id)) {
+        await recordSkip(tx, account, patrol, { ...draft, fix: null }, { ...moment, ...stamp });
+      }
+      const { shiftId, at, ...clockFacts } = moment;
       const finish = { completedAt: at, finishReason, checkpointIds: patrol.checkpointIds };
       await recordRun(tx, account, patrol, { ...finish, ...clockFacts }, shiftId);
     }
-    return {
-      reportId: await ensureDraft(tx, account, draftPatrolReport(patrol)),
-      unused: await takeSkipDrafts(tx, id),
-    };
+    return ensureDraft(tx, account, draftPatrolReport(patrol));
   });
-  await removePhotoFiles(
-    account,
-    unused.flatMap(({ photos }) => photos.map((photo) => photo.id)),
-  );
-  return reportId;
-}

@@ -4,7 +4,7 @@ import { mergeChanges, valueAt, withValueAt } from '@/lib/utils/merge';
 import { sameData } from '@/lib/utils/sameData';
 import type { Account } from '../../account';
 import { getRecord, type Local } from '../../store/records';
-import { saveReport } from './reports';
+import { moveLinkedIncidents, saveReport } from './reports';
 import { typedContent, type ReportContent } from '../queries/reports';
 
 export function contentOf(report: Report): ReportContent {
@@ -55,7 +55,9 @@ export function saveTyping(
     const content = mergeChanges(base, typed, withTyped(report, overLimit));
     const faulty = faultyPaths(content);
     if (overLimit || faulty.length) await savedTyping.write(tx, faulty.length ? content : null);
-    await saveReport(tx, account, { ...report, ...copyFields(report, content, faulty) });
+    const next = { ...report, ...copyFields(report, content, faulty) };
+    await saveReport(tx, account, next);
+    if (next.propertyId !== report.propertyId) await moveLinkedIncidents(tx, account, next);
     return content;
   });
 }

@@ -16,11 +16,12 @@ import type { Account } from '../../account';
 import { refresh } from '../../store/copies';
 import type { Tx } from '../../store/database';
 import { dropEntries, unsentEntries, type Op } from '../../store/outbox';
-import { getRecord, requireRecord } from '../../store/records';
+import { findRecords, getRecord, requireRecord } from '../../store/records';
 import { enqueue, enqueueAction } from '../../sync/enqueue';
 import { typedContent } from '../queries/reports';
+import { takeNoteRests } from './longNotes';
 import {
-  keepShot,
+  attachShot,
   queuePhoto,
   removePhotoFiles,
   unqueuePhotos,
@@ -112,11 +113,11 @@ export const createReport = (
 export async function editReport(
   account: Account,
   id: string,
-  edit: (report: Report) => ReportEdit,
+  edit: (report: Report, tx: Tx) => ReportEdit | Promise<ReportEdit>,
 ): Promise<void> {
   const dropped = await account.store.write(async (tx) => {
     const before = await editableReport(tx, account, id);
-    const after = { ...before, ...edit(before) };
+    const after = { ...before, ...(await edit(before, tx)) };
     const gone = (before.photoIds ?? []).filter((photoId) => !after.photoIds?.includes(photoId));
     await saveReport(tx, account, after);
     await unqueuePhotos(tx, account, gone);
@@ -126,20 +127,18 @@ export async function editReport(
 }
 
 /** `edit` can note the new photo elsewhere in the report, in the same transaction. */
-export async function addReportPhoto(
+export function addReportPhoto(
   account: Account,
   reportId: string,
   shot: Shot,
   edit?: (report: Report, photoId: string) => ReportEdit,
 ): Promise<string> {
-  const kept = await keepShot(account, shot);
-  await account.store.write(async (tx) => {
+  return attachShot(account, shot, async (tx, kept) => {
     const report = await editableReport(tx, account, reportId);
     const photoIds = withPhoto(report.photoIds, kept.id);
     await saveReport(tx, account, { ...report, ...edit?.(report, kept.id), photoIds });
     await queuePhoto(tx, account, kept, { reportId });
   });
-  return kept.id;
 }
 
 export const removeReportPhoto = (account: Account, id: string, photoId: string): Promise<void> =>
@@ -154,8 +153,9 @@ export const submitReport = (account: Account, id: string): Promise<void> =>
     const [issue] = submissionIssues(report, account.clock.now());
     if (issue) throw new Refusal('invalid', issue.message);
     await typedContent(id).write(tx, null);
+    const narrative = await takeNoteRests(tx, report);
     const submittedAt = account.clock.stamp().at;
-    await saveReport(tx, account, { ...report, status: 'submitted', submittedAt });
+    await saveReport(tx, account, { ...report, narrative, status: 'submitted', submittedAt });
   });
 
 /** A service must not go on naming an incident that no longer exists. */
@@ -179,6 +179,26 @@ export async function deleteReport(account: Account, id: string): Promise<void> 
     return report.photoIds ?? [];
   });
   await removePhotoFiles(account, photoIds);
+}
+
+/** Drops an incident that was opened and left with nothing in it. */
+export const discardIfEmpty = (account: Account, id: string): Promise<void> =>
+  account.store.write(async (tx) => {
+    const report = await getRecord(tx, 'report', id);
+    if (report?.status !== 'draft' || report.syncState === 'conflict') return;
+    const filled = report.narrative.trim() || report.photoIds?.length || report.timeTyped;
+    if (filled || (await typedContent(id).read(tx))) return;
+    await queueReport(tx, account, report, { type: 'delete' });
+  });
+
+/** The incidents of a service's checklist are about the same property, while they can be edited. */
+export async function moveLinkedIncidents(tx: Tx, account: Account, source: Report): Promise<void> {
+  const { propertyId, service } = source;
+  const id = Object.values(service?.checklist ?? {}).flatMap(({ incidentId }) => incidentId ?? []);
+  for (const incident of await findRecords(tx, 'report', { id })) {
+    if (!isEditable(incident) || incident.syncState === 'conflict') continue;
+    await saveReport(tx, account, { ...incident, propertyId });
+  }
 }
 
 /** `read` is the report as the supervisor saw it: the decision holds for that version only. */

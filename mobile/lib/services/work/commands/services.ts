@@ -1,5 +1,6 @@
 import {
   findServiceKind,
+  isServiceRunning,
   MINUTE,
   Refusal,
   reportTitle,
@@ -15,7 +16,9 @@ import {
 } from '@patrol/core';
 import type { Account } from '../../account';
 import type { DeviceFix } from '../../ports';
+import type { Tx } from '../../store/database';
 import { getRecord } from '../../store/records';
+import { runningServices } from '../queries/reports';
 import type { Shot } from './photos';
 import {
   addDraft,
@@ -37,14 +40,27 @@ function requireService(report: Report): ServiceDetails {
   return service;
 }
 
+/** Two timers for one job would record it, and remind of its rounds, twice. */
+async function refuseSecondRun(tx: Tx, report: Report): Promise<void> {
+  if (!isServiceRunning(report)) return;
+  const title = reportTitle(report);
+  const twin = (await runningServices(tx, report.authorId)).some(
+    (other) => other.propertyId === report.propertyId && reportTitle(other) === title,
+  );
+  if (twin) {
+    throw new Refusal('invalid', `${title} is already running here. Finish that one, from Home.`);
+  }
+}
+
 function editService(
   account: Account,
   id: string,
   change: (service: ServiceDetails, report: Report) => Partial<ServiceDetails>,
 ): Promise<void> {
-  return editReport(account, id, (report): ReportEdit => {
+  return editReport(account, id, async (report, tx): Promise<ReportEdit> => {
     const before = requireService(report);
     const service = { ...before, ...change(before, report) };
+    if (!isServiceRunning(report)) await refuseSecondRun(tx, { ...report, service });
     if (!service.start) return { service };
     // Lists of a period go by the report's time, so it follows the start.
     const { at: occurredAt, typed: timeTyped, clockOffsetMs } = service.start;

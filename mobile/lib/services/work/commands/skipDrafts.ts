@@ -3,10 +3,15 @@ import type { Tx } from '../../store/database';
 import { saved, type Saved } from '../../store/saved';
 import { keepShot, removePhotoFiles, type KeptPhoto, type Shot } from './photos';
 
-/** A "Can't check in here" that is still being written. It outlives a kill and going back. */
+/**
+ * A "Can't check in here" that is still being written. It outlives a kill and going back, and
+ * finishing the patrol records it.
+ */
 export interface SkipDraft {
   reason: string;
   photos: KeptPhoto[];
+  /** When it was last added to. */
+  stamp?: ReturnType<Account['clock']['stamp']>;
 }
 
 export interface SkipPlace {
@@ -30,7 +35,9 @@ const editDraft = (
   account.store.write(async (tx) => {
     const drafts = savedSkipDrafts(place.patrolId);
     const draft = await readSkipDraft(tx, place);
-    const edited = { [place.checkpointId]: { ...draft, ...edit(draft) } };
+    const edited = {
+      [place.checkpointId]: { ...draft, ...edit(draft), stamp: account.clock.stamp() },
+    };
     await drafts.write(tx, { ...(await drafts.read(tx)), ...edited });
   });
 
@@ -51,15 +58,24 @@ export async function removeSkipPhoto(
   await removePhotoFiles(account, [id]);
 }
 
+export type PlacedSkipDraft = SkipDraft & { checkpointId: string };
+
+/** Those of a patrol that hold anything. */
+export async function readSkipDrafts(tx: Tx, patrolId: string): Promise<PlacedSkipDraft[]> {
+  return Object.entries((await savedSkipDrafts(patrolId).read(tx)) ?? {})
+    .map(([checkpointId, draft]) => ({ checkpointId, ...draft }))
+    .filter(({ reason, photos }) => reason.trim() || photos.length);
+}
+
 /** Removes one checkpoint's draft, or all of a patrol's, and gives what was removed. */
 export async function takeSkipDrafts(
   tx: Tx,
   patrolId: string,
-  checkpointId?: string,
-): Promise<SkipDraft[]> {
-  const drafts = savedSkipDrafts(patrolId);
-  const all = Object.entries((await drafts.read(tx)) ?? {});
-  const left = all.filter(([id]) => checkpointId && id !== checkpointId);
-  await drafts.write(tx, left.length ? Object.fromEntries(left) : null);
-  return all.filter((entry) => !left.includes(entry)).map(([, draft]) => draft);
+  only?: string,
+): Promise<PlacedSkipDraft[]> {
+  const all = await readSkipDrafts(tx, patrolId);
+  const left = all.filter(({ checkpointId }) => only && checkpointId !== only);
+  const kept = Object.fromEntries(left.map(({ checkpointId, ...draft }) => [checkpointId, draft]));
+  await savedSkipDrafts(patrolId).write(tx, left.length ? kept : null);
+  return all.filter((draft) => !left.includes(draft));
 }

@@ -1,0 +1,118 @@
+import { HOUR, offsetM, toInstant } from '@patrol/core';
+import type { Locator } from '@playwright/test';
+import { ORIGIN } from '../../testkit/api/api';
+import { expect, moveTo, test } from '../../testkit/browser/fixtures';
+import { answerDialog, button } from '../../testkit/browser/locators';
+import { chip, field, newReport, shown, takePhoto } from '../../testkit/browser/reportSteps';
+
+/** Taps a button, and the same spot again as soon as the button named `uncovered` lies there. */
+const doubleTap = (target: Locator, uncovered: string) =>
+  target.evaluate(async (element, label) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    const spot = { clientX: x + width / 2, clientY: y + height / 2 };
+    const tap = () =>
+      document
+        .elementFromPoint(spot.clientX, spot.clientY)!
+        .dispatchEvent(new MouseEvent('click', { ...spot, bubbles: true }));
+    // However slow the machine, the second tap counts as a quick one.
+    const wait = window.setTimeout;
+    const held: (() => void)[] = [];
+    Object.assign(window, {
+      setTimeout: (run: () => void, ms = 0) => (ms === 700 ? -held.push(run) : wait(run, ms)),
+    });
+    tap();
+    const ready = `[aria-label="${label}"][aria-busy="false"]:not([aria-disabled="true"])`;
+    while (!document.querySelector(ready)?.checkVisibility()) await new Promise(requestAnimationFrame);
+    tap();
+    window.setTimeout = wait;
+    held.forEach((run) => run());
+  }, uncovered);
+
+test('on a patrol, no slip of the thumb loses or makes a record', async ({ api, phoneOf }) => {
+  const officer = await api.addUser();
+  const { property } = await api.addSite({ checkpoints: [ORIGIN, offsetM(ORIGIN, 10, 0)] });
+  const from = Date.now() + HOUR;
+  await api.assignPatrol(property, officer, { dueFrom: toInstant(from), dueTo: toInstant(from + HOUR) });
+  await (await api.as(officer)).startShift();
+  const page = await phoneOf(officer);
+  await button(page, /^Test Warehouse/).click();
+
+  await test.step('"Start early?" checks in from the fix of the answer', async () => {
+    await button(page, 'Check in').click();
+    await moveTo(page, { ...ORIGIN, accuracyM: 7 });
+    await expect(page.getByText('Good, ±7 m')).toBeAttached();
+    await answerDialog(page, 'Start early');
+    await expect.poll(() => api.all('scan')).toMatchObject([{ accuracyM: 7 }]);
+  });
+
+  await test.step('a long note is kept, and a double tap on Done does not check in', async () => {
+    const note = 'word '.repeat(420).trim();
+    await button(page, /^Add a note or photo/).click();
+    await field(page, 'Note').fill(note);
+    await expect(shown(page, /^All of it is saved/)).toBeVisible();
+    //SHOT note
+    await doubleTap(button(page, 'Done'), 'Check in');
+    await button(page, /^Add a note or photo/).click();
+    await expect(field(page, 'Note')).toHaveValue(note);
+    await button(page, 'Back').click();
+    await expect(shown(page, '1 of 2 checked in')).toBeVisible();
+  });
+
+  await test.step('an incident names the checkpoint just scanned, and an empty one goes', async () => {
+    await button(page, 'Report an incident').click();
+    await expect(field(page, 'Narrative')).toBeVisible();
+    await expect(shown(page, /^Checkpoint 1$/)).toBeVisible();
+    await expect.poll(() => api.all('report')).toHaveLength(1);
+    await button(page, 'Back').click();
+    await expect.poll(() => api.all('report')).toEqual([]);
+  });
+
+  await test.step('a reason is kept on Back, can be added to, and is recorded by Finish', async () => {
+    await button(page, "Can't check in here").click();
+    await field(page, 'Reason').fill('New padlock');
+    await button(page, 'Back').click();
+    //SHOT begun
+    await button(page, 'Open reason').click();
+    await button(page, 'Record reason').click();
+    await page.getByTestId('stop').nth(1).click();
+    await button(page, 'Add to the reason').click();
+    await field(page, 'More to tell').fill('Keyholder rung');
+    await takePhoto(page);
+    //SHOT more
+    await button(page, 'Back').click();
+    await button(page, 'Finish patrol').click();
+    await answerDialog(page, 'Finish early');
+    await expect
+      .poll(() => api.all('assignment'))
+      .toMatchObject([{ skips: [{ reason: 'New padlock' }, { reason: 'Keyholder rung' }] }]);
+    await expect.poll(() => api.all('photo')).toHaveLength(1);
+  });
+
+  await test.step('a photo that did not load can be tried again', async () => {
+    const desk = await phoneOf(api.user);
+    await desk.route('**/photos/*', (route) => route.abort());
+    await button(desk, 'All patrols').click();
+    await button(desk, /^Test Warehouse/).click();
+    await expect(button(desk, 'Photo 1, Try again')).toBeVisible();
+    await desk.unroute('**/photos/*');
+    await button(desk, 'Photo 1, Try again').click();
+    await expect(button(desk, 'Photo 1').locator('img')).toBeAttached();
+  });
+});
+
+test('a double tap on Start now does not finish, and a hidden field that is too long shows', async ({
+  api,
+  phoneOf,
+}) => {
+  await api.addSite();
+  const page = await phoneOf(await api.addUser());
+  await newReport(page, 'Lock-up');
+  await doubleTap(button(page, 'Start now'), 'Finish now');
+  await chip(page, 'Result', 'Partly done').click();
+  await field(page, 'Reason').fill('x'.repeat(2100));
+  await chip(page, 'Result', 'Done').click();
+  await button(page, 'Finish now').click();
+  await button(page, 'Submit').click();
+  await expect(shown(page, 'Use at most 2000 characters.')).toBeInViewport();
+  //SHOT hidden
+});
