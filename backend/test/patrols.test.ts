@@ -99,6 +99,21 @@ describe('walking', () => {
       .toBe('missed');
   });
 
+  test('a walk that is never finished gets its draft once it is given up, and says so', async () => {
+    const { company, officer, patrol } = await onPatrol();
+    await officer.push(...[0, 1, 2].map((index) => company.scan(patrol, index)));
+    await company.pass(12 * HOUR);
+    expect(await officer.all('report')).toEqual([]);
+    await company.pass(HOUR);
+    const id = generatedReportId(patrol.id, officer.id);
+    expect(await officer.all('report')).toMatchObject([{ id, status: 'draft' }]);
+    expect((await officer.apply(change('report', id, { status: 'submitted' }))).version).toBe(1);
+    expect(await officer.sees('assignment', patrol.id)).toMatchObject({
+      status: 'completed',
+      completedAt: null,
+    });
+  });
+
   test('finishing early needs a reason, and stays in progress until the due time', async () => {
     const { company, officer, patrol, run } = await onPatrol();
     await officer.apply(company.scan(patrol, 0));

@@ -91,16 +91,20 @@ describe("a day's patrols", () => {
     expect(belongsToDay(patrol(57, 58), today, 56 * HOUR)).toBe(false);
   });
 
-  test("yesterday's patrol stays only while its window or its run reaches into today", () => {
+  test("yesterday's patrol stays while its window reaches into today or it can be walked", () => {
     expect(belongsToDay(patrol(23, 25), today, 30 * HOUR)).toBe(true);
-    expect(belongsToDay(patrol(22, 23), today, 25 * HOUR)).toBe(false);
+    expect(belongsToDay(patrol(22, 23), today, 25 * HOUR)).toBe(true);
+    expect(belongsToDay(patrol(22, 23), today, 35 * HOUR)).toBe(false);
     const startedAt = toInstant(22 * HOUR);
     expect(belongsToDay(patrol(22, 23, { startedAt }), today, 25 * HOUR)).toBe(true);
+    const finished = patrol(22, 23, { startedAt, completedAt: startedAt });
+    expect(belongsToDay(finished, today, 25 * HOUR)).toBe(false);
   });
 
   test('a missed patrol can be walked late, but not a withdrawn one, nor the next day', () => {
     expect(isWalkable(patrol(1, 2), 3 * HOUR)).toBe(true);
     expect(isWalkable(patrol(1, 2), 15 * HOUR)).toBe(false);
+    expect(isWalkable(patrol(1, 2, { startedAt: toInstant(HOUR) }), 15 * HOUR)).toBe(false);
     expect(isWalkable(patrol(1, 2, { withdrawn: true }), HOUR)).toBe(false);
   });
 });

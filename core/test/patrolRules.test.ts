@@ -5,6 +5,7 @@ import {
   judgeScan,
   mergeRun,
   MINUTE,
+  missToldFrom,
   newAssignment,
   offsetM,
   openUntil,
@@ -54,6 +55,7 @@ const state = (walked: Assignment, scans: Scan[], minutes: number) =>
 describe("a patrol's state", () => {
   const started = { startedAt: at(5) };
   const early = { ...started, completedAt: at(20) };
+  const finished = { ...started, completedAt: at(70) };
   test.each([
     ['Due', 'assigned', {}, [], 59],
     ['Missed', 'missed', {}, [], 60],
@@ -63,8 +65,11 @@ describe("a patrol's state", () => {
     ['Missed, 1 of 2', 'missed', started, [scan(0, 10)], 60 * 13],
     ['Ended early, 1 of 2', 'in_progress', early, [scan(0, 10)], 30],
     ['Ended early, 1 of 2', 'missed', early, [scan(0, 10)], 60],
-    ['Completed', 'completed', started, [scan(0, 10), scan(1, 60)], 80],
-    ['Finished late', 'missed', started, [scan(0, 10), scan(1, 61)], 80],
+    ['Completed', 'completed', finished, [scan(0, 10), scan(1, 60)], 80],
+    ['Finished late', 'missed', finished, [scan(0, 10), scan(1, 61)], 80],
+    ['All checked in, not finished', 'completed', started, [scan(0, 10), scan(1, 60)], 80],
+    ['All checked in, never finished', 'completed', started, [scan(0, 10), scan(1, 60)], 60 * 13],
+    ['All checked in late, not finished', 'missed', started, [scan(0, 10), scan(1, 61)], 80],
   ])('is "%s" with status %s', (label, status, fields, scans, minutes) => {
     expect(state(patrol(fields), scans, minutes)).toMatchObject({ label, status });
   });
@@ -92,6 +97,39 @@ describe("a patrol's state", () => {
   test('is open work until it is due, or 12 hours more once started, or it is finished', () => {
     const runs = [{}, started, early, { withdrawn: true }];
     expect(runs.map((run) => openUntil(patrol(run)))).toEqual([DUE, DUE + 12 * HOUR, null, null]);
+  });
+});
+
+describe('a miss is worth telling', () => {
+  const started = { startedAt: at(5) };
+  const all = { tally: { scanned: 2, allScannedAt: at(30) } };
+  const moved = (run: Partial<Assignment>) => ({
+    earlierRuns: [patrol({ officerId: uuid(9), ...run })],
+  });
+  const excuse = { reason: 'Storm', at: at(70) } as Assignment['excuse'];
+  test.each([
+    ['never started', {}, DUE],
+    ['still being walked', started, DUE + 12 * HOUR],
+    ['moved from an officer who never started', moved({}), DUE],
+    ['moved from an officer who is still walking it', moved(started), DUE + 12 * HOUR],
+    ['walked by its first officer', moved({ ...started, ...all, completedAt: at(31) }), null],
+    ['ended early', { ...started, completedAt: at(20) }, null],
+    ['checked in everywhere', { ...started, ...all }, null],
+    ['withdrawn', { withdrawn: true }, null],
+    ['excused', { excuse }, null],
+  ])('for a patrol %s just from when it shows as missed', (_, fields, from) => {
+    const subject = patrol(fields);
+    expect(missToldFrom(subject)).toBe(from);
+    for (const now of [DUE - 1, DUE, DUE + 12 * HOUR - 1, DUE + 12 * HOUR]) {
+      const { phase } = patrolState(subject, subject.tally, now);
+      expect(phase === 'missed').toBe(from !== null && now >= from);
+    }
+  });
+
+  test('and what was not a miss says what it was', () => {
+    const walked = patrol(moved({ ...started, ...all, completedAt: at(31) }));
+    expect(state(walked, [], 61).label).toBe('Completed, by a former officer');
+    expect(state(patrol(started), [], 61).phase).toBe('running');
   });
 });
 

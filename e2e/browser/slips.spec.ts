@@ -1,7 +1,7 @@
-import { HOUR, offsetM, toInstant } from '@patrol/core';
+import { DAY, HOUR, offsetM, toInstant } from '@patrol/core';
 import type { Locator } from '@playwright/test';
 import { ORIGIN } from '../../testkit/api/api';
-import { expect, moveTo, test } from '../../testkit/browser/fixtures';
+import { expect, moveTo, signIn, tab, test } from '../../testkit/browser/fixtures';
 import { answerDialog, button } from '../../testkit/browser/locators';
 import { chip, field, newReport, shown, takePhoto } from '../../testkit/browser/reportSteps';
 
@@ -22,7 +22,8 @@ const doubleTap = (target: Locator, uncovered: string) =>
     });
     tap();
     const ready = `[aria-label="${label}"][aria-busy="false"]:not([aria-disabled="true"])`;
-    while (!document.querySelector(ready)?.checkVisibility()) await new Promise(requestAnimationFrame);
+    while (!document.querySelector(ready)?.checkVisibility())
+      await new Promise(requestAnimationFrame);
     tap();
     window.setTimeout = wait;
     held.forEach((run) => run());
@@ -32,7 +33,10 @@ test('on a patrol, no slip of the thumb loses or makes a record', async ({ api, 
   const officer = await api.addUser();
   const { property } = await api.addSite({ checkpoints: [ORIGIN, offsetM(ORIGIN, 10, 0)] });
   const from = Date.now() + HOUR;
-  await api.assignPatrol(property, officer, { dueFrom: toInstant(from), dueTo: toInstant(from + HOUR) });
+  await api.assignPatrol(property, officer, {
+    dueFrom: toInstant(from),
+    dueTo: toInstant(from + HOUR),
+  });
   await (await api.as(officer)).startShift();
   const page = await phoneOf(officer);
   await button(page, /^Test Warehouse/).click();
@@ -50,7 +54,6 @@ test('on a patrol, no slip of the thumb loses or makes a record', async ({ api, 
     await button(page, /^Add a note or photo/).click();
     await field(page, 'Note').fill(note);
     await expect(shown(page, /^All of it is saved/)).toBeVisible();
-    //SHOT note
     await doubleTap(button(page, 'Done'), 'Check in');
     await button(page, /^Add a note or photo/).click();
     await expect(field(page, 'Note')).toHaveValue(note);
@@ -71,14 +74,12 @@ test('on a patrol, no slip of the thumb loses or makes a record', async ({ api, 
     await button(page, "Can't check in here").click();
     await field(page, 'Reason').fill('New padlock');
     await button(page, 'Back').click();
-    //SHOT begun
     await button(page, 'Open reason').click();
     await button(page, 'Record reason').click();
     await page.getByTestId('stop').nth(1).click();
     await button(page, 'Add to the reason').click();
     await field(page, 'More to tell').fill('Keyholder rung');
     await takePhoto(page);
-    //SHOT more
     await button(page, 'Back').click();
     await button(page, 'Finish patrol').click();
     await answerDialog(page, 'Finish early');
@@ -114,5 +115,43 @@ test('a double tap on Start now does not finish, and a hidden field that is too 
   await button(page, 'Finish now').click();
   await button(page, 'Submit').click();
   await expect(shown(page, 'Use at most 2000 characters.')).toBeInViewport();
-  //SHOT hidden
+});
+
+test('a list whose records are still on their way does not read as empty', async ({
+  api,
+  newPhone,
+}) => {
+  await api.addSite();
+  const page = await newPhone();
+  await page.route('**/sync*', (route) => route.abort());
+  await signIn(page, api.user);
+  for (const name of ['Alarms', 'Reports'] as const) {
+    await tab(page, name).click();
+    await expect(shown(page, 'Not everything has arrived yet').first()).toBeVisible();
+    await expect(page.getByText(/^No (open alarms|reports yet)/)).toHaveCount(0);
+  }
+  await page.unroute('**/sync*');
+  await page.reload();
+  await expect(shown(page, 'No reports yet, tap New report.')).toBeVisible();
+});
+
+test("after midnight an overdue patrol stays on its officer's Home, and counts as running once begun", async ({
+  api,
+  phoneOf,
+  server,
+}) => {
+  await server.advanceClock(DAY - (Date.now() % DAY) + HOUR);
+  const at = (ms: number) => toInstant(server.deps.now() + ms);
+  const officer = await api.addUser();
+  const { property } = await api.addSite();
+  await api.assignPatrol(property, officer, { dueFrom: at(-3 * HOUR), dueTo: at(-2 * HOUR) });
+  const page = await phoneOf(officer);
+  await button(page, /^Test Warehouse.*Yesterday.*Missed/).click();
+  await answerDialog(page, 'Start shift');
+  await button(page, 'Start patrol').click();
+
+  const desk = await phoneOf(api.user);
+  await expect(button(desk, 'Patrols missed: 0')).toBeVisible();
+  await button(desk, 'Patrols running: 1, 1 late').click();
+  await expect(button(desk, /^Test Warehouse/)).toContainText('Running late, 0 of 3');
 });

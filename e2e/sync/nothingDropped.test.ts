@@ -150,7 +150,10 @@ describe('in a conflict', () => {
   });
 
   test('a running service is not doubled by a new draft, nor by starting that', async () => {
-    const { here, there, id } = await twoPhones({ type: 'service', service: newService('lock_up') });
+    const { here, there, id } = await twoPhones({
+      type: 'service',
+      service: newService('lock_up'),
+    });
     await sync(there, here);
     const draftId = (await settleConflict(here, id, 'newDraft'))!;
     await expect(stampService(here, draftId, 'start', nowhere)).rejects.toThrow('already running');
@@ -166,7 +169,11 @@ test("a service's incident follows it to another property", async () => {
   const key = findServiceKind('lock_up')!.checklist[0]!.key;
   const check = { state: 'problem', note: 'Ajar', photoId: null, incidentId: null } as const;
   const service = { ...newService('lock_up'), checklist: { [key]: check } };
-  const id = await reports.createReport(session, { type: 'service', propertyId: property.id, service });
+  const id = await reports.createReport(session, {
+    type: 'service',
+    propertyId: property.id,
+    service,
+  });
   await openLinkedIncident(session, id, key);
 
   const base = contentOf((await heldOn(session, 'report', { id }))[0]!);

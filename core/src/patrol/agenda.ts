@@ -17,14 +17,18 @@ export const isUnderWay = (patrol: Assignment, now: number): boolean =>
 /** Whether its officer can still work on it. A missed patrol can be walked late, but not days late. */
 export function isWalkable(patrol: Assignment, now: number): boolean {
   if (patrol.completedAt || patrol.closed) return false;
-  if (patrol.startedAt) return true;
+  if (patrol.startedAt) return isUnderWay(patrol, now);
   return !patrol.withdrawn && now < Date.parse(patrol.dueTo) + ABANDONED_AFTER_MS;
 }
 
-/** The patrols of a day are those whose window touches it. Today also has what runs or is near. */
+/**
+ * The patrols of a day are those whose window touches it. Today also has what is near, and
+ * what is overdue but can still be walked.
+ */
 export function belongsToDay(patrol: Assignment, { start, end }: DaySpan, now: number): boolean {
   const today = start <= now && now <= end;
-  if (today && isUnderWay(patrol, now)) return true;
+  const begun = patrol.startedAt !== null || Date.parse(patrol.dueFrom) <= now;
+  if (today && begun && isWalkable(patrol, now)) return true;
   const horizon = today ? Math.max(end, now + LOOK_AHEAD_MS) : end;
   return Date.parse(patrol.dueTo) >= start && Date.parse(patrol.dueFrom) <= horizon;
 }

@@ -23,6 +23,8 @@ export interface PatrolState {
 /** A run that nobody finished stops being open work this long after its window. */
 export const ABANDONED_AFTER_MS = 12 * HOUR;
 
+const END_OF_TIME = Date.UTC(9999, 0);
+
 /** When an unfinished patrol stops being open work; null if it is finished or withdrawn. */
 export function openUntil(patrol: Assignment): number | null {
   if (patrol.completedAt || patrol.closed || (patrol.withdrawn && !patrol.startedAt)) return null;
@@ -32,6 +34,10 @@ export function openUntil(patrol: Assignment): number | null {
   const start = Math.min(Date.parse(patrol.startedAt), due + ABANDONED_AFTER_MS);
   return Math.max(due, start) + ABANDONED_AFTER_MS;
 }
+
+/** The patrol as each officer walked it who started it and no longer has it. */
+export const formerWalks = ({ earlierRuns = [], ...patrol }: Assignment): Assignment[] =>
+  earlierRuns.filter(({ startedAt }) => startedAt).map((run) => ({ ...patrol, ...run }));
 
 /** A patrol's status follows from facts and their own times, never from when they arrived. */
 export function patrolState(patrol: Assignment, tally: ScanTally, now: number): PatrolState {
@@ -45,15 +51,33 @@ export function patrolState(patrol: Assignment, tally: ScanTally, now: number): 
     startedEarly: patrol.startedAt !== null && patrol.startedAt < patrol.dueFrom,
   });
 
+  const open = now < (openUntil(patrol) ?? 0);
+
   if (tally.allScannedAt) {
-    if (tally.allScannedAt < patrol.dueFrom) return state('completed', 'early', 'Early');
-    return tally.allScannedAt <= patrol.dueTo
-      ? state('completed', 'completed', 'Completed')
-      : state('missed', 'late', 'Finished late');
+    if (tally.allScannedAt < patrol.dueFrom) {
+      return state('completed', 'early', patrol.completedAt ? 'Early' : 'Early, not finished');
+    }
+    const inTime = tally.allScannedAt <= patrol.dueTo;
+    const status = inTime ? 'completed' : 'missed';
+    const phase = inTime ? 'completed' : 'late';
+    if (patrol.completedAt) return state(status, phase, inTime ? 'Completed' : 'Finished late');
+    const scanned = inTime ? 'All checked in' : 'All checked in late';
+    return open
+      ? state(status, 'running', `${scanned}, not finished`)
+      : state(status, phase, `${scanned}, never finished`);
   }
+  /** Its first officer may have walked it with no signal, never hearing that it was moved. */
+  const missed = (label: string): PatrolState => {
+    const former = formerWalks(patrol)
+      .map((walk) => patrolState(walk, walk.tally, now))
+      .find(({ phase }) => phase !== 'missed');
+    return former
+      ? state('missed', former.phase, `${former.label}, by a former officer`)
+      : state('missed', 'missed', label);
+  };
   if (!patrol.startedAt) {
     if (patrol.withdrawn) return state('assigned', 'withdrawn', 'Withdrawn');
-    return overdue ? state('missed', 'missed', 'Missed') : state('assigned', 'due', 'Due');
+    return overdue ? missed('Missed') : state('assigned', 'due', 'Due');
   }
   const status = overdue ? 'missed' : 'in_progress';
   if (patrol.closed) {
@@ -62,7 +86,15 @@ export function patrolState(patrol: Assignment, tally: ScanTally, now: number): 
   }
   if (patrol.completedAt) return state(status, 'ended_early', `Ended early, ${count}`);
   if (!overdue) return state(status, 'running', `Running, ${count}`);
-  return now < (openUntil(patrol) ?? 0)
-    ? state(status, 'late', `Running late, ${count}`)
-    : state(status, 'missed', `Missed, ${count}`);
+  return open ? state(status, 'running', `Running late, ${count}`) : missed(`Missed, ${count}`);
+}
+
+/**
+ * From when a patrol is worth telling as missed, if nothing more is heard of it: once its window has
+ * closed and nobody is walking it. Null if it was excused or withdrawn, or if any of its officers
+ * finished it or checked in everywhere, since its own record then says what happened.
+ */
+export function missToldFrom(patrol: Assignment): number | null {
+  if (patrolState(patrol, patrol.tally, END_OF_TIME).phase !== 'missed') return null;
+  return Math.max(...[patrol, ...formerWalks(patrol)].map((walk) => openUntil(walk) ?? 0));
 }

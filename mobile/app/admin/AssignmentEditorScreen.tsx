@@ -8,6 +8,7 @@ import { RepeatFields } from '@/components/admin/RepeatFields';
 import { SaveBar } from '@/components/admin/SaveBar';
 import { Bound, PickerField } from '@/components/forms';
 import { Button, EmptyState, Screen } from '@/components/ui';
+import { useOnceKnown } from '@/lib/hooks/sync/useArrived';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
@@ -31,7 +32,7 @@ function NewPatrols({ propertyId = '' }: { propertyId?: string }): ReactElement 
   const { form, leave } = useEditorForm(assignmentForm, initial);
   const draft = form.watch();
   const windows = windowsOf(draft);
-  const route = useCheckpointList(draft.propertyId).data?.route;
+  const route = useOnceKnown(useCheckpointList(draft.propertyId).data?.route);
   const lacksRoute = draft.propertyId !== '' && route?.length === 0;
   const patrols = windows.length > 1 ? plural(windows.length, 'patrol') : null;
   const assign = useAction(assignPatrols, `${patrols ?? 'Patrol'} assigned`);

@@ -10,6 +10,7 @@ import { size } from '@/constants/theme';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useLivePosition } from '@/lib/hooks/tracking/useLivePosition';
 import { useCheckpointList } from '@/lib/hooks/admin/useSetupLists';
+import { useOnceKnown } from '@/lib/hooks/sync/useArrived';
 import type { Local } from '@/lib/services/store/records';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -20,6 +21,7 @@ function RoutePlanner({ property }: { property: Local<'property'> }): ReactEleme
   const { fix } = useLivePosition();
   const beside = useWindowDimensions().width > size.column;
   const route = data?.route ?? [];
+  const known = useOnceKnown(data && [...data.route, ...data.retired]);
 
   function add(at?: LatLng): void {
     const last = route.at(-1);
@@ -54,7 +56,7 @@ function RoutePlanner({ property }: { property: Local<'property'> }): ReactEleme
         assignable ? (
           <Button large icon="event" label="Assign patrol" onPress={assign} />
         ) : (
-          <Button large icon="add" label="Add checkpoint" onPress={() => add()} />
+          known && <Button large icon="add" label="Add checkpoint" onPress={() => add()} />
         )
       }
     >
@@ -67,16 +69,18 @@ function RoutePlanner({ property }: { property: Local<'property'> }): ReactEleme
         <Stack grow>
           <List
             divided
-            items={data && [...data.route, ...data.retired]}
+            items={known}
             error={error}
             onRetry={refetch}
             keyOf={({ id }) => id}
             header={
-              <Text tone="muted">
-                {route.length
-                  ? 'Tap the map to add a checkpoint.'
-                  : 'No checkpoints yet. Tap the map where the first one is.'}
-              </Text>
+              known && (
+                <Text tone="muted">
+                  {route.length
+                    ? 'Tap the map to add a checkpoint.'
+                    : 'No checkpoints yet. Tap the map where the first one is.'}
+                </Text>
+              )
             }
             renderItem={(checkpoint, index) => (
               <CheckpointRow checkpoint={checkpoint} place={index + 1} routeLength={route.length} />

@@ -6,7 +6,8 @@ import { RecordNotices } from '@/components/admin/RecordMarks';
 import { RetireButton } from '@/components/admin/RetireButton';
 import { SaveBar } from '@/components/admin/SaveBar';
 import { BoundText } from '@/components/forms';
-import { Button, EmptyState, Screen, Section } from '@/components/ui';
+import { NoRecords } from '@/components/sync/NoRecords';
+import { Button, Screen, Section } from '@/components/ui';
 import { usePropertyList } from '@/lib/hooks/admin/useSetupLists';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
@@ -28,7 +29,7 @@ function ClientProperties({ client }: { client: Client }): ReactElement {
       action={client.active ? { label: 'Add property', icon: 'add', onPress: add } : undefined}
     >
       {properties?.length === 0 && (
-        <EmptyState compact icon="apartment" title="No properties yet." />
+        <NoRecords compact icon="apartment" title="No properties yet." />
       )}
       {properties?.slice(0, SHOWN).map((property) => (
         <PropertyRow key={property.id} property={property} detail={property.address} />

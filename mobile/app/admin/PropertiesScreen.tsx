@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { PropertyRow } from '@/components/admin/PropertyRow';
-import { Button, EmptyState, List, Screen } from '@/components/ui';
+import { NoRecords } from '@/components/sync/NoRecords';
+import { Button, List, Screen } from '@/components/ui';
 import { usePropertyList } from '@/lib/hooks/admin/useSetupLists';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -26,7 +27,7 @@ export function PropertiesScreen({ navigation, route }: ScreenProps<'Properties'
           textOf: ({ name, address, clientName }) => `${name} ${address} ${clientName}`,
         }}
         empty={
-          <EmptyState
+          <NoRecords
             icon="apartment"
             title="No properties yet."
             message="Add each site that you look after for a client."

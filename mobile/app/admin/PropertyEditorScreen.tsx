@@ -9,6 +9,7 @@ import { SaveBar } from '@/components/admin/SaveBar';
 import { Bound, BoundPicker, BoundText, PickerField } from '@/components/forms';
 import { Card, ListRow, Screen } from '@/components/ui';
 import { useCheckpointList, useClientList, useUserOptions } from '@/lib/hooks/admin/useSetupLists';
+import { useOnceKnown } from '@/lib/hooks/sync/useArrived';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useEditorForm } from '@/lib/hooks/ui/useEditorForm';
@@ -44,8 +45,8 @@ function PropertyForm({
   const create = useAction(createSetup<'property'>);
   const edit = useAction(editSetup<'property'>, 'Property saved');
   const officers = useUserOptions(property?.regularOfficerIds ?? []);
-  const clients = (useClientList().data ?? [])
-    .filter(({ id, active }) => active || id === clientId)
+  const clients = useOnceKnown(useClientList().data)
+    ?.filter(({ id, active }) => active || id === clientId)
     .map(({ id, name }) => ({ value: id, label: name }));
   const { form, saveChanges, leave } = useEditorForm(
     propertyInput,

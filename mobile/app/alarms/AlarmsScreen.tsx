@@ -2,7 +2,8 @@ import { ALARM_EVENT_LABELS, ALARM_STATUSES, SECOND } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { AlarmCard } from '@/components/alarms/AlarmCard';
 import { NoLinkNotice, OffShiftNotice } from '@/components/alarms/AlarmNotices';
-import { Button, EmptyState, List, Screen, Section } from '@/components/ui';
+import { NoRecords } from '@/components/sync/NoRecords';
+import { Button, List, Screen, Section } from '@/components/ui';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { useAlarmNews, useClearedAlarms } from '@/lib/hooks/alarms/useAlarms';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
@@ -61,7 +62,7 @@ export function AlarmsScreen(): ReactElement {
               {data.live.length ? (
                 <LiveSections live={data.live} />
               ) : (
-                <EmptyState
+                <NoRecords
                   compact={closed.length > 0}
                   icon="notifications-none"
                   title="No open alarms."

@@ -1,6 +1,7 @@
 import type { Property } from '@patrol/core';
 import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NoRecords } from '@/components/sync/NoRecords';
 import { OfficerRow } from '@/components/tracking/OfficerRow';
 import { OverviewMap } from '@/components/tracking/OverviewMap';
 import {
@@ -35,7 +36,7 @@ const SIDE_LIST_WIDTH = 380;
 const HeadingLine = memo(function HeadingLine({ title, count, ifNone }: Heading): ReactElement {
   return (
     <Section title={title} meta={String(count)}>
-      {count === 0 && <EmptyState compact icon="info-outline" title={ifNone} />}
+      {count === 0 && <NoRecords compact icon="info-outline" title={ifNone} />}
     </Section>
   );
 });

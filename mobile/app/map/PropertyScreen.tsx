@@ -1,13 +1,13 @@
 import { describeDistance, distanceM, inRouteOrder } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { SiteMap, type MapPin } from '@/components/map';
+import { NoRecords } from '@/components/sync/NoRecords';
 import {
   AbsentScreen,
   Badge,
   Button,
   Card,
   Detail,
-  EmptyState,
   List,
   ListRow,
   Notice,
@@ -99,7 +99,7 @@ export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): 
           />
         )}
         empty={
-          <EmptyState
+          <NoRecords
             compact
             icon="flag"
             title={

@@ -1,7 +1,8 @@
 import { describeDuration, printedSpanMs } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { PickerField } from '@/components/forms';
-import { EmptyState, List, ListRow, Pill, Screen } from '@/components/ui';
+import { NoRecords } from '@/components/sync/NoRecords';
+import { List, ListRow, Pill, Screen } from '@/components/ui';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { useDirectory } from '@/lib/hooks/data/useRecords';
 import { useShiftHistory } from '@/lib/hooks/shift/useShifts';
@@ -40,7 +41,7 @@ export function ShiftsScreen({ navigation }: ScreenProps<'Shifts'>): ReactElemen
           )
         }
         empty={
-          <EmptyState
+          <NoRecords
             icon="history"
             title="No shifts yet."
             message="Each shift shows here with its trail."

@@ -3,7 +3,8 @@ import { addDays } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { PHASE_PILLS } from '@/components/patrol/icons';
 import { PatrolCard } from '@/components/patrol/PatrolCard';
-import { Button, Chips, EmptyState, IconButton, List, Row, Screen, Text } from '@/components/ui';
+import { NoRecords } from '@/components/sync/NoRecords';
+import { Button, Chips, IconButton, List, Row, Screen, Text } from '@/components/ui';
 import { usePatrolsOfDay, type PatrolWithState } from '@/lib/hooks/patrol/usePatrolsOfDay';
 import { useDirectory } from '@/lib/hooks/data/useRecords';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
@@ -23,9 +24,11 @@ const ORDER: PatrolPhase[] = [
   'withdrawn',
 ];
 
+const rankOf = ({ state: { phase, status } }: PatrolWithState): number =>
+  phase === 'running' && status === 'missed' ? -1 : ORDER.indexOf(phase);
+
 const inBoardOrder = (a: PatrolWithState, b: PatrolWithState): number =>
-  ORDER.indexOf(a.state.phase) - ORDER.indexOf(b.state.phase) ||
-  Date.parse(a.patrol.dueFrom) - Date.parse(b.patrol.dueFrom);
+  rankOf(a) - rankOf(b) || Date.parse(a.patrol.dueFrom) - Date.parse(b.patrol.dueFrom);
 
 export function PatrolBoardScreen({ navigation, route }: ScreenProps<'PatrolBoard'>): ReactElement {
   const { clock } = useSession();
@@ -94,7 +97,7 @@ export function PatrolBoardScreen({ navigation, route }: ScreenProps<'PatrolBoar
           </>
         }
         empty={
-          <EmptyState
+          <NoRecords
             icon="route"
             title={patrols?.length ? 'None with this status' : 'No patrols on this day'}
             message={

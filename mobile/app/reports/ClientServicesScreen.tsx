@@ -14,7 +14,8 @@ import { ReportCard } from '@/components/reports/ReportCard';
 import { ServiceTotalsCard } from '@/components/services/ServiceTotalsCard';
 import { Chips, EmptyState, List, Screen, optionsOf } from '@/components/ui';
 import { useClientServices, type Period } from '@/lib/hooks/reports/useClientServices';
-import { useDirectory } from '@/lib/hooks/data/useRecords';
+import { useClientList } from '@/lib/hooks/admin/useSetupLists';
+import { useOnceKnown } from '@/lib/hooks/sync/useArrived';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { fullDateTime } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';
@@ -42,9 +43,11 @@ export function ClientServicesScreen({
 }: ScreenProps<'ClientServices'>): ReactElement {
   const { clock } = useSession();
   const clientId = route.params?.clientId;
-  const clients = Object.values(useDirectory('client'))
-    .sort((a, b) => a.name.localeCompare(b.name))
-    .map(({ id, name, active }) => ({ value: id, label: name, detail: active ? '' : 'Retired' }));
+  const clients = useOnceKnown(useClientList().data)?.map(({ id, name, active }) => ({
+    value: id,
+    label: name,
+    detail: active ? '' : 'Retired',
+  }));
   const [span, setSpan] = useState<Span>('month');
   const [{ from, to }, setDates] = useState<Record<keyof Period, Instant | null>>(() =>
     periodOf(span, clock.now()),

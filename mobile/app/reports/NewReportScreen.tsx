@@ -1,10 +1,10 @@
 import { newService, reportTitle, SERVICE_KINDS, type ReportInput } from '@patrol/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { TYPE_ICONS } from '@/components/reports/icons';
+import { NoRecords } from '@/components/sync/NoRecords';
 import {
   Card,
   Divider,
-  EmptyState,
   Grid,
   Icon,
   List,
@@ -89,7 +89,7 @@ export function NewReportScreen({ navigation }: ScreenProps<'NewReport'>): React
         keyOf={({ value }) => value}
         search={{ label: 'Search', textOf: ({ label, detail }) => `${label} ${detail}` }}
         empty={
-          <EmptyState
+          <NoRecords
             icon="apartment"
             title="No properties yet."
             message="A supervisor adds them under Admin."

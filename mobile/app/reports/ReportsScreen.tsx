@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ReportList } from '@/components/reports/ReportList';
-import { Button, Divider, EmptyState, ListRow, Screen, Stack, Text } from '@/components/ui';
+import { NoRecords } from '@/components/sync/NoRecords';
+import { Button, Divider, ListRow, Screen, Stack, Text } from '@/components/ui';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { useAwaitingReview } from '@/lib/hooks/reports/useReportCounts';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
@@ -57,7 +58,7 @@ export function ReportsScreen(): ReactElement {
             </>
           )
         }
-        empty={<EmptyState icon="description" title="No reports yet, tap New report." />}
+        empty={<NoRecords icon="description" title="No reports yet, tap New report." />}
       />
     </Screen>
   );

@@ -2,7 +2,8 @@ import { REPORT_STATUS_LABELS, type ReportStatus, type ReportType } from '@patro
 import { useState, type ReactElement } from 'react';
 import { PickerField } from '@/components/forms';
 import { ReportList } from '@/components/reports/ReportList';
-import { Chips, EmptyState, Screen, Stack, optionsOf } from '@/components/ui';
+import { NoRecords } from '@/components/sync/NoRecords';
+import { Chips, Screen, Stack, optionsOf } from '@/components/ui';
 import { usePropertyOptions } from '@/lib/hooks/data/usePropertyOptions';
 import { useAwaitingReview } from '@/lib/hooks/reports/useReportCounts';
 
@@ -42,14 +43,14 @@ export function ReviewQueueScreen(): ReactElement {
             <Chips scroll label="Type" options={TYPES} value={type} onChange={setType} />
             <PickerField
               label="Property"
-              options={[ANY_PROPERTY, ...properties]}
+              options={[ANY_PROPERTY, ...(properties ?? [])]}
               value={propertyId}
               onChange={setPropertyId}
             />
           </Stack>
         }
         empty={
-          <EmptyState
+          <NoRecords
             icon="rate-review"
             title={filtered ? 'No reports match.' : 'No reports to review.'}
             message={filtered ? 'Try fewer filters.' : 'They appear here as officers write them.'}

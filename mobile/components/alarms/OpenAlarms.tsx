@@ -1,6 +1,7 @@
 import { SECOND } from '@patrol/core';
 import type { ReactElement } from 'react';
-import { Button, EmptyState, ErrorState, Section } from '@/components/ui';
+import { NoRecords } from '@/components/sync/NoRecords';
+import { Button, ErrorState, Section } from '@/components/ui';
 import { useAlarmNews } from '@/lib/hooks/alarms/useAlarms';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useServerNow } from '@/lib/hooks/ui/useNow';
@@ -20,7 +21,7 @@ export function OpenAlarms(): ReactElement {
     <Section title="Open alarms">
       {error && <ErrorState error={error} onRetry={refetch} />}
       {data?.live.length === 0 && (
-        <EmptyState compact icon="notifications-none" title="No open alarms." />
+        <NoRecords compact icon="notifications-none" title="No open alarms." />
       )}
       {data?.live.length ? <LiveCards live={data.live} /> : null}
       {useIsSupervisor() && (

@@ -11,7 +11,8 @@ import { Opener } from './Opener';
 
 type PickerFieldProps<V extends string> = FieldProps &
   Choice<V> & {
-    options: readonly Option<V>[];
+    /** Undefined while loading. */
+    options: readonly Option<V>[] | undefined;
     placeholder?: string;
     /** What the list says when there is nothing to choose from. */
     emptyText?: string;
@@ -31,13 +32,13 @@ export function PickerField<V extends string>(props: PickerFieldProps<V>): React
   } = props;
   const [open, setOpen] = useState(false);
   const close = (): void => setOpen(false);
-  const chosen = options.filter((option) => isChosen(props, option.value));
+  const chosen = (options ?? []).filter((option) => isChosen(props, option.value));
   return (
     <Field {...props}>
       <Opener
         {...props}
         text={chosen.map((option) => option.label).join(', ')}
-        placeholder={placeholder}
+        placeholder={options ? placeholder : 'Loading…'}
         icon="expand-more"
         onPress={() => {
           Keyboard.dismiss();
@@ -58,7 +59,7 @@ export function PickerField<V extends string>(props: PickerFieldProps<V>): React
           keyOf={(option) => option.value}
           search={{
             label: 'Search',
-            autoFocus: props.searchFirst && options.length > FITS_A_SCREEN,
+            autoFocus: props.searchFirst && (options?.length ?? 0) > FITS_A_SCREEN,
             textOf: (option) => `${option.label} ${option.detail ?? ''}`,
           }}
           empty={<EmptyState icon="list" title={emptyText} />}

@@ -8,19 +8,31 @@ interface FigureProps {
   label: string;
   icon: IconName;
   count: number | undefined;
+  /** What the count alone would hide. */
+  remark?: string;
   /** Any at all is bad news. */
   alarming?: boolean;
   onPress: () => void;
 }
 
-function Figure({ label, icon, count, alarming, onPress }: FigureProps): ReactElement {
+function Figure({ label, icon, count, remark, alarming, onPress }: FigureProps): ReactElement {
   const tone = !count ? 'muted' : alarming ? 'danger' : 'text';
   return (
-    <Card grow gap="none" accessibilityLabel={`${label}: ${count ?? 'loading'}`} onPress={onPress}>
+    <Card
+      grow
+      gap="none"
+      accessibilityLabel={[`${label}: ${count ?? 'loading'}`, remark].filter(Boolean).join(', ')}
+      onPress={onPress}
+    >
       <Row justify="between">
         <Text variant="title" tone={tone}>
           {count ?? '–'}
         </Text>
+        {remark ? (
+          <Text variant="label" grow>
+            {remark}
+          </Text>
+        ) : null}
         <Icon name={icon} tone={tone} />
       </Row>
       <Text variant="meta">{label}</Text>
@@ -51,6 +63,7 @@ export function TeamOverview(): ReactElement {
           label="Patrols running"
           icon="directions-walk"
           count={counts?.running}
+          remark={counts?.overdue ? `${counts.overdue} late` : undefined}
           onPress={() => navigate('PatrolBoard', { phase: 'running' })}
         />
         <Figure

@@ -47,7 +47,6 @@ export function PatrolCard(props: PatrolCardProps): ReactElement {
       )}
       <Row wrap>
         <Pill label={state.label} icon={icon} tone={tone} />
-        {underWay && tally.allScannedAt ? <Pill label="Not finished yet" icon="flag" /> : null}
         {interrupted && <Pill label="Interrupted by an alarm" icon="notifications-active" />}
         {state.startedEarly && <Pill label="Started early" icon="fast-forward" tone="muted" />}
         {patrol.flags.length > 0 && <Pill label="Flagged" icon="warning-amber" />}

@@ -1,6 +1,7 @@
 import { isUnderWay } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
-import { Button, EmptyState, ErrorState, Section } from '@/components/ui';
+import { NoRecords } from '@/components/sync/NoRecords';
+import { Button, ErrorState, Section } from '@/components/ui';
 import { useOpenPatrol } from '@/lib/hooks/patrol/useOpenPatrol';
 import { usePatrolsOfDay, type PatrolWithState } from '@/lib/hooks/patrol/usePatrolsOfDay';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
@@ -25,7 +26,7 @@ export function TodaysPatrols(): ReactElement {
     <Section title={useIsSupervisor() ? 'Your own patrols' : "Today's patrols"}>
       {error && <ErrorState error={error} onRetry={refetch} />}
       {patrols && !listed.length && (
-        <EmptyState compact icon="route" title="No patrols assigned today." />
+        <NoRecords compact icon="route" title="No patrols assigned today." />
       )}
       {shown.map((item) => (
         <PatrolCard key={item.patrol.id} {...item} now={now} onPress={() => open(item.patrol)} />

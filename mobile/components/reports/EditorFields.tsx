@@ -19,7 +19,7 @@ export function PropertyField({
   form,
   current,
 }: Pick<EditorFieldProps, 'form'> & { current: { id: string; name: string } }): ReactElement {
-  const active = useNearestProperties().options;
+  const active = useNearestProperties().options ?? [];
   // A property that has been retired since is still the one that the report is about.
   const options = active.some(({ value }) => value === current.id)
     ? active

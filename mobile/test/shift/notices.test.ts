@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE, toInstant } from '@patrol/core';
 import { ORIGIN, type Site } from '../../../testkit/api/api';
 import { eventually, killApp, openApp, runtime, session, startApp } from '../support/app';
-import { phone } from '../support/phone';
+import { load, phone } from '../support/phone';
 import { isTracking, rungTitles, serverInStep, shifts } from './support';
 
 const server = serverInStep();
@@ -116,6 +116,36 @@ test('supervisors hear once of a patrol that is missed, but not of those missed 
   expect(phone.state.rung[0]?.content.body).toMatch(/^Late Officer: North Depot/);
   await restart();
   expect(rungTitles()).toHaveLength(1);
+});
+
+test('a patrol that is still being walked is not told as missed until it is given up', async () => {
+  const officer = await server.api.as(await server.api.addUser('Slow Officer'));
+  await startApp(server.url, server.api.user);
+  const patrol = await server.api.assignPatrol(site.property, officer.user, due(0, 5 * MINUTE));
+  const shift = await officer.startShift();
+  const record = { startedAt: shift.startedAt };
+  const start = { changeId: randomUUID(), kind: 'assignment', id: patrol.id, record };
+  await officer.post('/sync', { changes: [{ ...start, baseUpdatedAt: patrol.updatedAt }] });
+  const told = () => rungTitles().filter((title) => /missed/.test(title));
+
+  await phone.passTime(6 * MINUTE);
+  await eventually(async () => {
+    await look();
+    const { getRecord } = load<typeof import('@/lib/services/store/records')>(
+      '@/lib/services/store/records',
+    );
+    const held = await (await session()).store.read((tx) => getRecord(tx, 'assignment', patrol.id));
+    expect(held).toMatchObject({ ...record, status: 'missed' });
+  });
+  await look();
+  expect(told()).toEqual([]);
+  await phone.passTime(12 * HOUR);
+  await look();
+  expect(told()).toEqual(['Patrol missed']);
+  const end = { changeId: randomUUID(), kind: 'shift', id: shift.id, baseUpdatedAt: null };
+  await officer.post('/sync', {
+    changes: [{ ...end, record: { ...shift, endedAt: toInstant(Date.now()) } }],
+  });
 });
 
 test('supervisors hear once of each 15 minutes of silence, and ask the server sparingly', async () => {

@@ -4,6 +4,7 @@ import type { Option } from '@/components/ui';
 import { byId, findRecords, type Local } from '@/lib/services/store/records';
 import { compareNames } from '@/lib/utils/compareNames';
 import { useStoreQuery } from '../data/useStoreQuery';
+import { useOnceKnown } from '../sync/useArrived';
 
 /** Sorts what is in use first, each part by name. */
 const activeFirst = <T extends { active: boolean }>(
@@ -59,9 +60,9 @@ export const useCheckpointList = (propertyId: string): UseQueryResult<PropertyCh
   });
 
 /** Who can be given work, and those of `named` who have been disabled since. */
-export function useUserOptions(named: string[]): Option[] {
-  return (useUserList().data ?? [])
-    .filter(({ id, active }) => active || named.includes(id))
+export function useUserOptions(named: string[]): Option[] | undefined {
+  return useOnceKnown(useUserList().data)
+    ?.filter(({ id, active }) => active || named.includes(id))
     .map(({ id, displayName, email, active }) => ({
       value: id,
       label: active ? displayName : `${displayName} (disabled)`,

@@ -1,11 +1,6 @@
-import {
-  isUnderWay,
-  rankResponders,
-  type LatLng,
-  type Readiness,
-  type Responder,
-} from '@patrol/core';
+import { rankResponders, type LatLng, type Readiness, type Responder } from '@patrol/core';
 import { findRecords } from '@/lib/services/store/records';
+import { patrolsUnderWay } from '@/lib/services/work/queries/patrols';
 import { useAlarmNews } from './useAlarms';
 import { usePositions } from '../tracking/usePositions';
 import { useSession } from '../account/useSession';
@@ -30,9 +25,7 @@ export function useResponders(property: LatLng | null): Responders {
   const { data } = useStoreQuery(['roster'], ['user', 'shift', 'assignment'], async (tx) => ({
     users: await findRecords(tx, 'user'),
     activeShifts: await findRecords(tx, 'shift', { status: 'active' }),
-    runningPatrols: (await findRecords(tx, 'assignment', { status: 'in_progress' })).filter(
-      (patrol) => isUnderWay(patrol, clock.now()),
-    ),
+    runningPatrols: await patrolsUnderWay(tx, clock.now()),
   }));
   const roster = data && {
     ...data,

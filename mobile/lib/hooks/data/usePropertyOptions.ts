@@ -4,14 +4,19 @@ import { useMemo } from 'react';
 import type { Option } from '@/components/ui';
 import { positionNow } from '@/lib/services/positionNow';
 import { compareNames } from '@/lib/utils/compareNames';
-import { useDirectory } from './useRecords';
+import { useOnceKnown } from '../sync/useArrived';
+import { useDirectory, useDirectoryQuery } from './useRecords';
 
-/** Active properties to choose from: nearest first when a position is given, else by name. */
-export function usePropertyOptions(near: LatLng | null = null): Option[] {
-  const properties = useDirectory('property');
+/**
+ * Active properties to choose from: nearest first when a position is given, else by name.
+ * Undefined while loading.
+ */
+export function usePropertyOptions(near: LatLng | null = null): Option[] | undefined {
+  const properties = useDirectoryQuery('property').data;
   const clients = useDirectory('client');
-  return useMemo(
+  const options = useMemo(
     () =>
+      properties &&
       Object.values(properties)
         .filter(({ active }) => active)
         .map((property) => ({ property, metres: near ? distanceM(near, property) : 0 }))
@@ -29,10 +34,11 @@ export function usePropertyOptions(near: LatLng | null = null): Option[] {
         })),
     [properties, clients, near],
   );
+  return useOnceKnown(options);
 }
 
 /** Sorted by one reading of the position, so that the list never moves under a finger. */
-export function useNearestProperties(): { options: Option[]; locating: boolean } {
+export function useNearestProperties(): { options: Option[] | undefined; locating: boolean } {
   const { data, isPending } = useQuery({
     queryKey: ['positionForProperties'],
     queryFn: () => positionNow(1.5 * SECOND),

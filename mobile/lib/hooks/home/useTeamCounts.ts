@@ -8,8 +8,13 @@ import { useStoreQuery } from '../data/useStoreQuery';
 interface TeamCounts {
   onDuty: number;
   running: number;
+  /** Of those running. */
+  overdue: number;
   missed: number;
 }
+
+/** One that is checked in everywhere is still running until its officer finishes it. */
+const COUNTED = ['in_progress', 'missed', 'completed'];
 
 /** Patrols are counted as today's board counts them. */
 export function useTeamCounts(): TeamCounts | undefined {
@@ -18,15 +23,17 @@ export function useTeamCounts(): TeamCounts | undefined {
   const from = toInstant(+startOfDay(now) - DAY);
   const { data } = useStoreQuery(['teamCounts', from], ['shift', 'assignment'], async (tx) => ({
     onDuty: await countRecords(tx, 'shift', { status: 'active' }),
-    patrols: await findRecords(tx, 'assignment', { status: ['in_progress', 'missed'], from }),
+    patrols: await findRecords(tx, 'assignment', { status: COUNTED, from }),
   }));
   if (!data) return undefined;
-  const phases = data.patrols
+  const states = data.patrols
     .filter((patrol) => belongsToDay(patrol, today, now))
-    .map((patrol) => patrolState(patrol, patrol.tally, now).phase);
+    .map((patrol) => patrolState(patrol, patrol.tally, now));
+  const running = states.filter(({ phase }) => phase === 'running');
   return {
     onDuty: data.onDuty,
-    running: phases.filter((phase) => phase === 'running').length,
-    missed: phases.filter((phase) => phase === 'missed').length,
+    running: running.length,
+    overdue: running.filter(({ status }) => status === 'missed').length,
+    missed: states.filter(({ phase }) => phase === 'missed').length,
   };
 }

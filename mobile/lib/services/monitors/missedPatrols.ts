@@ -1,17 +1,20 @@
-import { DAY, toInstant } from '@patrol/core';
+import { DAY, MINUTE, missToldFrom, toInstant } from '@patrol/core';
 import { sameData } from '../../utils/sameData';
 import type { Notice } from '../device/types';
 import { saved } from '../store/saved';
 import { findRecords, getRecord } from '../store/records';
 import { savedRestore } from '../sync/epoch';
 import { savedFeedPosition } from '../sync/feed';
-import { onlyOnChange } from './onChange';
+import { everyOrOnChange } from './onChange';
 import { describePatrols } from './patrolWords';
 
 const savedTold = saved<string[]>('missedPatrolsTold');
 
-/** Tells supervisors when the server marks a patrol missed. */
-export const missedPatrols = onlyOnChange(({ store, clock, user }, notifier) => ({
+/** A walk is given up by time alone, with no record changing. */
+const lookEveryMs = (): number => 15 * MINUTE;
+
+/** Tells supervisors of a patrol that the server has marked missed, once it is worth telling. */
+export const missedPatrols = everyOrOnChange(lookEveryMs, ({ store, clock, user }, notifier) => ({
   topics: user.role === 'supervisor' ? ['assignment', savedFeedPosition.topic] : [],
   async check() {
     if (user.role !== 'supervisor') return;
@@ -19,7 +22,9 @@ export const missedPatrols = onlyOnChange(({ store, clock, user }, notifier) => 
     const found = await store.read(async (tx) => {
       if (!(await savedFeedPosition.read(tx))?.complete) return null;
       const filter = { status: 'missed', from: toInstant(now - DAY), order: 'newest' } as const;
-      const missed = await findRecords(tx, 'assignment', filter);
+      const missed = (await findRecords(tx, 'assignment', filter)).filter(
+        (patrol) => (missToldFrom(patrol) ?? Infinity) <= now,
+      );
       const ids = missed.map(({ id }) => id);
       const told = await savedTold.read(tx);
       if (sameData(told, ids)) return null;

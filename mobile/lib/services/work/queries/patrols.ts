@@ -79,6 +79,13 @@ export async function readPatrolsOfDay(
   });
 }
 
+/** Whatever their status: one that is overdue, or checked in everywhere, can still be under way. */
+export async function patrolsUnderWay(tx: Tx, now: number): Promise<Local<'assignment'>[]> {
+  const status = ['in_progress', 'missed', 'completed'];
+  const recent = await findRecords(tx, 'assignment', { status, from: toInstant(now - DAY) });
+  return recent.filter((patrol) => isUnderWay(patrol, now));
+}
+
 export const savedLastRun = saved<string>('lastRun');
 
 /** The run last worked on with this phone, if it is still being walked and no alarm comes first. */
