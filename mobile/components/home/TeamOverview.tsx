@@ -30,7 +30,7 @@ function Figure({ label, icon, count, remark, alarming, onPress }: FigureProps):
         </Text>
         {remark ? (
           <Text variant="label" grow>
-            {remark}
+            {`(${remark})`}
           </Text>
         ) : null}
         <Icon name={icon} tone={tone} />

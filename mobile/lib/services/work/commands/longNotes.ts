@@ -11,7 +11,10 @@ export const savedNoteRests = (patrolId: string): Saved<Record<string, string>> 
 export function splitNote(text: string): [string, string] {
   const characters = [...text];
   const rest = characters.splice(LIMITS.noteCharacters);
-  return [characters.join(''), rest.join('')];
+  if (!rest.length) return [text, ''];
+  // Before a word, since a note loses the space at its end.
+  const note = characters.join('').replace(/\s+\S{0,40}$/, '');
+  return [note, text.slice(note.length)];
 }
 
 export async function keepNoteRest(
@@ -34,7 +37,7 @@ export async function takeNoteRests(tx: Tx, { assignmentId, narrative }: Report)
     const scan = await getRecord(tx, 'scan', scanId);
     const checkpoint = scan && (await getRecord(tx, 'checkpoint', scan.checkpointId));
     if (rest.trim())
-      parts.push(`Note at ${checkpoint?.label ?? 'a checkpoint'}, continued: ${rest}`);
+      parts.push(`Note at ${checkpoint?.label ?? 'a checkpoint'}, continued: ${rest.trim()}`);
   }
   const whole = parts.filter(Boolean).join('\n\n');
   const excess = countCharacters(whole) - LIMITS.narrativeCharacters;
