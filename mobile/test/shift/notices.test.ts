@@ -126,7 +126,10 @@ test('a patrol that is still being walked is not told as missed until it is give
   const record = { startedAt: shift.startedAt };
   const start = { changeId: randomUUID(), kind: 'assignment', id: patrol.id, record };
   await officer.post('/sync', { changes: [{ ...start, baseUpdatedAt: patrol.updatedAt }] });
-  const told = () => rungTitles().filter((title) => /missed/.test(title));
+  const told = () =>
+    phone.state.rung
+      .filter(({ content }) => content.body?.startsWith('Slow Officer'))
+      .map(({ content }) => content.title);
 
   await phone.passTime(6 * MINUTE);
   await eventually(async () => {
