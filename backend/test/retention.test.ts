@@ -80,7 +80,7 @@ describe('tracks', () => {
   });
 
   test('lose nothing until the period is confirmed, and then a bounded share in each sweep', async () => {
-    const company = await startCompany();
+    const company = await startCompany({ sweptByHand: true });
     const period = { trackRetentionDays: 1 };
     await company.supervisor.ok('PATCH', '/company', { ...period, trackRetentionConfirmed: false });
     const track = await startTrack(company);

@@ -7,7 +7,13 @@ let answering = 0;
 
 // Between requests its clock reads zero, so that its sweeper never acts on the time of an earlier run.
 const clock = () => (answering ? now : 0);
-const server = await openServer({ dataDir, databaseUrl, now: clock, cheapHashes: true });
+const server = await openServer({
+  dataDir,
+  databaseUrl,
+  now: clock,
+  cheapHashes: true,
+  sweptByHand: true,
+});
 server.app.addHook('onRequest', async ({ headers }) => {
   now = Number(headers['x-now']);
   answering++;

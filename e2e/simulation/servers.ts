@@ -58,6 +58,7 @@ export class Servers {
       databaseUrl: this.database?.url,
       now: () => this.now(),
       cheapHashes: true,
+      sweptByHand: true,
       logger: { level: 'error' },
     });
     // No power is cut here, and waiting for the disk would take most of a run's time.

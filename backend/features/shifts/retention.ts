@@ -57,10 +57,13 @@ async function thinOneTrack(
     .where('recorded_at', '<', before)
     .where(await condemn(reader, shift, now))
     .limit(POINTS_A_TURN);
+  // Counted apart from the deletion, which another process may be making too.
+  const ids = (await doomed.execute()).map(({ id }) => id);
 
   await db.transaction().execute(async (trx) => {
-    const deleting = trx.deleteFrom('points').where('shift_id', '=', key).where('id', 'in', doomed);
-    if ((await deleting.executeTakeFirstOrThrow()).numDeletedRows >= POINTS_A_TURN) return;
+    const deleting = trx.deleteFrom('points').where('shift_id', '=', key).where('id', 'in', ids);
+    if (ids.length) await deleting.execute();
+    if (ids.length === POINTS_A_TURN) return;
     const next = points.select(({ fn }) => fn.min('recorded_at').as('at'));
     await trx
       .updateTable('tracks')
