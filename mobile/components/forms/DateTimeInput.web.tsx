@@ -4,7 +4,8 @@ import { fonts, radius, size, space } from '@/constants/theme';
 import { useTheme } from '@/lib/hooks/ui/useTheme';
 import type { DateTimeFieldProps } from './Field';
 
-export function DateTimeInput({ label, error, value, onChange }: DateTimeFieldProps): ReactElement {
+export function DateTimeInput(props: DateTimeFieldProps): ReactElement {
+  const { label, error, value, onChange, part } = props;
   const { colors, dark } = useTheme();
   const style: CSSProperties = {
     boxSizing: 'border-box',
@@ -18,11 +19,22 @@ export function DateTimeInput({ label, error, value, onChange }: DateTimeFieldPr
     colorScheme: dark ? 'dark' : 'light',
     font: `15px ${fonts.regular}, sans-serif`,
   };
+  const input = { 'aria-label': label, 'aria-invalid': Boolean(error), style };
+  if (part) {
+    return (
+      <input
+        {...input}
+        type={part}
+        max={part === 'date' ? '9999-12-31' : undefined}
+        value={value ?? ''}
+        onChange={(event) => onChange(event.target.value || null)}
+      />
+    );
+  }
   return (
     <input
+      {...input}
       type="datetime-local"
-      aria-label={label}
-      aria-invalid={Boolean(error)}
       // Without a maximum the year takes six digits before the caret moves on.
       max="9999-12-31T23:59"
       value={value ? format(value, "yyyy-MM-dd'T'HH:mm") : ''}
@@ -30,7 +42,6 @@ export function DateTimeInput({ label, error, value, onChange }: DateTimeFieldPr
         const time = new Date(event.target.value);
         onChange(isValid(time) ? time.toISOString() : null);
       }}
-      style={style}
     />
   );
 }

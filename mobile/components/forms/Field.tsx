@@ -11,8 +11,10 @@ export interface FieldProps {
 }
 
 /** Declared here for the field and both twins of its input. */
-export interface DateTimeFieldProps extends Omit<FieldProps, 'optional'> {
-  /** An ISO time. */
+export interface DateTimeFieldProps extends FieldProps {
+  /** Asks for one part alone, as `2027-03-27` or `22:00`, which belongs to no zone. */
+  part?: 'date' | 'time';
+  /** An ISO time, unless `part` is given. */
   value: string | null | undefined;
   onChange: (value: string | null) => void;
   now?: () => number;
