@@ -1,6 +1,6 @@
 import { CLOCK_TOLERANCE_MS } from './flags';
 import type { Fix } from './fix';
-import { DAY, describeSpan, SECOND, spanMs, type Instant } from './time';
+import { DAY, describeBetween, SECOND, spanMs, type Instant } from './time';
 
 /** "Reached the server 02:40, 3 h later", or null for work that came at once. It casts no doubt. */
 export function lateArrival(
@@ -10,7 +10,7 @@ export function lateArrival(
 ): string | null {
   const delay = spanMs(at, receivedAt ?? at);
   return receivedAt && delay > CLOCK_TOLERANCE_MS
-    ? `Reached the server ${formatTime(receivedAt)}, ${describeSpan(delay)} later`
+    ? `Reached the server ${formatTime(receivedAt)}, ${describeBetween(at, receivedAt)} later`
     : null;
 }
 

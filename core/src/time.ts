@@ -32,3 +32,9 @@ export function describeSpan(ms: number): string {
   if (ms < MINUTE) return `${Math.floor(ms / SECOND)} s`;
   return ms < 2 * DAY ? describeDuration(ms) : `${Math.floor(ms / DAY)} d`;
 }
+
+/** `describeSpan` for two times that are printed beside it, and that it must agree with. */
+export function describeBetween(from: Instant, to: Instant): string {
+  const exact = spanMs(from, to);
+  return describeSpan(exact < MINUTE ? exact : printedSpanMs(from, to));
+}

@@ -117,6 +117,16 @@ describe('an alarm', () => {
     });
   });
 
+  test('a response time agrees with the times printed beside it', () => {
+    const timeToScene = (dispatched: number, arrived: number) => {
+      const alarm = sampleAlarm(...underWay, step(arrived, 'on_scene'));
+      const facts = alarmFacts({ ...alarm, firstDispatchedAt: minute(dispatched) }, clock);
+      return byLabel(facts)['Time to scene']?.value;
+    };
+    expect(timeToScene(0.75, 15.25)).toBe('15 min');
+    expect(timeToScene(14.75, 15.25)).toBe('30 s');
+  });
+
   test('a stand-down is named and invents no arrival', () => {
     const alarm = sampleAlarm(...underWay, [
       5,

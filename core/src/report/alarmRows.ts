@@ -8,7 +8,14 @@ import { callOff, findEvent } from '../alarm/progress';
 import { lateArrival } from '../clock';
 import { CLOCK_TOLERANCE_MS } from '../flags';
 import type { Alarm, AlarmEvent } from '../records/alarm';
-import { describeDuration, describeSpan, printedSpanMs, spanMs, type Instant } from '../time';
+import {
+  describeBetween,
+  describeDuration,
+  describeSpan,
+  printedSpanMs,
+  spanMs,
+  type Instant,
+} from '../time';
 import { cautionIf, describePlace, fact, flagLabels, type Fact, type FormatTime } from './facts';
 
 export interface AlarmRow {
@@ -29,7 +36,7 @@ export interface AlarmRow {
 }
 
 const sinceDispatch = (alarm: Alarm, at: Instant): string =>
-  describeSpan(spanMs(alarm.firstDispatchedAt, at));
+  describeBetween(alarm.firstDispatchedAt, at);
 
 function sendingDelay({ createdAt, sentAt }: Alarm): string[] {
   const delay = spanMs(createdAt, sentAt ?? createdAt);
