@@ -1,4 +1,4 @@
-import { keysOf, kindRow, type Kind, type RecordOf, type User } from '@patrol/core';
+import { keysOf, kindRow, withBothPasts, type Kind, type RecordOf, type User } from '@patrol/core';
 import { unknownParent } from './reader';
 import type { Fork, KindRules } from './rule';
 import { follows, type Version } from './seal';
@@ -48,7 +48,9 @@ async function rejoin<K extends Kind>(
     preferred: prefer(stored, returned).record ?? returned.record,
   };
   const joined = rules?.join ? await rules.join(writer, fork, user) : fork.preferred;
-  if (joined) writer.join(kind, joined, returned);
+  if (!joined) return;
+  const now = { until: writer.instant, version: writer.creationTime() };
+  writer.join(kind, withBothPasts(kind, { ...fork, joined }, now), returned);
 }
 
 /**

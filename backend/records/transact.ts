@@ -66,10 +66,10 @@ export async function transact<Result>(
   deps: Deps,
   work: (writer: Writer) => Promise<Result>,
 ): Promise<Result> {
-  const { db, rules, now, wakeups, writers, disk, timeZone } = deps;
+  const { db, rules, now, wakeups, writers, disk } = deps;
   async function underLock(trx: Db): Promise<{ result: Result; audience: Audience | null }> {
     const counters = onlyRow(await takeLock(trx));
-    const writer = new Writer(trx, now(), counters, timeZone);
+    const writer = new Writer(trx, now(), counters);
     const result = await work(writer);
     if (writer.isIdle) return { result, audience: null };
 

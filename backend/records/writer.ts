@@ -21,6 +21,8 @@ export interface Write<K extends Kind = Kind> {
   id: string;
   before: Entry<K> | null;
   after: Entry<K>;
+  /** A device brought it back after a restore, so it was decided before now. */
+  cameBack?: true;
 }
 
 export const ownersIn = ({ before, after }: Write): (string | undefined)[] => [
@@ -66,8 +68,6 @@ export class Writer extends Reader {
     db: Db,
     readonly now: number,
     readonly counters: Counters,
-    /** The company's, for documents. */
-    readonly timeZone: string,
   ) {
     super(db);
     this.instant = toInstant(now);
@@ -137,11 +137,13 @@ export class Writer extends Reader {
     if (!record) return this.bury(kind, id, this.nextVersion(kind, id, ownerId, returned));
     this.counters.stamp = Math.max(this.counters.stamp, issuedAt);
     this.write(kind, id, { record, ownerId: feedOwner(kind, record), stamp: this.nextStamp() });
+    this.markAsReturned();
   }
 
   /** Stores what comes of the present version and one from before a restore. */
   join<K extends Kind>(kind: K, record: RecordOf[K], returned: Version<K>): void {
     this.issue(kind, record, this.nextVersion(kind, record.id, feedOwner(kind, record), returned));
+    this.markAsReturned();
   }
 
   /** Keeps this version for good. */
@@ -208,6 +210,11 @@ export class Writer extends Reader {
   private bury<K extends Kind>(kind: K, id: string, version: Version<K>): void {
     const seal = sealOf(this.counters.seal_key, kind, id, version);
     this.write(kind, id, { record: null, ownerId: version.ownerId, stamp: version.issuedAt, seal });
+  }
+
+  private markAsReturned(): void {
+    const write = this.writes.at(-1);
+    if (write) write.cameBack = true;
   }
 
   private cached(kind: Kind): Map<string, Entry | null> {

@@ -11,6 +11,7 @@ import { inChunks } from '../../db/chunks';
 import type { Write, Writer } from '../../records/writer';
 import { settled } from '../patrols/runs';
 import { isServed, makeVisits } from './make';
+import { dropCalledOff } from './returned';
 import { oweVisit, planOf, removeUncovered, visitsAt } from './visits';
 
 /** A schedule's time for the sweeper when it is to be made again at once. */
@@ -71,7 +72,9 @@ async function reviewScheduleOf(reach: Reach, { scheduleId }: Visit): Promise<vo
 
 async function whenPutBack(reach: Reach, write: Write<'assignment' | 'uncovered'>): Promise<void> {
   const visit = write.after.record;
-  if (visit && !visit.withdrawn && differs(write, 'withdrawn'))
+  if (!visit || visit.withdrawn) return;
+  // One that a device brings back may follow a plan that has since been changed.
+  if (differs(write, 'withdrawn') || (write.cameBack && isAhead(visit, reach.writer.now)))
     await reviewScheduleOf(reach, visit);
 }
 
@@ -130,10 +133,12 @@ const CONSEQUENCES: { [K in Kind]?: (reach: Reach, write: Write<K>) => Promise<v
 /** Keeps the visits in step with whatever a transaction changed, by whichever route it came. */
 export async function followWrites(writer: Writer): Promise<void> {
   const reach: Reach = { writer, schedules: new Map() };
-  for (const write of [...writer.writes]) {
+  const writes = [...writer.writes];
+  for (const write of writes) {
     const consequence = CONSEQUENCES[write.kind] as (reach: Reach, write: Write) => Promise<void>;
     await consequence?.(reach, write);
   }
+  await dropCalledOff(writer, writes, [...reach.schedules.values()]);
   const later: string[] = [];
   let visits = 0;
   for (const schedule of reach.schedules.values()) {
