@@ -44,7 +44,10 @@ describe('a phone whose clock is set back', () => {
 
       expect(await outcome(world)).toMatchObject({
         status: 'missed',
-        result: { value: 'Finished late', cautions: expect.arrayContaining([NOT_PROVEN]) },
+        result: {
+          value: 'All checked in late, not finished',
+          cautions: expect.arrayContaining([NOT_PROVEN]),
+        },
       });
       expect(alarmFacts(await world.stored('alarm', alarm.id), hhmm)).toContainEqual(
         expect.objectContaining({
