@@ -141,9 +141,11 @@ test('a visit that was moved to someone who is then disabled goes back to its be
   expect((await supervisor.sees('beat', beat.id)).covers).toEqual([]);
 });
 
-test('a service reveals access notes, and no checkpoints', async () => {
-  const { company, officer } = await startPlanned({ work: 'lock_up' });
+test('a service reveals access notes, and for that night the checkpoints of an unplanned patrol', async () => {
+  const { company, officer } = await startPlanned({ work: 'lock_up', weekdays: [1] });
   expect((await officer.sees('property', company.property.id)).accessNotes).toBe('Gate code 4711');
+  expect(await officer.all('checkpoint')).toHaveLength(3);
+  await company.pass(DAY);
   expect(await officer.all('checkpoint')).toEqual([]);
 });
 

@@ -158,6 +158,7 @@ function visibleTo(user: User, truth: Truth, now: number): Record<Kind, AnyRecor
     if (patrol.officerId === user.id) return patrol.startedAt || !patrol.withdrawn ? [patrol] : [];
     const run = earlierRuns.find(({ officerId, startedAt }) => officerId === user.id && startedAt);
     if (!run) return [];
+    delete patrol.service;
     return [
       {
         ...patrol,
@@ -167,17 +168,25 @@ function visibleTo(user: User, truth: Truth, now: number): Record<Kind, AnyRecor
       },
     ];
   });
+  const isNear = ({ dueFrom, dueTo }: Assignment) =>
+    Date.parse(dueFrom) - 18 * HOUR <= now && now < Date.parse(dueTo) + 12 * HOUR;
   const openWork = [
     ...own('assignment')
-      .filter(({ withdrawn, completedAt }) => !withdrawn && !completedAt)
-      .filter(
-        (p) => Date.parse(p.dueFrom) - 18 * HOUR <= now && now < Date.parse(p.dueTo) + 12 * HOUR,
-      ),
+      .filter(({ withdrawn, completedAt, unplanned }) => !withdrawn && !completedAt && !unplanned)
+      .filter(isNear),
     ...own('alarm').filter(({ status }) => status !== 'cleared'),
   ];
   const anyWork = [...patrols, ...own('assignment'), ...own('alarm'), ...own('report')];
   const isAt = (id: string, work: { propertyId: string }[]) =>
     work.some((w) => w.propertyId === id);
+  const isRegular = ({ active, regularOfficerIds }: RecordOf['property']) =>
+    active && regularOfficerIds?.includes(user.id);
+  const routes = [
+    ...patrols.filter(({ work = 'patrol' }) => work === 'patrol'),
+    ...own('assignment').filter((visit) => !visit.withdrawn && isNear(visit)),
+    ...truth.property.filter(isRegular).map(({ id }) => ({ propertyId: id })),
+    ...patrols.filter(({ id }) => !find(own('assignment'), id)),
+  ];
   return {
     user: own('user'),
     company: truth.company,
@@ -186,15 +195,17 @@ function visibleTo(user: User, truth: Truth, now: number): Record<Kind, AnyRecor
     closure: [],
     uncovered: [],
     shift: own('shift'),
+    readiness: own('readiness'),
     scan: own('scan'),
     alarm: own('alarm'),
     report: own('report'),
     photo: own('photo'),
     assignment: patrols,
     client: truth.client.map(({ contactNote: _, seal: _seal, ...client }) => client),
-    checkpoint: truth.checkpoint.filter(({ propertyId }) => isAt(propertyId, patrols)),
+    checkpoint: truth.checkpoint.filter(({ propertyId }) => isAt(propertyId, routes)),
     property: truth.property
       .filter(({ id, active }) => active || isAt(id, anyWork))
+      .map((property) => (isRegular(property) ? { ...property, regular: true as const } : property))
       .map(({ accessNotes, regularOfficerIds, seal: _, ...listed }) =>
         isAt(listed.id, openWork) || (listed.active && regularOfficerIds?.includes(user.id))
           ? { ...listed, accessNotes }

@@ -13,6 +13,7 @@ import { settled } from './runs';
 
 /** The moment at which time alone will make the patrol missed, for any of its officers. */
 function missedAt(patrol: Assignment): number | null {
+  if (patrol.unplanned) return null;
   const waiting = patrol.status === 'assigned' && !patrol.withdrawn;
   const running = [patrol, ...(patrol.earlierRuns ?? [])].some(
     ({ status }) => status === 'in_progress',

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import {
   FOREVER,
+  isPatrol,
   NOTES_AFTER_MS,
   NOTES_BEFORE_MS,
   openUntil,
@@ -12,7 +13,7 @@ import { saveGrants } from '../../access/grants';
 import { onlyRow, prepared } from '../../db/prepared';
 import type { GrantRow, Place } from '../../db/tables';
 import { parseBody, recordsOf } from '../../records/rows';
-import type { GrantTerm, GrantTerms } from '../../records/rule';
+import type { GrantTerms } from '../../records/rule';
 import { ownersIn, type Write, type Writer } from '../../records/writer';
 
 /** When a user's open patrols at a property end, and when their last is due. A service has a type. */
@@ -36,15 +37,23 @@ const dueAfter = prepared((db, userId: string, propertyId: string, since: string
 );
 
 /** Only the supervisor's plan sets these times: no start, however dated, adds to them. */
-async function notesTerm({ db, now }: Writer, place: Place): Promise<GrantTerm> {
+async function plannedTerms(
+  { db, now }: Writer,
+  place: Place,
+): Promise<Record<'notes' | 'route', { from: number; until: number }[]>> {
   const since = toInstant(now - NOTES_AFTER_MS);
-  return (await dueAfter(db, place.user_id, place.property_id, since))
+  const planned = (await dueAfter(db, place.user_id, place.property_id, since))
     .flatMap(({ body }) => (body ? parseBody<'assignment'>(body) : []))
-    .filter(({ withdrawn, completedAt, closed }) => !withdrawn && !completedAt && !closed)
-    .map(({ dueFrom, dueTo }) => ({
-      from: Date.parse(dueFrom) - NOTES_BEFORE_MS,
-      until: Date.parse(dueTo) + NOTES_AFTER_MS,
-    }));
+    .filter(({ withdrawn, unplanned }) => !withdrawn && !unplanned);
+  const around = ({ dueFrom, dueTo }: Assignment): { from: number; until: number } => ({
+    from: Date.parse(dueFrom) - NOTES_BEFORE_MS,
+    until: Date.parse(dueTo) + NOTES_AFTER_MS,
+  });
+  return {
+    notes: planned.filter(({ completedAt, closed }) => !completedAt && !closed).map(around),
+    // The officer of a service visit can make an unplanned patrol there that night, with no signal.
+    route: planned.filter((visit) => !isPatrol(visit)).map(around),
+  };
 }
 
 /** An unfinished visit reveals access notes around its window, and its route for a while longer. */
@@ -58,9 +67,11 @@ export const patrolGrants: GrantTerms = async (writer, place, grants) => {
     grants.filter(({ scope, held }) => scope === 'patrol' && held).map((row) => row.subject_id),
   );
   const dues = [due ?? [], movedAway.map(({ dueTo }) => dueTo)].flat();
+  const until = Math.max(open ?? 0, ...dues.map((at) => Date.parse(at) + ROUTE_ACCESS_MS));
+  const { notes, route } = await plannedTerms(writer, place);
   return {
-    notes: await notesTerm(writer, place),
-    route: Math.max(open ?? 0, ...dues.map((at) => Date.parse(at) + ROUTE_ACCESS_MS)),
+    notes,
+    route: [{ from: 0, until }, ...route],
     retired:
       movedAway.length && !(await writer.parent('property', property_id)).active ? FOREVER : 0,
   };

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   assignmentInput,
+  isPatrol,
   newAssignment,
   parseEdit,
   parseOrRefuse,
@@ -29,6 +30,8 @@ import {
 import { addsFacts, recordRun } from './facts';
 import { editedAlone, nightOf, requirePlannable } from './plannable';
 import { moveTo, settled } from './runs';
+import { recordService } from './services';
+import { startUnplanned } from './unplanned';
 
 async function create(writer: Writer, change: Change, plan: AssignmentInput): Promise<Assignment> {
   const place = { work: workOf(plan), scheduleId: null, night: await nightOf(writer, plan) };
@@ -78,9 +81,10 @@ async function changeRun(writer: Writer, user: User, { id, record }: Change): Pr
   if (!patrol || !walked || !record) return false;
   // A supervisor who once had the patrol also sees its present officer's run, which is not theirs.
   if (patrol.officerId !== user.id && record.officerId === patrol.officerId) return false;
-  const news = parseOrRefuse(runInput, record);
+  const sent = parseOrRefuse(runInput, record);
+  const news = isPatrol(patrol) ? { ...sent, service: undefined } : sent;
   if (!addsFacts(walked, news)) return false;
-  await recordRun(writer, patrol, walked, news);
+  await (isPatrol(patrol) ? recordRun : recordService)(writer, patrol, walked, news);
   return true;
 }
 
@@ -94,6 +98,9 @@ async function changeAsOfficer(writer: Writer, user: User, change: Change): Prom
 }
 
 export const changeAssignment: ChangeRule = async (writer, user, change) => {
+  if (change.record?.unplanned === true && !(await writer.get('assignment', change.id))) {
+    return startUnplanned(writer, user, change);
+  }
   if (user.role !== 'supervisor') return changeAsOfficer(writer, user, change);
 
   const current = await editedBy(writer, 'assignment', change);

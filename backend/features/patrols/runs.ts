@@ -11,8 +11,17 @@ import type { Writer } from '../../records/writer';
 
 export function runOf(source: Run): Run {
   const { shiftId, startedAt, checkpointIds, skips } = source;
-  const { completedAt, finishReason, clockOffsetMs } = source;
-  return { shiftId, startedAt, checkpointIds, skips, completedAt, finishReason, clockOffsetMs };
+  const { completedAt, finishReason, clockOffsetMs, service } = source;
+  const run = {
+    shiftId,
+    startedAt,
+    checkpointIds,
+    skips,
+    completedAt,
+    finishReason,
+    clockOffsetMs,
+  };
+  return service ? { ...run, service } : run;
 }
 
 export function toEarlierRun(patrol: Assignment): EarlierRun {

@@ -37,6 +37,7 @@ export async function isUntouchedDraft(reader: Reader, report: Report): Promise<
   const subjectId = subjectOf(report);
   if (!subjectId || report.id !== generatedReportId(subjectId, report.authorId)) return false;
   if (report.status !== 'draft' || report.timeTyped || report.photoIds?.length) return false;
+  if (report.type === 'service') return false;
   const alarm = report.alarmId ? await reader.get('alarm', report.alarmId) : null;
   const generatedText = alarm && findEvent(alarm, 'cleared')?.note;
   if (report.narrative && report.narrative !== generatedText) return false;

@@ -8,6 +8,7 @@ import { sendList } from '../../http/jsonList';
 import { plainAction } from '../../records/actions';
 import { parseBody } from '../../records/rows';
 import { ownersIn } from '../../records/writer';
+import { followServiceReport } from '../patrols/services';
 import { loadDossier, readableReport } from './dossier';
 import { listReports, reportFilter } from './list';
 import { returnedReport } from './returned';
@@ -74,9 +75,10 @@ export const reports = {
     },
   },
   actions: {
-    'report.review': plainAction('report.review', (writer, user, report) =>
-      writer.archive('report', report, user.displayName),
-    ),
+    'report.review': plainAction('report.review', async (writer, user, report) => {
+      writer.archive('report', report, user.displayName);
+      await followServiceReport(writer, report);
+    }),
   },
   routes,
 } satisfies Feature;

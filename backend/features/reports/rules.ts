@@ -12,6 +12,8 @@ import {
   reportInput,
   serviceOf,
   submissionIssues,
+  workOf,
+  type Assignment,
   type Change,
   type Flag,
   type Instant,
@@ -28,6 +30,7 @@ import {
   type ChangeRule,
 } from '../../records/rule';
 import { zoneAt } from '../company';
+import { followServiceReport } from '../patrols/services';
 import { coverageFlags } from '../shifts/work';
 import { isUntouchedDraft, reportOn, subjectOf } from './generated';
 
@@ -48,6 +51,14 @@ async function removeDraft(writer: Writer, change: Change, report: Report): Prom
   if (await restsOnOlderVersion(writer, change, report)) throw changedMeanwhile('report');
   for (const photo of await writer.children('photo', report.id)) writer.remove('photo', photo);
   writer.remove('report', report);
+  await followServiceReport(writer, report);
+}
+
+/** Also the work that it had before, since its officer may not have heard of the change. */
+function isAboutWorkOf(report: Report, visit: Assignment): boolean {
+  const work = report.type === 'patrol' ? 'patrol' : serviceOf(report)?.kind;
+  const former = (visit.formerly ?? []).flatMap(({ was }) => ('work' in was ? was.work : []));
+  return [workOf(visit), ...former].some((planned) => planned === work);
 }
 
 /** A report on a patrol or an alarm must be the one report on the author's own work there. */
@@ -56,14 +67,18 @@ async function checkSubject(writer: Writer, report: Report): Promise<void> {
   await writer.parent('property', report.propertyId);
   const subjectId = subjectOf(report);
   if (!subjectId) return;
-  if ((assignmentId && report.type !== 'patrol') || (alarmId && report.type !== 'alarm')) {
-    throw new Refusal('invalid', "The report's type must match the patrol or alarm that it names.");
-  }
+  const mismatch = new Refusal(
+    'invalid',
+    "The report's type must match the visit or alarm that it names.",
+  );
+  const onVisit = report.type === 'patrol' || report.type === 'service';
+  if ((assignmentId && !onVisit) || (alarmId && report.type !== 'alarm')) throw mismatch;
 
   const subject = await writer.parent(assignmentId ? 'assignment' : 'alarm', subjectId);
   const own =
     'assignedTo' in subject ? subject.assignedTo === authorId : patrolOf(subject, authorId);
   if (!own) throw notYours(assignmentId ? 'assignment' : 'alarm');
+  if ('tally' in subject && !isAboutWorkOf(report, subject)) throw mismatch;
   if (subject.propertyId !== report.propertyId) {
     throw new Refusal('invalid', 'The report must be about the property where the work was done.');
   }
@@ -174,6 +189,7 @@ async function write(
   next.flags = flagsOf(next, writer.now);
   if (submits) await submit(writer, user, next);
   else writer.put('report', next);
+  await followServiceReport(writer, next);
 }
 
 export const changeReport: ChangeRule = async (writer, user, change) => {

@@ -78,7 +78,9 @@ export const sites = {
   kinds: { client, property, checkpoint: { ...checkpoint, returned: returnedCheckpoint } },
   async grants(writer, { user_id, property_id }) {
     const { active, regularOfficerIds } = await writer.parent('property', property_id);
-    if (active) return { notes: regularOfficerIds?.includes(user_id) ? FOREVER : 0 };
+    const regular = regularOfficerIds?.includes(user_id) ? FOREVER : 0;
+    // With the route, a regular officer can make an unplanned patrol with no signal.
+    if (active) return { notes: regular, route: regular };
     return { retired: (await ownersAt(writer.db, property_id)).includes(user_id) ? FOREVER : 0 };
   },
 } satisfies Feature;

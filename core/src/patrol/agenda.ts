@@ -34,6 +34,7 @@ export function belongsToDay(patrol: Assignment, { start, end }: DaySpan, now: n
 }
 
 export function timeLeft(patrol: Assignment, now: number): string {
+  if (patrol.unplanned) return 'Unplanned patrol';
   if (!patrol.startedAt && now < Date.parse(patrol.dueFrom)) {
     return `Starts in ${describeSpan(spanMs(now, patrol.dueFrom))}`;
   }

@@ -1,5 +1,6 @@
 import { joinFlags } from '../flags';
 import {
+  PATROL,
   runInput,
   type Assignment,
   type AssignmentInput,
@@ -7,6 +8,7 @@ import {
   type Scan,
   type ScanTally,
 } from '../records/patrol';
+import { mergeService, serviceDoneAt } from '../service/visit';
 import type { Instant } from '../time';
 
 export const unstartedRun = (): Run => runInput.parse({});
@@ -35,6 +37,7 @@ export function mergeRun(known: Run, news: Partial<Run>): Run {
     completedAt: finish.completedAt ?? null,
     finishReason: finish.completedAt ? (finish.finishReason ?? null) : null,
     clockOffsetMs: known.clockOffsetMs ?? news.clockOffsetMs ?? null,
+    ...mergeService(known.service, news.service),
   };
 }
 
@@ -46,6 +49,7 @@ export function patrolOf(patrol: Assignment, officerId: string): Assignment | nu
   if (!run) return null;
   // An excuse speaks of the officer who had the patrol when it was missed.
   delete current.excuse;
+  delete current.service;
   return { ...current, ...run, withdrawn: true, flags: joinFlags(run.flags, ['reassigned']) };
 }
 
@@ -65,9 +69,12 @@ export function countedScans(officerId: string, scans: Scan[]): Map<string, Scan
 }
 
 export function tallyScans(
-  patrol: Pick<Assignment, 'officerId' | 'checkpointIds'>,
+  patrol: Pick<Assignment, 'officerId' | 'checkpointIds' | 'work' | 'service'>,
   scans: Scan[],
 ): ScanTally {
+  if ((patrol.work ?? PATROL) !== PATROL) {
+    return { scanned: 0, allScannedAt: serviceDoneAt(patrol.service) };
+  }
   const counted = countedScans(patrol.officerId, scans);
   const route = patrol.checkpointIds ?? [];
   const times = route

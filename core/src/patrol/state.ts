@@ -1,4 +1,4 @@
-import type { Assignment, PatrolStatus, ScanTally } from '../records/patrol';
+import { PATROL, type Assignment, type PatrolStatus, type ScanTally } from '../records/patrol';
 import { HOUR, toInstant } from '../time';
 
 export type PatrolPhase =
@@ -39,10 +39,17 @@ export function openUntil(patrol: Assignment): number | null {
 export const formerWalks = ({ earlierRuns = [], ...patrol }: Assignment): Assignment[] =>
   earlierRuns.filter(({ startedAt }) => startedAt).map((run) => ({ ...patrol, ...run }));
 
+const SERVICE_ENDINGS = {
+  done: 'Done, time not confirmed',
+  partly_done: 'Partly done',
+  not_done: 'Not done',
+};
+
 /** A patrol's status follows from facts and their own times, never from when they arrived. */
 export function patrolState(patrol: Assignment, tally: ScanTally, now: number): PatrolState {
-  const overdue = toInstant(now) >= patrol.dueTo;
-  const count = `${tally.scanned} of ${patrol.checkpointIds?.length ?? 0}`;
+  const overdue = !patrol.unplanned && toInstant(now) >= patrol.dueTo;
+  const walked = (patrol.work ?? PATROL) === PATROL;
+  const count = walked ? `, ${tally.scanned} of ${patrol.checkpointIds?.length ?? 0}` : '';
   const state = (status: PatrolStatus, phase: PatrolPhase, label: string): PatrolState => ({
     status,
     ...(status === 'missed' && patrol.excuse
@@ -54,14 +61,14 @@ export function patrolState(patrol: Assignment, tally: ScanTally, now: number): 
   const open = now < (openUntil(patrol) ?? 0);
 
   if (tally.allScannedAt) {
-    if (tally.allScannedAt < patrol.dueFrom) {
+    if (!patrol.unplanned && tally.allScannedAt < patrol.dueFrom) {
       return state('completed', 'early', patrol.completedAt ? 'Early' : 'Early, not finished');
     }
-    const inTime = tally.allScannedAt <= patrol.dueTo;
+    const inTime = patrol.unplanned || tally.allScannedAt <= patrol.dueTo;
     const status = inTime ? 'completed' : 'missed';
     const phase = inTime ? 'completed' : 'late';
     if (patrol.completedAt) return state(status, phase, inTime ? 'Completed' : 'Finished late');
-    const scanned = inTime ? 'All checked in' : 'All checked in late';
+    const scanned = `${walked ? 'All checked in' : 'Done'}${inTime ? '' : ' late'}`;
     return open
       ? state(status, 'running', `${scanned}, not finished`)
       : state(status, phase, `${scanned}, never finished`);
@@ -82,11 +89,15 @@ export function patrolState(patrol: Assignment, tally: ScanTally, now: number): 
   const status = overdue ? 'missed' : 'in_progress';
   if (patrol.closed) {
     const how = patrol.closed.officerId ? 'Handed over' : 'Closed';
-    return state(status, 'ended_early', `${how}, ${count}`);
+    return state(status, 'ended_early', `${how}${count}`);
   }
-  if (patrol.completedAt) return state(status, 'ended_early', `Ended early, ${count}`);
-  if (!overdue) return state(status, 'running', `Running, ${count}`);
-  return open ? state(status, 'running', `Running late, ${count}`) : missed(`Missed, ${count}`);
+  if (patrol.completedAt) {
+    const result = patrol.service?.result;
+    return state(status, 'ended_early', result ? SERVICE_ENDINGS[result] : `Ended early${count}`);
+  }
+  if (patrol.unplanned && !open) return state(status, 'ended_early', `Never finished${count}`);
+  if (!overdue) return state(status, 'running', `Running${count}`);
+  return open ? state(status, 'running', `Running late${count}`) : missed(`Missed${count}`);
 }
 
 /**

@@ -41,7 +41,7 @@ export function visitOutcome(visit: Visit, now: number): VisitOutcome {
 }
 
 /**
- * The visits that a figure counts. Withdrawn ones are left out, and of one that was handed over and
+ * The visits that a figure counts. Withdrawn and unplanned ones are left out, and of one that was handed over and
  * those that continue it, one stands for all: the one that was done, or else the last.
  */
 export function countedVisits<V extends Visit>(visits: V[], now: number): V[] {
@@ -50,6 +50,7 @@ export function countedVisits<V extends Visit>(visits: V[], now: number): V[] {
   const standing = new Map<string, V>();
   for (const visit of visits) {
     if (visitOutcome(visit, now) === 'withdrawn') continue;
+    if (isAssignment(visit) && visit.unplanned) continue;
     const key = visit.continues?.firstId ?? visit.id;
     const other = standing.get(key);
     if (!other || rank(visit) > rank(other)) standing.set(key, visit);

@@ -195,7 +195,7 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
         },
       },
     },
-    remembers: ['dueFrom', 'dueTo'],
+    remembers: ['dueFrom', 'dueTo', 'work'],
     isShownInPart: ({ earlierRuns }) => !!earlierRuns,
     keep: 'recent',
     isPressing: ({ startedAt, dueFrom }, now) => !!startedAt || dueFrom <= toInstant(now + DAY),

@@ -20,6 +20,7 @@ import {
   type Received,
   type Stored,
 } from './fields';
+import { serviceInput } from './service';
 
 export const PATROL = 'patrol';
 
@@ -52,6 +53,20 @@ export const skipInput = z.object({
 });
 export type Skip = z.output<typeof skipInput> & Received;
 
+const serviceRunInput = z.object({
+  /** Tapped, never typed. */
+  endedAt: orNull(instantField),
+  result: serviceInput.shape.result,
+});
+
+/** How a service visit ended. It outlives the report's draft. */
+export interface ServiceRun extends z.output<typeof serviceRunInput> {
+  /** The report's typed end, once the server lets it count. */
+  typedEndAt?: Instant;
+  /** When the tapped end arrived, if the phone's clock had been set back. */
+  provenAt?: Instant;
+}
+
 /** What the officer records about a patrol, besides its scans. */
 export const runInput = z.object({
   shiftId: orNull(idField),
@@ -62,14 +77,18 @@ export const runInput = z.object({
   /** When the officer finished, whether or not every checkpoint was scanned. */
   completedAt: orNull(instantField),
   finishReason: optionalText(),
+  service: serviceRunInput.optional(),
   ...clockFields,
 });
-export type Run = Omit<z.output<typeof runInput>, 'skips'> & { skips: Skip[] };
+export type Run = Omit<z.output<typeof runInput>, 'skips' | 'service'> & {
+  skips: Skip[];
+  service?: ServiceRun;
+};
 
 export interface ScanTally {
   /** Checkpoints of the route that have a counted scan. */
   scanned: number;
-  /** When the last of them was first scanned, once all are. */
+  /** When the last of them was first scanned, once all are. For a service, when it was Done. */
   allScannedAt: Instant | null;
 }
 
@@ -123,6 +142,8 @@ export interface Closing extends Omit<z.output<typeof closeInput>, 'changeId'> {
 
 export interface Assignment extends Stored, AssignmentInput, Run, VisitPlace {
   closed?: Closing;
+  /** An officer's own extra patrol. It is never missed, and fulfils no planned visit. */
+  unplanned?: true;
   /** Withdrawn by the plan, or for want of an officer, and not by a supervisor. */
   dropped?: true;
   status: PatrolStatus;

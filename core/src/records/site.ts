@@ -50,13 +50,29 @@ export interface Property extends Stored, Omit<PropertyInput, 'accessNotes' | 'r
   accessNotes?: string | null;
   /** Supervisors only. */
   regularOfficerIds?: string[];
+  /** For an officer who is one of them. */
+  regular?: true;
 }
 
 export function officersProperty(property: Property, viewer: Viewer): Property | null {
   const { id, clientId, name, address, lat, lng, active, updatedAt, formerly } = property;
   if (!active && !viewer.holds('retired', id)) return null;
   const zone = property.timeZone ? { timeZone: property.timeZone } : {};
-  const listed = { id, clientId, name, address, lat, lng, ...zone, active, updatedAt, formerly };
+  const isRegular = active && property.regularOfficerIds?.includes(viewer.user.id);
+  const regular = isRegular ? { regular: true as const } : {};
+  const listed = {
+    id,
+    clientId,
+    name,
+    address,
+    lat,
+    lng,
+    ...zone,
+    ...regular,
+    active,
+    updatedAt,
+    formerly,
+  };
   return viewer.holds('notes', id) ? { ...listed, accessNotes: property.accessNotes } : listed;
 }
 

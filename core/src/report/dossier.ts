@@ -49,7 +49,7 @@ export function workSpan(
   report: Report,
   patrol: Assignment | null,
 ): [Instant, Instant | null] | null {
-  if (patrol?.startedAt) {
+  if (report.type === 'patrol' && patrol?.startedAt) {
     return [patrol.startedAt, patrol.completedAt ?? toInstant(openUntil(patrol) ?? 0)];
   }
   const { service, submittedAt } = report;

@@ -171,7 +171,9 @@ export function patrolFacts(patrol: ReportedPatrol, formatTime: FormatTime, now:
       { detail: last ? lateArrival(last.scannedAt, last.receivedAt, formatTime) : null },
     ),
     ...fact('Excused', excuse && `${formatTime(excuse.at)} by ${excuse.byName}`),
-    ...fact('Due', `${formatTime(dueFrom)} to ${formatTime(dueTo)}`),
+    ...(assignment.unplanned
+      ? fact('Due', 'Unplanned patrol', { detail: 'It fulfils no planned visit.' })
+      : fact('Due', `${formatTime(dueFrom)} to ${formatTime(dueTo)}`)),
     ...fact('Started', startedAt && formatTime(startedAt), {
       cautions: cautionIf(state.startedEarly, 'Started early'),
     }),
@@ -182,3 +184,9 @@ export function patrolFacts(patrol: ReportedPatrol, formatTime: FormatTime, now:
     ),
   ];
 }
+
+/** How a service stands against the plan. Its times are in the service's own facts. */
+export const plannedFacts = (visit: ReportedPatrol, formatTime: FormatTime, now: number): Fact[] =>
+  patrolFacts(visit, formatTime, now)
+    .filter(({ label }) => ['Result', 'Excused', 'Due'].includes(label))
+    .map((one) => (one.label === 'Result' ? { ...one, label: 'Status' } : one));

@@ -6,7 +6,7 @@ import type { Instant } from '../time';
 import { alarmFacts, alarmRows, interruptionFacts, type AlarmRow } from './alarmRows';
 import type { ReportDossier } from './dossier';
 import { fact, flagLabels, type Fact, type FormatTime } from './facts';
-import { patrolFacts, patrolRows, type CheckpointRow } from './patrolRows';
+import { patrolFacts, patrolRows, plannedFacts, type CheckpointRow } from './patrolRows';
 import { photoRows, type PhotoRow } from './photoRows';
 import { reportTypeLabel } from './rules';
 import {
@@ -100,7 +100,8 @@ export function presentReport(
   const { report, property, assignment, alarm, interruptions } = dossier;
   const approvedAt = approvalStamp(report);
   const service = serviceOf(report);
-  const patrol = assignment && { ...dossier, assignment, approvedAt };
+  const visit = assignment && { ...dossier, assignment, approvedAt };
+  const patrol = report.type === 'patrol' ? visit : null;
   const checklist = service ? checklistRows(service, dossier.linkedReportIds) : [];
   const checkpoints = patrol ? patrolRows(patrol, formatTime) : [];
   const narrative = report.narrative.trim();
@@ -109,6 +110,7 @@ export function presentReport(
   if (service) {
     sections.push(
       factSection('Service', serviceFacts(service, property, formatTime, interruptions.length > 0)),
+      factSection('Visit', visit ? plannedFacts(visit, formatTime, now) : []),
       factSection('Details', answerFacts(service)),
       { type: 'checklist', heading: 'Checklist', rows: checklist },
       factSection('Rounds', roundFacts(service, property, formatTime)),

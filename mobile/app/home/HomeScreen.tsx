@@ -4,6 +4,7 @@ import { RestoreCheck } from '@/components/admin/RestoreCheck';
 import { OpenAlarms } from '@/components/alarms/OpenAlarms';
 import { PasswordReminder } from '@/components/home/PasswordReminder';
 import { TeamOverview } from '@/components/home/TeamOverview';
+import { NextStepButton } from '@/components/night/NextStepButton';
 import { TodaysPatrols } from '@/components/patrol/TodaysPatrols';
 import { ShiftReadiness } from '@/components/readiness/ShiftReadiness';
 import { OpenReports } from '@/components/reports/OpenReports';
@@ -28,6 +29,7 @@ import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { useOpenAlarmCount } from '@/lib/hooks/alarms/useAlarms';
 import { useRecords } from '@/lib/hooks/data/useRecords';
 import { useHomeState } from '@/lib/hooks/home/useHomeState';
+import { useNextStep } from '@/lib/hooks/night/useNextStep';
 import { useUnfinishedReports } from '@/lib/hooks/reports/useReportCounts';
 import { useActiveShift } from '@/lib/hooks/shift/useShifts';
 import { useStartShift } from '@/lib/hooks/shift/useStartShift';
@@ -76,6 +78,7 @@ export function HomeScreen(): ReactElement {
   const { data: shift, error, refetch } = useActiveShift();
   const home = useHomeState();
   const start = useStartShift();
+  const step = useNextStep();
   const alarmed = useOpenAlarmCount() > 0;
   const { runningServices, returned } = useUnfinishedReports();
   const reportsFirst = runningServices.length + returned > 0;
@@ -84,14 +87,18 @@ export function HomeScreen(): ReactElement {
   const ready = home && !home.awaitsFirstSync;
 
   const mainAction = shift ? (
-    <LeaveDutyButton way="endShift" />
+    step && <NextStepButton step={step} shiftId={shift.id} />
   ) : (
     <Button large icon="play-arrow" label="Start shift" onPress={start} />
   );
   const duty = (
     <>
       {error && <ErrorState error={error} onRetry={() => refetch()} />}
-      {shift && <RunningShift shift={shift} />}
+      {shift && (
+        <RunningShift shift={shift}>
+          {step && step.type !== 'end' && <LeaveDutyButton onCard way="endShift" />}
+        </RunningShift>
+      )}
       {shift === null && <OffShift />}
       <ShiftReadiness onShift={Boolean(shift)} />
       <PasswordReminder />
@@ -108,12 +115,13 @@ export function HomeScreen(): ReactElement {
   ) : (
     supervises && <TeamOverview />
   );
+  const offersSubmit = !shift || step?.type !== 'submit';
   const ownWork = (
     <>
       <PendingRow />
-      {reportsFirst && <OpenReports />}
+      {reportsFirst && <OpenReports offersSubmit={offersSubmit} />}
       <TodaysPatrols />
-      {!reportsFirst && <OpenReports />}
+      {!reportsFirst && <OpenReports offersSubmit={offersSubmit} />}
     </>
   );
   return (

@@ -1,6 +1,7 @@
 import { describeDistance, distanceM, inRouteOrder } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { SiteMap, type MapPin } from '@/components/map';
+import { UnplannedPatrolButton } from '@/components/night/UnplannedPatrolButton';
 import { NoRecords } from '@/components/sync/NoRecords';
 import {
   AbsentScreen,
@@ -124,6 +125,7 @@ export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): 
                 value={`${lat.toFixed(5)}, ${lng.toFixed(5)}${fix ? ` · ${describeDistance(distanceM(fix, property))} from you` : ''}`}
               />
             </Card>
+            <UnplannedPatrolButton propertyId={id} />
             <Section title="Checkpoints" />
           </>
         }

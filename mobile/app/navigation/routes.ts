@@ -16,6 +16,9 @@ export type StaffRoutes = {
   PatrolSkip: { id: string; checkpointId: string };
   PatrolBoard: { phase?: PatrolPhase } | undefined;
   PatrolDetail: { id: string };
+  ServiceVisit: { id: string };
+  ComingWeek: undefined;
+  UnplannedPatrol: undefined;
 
   Alarm: { id: string };
   ClearAlarm: { id: string };

@@ -4,6 +4,9 @@ import {
   generatedReportId,
   isEditable,
   isPast,
+  isPatrol,
+  workLabel,
+  workOf,
   isWalkable,
   LIMITS,
   patrolFacts,
@@ -45,6 +48,7 @@ import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useServerNow } from '@/lib/hooks/ui/useNow';
 import { finishPatrol } from '@/lib/services/work/commands/patrols';
 import { excuseMiss } from '@/lib/services/work/commands/setup';
+import { openServiceReport } from '@/lib/services/work/commands/visits';
 import { askText } from '@/lib/stores/dialog';
 import { dayAndTime } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';
@@ -61,6 +65,7 @@ function PatrolSummary(patrol: PatrolData & { approvedAt: Instant | null }): Rea
     <Card>
       <Text variant="heading">{officer?.displayName ?? 'Officer'}</Text>
       <Row wrap>
+        {!isPatrol(assignment) && <Pill label={workLabel(workOf(assignment))} icon="build" />}
         <Pill label={label} icon={icon} tone={tone} />
         {unsent && <UploadPill state={unsent.syncState} />}
       </Row>
@@ -94,17 +99,27 @@ function Walk({ data: present }: { data: PatrolData }): ReactElement {
         {...data}
         approvedAt={report?.status === 'approved' ? report.reviewedAt : null}
       />
-      <WalkMap data={data} />
-      <Section title="Checkpoints">
-        <PatrolRecord
-          dossier={{ ...data, report }}
-          onEditScan={
-            editable ? (scanId) => navigation.navigate('PatrolScan', { id: scanId }) : undefined
+      {isPatrol(data.assignment) && (
+        <>
+          <WalkMap data={data} />
+          <Section title="Checkpoints">
+            <PatrolRecord
+              dossier={{ ...data, report }}
+              onEditScan={
+                editable ? (scanId) => navigation.navigate('PatrolScan', { id: scanId }) : undefined
+              }
+            />
+          </Section>
+        </>
+      )}
+      {completedAt && report === null ? (
+        <Notice
+          message={
+            isPatrol(data.assignment)
+              ? 'This patrol has no report. Its draft was deleted; the check-ins are kept.'
+              : 'This visit has no report. Its draft was deleted; the end and the result are kept.'
           }
         />
-      </Section>
-      {completedAt && report === null ? (
-        <Notice message="This patrol has no report. Its draft was deleted; the check-ins are kept." />
       ) : null}
     </>
   );
@@ -154,12 +169,14 @@ function useNextSteps({ assignment: patrol }: PatrolData): Action[] {
   const navigation = useAppNavigation();
   const report = useRecord('report', generatedReportId(id, officerId)).data;
   const open = useOpenPatrol();
-  const remake = useAction(finishPatrol);
+  const remake = useAction((account, visitId: string) =>
+    (isPatrol(patrol) ? finishPatrol : openServiceReport)(account, visitId),
+  );
   const excuse = useAction(excuseMiss, 'Patrol excused');
   const own = officerId === user.id;
   const steps: Action[] = [];
   if (own && isWalkable(patrol, now)) {
-    const label = startedAt ? 'Resume patrol' : 'Open patrol';
+    const label = `${startedAt ? 'Resume' : 'Open'} ${isPatrol(patrol) ? 'patrol' : 'visit'}`;
     steps.push({ label, icon: 'directions-walk', onPress: () => open(patrol) });
   }
   if (report) {

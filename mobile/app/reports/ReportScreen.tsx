@@ -20,9 +20,13 @@ function InConflict({ dossier }: { dossier: LocalDossier }): ReactElement {
   );
 }
 
-export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
+export const ReportScreen = ({ route }: ScreenProps<'Report'>): ReactElement => (
+  <ReportPage id={route.params.id} />
+);
+
+export function ReportPage({ id }: { id: string }): ReactElement {
   const { user } = useSession();
-  const { dossier, onPhone, error, retry } = useDossier(route.params.id);
+  const { dossier, onPhone, error, retry } = useDossier(id);
   if (!dossier) {
     return (
       <Screen title="Report">

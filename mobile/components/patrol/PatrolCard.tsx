@@ -1,9 +1,9 @@
-import { isUnderWay, timeLeft } from '@patrol/core';
+import { isPatrol, isUnderWay, timeLeft, workLabel, workOf, type Assignment } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { UploadPill } from '@/components/sync/UploadPill';
 import { Card, Icon, Meta, Pill, ProgressBar, Row, Stack, Text } from '@/components/ui';
 import type { PatrolWithState } from '@/lib/hooks/patrol/usePatrolsOfDay';
-import { describeWindow } from '@/lib/utils/dates';
+import { dayAndTime, describeWindow } from '@/lib/utils/dates';
 import { PHASE_PILLS } from './icons';
 
 interface PatrolCardProps extends PatrolWithState {
@@ -11,6 +11,12 @@ interface PatrolCardProps extends PatrolWithState {
   /** Who walks it, on a supervisor's list. */
   officerName?: string;
   onPress: () => unknown;
+}
+
+function describeVisit(visit: Assignment, now: number): string {
+  if (visit.unplanned) return `Unplanned patrol · ${dayAndTime(visit.dueFrom, now)}`;
+  const window = describeWindow(visit.dueFrom, visit.dueTo, now);
+  return isPatrol(visit) ? window : `${workLabel(workOf(visit))} · ${window}`;
 }
 
 export function PatrolCard(props: PatrolCardProps): ReactElement {
@@ -24,11 +30,11 @@ export function PatrolCard(props: PatrolCardProps): ReactElement {
         <Stack gap="none" grow>
           <Text variant="strong">{propertyName}</Text>
           {officerName ? <Text variant="meta">{officerName}</Text> : null}
-          <Meta>{describeWindow(patrol.dueFrom, patrol.dueTo, now)}</Meta>
+          <Meta>{describeVisit(patrol, now)}</Meta>
         </Stack>
         <Icon name="chevron-right" tone="muted" />
       </Row>
-      {underWay && (
+      {underWay && isPatrol(patrol) && (
         <Row gap="md">
           <Stack grow>
             <ProgressBar
@@ -51,7 +57,7 @@ export function PatrolCard(props: PatrolCardProps): ReactElement {
         {state.startedEarly && <Pill label="Started early" icon="fast-forward" tone="muted" />}
         {patrol.flags.length > 0 && <Pill label="Flagged" icon="warning-amber" />}
         {patrol.syncState !== 'synced' && <UploadPill state={patrol.syncState} />}
-        {pressing && <Meta>{timeLeft(patrol, now)}</Meta>}
+        {pressing && !patrol.unplanned && <Meta>{timeLeft(patrol, now)}</Meta>}
       </Row>
     </Card>
   );

@@ -2,8 +2,10 @@ import { plural, reportTitle, type Report } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Button, ListRow, Section, Stack } from '@/components/ui';
 import { useRecord } from '@/lib/hooks/data/useRecords';
+import { useRoutineDrafts } from '@/lib/hooks/night/useNight';
 import { useUnfinishedReports } from '@/lib/hooks/reports/useReportCounts';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
+import { SubmitDraftsButton } from '../night/SubmitDraftsButton';
 import { ServiceTimer } from '../services/ServiceTimer';
 
 function RunningService({ report }: { report: Report }): ReactElement {
@@ -23,9 +25,10 @@ function RunningService({ report }: { report: Report }): ReactElement {
 }
 
 /** For Home: running services, and the reports that still wait for their author. */
-export function OpenReports(): ReactElement | null {
+export function OpenReports({ offersSubmit }: { offersSubmit: boolean }): ReactElement | null {
   const navigation = useAppNavigation();
   const { drafts, returned, runningServices } = useUnfinishedReports();
+  const routine = useRoutineDrafts() ?? [];
   if (!drafts && !returned) return null;
   const showReports = (): void => navigation.navigate('Tabs', { screen: 'Reports' });
   return (
@@ -43,6 +46,7 @@ export function OpenReports(): ReactElement | null {
       {drafts > 0 && (
         <ListRow icon="edit" title={plural(drafts, 'unsubmitted draft')} onPress={showReports} />
       )}
+      {offersSubmit && routine.length > 0 && <SubmitDraftsButton drafts={routine} />}
     </Section>
   );
 }

@@ -12,6 +12,7 @@ import { NextServiceStep } from '@/components/services/NextServiceStep';
 import { ServiceFields } from '@/components/services/ServiceFields';
 import { ServiceContacts } from '@/components/services/ServiceOutcome';
 import { ServiceTimes } from '@/components/services/ServiceTimes';
+import { SiteAccess } from '@/components/services/SiteAccess';
 import { Button, Card, IconButton, Notice, Screen } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAction } from '@/lib/hooks/ui/useAction';
@@ -147,13 +148,14 @@ export function ReportEditor({ dossier }: { dossier: LocalDossier }): ReactEleme
           ) : (
             <PropertyField form={form} current={dossier.property} />
           )}
+          {service && generated && <SiteAccess propertyId={report.propertyId} />}
           {serviceForm && <ServiceFields {...serviceForm} />}
           <NarrativeField form={form} report={report} />
           <PhotosField report={report} />
           {!service && !generated && <TimeField form={form} report={report} />}
           {serviceForm && <ServiceContacts {...serviceForm} />}
           {serviceForm && <ServiceTimes {...serviceForm} />}
-          {generated && recorded('Patrol', 'Checkpoints', 'Alarm', 'Timeline')}
+          {generated && recorded('Visit', 'Patrol', 'Checkpoints', 'Alarm', 'Timeline')}
           {recorded('Interruptions')}
           <ReportHistory dossier={dossier} />
         </View>

@@ -27,7 +27,8 @@ const SHIFT_GOES_ON =
   'Your shift goes on, since another of your devices records it. To end it, tap End shift on Home.';
 
 /** Going off duty, either way, first shows what is still open and asks. */
-export function LeaveDutyButton({ way }: { way: keyof typeof WAYS }): ReactElement {
+export function LeaveDutyButton(props: { way: keyof typeof WAYS; onCard?: boolean }): ReactElement {
+  const { way, onCard } = props;
   const { label, icon, title, onShift } = WAYS[way];
   const { phone } = useRuntime();
   const endShift = useAction(endOwnShift, 'Shift ended');
@@ -60,7 +61,12 @@ export function LeaveDutyButton({ way }: { way: keyof typeof WAYS }): ReactEleme
 
   return (
     <>
-      <Button variant="outlined" icon={icon} label={label} onPress={ask} />
+      <Button
+        variant={onCard ? 'outlinedOnInk' : 'outlined'}
+        icon={onCard ? undefined : icon}
+        label={label}
+        onPress={ask}
+      />
       {asking === 'services' ? (
         <FinishServicesDialog services={toFinish} onDone={() => leave()} onCancel={cancel} />
       ) : (

@@ -1,4 +1,4 @@
-import { ALARM_TYPE_LABELS, plural } from '@patrol/core';
+import { ALARM_TYPE_LABELS, plural, workLabel, workOf } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { describePending } from '@/components/sync/pendingWords';
 import { ListRow, Notice, Stack } from '@/components/ui';
@@ -18,6 +18,7 @@ export function LooseEndsList(props: LooseEndsListProps): ReactElement {
   const { leaving, drafts, returned, stopsUploads } = props;
   const properties = useDirectory('property');
   const at = (id: string): string => (properties[id] ? ` at ${properties[id].name}` : '');
+  const onBeat = leaving.onShift ? leaving.patrols.filter(({ beatId }) => beatId).length : 0;
   return (
     <Stack gap="sm">
       {leaving.alarms.map((alarm) => (
@@ -37,11 +38,18 @@ export function LooseEndsList(props: LooseEndsListProps): ReactElement {
           message="What cannot be sent now stays on this phone until you sign in here again."
         />
       )}
+      {onBeat > 0 && (
+        <Notice
+          tone="warning"
+          title={`${plural(onBeat, 'visit')} of your beat left`}
+          message="Supervisors will be told."
+        />
+      )}
       {leaving.patrols.map((patrol) => (
         <ListRow
           key={patrol.id}
           icon="directions-walk"
-          title={`Patrol${at(patrol.propertyId)}`}
+          title={`${workLabel(workOf(patrol))}${at(patrol.propertyId)}`}
           detail={`${patrol.startedAt ? 'Not finished' : 'Not started'}, due by ${timeOfDay(patrol.dueTo)}`}
         />
       ))}

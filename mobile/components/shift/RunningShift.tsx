@@ -1,5 +1,5 @@
 import { LONG_SHIFT_MS, spanMs, type Shift } from '@patrol/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { describeAccuracy } from '@/components/tracking/fixWords';
 import { TrackingNotice } from '@/components/tracking/TrackingNotice';
 import { Icon, Notice, Row, RunningCard, Stack, Text } from '@/components/ui';
@@ -39,7 +39,7 @@ function LastPosition({ facts }: { facts: TrackingFacts }): ReactElement {
     <Stack gap="none">
       <Row>
         <Icon name={last && !silence ? 'gps-fixed' : 'gps-not-fixed'} size={16} tone="onInk" />
-        <Text variant="label" tone="onInk">
+        <Text variant="label" tone="onInk" grow>
           {silence ?? words}
         </Text>
       </Row>
@@ -52,7 +52,14 @@ function LastPosition({ facts }: { facts: TrackingFacts }): ReactElement {
   );
 }
 
-export function RunningShift({ shift }: { shift: Shift }): ReactElement {
+/** `children` go on the card. */
+export function RunningShift({
+  shift,
+  children,
+}: {
+  shift: Shift;
+  children?: ReactNode;
+}): ReactElement {
   const { clock } = useSession();
   const tracking = useTrackingFacts(shift);
   const facts = tracking !== 'elsewhere' && tracking;
@@ -64,7 +71,10 @@ export function RunningShift({ shift }: { shift: Shift }): ReactElement {
         since={shift.startedAt}
         now={clock.now}
       >
-        {facts && <LastPosition facts={facts} />}
+        <Row gap="md">
+          <Stack grow>{facts && <LastPosition facts={facts} />}</Stack>
+          {children}
+        </Row>
       </RunningCard>
       {facts && <TrackingNotice facts={facts} />}
       {tracking === 'elsewhere' && <NotRecordingHere shiftId={shift.id} />}

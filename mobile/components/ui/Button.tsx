@@ -9,6 +9,7 @@ import { usePress, type PressHandler } from './usePress';
 const TONES = {
   solid: 'onInk',
   outlined: 'text',
+  outlinedOnInk: 'onInk',
   plain: 'text',
   danger: 'onDanger',
   dangerOutlined: 'danger',
@@ -99,6 +100,7 @@ const useStyles = makeStyles((colors) => ({
   solid: { backgroundColor: colors.ink },
   danger: { backgroundColor: colors.danger },
   outlined: { borderWidth: 1.5, borderColor: colors.ink },
+  outlinedOnInk: { borderWidth: 1.5, borderColor: colors.onInk },
   dangerOutlined: { borderWidth: 1.5, borderColor: colors.danger },
   plain: { paddingHorizontal: space.xs },
   link: { textDecorationLine: 'underline' },

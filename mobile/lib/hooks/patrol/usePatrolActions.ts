@@ -1,4 +1,4 @@
-import { approach, LIMITS, plural, type Assignment } from '@patrol/core';
+import { approach, isPatrol, LIMITS, plural, type Assignment } from '@patrol/core';
 import { useLayoutEffect, useRef } from 'react';
 import { signal } from '@/lib/services/device/signals';
 import { checkIn, finishPatrol, startPatrol } from '@/lib/services/work/commands/patrols';
@@ -17,11 +17,11 @@ const EARLY_REASONS = ['Called to an alarm', 'No access', 'Unsafe to go on', 'En
 /** A property often has several rounds a night, and starting the wrong one cannot be undone. */
 export function useMayStart(): (patrol: Assignment) => Promise<boolean> {
   const { clock } = useSession();
-  return async ({ startedAt, dueFrom }) =>
+  return async ({ startedAt, dueFrom, work }) =>
     startedAt !== null ||
     clock.now() >= Date.parse(dueFrom) ||
     confirm({
-      title: 'Start this patrol early?',
+      title: `Start this ${isPatrol({ work }) ? 'patrol' : 'visit'} early?`,
       message: `It is due from ${dayAndTime(dueFrom, clock.now())}. The record will say "Started early".`,
       confirmLabel: 'Start early',
     });

@@ -14,11 +14,11 @@ export interface Leaving extends LooseEnds {
 /** Reads, at the moment of asking, what going off duty would leave behind. */
 export function useLooseEnds(thisDeviceOnly: boolean): () => Promise<Leaving> {
   const session = useSession();
-  const { store, user, clock } = session;
+  const { store, user } = session;
   return async () => {
     const goesOn = thisDeviceOnly && (await isRecordedElsewhere(session));
     return store.read(async (tx) => ({
-      ...(goesOn ? { alarms: [], patrols: [] } : await readLooseEnds(tx, user, clock.now())),
+      ...(goesOn ? { alarms: [], patrols: [] } : await readLooseEnds(tx, session)),
       onShift: (await activeShift(tx, user.id)) !== null,
       goesOn,
       pending: await readPending(tx),

@@ -50,7 +50,7 @@ export const patrolNews = onlyOnChange(({ store, clock, user }, notifier) => ({
       if (!(await savedFeedPosition.read(tx))?.complete) return null;
       const filter = { ownerId: user.id, from: toInstant(now), order: 'oldest' } as const;
       const coming = (await findRecords(tx, 'assignment', filter))
-        .filter(({ withdrawn, completedAt }) => !withdrawn && !completedAt)
+        .filter(({ withdrawn, completedAt, unplanned }) => !withdrawn && !completedAt && !unplanned)
         .map(({ id, propertyId, dueFrom, dueTo }) => ({ id, propertyId, dueFrom, dueTo }));
       const told = await savedTold.read(tx);
       if (sameData(told, coming)) return null;

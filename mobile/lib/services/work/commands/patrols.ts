@@ -6,6 +6,7 @@ import {
   generatedReportId,
   inRouteOrder,
   isEditable,
+  isPatrol,
   judgeScan,
   outOfRangeMessage,
   parseOrRefuse,
@@ -55,7 +56,7 @@ const recordRun = (
     after: [shiftId],
   });
 
-async function ownPatrol(tx: Tx, { user }: Account, id: string): Promise<Assignment> {
+export async function ownPatrol(tx: Tx, { user }: Account, id: string): Promise<Assignment> {
   const patrol = await requireRecord(tx, 'assignment', id);
   if (patrol.officerId !== user.id) throw new Refusal('forbidden', 'This patrol is not yours.');
   // Its present officer may have started it, and the server would then refuse every scan.
@@ -69,6 +70,8 @@ async function ownPatrol(tx: Tx, { user }: Account, id: string): Promise<Assignm
 /** The patrol, started now if it was not, with the route that it will be held to. */
 async function runningPatrol(tx: Tx, account: Account, id: string): Promise<Assignment> {
   const patrol = await ownPatrol(tx, account, id);
+  if (!isPatrol(patrol))
+    throw new Refusal('invalid', 'This visit is a service, with no check-ins.');
   if (patrol.completedAt) throw new Refusal('invalid_transition', 'This patrol is finished.');
   await savedLastRun.write(tx, id);
   if (patrol.startedAt) return patrol;

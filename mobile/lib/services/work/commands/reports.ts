@@ -28,6 +28,7 @@ import {
   withPhoto,
   type Shot,
 } from './photos';
+import { recordVisitFacts } from './visitFacts';
 
 /** Every keystroke is saved on the phone at once; the server gets a draft at most this often. */
 const DRAFT_UPLOAD_EVERY_MS = 10 * SECOND;
@@ -68,9 +69,10 @@ async function queueReport(tx: Tx, account: Account, report: Report, op: Op): Pr
   await enqueue(tx, account, 'report', report, { op, base, notBefore: typing ? notBefore : 0 });
 }
 
-export function saveReport(tx: Tx, account: Account, report: Report): Promise<void> {
+export async function saveReport(tx: Tx, account: Account, report: Report): Promise<void> {
   const content = parseOrRefuse(reportInput, { ...report, photoIds: report.photoIds ?? [] });
   const record = { ...report, ...content, syncState: undefined };
+  await recordVisitFacts(tx, account, record);
   return queueReport(tx, account, record, { type: 'put', record });
 }
 
@@ -147,16 +149,18 @@ export const removeReportPhoto = (account: Account, id: string, photoId: string)
     photoIds: (report.photoIds ?? []).filter((kept) => kept !== photoId),
   }));
 
+export async function submitIn(tx: Tx, account: Account, id: string): Promise<void> {
+  const report = await editableReport(tx, account, id);
+  const [issue] = submissionIssues(report, account.clock.now());
+  if (issue) throw new Refusal('invalid', issue.message);
+  await typedContent(id).write(tx, null);
+  const narrative = await takeNoteRests(tx, report);
+  const submittedAt = account.clock.stamp().at;
+  await saveReport(tx, account, { ...report, narrative, status: 'submitted', submittedAt });
+}
+
 export const submitReport = (account: Account, id: string): Promise<void> =>
-  account.store.write(async (tx) => {
-    const report = await editableReport(tx, account, id);
-    const [issue] = submissionIssues(report, account.clock.now());
-    if (issue) throw new Refusal('invalid', issue.message);
-    await typedContent(id).write(tx, null);
-    const narrative = await takeNoteRests(tx, report);
-    const submittedAt = account.clock.stamp().at;
-    await saveReport(tx, account, { ...report, narrative, status: 'submitted', submittedAt });
-  });
+  account.store.write((tx) => submitIn(tx, account, id));
 
 /** A service must not go on naming an incident that no longer exists. */
 async function unlinkIncident(tx: Tx, account: Account, incident: Report): Promise<void> {

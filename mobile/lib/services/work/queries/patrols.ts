@@ -4,6 +4,7 @@ import {
   DAY,
   HOUR,
   interrupts,
+  isPatrol,
   isUnderWay,
   tallyScans,
   toInstant,
@@ -39,11 +40,11 @@ export function supervisedDay(day: number, now: number): DaySpan {
 /** The patrols of the calendar day that holds `day`, everyone's unless an officer is named. */
 export async function readPatrolsOfDay(
   tx: Tx,
-  { user, clock }: Account,
+  account: Account,
   day: number,
   officerId?: string,
 ): Promise<ListedPatrol[]> {
-  const now = clock.now();
+  const now = account.clock.now();
   const span = officerId
     ? { start: +startOfDay(day), end: +endOfDay(day) }
     : supervisedDay(day, now);
@@ -52,10 +53,25 @@ export async function readPatrolsOfDay(
   const from = toInstant(span.start - DAY);
   const to = span.end < now ? toInstant(span.end + 2 * DAY) : undefined;
   const near = await findRecords(tx, 'assignment', { ownerId: officerId, from, to });
-  const patrols = near.filter((patrol) => belongsToDay(patrol, span, now));
+  return listPatrols(
+    tx,
+    account,
+    near.filter((patrol) => belongsToDay(patrol, span, now)),
+  );
+}
 
+export async function listPatrols(
+  tx: Tx,
+  { user, clock }: Account,
+  patrols: Local<'assignment'>[],
+): Promise<ListedPatrol[]> {
+  const now = clock.now();
+  const from = toInstant(now - 2 * DAY);
   const own = patrols.filter(
-    (patrol) => patrol.officerId === user.id && patrol.startedAt && !patrol.tally.allScannedAt,
+    (patrol) =>
+      patrol.officerId === user.id &&
+      patrol.startedAt &&
+      !(isPatrol(patrol) && patrol.tally.allScannedAt),
   );
   const scans = await findRecords(tx, 'scan', { parentId: own.map(({ id }) => id) });
   const alarms = own.length ? await findRecords(tx, 'alarm', { ownerId: user.id, from }) : [];

@@ -1,0 +1,59 @@
+import { describeDistance, SECOND, timeLeft, workLabel, workOf } from '@patrol/core';
+import type { ReactElement } from 'react';
+import { LeaveDutyButton } from '@/components/shift/LeaveDutyButton';
+import { Button, Stack, Text } from '@/components/ui';
+import { useRecord } from '@/lib/hooks/data/useRecords';
+import { useDistanceTo } from '@/lib/hooks/night/useDistanceTo';
+import type { NextStep } from '@/lib/hooks/night/useNextStep';
+import { useOpenPatrol } from '@/lib/hooks/patrol/useOpenPatrol';
+import { useServerNow } from '@/lib/hooks/ui/useNow';
+import type { ListedPatrol } from '@/lib/services/work/queries/patrols';
+import { timeOfDay } from '@/lib/utils/dates';
+import { SubmitDraftsButton } from './SubmitDraftsButton';
+
+interface NextVisitProps {
+  visit: ListedPatrol;
+  /** Its window has not opened. */
+  waits: boolean;
+  shiftId: string;
+}
+
+function NextVisit({ visit, waits, shiftId }: NextVisitProps): ReactElement {
+  const { patrol, propertyName } = visit;
+  const now = useServerNow(15 * SECOND);
+  const open = useOpenPatrol();
+  const metres = useDistanceTo(useRecord('property', patrol.propertyId).data, shiftId);
+  const work = workLabel(workOf(patrol));
+  const label = waits
+    ? `${work} from ${timeOfDay(patrol.dueFrom)}`
+    : `${patrol.startedAt ? 'Resume' : 'Next'}: ${work}`;
+  const facts = [metres !== null && `${describeDistance(metres)} away`, timeLeft(patrol, now)];
+  return (
+    <>
+      <Stack gap="none">
+        <Text variant="strong" align="center" numberOfLines={1}>
+          {propertyName}
+        </Text>
+        <Text variant="meta" align="center" numberOfLines={2}>
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </Stack>
+      <Button
+        large
+        icon={waits ? 'schedule' : 'arrow-forward'}
+        label={label}
+        accessibilityLabel={`${label} at ${propertyName}`}
+        disabled={waits}
+        onPress={() => open(patrol)}
+      />
+    </>
+  );
+}
+
+/** Home's large button during a shift. */
+export function NextStepButton(props: { step: NextStep; shiftId: string }): ReactElement {
+  const { step, shiftId } = props;
+  if (step.type === 'end') return <LeaveDutyButton way="endShift" />;
+  if (step.type === 'submit') return <SubmitDraftsButton large drafts={step.drafts} />;
+  return <NextVisit visit={step.visit} waits={step.type === 'wait'} shiftId={shiftId} />;
+}
