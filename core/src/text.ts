@@ -10,16 +10,19 @@ function westernDigit(digit: string): string {
   return zero === undefined ? digit : String(code - zero);
 }
 
-/** Reads a typed number, with a decimal point or comma. NaN if it is no number. */
-export function parseDecimal(typed: string): number {
+/** A typed number in Western digits with a point, and with all its zeros. Null if it is no number. */
+export function plainDecimal(typed: string): string | null {
   const plain = typed
     .normalize('NFKC')
     .replace(/[\u0660-\u1049]/g, westernDigit)
     .replace(/[,\u066b]/, '.')
     .replace(/[\u2212\u2013]/, '-')
     .replace(/\s|°\s*$/g, '');
-  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
+  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? plain : null;
 }
+
+/** Reads a typed number, with a decimal point or comma. NaN if it is no number. */
+export const parseDecimal = (typed: string): number => Number(plainDecimal(typed) ?? NaN);
 
 export const plural = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;

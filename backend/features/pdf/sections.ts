@@ -39,6 +39,7 @@ function checklistRow(row: ChecklistRow, pictures: Pictures): TableCell[] {
     cell(paragraph(row.stateLabel, style)),
     cell(
       paragraph(row.label, row.note ? 'strong' : 'plain'),
+      paragraph(row.reading && `Reading: ${row.reading}`, 'strong'),
       paragraph(row.note),
       seePhotos([row.photoId], pictures),
       paragraph(row.incidentId && 'An incident report was started from this item', 'detail'),

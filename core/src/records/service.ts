@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { checklistCopyInput, serviceKeyField as key } from './checklist';
 import {
   boundedText,
   clockFields,
@@ -9,7 +10,6 @@ import {
   whereaboutsFields,
 } from './fields';
 
-const key = z.string().regex(/^[a-z][a-zA-Z_]{0,39}$/, 'Give a key from the table of services.');
 const note = boundedText(LIMITS.noteCharacters).default('');
 const shortText = boundedText(LIMITS.nameCharacters).default('');
 
@@ -34,12 +34,16 @@ const checkInput = z.object({
   /** One of the report's own photos. */
   photoId: orNull(idField),
   incidentId: orNull(idField),
+  /** As typed, for an item that demands one. */
+  reading: boundedText(40, 'Give a reading as text, such as "4.5".').nullish(),
 });
 export type ServiceCheck = z.output<typeof checkInput>;
 
 /** The shape alone: a draft may be unfinished, and is held to its kind's rules at submission. */
 export const serviceInput = z.object({
   kind: key,
+  /** The checklist that it began with. Without one, its kind's built-in list holds. */
+  form: checklistCopyInput.nullish(),
   start: orNull(serviceStampInput),
   end: orNull(serviceStampInput),
   rounds: z.array(serviceStampInput).max(1000, 'Record at most 1000 rounds.').default([]),

@@ -3,13 +3,14 @@ import type { CheckState, ServiceDetails, ServiceStamp } from '../records/servic
 import {
   CHECK_STATE_LABELS,
   describeAnswer,
+  describeReading,
   SERVICE_RESULT_LABELS,
   serviceDurationMs,
   shownQuestions,
   stampDistanceM,
   stampFlags,
 } from '../service/details';
-import { findServiceKind } from '../service/kinds';
+import { kindOf } from '../service/kinds';
 import { roundsLog } from '../service/rounds';
 import { plural } from '../text';
 import { describeDuration, describeSpan } from '../time';
@@ -20,6 +21,8 @@ export interface ChecklistRow {
   label: string;
   state: CheckState | null;
   stateLabel: string;
+  /** With its unit. */
+  reading: string | null;
   note: string | null;
   photoId: string | null;
   incidentId: string | null;
@@ -99,13 +102,15 @@ export const answerFacts = (service: ServiceDetails): Fact[] =>
   );
 
 export const checklistRows = (service: ServiceDetails, incidentIds: string[]): ChecklistRow[] =>
-  (findServiceKind(service.kind)?.checklist ?? []).map(({ key, label }) => {
+  (kindOf(service)?.checklist ?? []).map((item) => {
+    const { key, label } = item;
     const check = service.checklist[key];
     return {
       key,
       label,
       state: check?.state ?? null,
       stateLabel: check ? CHECK_STATE_LABELS[check.state] : 'Not checked',
+      reading: describeReading(item, check?.reading),
       note: check?.note.trim() || null,
       photoId: check?.photoId ?? null,
       incidentId: incidentIds.find((id) => id === check?.incidentId) ?? null,

@@ -3,7 +3,7 @@ import type { ReportInput } from '../records/report';
 import type { FieldIssue } from '../refusal';
 import { serviceOf } from '../service/details';
 import { serviceIssues, STILL_TO_COME } from '../service/issues';
-import { findServiceKind } from '../service/kinds';
+import { kindOf } from '../service/kinds';
 
 /** A walked patrol and a routine service are told by their records. */
 export function needsNarrative(
@@ -11,7 +11,7 @@ export function needsNarrative(
 ): boolean {
   const service = serviceOf(report);
   if (!service) return !(report.type === 'patrol' && report.assignmentId !== null);
-  return service.result !== 'not_done' && findServiceKind(service.kind)?.needsNarrative === true;
+  return service.result !== 'not_done' && kindOf(service)?.needsNarrative === true;
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { Report } from '../records/report';
 import { serviceOf } from '../service/details';
-import { findServiceKind } from '../service/kinds';
+import { kindOf } from '../service/kinds';
 import { reportTypeLabel, type ReportSubject } from './rules';
 
 const TITLE_CHARACTERS = 80;
@@ -8,7 +8,7 @@ const TITLE_CHARACTERS = 80;
 /** One line for lists and headings: "Lock-up", "Welfare check", "Patrol note". */
 export function reportTitle(report: ReportSubject & Pick<Report, 'service'>): string {
   const service = serviceOf(report);
-  const kind = service && findServiceKind(service.kind);
+  const kind = service && kindOf(service);
   if (!kind) return reportTypeLabel(report);
   if (!kind.titleKey) return kind.label;
   const title = [

@@ -1,5 +1,6 @@
 import { deviceFlags, type Flag } from '../flags';
 import { distanceM, FAR_FROM_PROPERTY_M, type LatLng } from '../geo';
+import type { ChecklistItem } from '../records/checklist';
 import type { Report } from '../records/report';
 import {
   serviceInput,
@@ -8,6 +9,7 @@ import {
   type ServiceResult,
   type ServiceStamp,
 } from '../records/service';
+import { plainDecimal } from '../text';
 import { printedSpanMs } from '../time';
 import { findServiceKind } from './kinds';
 import type { ServiceQuestion } from './kindShape';
@@ -54,6 +56,17 @@ export function describeAnswer(
     case 'choice':
       return question.options.find(({ value }) => value === answer)?.label ?? null;
   }
+}
+
+export function describeDemand({ demands, unit }: ChecklistItem): string | undefined {
+  if (!demands) return undefined;
+  return `Needs a ${demands}${demands === 'reading' && unit ? ` in ${unit}` : ''}`;
+}
+
+/** Such as "4.50 bar". Null if what was typed is no number. */
+export function describeReading({ unit }: ChecklistItem, typed?: string | null): string | null {
+  const number = plainDecimal(typed ?? '');
+  return number && unit ? `${number} ${unit}` : number;
 }
 
 export const serviceDurationMs = ({

@@ -1,9 +1,10 @@
 import { isInFuture } from '../flags';
-import type { ServiceDetails } from '../records/service';
+import type { ChecklistItem } from '../records/checklist';
+import type { ServiceCheck, ServiceDetails } from '../records/service';
 import type { FieldIssue } from '../refusal';
 import { MINUTE, spanMs } from '../time';
-import { describeAnswer, shownQuestions } from './details';
-import { findServiceKind } from './kinds';
+import { describeAnswer, describeReading, shownQuestions } from './details';
+import { kindOf } from './kinds';
 import type { ServiceKind, ServiceQuestion } from './kindShape';
 
 export const STILL_TO_COME = 'This time is still to come. Check the date.';
@@ -45,12 +46,30 @@ function roundIssues(
   return outside ? [issue('rounds', 'Every round must lie between the start and the end.')] : [];
 }
 
+/** What does not apply, or was not carried out, needs no photo and no reading. */
+function demandIssues(item: ChecklistItem, check: ServiceCheck, notDone: boolean): FieldIssue[] {
+  const { key, label, demands } = item;
+  const needed = notDone || check.state === 'not_applicable' ? null : demands;
+  if (needed === 'photo' && !check.photoId) {
+    return [issue(`checklist.${key}.photoId`, `Add a photo for "${label}".`)];
+  }
+  const path = `checklist.${key}.reading`;
+  if (!check.reading?.trim()) {
+    return needed === 'reading' ? [issue(path, `Enter the reading for "${label}".`)] : [];
+  }
+  if (demands !== 'reading') return [issue(path, `"${label}" takes no reading.`)];
+  return describeReading(item, check.reading)
+    ? []
+    : [issue(path, `The reading for "${label}" must be a number, such as 4.5.`)];
+}
+
 function checklistIssues(
   kind: ServiceKind,
   service: ServiceDetails,
   photoIds: string[] | null,
 ): FieldIssue[] {
-  return kind.checklist.flatMap(({ key, label }) => {
+  return kind.checklist.flatMap((item) => {
+    const { key, label } = item;
     const check = service.checklist[key];
     const path = `checklist.${key}`;
     if (!check) {
@@ -58,7 +77,7 @@ function checklistIssues(
         ? []
         : [issue(path, `Mark "${label}" as OK, Problem or Not applicable.`)];
     }
-    const issues: FieldIssue[] = [];
+    const issues = demandIssues(item, check, service.result === 'not_done');
     if (check.state === 'problem' && !check.note.trim()) {
       issues.push(issue(`${path}.note`, `Describe the problem with "${label}".`));
     }
@@ -111,7 +130,7 @@ export function serviceIssues(
   photoIds: string[] | null,
   now: number,
 ): FieldIssue[] {
-  const kind = findServiceKind(service.kind);
+  const kind = kindOf(service);
   if (!kind) return [issue('kind', 'Choose a kind of service from the list.')];
   return [
     ...timeIssues(service, now),

@@ -1,3 +1,5 @@
+import type { ChecklistItem } from '../records/checklist';
+
 export type ServiceAnswer = string | boolean;
 
 export interface ServiceOption {
@@ -24,7 +26,7 @@ export interface ServiceKind {
   label: string;
   /** A MaterialIcons name. */
   icon: string;
-  checklist: { key: string; label: string }[];
+  checklist: ChecklistItem[];
   questions: ServiceQuestion[];
   /** For a kind with timed rounds: the choice that gives the minutes between them. */
   roundIntervalKey?: string;

@@ -1,3 +1,4 @@
+import type { ServiceDetails } from '../records/service';
 import type { ServiceAnswer, ServiceKind, ServiceQuestion } from './kindShape';
 
 type Extras = Partial<Pick<ServiceQuestion, 'required' | 'shownWhen'>> & { placeholder?: string };
@@ -219,3 +220,23 @@ export const SERVICE_KINDS: ServiceKind[] = [
 
 export const findServiceKind = (key: string): ServiceKind | undefined =>
   SERVICE_KINDS.find((kind) => kind.key === key);
+
+/** The row of a kind that a company has added, before it is given its checklist. */
+export const ownKind = (key: string, label: string): ServiceKind => ({
+  key,
+  label,
+  icon: 'fact-check',
+  checklist: [],
+  questions: [],
+});
+
+/** The row that a report is filled in, judged and printed by: its kind's, with its own checklist. */
+export function kindOf({
+  kind,
+  form,
+}: Pick<ServiceDetails, 'kind' | 'form'>): ServiceKind | undefined {
+  const builtIn = findServiceKind(kind);
+  if (!form) return builtIn;
+  const row = builtIn ?? { ...ownKind(kind, form.name), needsNarrative: !form.items.length };
+  return { ...row, checklist: form.items };
+}

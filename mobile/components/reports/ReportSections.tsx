@@ -16,7 +16,7 @@ interface SectionsProps {
 }
 
 function CheckedItem({
-  row: { label, state, stateLabel, note, incidentId },
+  row: { label, state, stateLabel, reading, note, incidentId },
   onOpenIncident,
 }: Pick<SectionsProps, 'onOpenIncident'> & { row: ChecklistRow }): ReactElement {
   return (
@@ -27,6 +27,7 @@ function CheckedItem({
           <Text grow>{label}</Text>
           <Text variant="strong">{stateLabel}</Text>
         </Row>
+        {reading ? <Text selectable variant="strong">{`Reading: ${reading}`}</Text> : null}
         {note ? (
           <Text selectable tone="muted">
             {note}

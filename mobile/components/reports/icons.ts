@@ -1,6 +1,6 @@
 import {
-  findServiceKind,
   isServiceRunning,
+  kindOf,
   REPORT_STATUS_LABELS,
   serviceOf,
   type CheckState,
@@ -35,5 +35,7 @@ export const statusPill = (report: Report): PillProps =>
     ? { label: 'Draft, running', icon: 'timer', tone: 'solid' }
     : { label: REPORT_STATUS_LABELS[report.status], ...STATUS_PILLS[report.status] };
 
-export const reportIcon = (report: Report): IconName =>
-  (findServiceKind(serviceOf(report)?.kind ?? '')?.icon as IconName) ?? TYPE_ICONS[report.type];
+export function reportIcon(report: Report): IconName {
+  const service = serviceOf(report);
+  return ((service && kindOf(service)?.icon) as IconName) ?? TYPE_ICONS[report.type];
+}

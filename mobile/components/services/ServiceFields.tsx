@@ -1,4 +1,4 @@
-import { findServiceKind, shownQuestions, type ServiceQuestion } from '@patrol/core';
+import { kindOf, shownQuestions, type ServiceQuestion } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { useHasIssue } from '@/components/reports/FieldAt';
 import { Notice, Section, Stack } from '@/components/ui';
@@ -13,7 +13,7 @@ import { ServiceTimer } from './ServiceTimer';
 export function ServiceFields(form: ServiceFormProps): ReactElement {
   const { report, service } = form;
   const hasIssue = useHasIssue();
-  const kind = findServiceKind(service.kind);
+  const kind = kindOf(service);
   if (!kind) {
     return <Notice tone="warning" message="Update the app to fill in this kind of service." />;
   }
@@ -34,13 +34,15 @@ export function ServiceFields(form: ServiceFormProps): ReactElement {
       <ServiceTimer report={report} />
       {fields(questions.filter(isEarly))}
       {kind.roundIntervalKey ? <ServiceRounds {...form} /> : null}
-      <Section title="Checklist" meta={`${marked} of ${kind.checklist.length}`}>
-        <Stack gap="lg">
-          {kind.checklist.map((item) => (
-            <ChecklistItem key={item.key} {...form} item={item} />
-          ))}
-        </Stack>
-      </Section>
+      {kind.checklist.length > 0 && (
+        <Section title="Checklist" meta={`${marked} of ${kind.checklist.length}`}>
+          <Stack gap="lg">
+            {kind.checklist.map((item) => (
+              <ChecklistItem key={item.key} {...form} item={item} />
+            ))}
+          </Stack>
+        </Section>
+      )}
       {later.length > 0 && (
         <Section title="Details">
           <Stack gap="lg">{fields(later)}</Stack>

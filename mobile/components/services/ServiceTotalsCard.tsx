@@ -37,7 +37,7 @@ export function ServiceTotalsCard({ reports }: { reports: Report[] }): ReactElem
   return (
     <Card gap="md">
       {byKind.map(({ label, ...counts }) => (
-        <CountsRow key={label} label={label} counts={counts} />
+        <CountsRow key={counts.kind} label={label} counts={counts} />
       ))}
       {byKind.length > 0 && <Divider />}
       <CountsRow label="All services" counts={all} />

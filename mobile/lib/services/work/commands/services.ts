@@ -1,5 +1,5 @@
 import {
-  findServiceKind,
+  kindOf,
   isServiceRunning,
   MINUTE,
   Refusal,
@@ -131,7 +131,7 @@ export const clearServiceTime = (account: Account, id: string, edge: ServiceEdge
 export const removeRound = (account: Account, id: string, at: Instant): Promise<void> =>
   editService(account, id, ({ rounds }) => ({ rounds: rounds.filter((round) => round.at !== at) }));
 
-export const addProblemPhoto = (
+export const addCheckPhoto = (
   account: Account,
   id: string,
   checkKey: string,
@@ -149,9 +149,9 @@ export const openLinkedIncident = (
 ): Promise<string> =>
   account.store.write(async (tx) => {
     const report = await editableReport(tx, account, id);
-    const { kind, checklist } = requireService(report);
-    const check = checklist[checkKey];
-    const item = findServiceKind(kind)?.checklist.find(({ key }) => key === checkKey);
+    const service = requireService(report);
+    const check = service.checklist[checkKey];
+    const item = kindOf(service)?.checklist.find(({ key }) => key === checkKey);
     if (!check || !item) throw new Refusal('invalid', 'Mark the item as a problem first.');
     const linked = check.incidentId && (await getRecord(tx, 'report', check.incidentId));
     if (linked) return linked.id;
