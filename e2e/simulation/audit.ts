@@ -57,7 +57,9 @@ const deletedUnawares = ({ deletedPhotos, drafts }: Witness, reportId: string, p
 
 export function nothingLost(truth: Truth, witness: Witness, devices: Device[]) {
   for (const [id, kind] of witness.records) {
-    const there = find<AnyRecord>(truth[kind], id) || witness.deletedReports.has(id);
+    // A patrol whose officer was disabled is kept as an uncovered visit.
+    const there =
+      find<AnyRecord>([...truth[kind], ...truth.uncovered], id) || witness.deletedReports.has(id);
     assert(there, `lost ${kind} ${id}`);
   }
   for (const id of witness.endedShifts) assert(find(truth.shift, id)?.endedAt, `lost end of ${id}`);

@@ -1,6 +1,6 @@
 // What supervisors ordered. An order that was confirmed takes effect once, or is shown as refused.
 import assert from 'node:assert/strict';
-import type { Alarm, Assignment } from '@patrol/core';
+import type { Alarm, Assignment, Report } from '@patrol/core';
 import { find, matches, repeats, type Truth } from './truth';
 import type { AlarmOrder, Tap, Witness } from './witness';
 
@@ -125,8 +125,23 @@ export function auditDispatches(truth: Truth, witness: Witness) {
 
 export function auditReviews(truth: Truth, witness: Witness) {
   const decisions = truth.reportHistory.filter(({ status }) => status !== 'submitted');
+  // Someone who decides on a restored copy cannot know of a decision that the restore lost.
+  const lineOf = ({ updatedAt }: Report) => truth.restoredAt.filter((at) => at < updatedAt).length;
+  const isCrossed = (decision: Report) =>
+    decisions.some(
+      (other) =>
+        other.id === decision.id &&
+        other.version <= decision.version &&
+        lineOf(other) > lineOf(decision),
+    ) ||
+    decisions.some(
+      (other) =>
+        other.id === decision.id &&
+        other.version >= decision.version &&
+        lineOf(other) < lineOf(decision),
+    );
   assert.deepEqual(
-    repeats(decisions.map(({ id, version }) => `${id} ${version}`)),
+    repeats(decisions.map((decided) => `${decided.id} ${decided.version} ${lineOf(decided)}`)),
     [],
     'doubled review',
   );
@@ -146,7 +161,7 @@ export function auditReviews(truth: Truth, witness: Witness) {
       assert(overtaken && witness.refusedWords.has(reviewComment), `lost review ${reviewComment}`);
     }
   }
-  for (const decision of decisions) {
+  for (const decision of decisions.filter((decided) => !isCrossed(decided))) {
     const { id, version, status, reviewComment } = decision;
     const report = find(truth.report, id);
     // An approved report never changes again. A returned one stays so until it is submitted anew.

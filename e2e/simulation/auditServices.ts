@@ -1,12 +1,16 @@
 import assert from 'node:assert/strict';
-import type { ServiceDetails } from '@patrol/core';
-import { matches, type Truth } from './truth';
+import type { Report, ServiceDetails } from '@patrol/core';
+import { find, matches, type Truth } from './truth';
 import type { Witness } from './witness';
 
 type Stamp = Witness['serviceStamps'][number];
 
 const stampsOf = (service: ServiceDetails, { moment, at }: Pick<Stamp, 'moment' | 'at'>) =>
   (moment === 'round' ? service.rounds : [service[moment]]).filter((stamp) => stamp?.at === at);
+
+/** Only the server gives a report that is about no patrol or alarm a derived id. */
+const isKeptAfterRestore = ({ id, ...report }: Report, witness: Witness) =>
+  id[14] === '5' && !report.assignmentId && !witness.usedOnePhone(report.authorId);
 
 /** Each service holds what was entered and stamped, once. A conflict may have split it into copies. */
 export function auditServices(truth: Truth, witness: Witness) {
@@ -44,6 +48,13 @@ export function auditServices(truth: Truth, witness: Witness) {
     const conflicts = witness.conflicts.filter(
       (report) => report.service?.clientReference === reference,
     );
-    assert(copiesOf(reference).length <= 1 + conflicts.length, `doubled service ${reference}`);
+    // Two phones' edits on either side of a restore are a conflict that the server settles.
+    const settled = copiesOf(reference).filter(({ id }) =>
+      isKeptAfterRestore(find(truth.report, id)!, witness),
+    );
+    assert(
+      copiesOf(reference).length - settled.length <= 1 + conflicts.length,
+      `doubled service ${reference}`,
+    );
   }
 }

@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
+import { toInstant } from '@patrol/core';
 import { openServer, type PatrolServer } from '../../backend/server';
 import { freshDatabase, TEST_DATABASE_URL } from '../../testkit/server/database';
 import { untilListening, type Listening } from '../../testkit/server/child';
@@ -25,6 +26,7 @@ export interface Answer {
  */
 export class Servers {
   now: () => number = () => 0;
+  restoredAt: string[] = [];
   private calls = 0;
   private server!: PatrolServer;
   private second: Listening | null = null;
@@ -112,12 +114,18 @@ export class Servers {
 
   async empty() {
     await this.sweep();
+    this.restoredAt = [];
     await loadSnapshot(this.deps.db, this.nothing);
   }
 
   /** Gives the restore code. */
   async restore(backup: Snapshot) {
     await this.sweep();
+    const { stamp } = await this.deps.db
+      .selectFrom('meta')
+      .select('stamp')
+      .executeTakeFirstOrThrow();
+    this.restoredAt.push(toInstant(Math.max(stamp, this.now())));
     return restoreSnapshot(this.deps, backup);
   }
 

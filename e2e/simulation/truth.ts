@@ -7,10 +7,12 @@ export type Truth = { [K in Kind]: RecordOf[K][] } & {
   /** Each submission of a report and each decision on it, oldest first. */
   reportHistory: Report[];
   epoch: string;
+  /** When the server was restored in this night. */
+  restoredAt: string[];
 };
 
 /** All that the server holds, read from its tables and not through its feed. */
-export async function readTruth({ deps: { db } }: Servers): Promise<Truth> {
+export async function readTruth({ deps: { db }, restoredAt }: Servers): Promise<Truth> {
   const rows = await db.selectFrom('records').select(['kind', 'body']).execute();
   const points = await db.selectFrom('points').select('id').execute();
   const history = await db
@@ -28,6 +30,7 @@ export async function readTruth({ deps: { db } }: Servers): Promise<Truth> {
     pointIds: new Set(points.map(({ id }) => id.toString('hex'))),
     reportHistory: history.map(({ body }) => JSON.parse(body)),
     epoch,
+    restoredAt,
   } as Truth;
 }
 

@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
   generatedReportId,
-  MINUTE,
+  SECOND,
+  toInstant,
   newReport,
   reportInput,
   spanMs,
@@ -39,17 +40,36 @@ async function keepAsDraft(writer: Writer, loser: Report, winner: Report): Promi
   }
 }
 
-/** Puts a submission or a decision back into the report's history. */
+/** Puts the last submission and the last decision that a version tells of back into the history. */
 async function rearchive(writer: Writer, report: Report): Promise<void> {
-  const { id, status, version, submittedAt, reviewedAt, updatedAt } = report;
-  // Its author may have edited a returned report since the decision.
-  if (status === 'draft' || (status === 'returned' && spanMs(reviewedAt ?? 0, updatedAt) > MINUTE))
-    return;
-  const archived = await writer.archived('report', id);
-  if (archived.some((kept) => kept.version === version && kept.status === status)) return;
-  const author = await writer.parent('user', report.authorId);
-  if (status === 'submitted') writer.archive('report', report, author.displayName, submittedAt);
-  else writer.archive('report', report, report.reviewedByName ?? '', reviewedAt);
+  const { status, submittedAt, reviewedAt, reviewedByName, reviewComment, updatedAt } = report;
+  const archived = await writer.archived('report', report.id);
+  const submissions = archived.filter((kept) => kept.status === 'submitted');
+  const isKept = ({ version, narrative }: Report): boolean =>
+    version === report.version && narrative === report.narrative;
+  if (status === 'submitted' && !submissions.some(isKept)) {
+    const author = await writer.parent('user', report.authorId);
+    writer.archive('report', report, author.displayName, submittedAt);
+  }
+  if (!reviewedAt) return;
+
+  const version = status === 'submitted' ? report.version - 1 : report.version;
+  const decided = { version, reviewedByName, reviewComment };
+  const sameDecision = (kept: Report): boolean =>
+    kept.status !== 'submitted' && isDeepStrictEqual({ ...kept, ...decided }, kept);
+  if (archived.some(sameDecision)) return;
+  const read = submissions.findLast(
+    (kept) => kept.version === version && kept.updatedAt < updatedAt,
+  );
+  const unedited = read ? holdsAllOf(read, report) : spanMs(reviewedAt, updatedAt) < SECOND;
+  if (status === 'approved' || (status === 'returned' && unedited)) {
+    return writer.archive('report', report, reviewedByName ?? '', reviewedAt);
+  }
+  // Its author has gone on since, so what was returned is the submission.
+  if (!read) return;
+  const at = toInstant(Math.max(Date.parse(reviewedAt), Date.parse(read.updatedAt) + 1));
+  const returned = { ...read, ...decided, status: 'returned', reviewedAt, updatedAt: at } as const;
+  writer.archive('report', returned, reviewedByName ?? '', reviewedAt);
 }
 
 export const returnedReport: Returned<'report'> = {
@@ -59,7 +79,8 @@ export const returnedReport: Returned<'report'> = {
     if (!stored) return returned;
     const lead = progressOf(second) - progressOf(first);
     const editable = first.status === 'draft' || first.status === 'returned';
-    const secondWins = lead > 0 || (lead === 0 && editable && !holdsAllOf(first, second));
+    const differs = !holdsAllOf(first, second) || first.reviewComment !== second.reviewComment;
+    const secondWins = lead > 0 || (lead === 0 && editable && differs);
     const [winner, loser] = secondWins ? [second, first] : [first, second];
     if (!holdsAllOf(winner, loser) && !(await isUntouchedDraft(writer, loser))) {
       await keepAsDraft(writer, loser, winner);
