@@ -65,5 +65,4 @@ export * from './trail';
 export * from './alarm/concerns';
 export * from './clock';
 export * from './coordinates';
-export * from './patrol/repeat';
 export * from './alarm/responders';

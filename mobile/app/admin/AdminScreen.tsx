@@ -8,6 +8,7 @@ import type { ScreenProps } from '../navigation/routes';
 const MENU = {
   Operations: [
     { to: 'PatrolBoard', title: 'Patrols', icon: 'directions-walk' },
+    { to: 'Week', title: 'Beats', icon: 'calendar-view-week' },
     { to: 'AssignmentEditor', title: 'Assign patrol', icon: 'event' },
     { to: 'Dispatch', title: 'Dispatch alarm', icon: 'campaign' },
     { to: 'ReviewQueue', title: 'Report review', icon: 'rate-review' },
@@ -16,6 +17,7 @@ const MENU = {
   'Set-up': [
     { to: 'Clients', title: 'Clients', icon: 'business-center' },
     { to: 'Properties', title: 'Properties', icon: 'apartment' },
+    { to: 'Closures', title: 'Holidays and suspensions', icon: 'event-busy' },
     { to: 'Company', title: 'Company', icon: 'settings' },
     { to: 'Users', title: 'Users', icon: 'group' },
   ],

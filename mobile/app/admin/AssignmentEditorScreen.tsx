@@ -1,13 +1,12 @@
-import { isPast, plural } from '@patrol/core';
+import { assignmentInput, isPast, isPatrol, PATROL, plural } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { PlanFields, usualWindow } from '@/components/admin/PlanFields';
 import { RecordGate } from '@/components/admin/RecordGate';
 import { RecordNotices } from '@/components/admin/RecordMarks';
-import { RepeatFields } from '@/components/admin/RepeatFields';
 import { SaveBar } from '@/components/admin/SaveBar';
-import { Bound, PickerField } from '@/components/forms';
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { Bound, BoundPicker, PickerField } from '@/components/forms';
+import { Button, EmptyState, Notice, Screen } from '@/components/ui';
 import { useOnceKnown } from '@/lib/hooks/sync/useArrived';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
@@ -16,29 +15,30 @@ import { usePropertyOptions } from '@/lib/hooks/data/usePropertyOptions';
 import { useRecord } from '@/lib/hooks/data/useRecords';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { useCheckpointList } from '@/lib/hooks/admin/useSetupLists';
-import { assignmentForm, NO_REPEAT, windowsOf } from '@/lib/schemas/setupForms';
+import { useWorkOptions } from '@/lib/hooks/plan/usePlan';
 import type { Local } from '@/lib/services/store/records';
-import { assignPatrols, editSetup } from '@/lib/services/work/commands/setup';
+import { createSetup, editSetup } from '@/lib/services/work/commands/setup';
 import { confirm } from '@/lib/stores/dialog';
 import type { ScreenProps } from '../navigation/routes';
 
 const NO_ROUTE = 'This property has no checkpoints, so it cannot be assigned yet.';
 
-function NewPatrols({ propertyId = '' }: { propertyId?: string }): ReactElement {
+function NewVisit({ propertyId = '' }: { propertyId?: string }): ReactElement {
   const navigation = useAppNavigation();
   const { clock } = useSession();
   const properties = usePropertyOptions();
-  const initial = { propertyId, officerId: '', ...usualWindow(clock.now()), ...NO_REPEAT };
-  const { form, leave } = useEditorForm(assignmentForm, initial);
+  const initial = { propertyId, officerId: '', work: PATROL, ...usualWindow(clock.now()) };
+  const { form, leave } = useEditorForm(assignmentInput, initial);
   const draft = form.watch();
-  const windows = windowsOf(draft);
   const route = useOnceKnown(useCheckpointList(draft.propertyId).data?.route);
-  const lacksRoute = draft.propertyId !== '' && route?.length === 0;
-  const patrols = windows.length > 1 ? plural(windows.length, 'patrol') : null;
-  const assign = useAction(assignPatrols, `${patrols ?? 'Patrol'} assigned`);
+  const lacksRoute = draft.propertyId !== '' && isPatrol(draft) && route?.length === 0;
+  const assign = useAction(
+    createSetup<'assignment'>,
+    isPatrol(draft) ? 'Patrol assigned' : 'Service assigned',
+  );
 
   const save = form.handleSubmit(async (values) => {
-    await assign(windowsOf(values).map((window) => ({ ...values, ...window })));
+    await assign('assignment', values);
     leave();
   });
 
@@ -47,7 +47,7 @@ function NewPatrols({ propertyId = '' }: { propertyId?: string }): ReactElement 
       title="Assign patrol"
       footer={
         <SaveBar
-          label={`Assign ${patrols ?? 'patrol'}`}
+          label={isPatrol(draft) ? 'Assign patrol' : 'Assign service'}
           errors={form.formState.errors}
           disabled={lacksRoute}
           onPress={save}
@@ -74,26 +74,39 @@ function NewPatrols({ propertyId = '' }: { propertyId?: string }): ReactElement 
           onPress={() => navigation.navigate('Checkpoints', { id: draft.propertyId })}
         />
       )}
+      <BoundPicker control={form.control} name="work" label="Work" options={useWorkOptions()} />
       <FormProvider {...form}>
-        <PlanFields first={windows[0]} endFollows />
-        <RepeatFields windows={windows} />
+        <PlanFields endFollows />
       </FormProvider>
+      {draft.propertyId !== '' && (
+        <Button
+          variant="plain"
+          icon="event-repeat"
+          label="To repeat it, add a schedule"
+          onPress={() =>
+            leave(() => navigation.replace('ScheduleEditor', { propertyId: draft.propertyId }))
+          }
+        />
+      )}
     </Screen>
   );
 }
 
 function PatrolChange({ patrol }: { patrol: Local<'assignment'> }): ReactElement {
-  const { id, propertyId, officerId, dueFrom, dueTo, withdrawn, startedAt } = patrol;
+  const { id, propertyId, officerId, dueFrom, dueTo, withdrawn, startedAt, work } = patrol;
+  const noun = isPatrol(patrol) ? 'patrol' : 'visit';
   const { clock } = useSession();
-  const edit = useAction(editSetup<'assignment'>, 'Patrol changed');
-  const editToWithdraw = useAction(editSetup<'assignment'>, 'Patrol withdrawn');
+  const edit = useAction(
+    editSetup<'assignment'>,
+    noun === 'patrol' ? 'Patrol changed' : 'Visit changed',
+  );
+  const editToWithdraw = useAction(editSetup<'assignment'>, 'Withdrawn');
   const heading = {
-    title: 'Edit patrol',
+    title: `Edit ${noun}`,
     subtitle: useRecord('property', propertyId).data?.name,
   };
-  const initial = { propertyId, officerId, dueFrom, dueTo, withdrawn, ...NO_REPEAT };
-  const { form, saveChanges, leave } = useEditorForm(assignmentForm, initial);
-  const [window] = windowsOf(form.watch());
+  const initial = { propertyId, officerId, dueFrom, dueTo, withdrawn, work };
+  const { form, saveChanges, leave } = useEditorForm(assignmentInput, initial);
 
   const save = form.handleSubmit((values) =>
     saveChanges(values, (changes) => edit('assignment', id, changes)),
@@ -101,8 +114,9 @@ function PatrolChange({ patrol }: { patrol: Local<'assignment'> }): ReactElement
 
   async function withdraw(): Promise<void> {
     const sure = await confirm({
-      title: 'Withdraw this patrol?',
-      message: "It leaves the officer's list and does not count as missed. Any repeats stay.",
+      title: `Withdraw this ${noun}?`,
+      message:
+        "It leaves the officer's list and does not count as missed. You can put it back until its window closes.",
       confirmLabel: 'Withdraw',
     });
     if (!sure) return;
@@ -111,13 +125,13 @@ function PatrolChange({ patrol }: { patrol: Local<'assignment'> }): ReactElement
   }
 
   if (isPast(patrol, clock.now()) || withdrawn) {
-    const ended = withdrawn ? 'This patrol was withdrawn.' : 'This patrol was missed.';
+    const ended = withdrawn ? `This ${noun} was withdrawn.` : `This ${noun} was missed.`;
     return (
       <Screen {...heading}>
         <RecordNotices record={patrol} />
         <EmptyState
           icon="lock-outline"
-          title={startedAt ? 'This patrol has started.' : ended}
+          title={startedAt ? `This ${noun} has started.` : ended}
           message="It can no longer be changed."
         />
       </Screen>
@@ -126,20 +140,23 @@ function PatrolChange({ patrol }: { patrol: Local<'assignment'> }): ReactElement
   return (
     <Screen
       {...heading}
-      footer={<SaveBar label="Save patrol" errors={form.formState.errors} onPress={save} />}
+      footer={<SaveBar label={`Save ${noun}`} errors={form.formState.errors} onPress={save} />}
     >
       <RecordNotices record={patrol} />
+      {patrol.scheduleId ? (
+        <Notice message="This changes one visit, and leaves its schedule as it is." />
+      ) : null}
       <FormProvider {...form}>
-        <PlanFields first={window} />
+        <PlanFields id={id} />
       </FormProvider>
-      <Button variant="outlined" icon="event-busy" label="Withdraw patrol" onPress={withdraw} />
+      <Button variant="outlined" icon="event-busy" label={`Withdraw ${noun}`} onPress={withdraw} />
     </Screen>
   );
 }
 
 export function AssignmentEditorScreen({ route }: ScreenProps<'AssignmentEditor'>): ReactElement {
   const { id, propertyId } = route.params ?? {};
-  if (!id) return <NewPatrols propertyId={propertyId} />;
+  if (!id) return <NewVisit propertyId={propertyId} />;
   return (
     <RecordGate kind="assignment" id={id} title="Edit patrol">
       {(patrol) => <PatrolChange patrol={patrol} />}

@@ -33,6 +33,7 @@ function RoutePlanner({ property }: { property: Local<'property'> }): ReactEleme
   }
   // Returns to the form that sent the supervisor here, if one did.
   const assign = (): void => navigation.navigate('AssignmentEditor', { propertyId }, { pop: true });
+  const schedule = (): void => navigation.navigate('ScheduleEditor', { propertyId }, { pop: true });
   const assignable = property.active && route.length > 0;
 
   return (
@@ -54,7 +55,15 @@ function RoutePlanner({ property }: { property: Local<'property'> }): ReactEleme
       }
       footer={
         assignable ? (
-          <Button large icon="event" label="Assign patrol" onPress={assign} />
+          <>
+            <Button
+              variant="outlined"
+              icon="event-repeat"
+              label="Put on a beat"
+              onPress={schedule}
+            />
+            <Button large icon="event" label="Assign patrol" onPress={assign} />
+          </>
         ) : (
           known && <Button large icon="add" label="Add checkpoint" onPress={() => add()} />
         )

@@ -6,7 +6,8 @@ import { RecordGate } from '@/components/admin/RecordGate';
 import { RecordNotices } from '@/components/admin/RecordMarks';
 import { RetireButton } from '@/components/admin/RetireButton';
 import { SaveBar } from '@/components/admin/SaveBar';
-import { Bound, BoundPicker, BoundText, PickerField } from '@/components/forms';
+import { Bound, BoundPicker, BoundText, PickerField, TextField } from '@/components/forms';
+import { SchedulesLink } from '@/components/plan/SchedulesLink';
 import { Card, ListRow, Screen } from '@/components/ui';
 import { useCheckpointList, useClientList, useUserOptions } from '@/lib/hooks/admin/useSetupLists';
 import { useOnceKnown } from '@/lib/hooks/sync/useArrived';
@@ -17,7 +18,7 @@ import type { Local } from '@/lib/services/store/records';
 import { createSetup, editSetup } from '@/lib/services/work/commands/setup';
 import type { ScreenProps } from '../navigation/routes';
 
-function CheckpointsLink({ id }: { id: string }): ReactElement {
+function PropertyLinks({ id }: { id: string }): ReactElement {
   const navigation = useAppNavigation();
   const route = useCheckpointList(id).data?.route;
   return (
@@ -28,6 +29,7 @@ function CheckpointsLink({ id }: { id: string }): ReactElement {
         detail={route && (route.length ? plural(route.length, 'checkpoint') : 'None yet')}
         onPress={() => navigation.navigate('Checkpoints', { id })}
       />
+      <SchedulesLink propertyId={id} />
     </Card>
   );
 }
@@ -68,7 +70,7 @@ function PropertyForm({
       footer={<SaveBar label="Save property" errors={form.formState.errors} onPress={save} />}
     >
       {property && <RecordNotices record={property} />}
-      {property && <CheckpointsLink id={property.id} />}
+      {property && <PropertyLinks id={property.id} />}
       <BoundPicker
         control={form.control}
         name="clientId"
@@ -100,6 +102,19 @@ function PropertyForm({
             options={officers}
             {...field}
             value={field.value ?? []}
+          />
+        )}
+      </Bound>
+      <Bound control={form.control} name="timeZone">
+        {(field) => (
+          <TextField
+            label="Time zone"
+            hint="Only if it differs from the company's, such as America/Chicago."
+            keypad="code"
+            optional
+            {...field}
+            value={field.value ?? ''}
+            onChange={(zone) => field.onChange(zone || null)}
           />
         )}
       </Bound>

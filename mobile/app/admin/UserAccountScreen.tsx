@@ -3,9 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { PasswordDialog } from '@/components/admin/PasswordDialog';
 import { RecordGate } from '@/components/admin/RecordGate';
 import { ROLE_LABELS } from '@/components/admin/roles';
+import { LeftBeats } from '@/components/plan/LeftBeats';
 import { Button, Card, Detail, Meta, Notice, Screen } from '@/components/ui';
 import type { Credentials } from '@/lib/api/users';
 import { useAccountAttempts } from '@/lib/hooks/admin/useAccountAttempts';
+import { useConfirmRetirement } from '@/lib/hooks/plan/useConfirmRetirement';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useSession } from '@/lib/hooks/account/useSession';
@@ -18,6 +20,7 @@ function Account({ user }: { user: User }): ReactElement {
   const navigation = useAppNavigation();
   const isOwn = useSession().user.id === id;
   const edit = useAction(editUser, active ? 'Account disabled' : 'Account enabled');
+  const confirmRetirement = useConfirmRetirement();
   const newPassword = useAction(resetPassword);
   const { failure, attempt } = useAccountAttempts();
   const [credentials, setCredentials] = useState<Credentials | null>(null);
@@ -30,7 +33,8 @@ function Account({ user }: { user: User }): ReactElement {
         : 'They are signed out and their shift ends. Unsent work stays on their phone, and uploads if you enable them again.',
       confirmLabel: 'Disable',
     };
-    if (!active || (await confirm(question))) await attempt(() => edit(id, { active: !active }));
+    if (active && !(await confirmRetirement({ kind: 'user', id }, question))) return;
+    await attempt(() => edit(id, { active: !active }));
   }
 
   async function reset(): Promise<void> {
@@ -45,6 +49,7 @@ function Account({ user }: { user: User }): ReactElement {
   return (
     <Screen title={displayName}>
       {failure ? <Notice tone="danger" message={failure} /> : null}
+      {!active && <LeftBeats officerId={id} />}
       <Card gap="md">
         <Detail label="E-mail" value={email} />
         <Detail label="Role" value={ROLE_LABELS[role]} />

@@ -14,7 +14,7 @@ export type StaffRoutes = {
   /** The id is the scan's. */
   PatrolScan: { id: string };
   PatrolSkip: { id: string; checkpointId: string };
-  PatrolBoard: { phase?: PatrolPhase } | undefined;
+  PatrolBoard: { phase?: PatrolPhase | 'uncovered' } | undefined;
   PatrolDetail: { id: string };
   ServiceVisit: { id: string };
   ComingWeek: undefined;
@@ -56,6 +56,16 @@ export type SupervisorRoutes = {
   };
   AssignmentEditor: { id?: string; propertyId?: string } | undefined;
   Company: undefined;
+  Week: undefined;
+  /** `date` is the one on which the beat starts. */
+  Cover: { beatId: string; date: string };
+  BeatEditor: { id?: string } | undefined;
+  Schedules: { propertyId: string };
+  ScheduleEditor: { propertyId: string; id?: string; beatId?: string };
+  Closures: undefined;
+  ClosureEditor: { id?: string; propertyId?: string } | undefined;
+  UncoveredVisit: { id: string };
+  CloseVisit: { id: string };
   Users: undefined;
   InviteUser: undefined;
   UserAccount: { id: string };

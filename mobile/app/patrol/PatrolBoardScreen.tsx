@@ -1,18 +1,24 @@
-import type { PatrolPhase } from '@patrol/core';
+import type { PatrolPhase, Visit } from '@patrol/core';
 import { addDays } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { PHASE_PILLS } from '@/components/patrol/icons';
 import { PatrolCard } from '@/components/patrol/PatrolCard';
+import { UncoveredCard } from '@/components/plan/UncoveredCard';
 import { NoRecords } from '@/components/sync/NoRecords';
 import { Button, Chips, IconButton, List, Row, Screen, Text } from '@/components/ui';
 import { usePatrolsOfDay, type PatrolWithState } from '@/lib/hooks/patrol/usePatrolsOfDay';
+import { useUncoveredOfDay, type UncoveredWithState } from '@/lib/hooks/plan/useUncoveredOfDay';
 import { useDirectory } from '@/lib/hooks/data/useRecords';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { dayOf } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';
 
+type Entry = PatrolWithState | UncoveredWithState;
+type Phase = PatrolPhase | 'uncovered';
+
 /** What needs a supervisor's eye comes first. */
-const ORDER: PatrolPhase[] = [
+const ORDER: Phase[] = [
+  'uncovered',
   'late',
   'missed',
   'ended_early',
@@ -24,32 +30,42 @@ const ORDER: PatrolPhase[] = [
   'withdrawn',
 ];
 
-const rankOf = ({ state: { phase, status } }: PatrolWithState): number =>
-  phase === 'running' && status === 'missed' ? -1 : ORDER.indexOf(phase);
+const NAMES = { all: { name: 'All' }, uncovered: { name: 'Uncovered' }, ...PHASE_PILLS };
 
-const inBoardOrder = (a: PatrolWithState, b: PatrolWithState): number =>
-  rankOf(a) - rankOf(b) || Date.parse(a.patrol.dueFrom) - Date.parse(b.patrol.dueFrom);
+const visitOf = (entry: Entry): Visit => ('patrol' in entry ? entry.patrol : entry.uncovered);
+
+const phaseOf = (entry: Entry): Phase =>
+  entry.state.phase === 'due' && !visitOf(entry).officerId ? 'uncovered' : entry.state.phase;
+
+const rankOf = (entry: Entry): number =>
+  entry.state.phase === 'running' && entry.state.status === 'missed'
+    ? -1
+    : ORDER.indexOf(phaseOf(entry));
+
+const inBoardOrder = (a: Entry, b: Entry): number =>
+  rankOf(a) - rankOf(b) || Date.parse(visitOf(a).dueFrom) - Date.parse(visitOf(b).dueFrom);
 
 export function PatrolBoardScreen({ navigation, route }: ScreenProps<'PatrolBoard'>): ReactElement {
   const { clock } = useSession();
   const [daysAhead, setDaysAhead] = useState(0);
-  const [phase, setPhase] = useState<PatrolPhase | 'all'>(route.params?.phase ?? 'all');
+  const [phase, setPhase] = useState<Phase | 'all'>(route.params?.phase ?? 'all');
   const day = +addDays(clock.now(), daysAhead);
-  const { patrols, now, error, refetch } = usePatrolsOfDay({ day });
+  const { patrols: assigned, now, error, refetch } = usePatrolsOfDay({ day });
+  const uncovered = useUncoveredOfDay(day, now);
+  const patrols = assigned && [...assigned, ...uncovered];
+  const properties = useDirectory('property');
   const users = useDirectory('user');
 
-  const inPhase = (wanted: typeof phase): PatrolWithState[] | undefined =>
-    patrols?.filter(({ state }) => wanted === 'all' || state.phase === wanted);
+  const inPhase = (wanted: typeof phase): Entry[] | undefined =>
+    patrols?.filter((entry) => wanted === 'all' || phaseOf(entry) === wanted);
   const options = (['all', ...ORDER] as const)
     .filter((value) => value === 'all' || value === phase || inPhase(value)?.length)
     .map((value) => ({
       value,
-      label: [value === 'all' ? 'All' : PHASE_PILLS[value].name, inPhase(value)?.length]
-        .join(' ')
-        .trim(),
+      label: [NAMES[value].name, inPhase(value)?.length].join(' ').trim(),
     }));
-  const officerOf = ({ patrol }: PatrolWithState): string =>
-    users[patrol.officerId]?.displayName ?? '';
+  const officerOf = (entry: Entry): string =>
+    users[visitOf(entry).officerId ?? '']?.displayName ?? '';
   const assign = (): void => navigation.navigate('AssignmentEditor', {});
 
   return (
@@ -65,12 +81,12 @@ export function PatrolBoardScreen({ navigation, route }: ScreenProps<'PatrolBoar
     >
       <List
         items={inPhase(phase)?.sort(inBoardOrder)}
-        keyOf={({ patrol }) => patrol.id}
+        keyOf={(entry) => ('patrol' in entry ? entry.patrol.id : `uncovered ${entry.uncovered.id}`)}
         error={error}
         onRetry={refetch}
         search={{
           label: 'Search by property or officer',
-          textOf: (item) => `${item.propertyName} ${officerOf(item)}`,
+          textOf: (item) => `${properties[visitOf(item).propertyId]?.name} ${officerOf(item)}`,
         }}
         header={
           <>
@@ -107,14 +123,22 @@ export function PatrolBoardScreen({ navigation, route }: ScreenProps<'PatrolBoar
             }
           />
         }
-        renderItem={(item) => (
-          <PatrolCard
-            {...item}
-            now={now}
-            officerName={officerOf(item)}
-            onPress={() => navigation.navigate('PatrolDetail', { id: item.patrol.id })}
-          />
-        )}
+        renderItem={(item) =>
+          'uncovered' in item ? (
+            <UncoveredCard
+              visit={item.uncovered}
+              now={now}
+              onPress={() => navigation.navigate('UncoveredVisit', { id: item.uncovered.id })}
+            />
+          ) : (
+            <PatrolCard
+              {...item}
+              now={now}
+              officerName={officerOf(item)}
+              onPress={() => navigation.navigate('PatrolDetail', { id: item.patrol.id })}
+            />
+          )
+        }
       />
     </Screen>
   );

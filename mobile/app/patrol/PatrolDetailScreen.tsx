@@ -43,6 +43,7 @@ import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { useRecord } from '@/lib/hooks/data/useRecords';
 import { useOpenPatrol } from '@/lib/hooks/patrol/useOpenPatrol';
 import { usePatrol, type PatrolData } from '@/lib/hooks/patrol/usePatrol';
+import { useSupervisorSteps } from '@/lib/hooks/plan/useSupervisorSteps';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { useServerNow } from '@/lib/hooks/ui/useNow';
@@ -188,10 +189,7 @@ function useNextSteps({ assignment: patrol }: PatrolData): Action[] {
       navigation.navigate('Report', { id: await remake(id) });
     steps.push({ label: 'Make the report again', icon: 'note-add', onPress });
   }
-  if (supervising && !isPast(patrol, now)) {
-    const onPress = (): void => navigation.navigate('AssignmentEditor', { id });
-    steps.push({ label: 'Edit patrol', icon: 'edit', onPress });
-  }
+  steps.push(...useSupervisorSteps(patrol, now));
   if (supervising && canBeExcused(patrol, now)) {
     const onPress = async (): Promise<void> => {
       const reason = await askText(WHY_EXCUSED);

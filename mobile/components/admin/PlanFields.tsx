@@ -1,33 +1,54 @@
-import { HOUR, MINUTE, toInstant, type DueWindow } from '@patrol/core';
+import {
+  duplicatesOf,
+  HOUR,
+  isAssignment,
+  MINUTE,
+  toInstant,
+  type assignmentInput,
+  type AssignmentInput,
+} from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import type { z } from 'zod';
 import { Bound, BoundPicker, DateTimeField } from '@/components/forms';
 import { Notice } from '@/components/ui';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { useUserOptions } from '@/lib/hooks/admin/useSetupLists';
-import type { AssignmentForm } from '@/lib/schemas/setupForms';
+import { useDirectory } from '@/lib/hooks/data/useRecords';
+import { useVisitsAt } from '@/lib/hooks/plan/usePlan';
+import { describeWindow } from '@/lib/utils/dates';
 
 const USUAL_WINDOW_MS = 2 * HOUR;
 
-export function usualWindow(from: number): DueWindow {
+export function usualWindow(from: number): Pick<AssignmentInput, 'dueFrom' | 'dueTo'> {
   const start = from - (from % MINUTE);
   return { dueFrom: toInstant(start), dueTo: toInstant(start + USUAL_WINDOW_MS) };
 }
 
 interface PlanFieldsProps {
-  /** The earliest window that the form would save. */
-  first: DueWindow | undefined;
+  /** Of the visit that is being changed. */
+  id?: string;
   /** Moves the end along with the start, until the supervisor sets it. */
   endFollows?: boolean;
 }
 
-/** Who walks a patrol, and when. */
-export function PlanFields({ first, endFollows }: PlanFieldsProps): ReactElement {
-  const { control, formState, setValue, trigger } = useFormContext<AssignmentForm>();
+/** Who makes a visit, and when. */
+export function PlanFields({ id, endFollows }: PlanFieldsProps): ReactElement {
+  const { control, formState, setValue, trigger } =
+    useFormContext<z.input<typeof assignmentInput>>();
   const { isSubmitted } = formState;
   const [follows, setFollows] = useState(endFollows);
   const { clock } = useSession();
-  const officers = useUserOptions([useWatch({ control, name: 'officerId' })]);
+  const { propertyId = '', officerId = '', work, dueFrom, dueTo } = useWatch({ control });
+  const officers = useUserOptions([officerId]);
+  const users = useDirectory('user');
+  const others = useVisitsAt(propertyId);
+  const plan =
+    dueFrom && dueTo && dueFrom < dueTo ? { id, propertyId, work, dueFrom, dueTo } : null;
+  const twins = (plan ? duplicatesOf(plan, others) : []).map((twin) => {
+    const who = isAssignment(twin) ? users[twin.officerId]?.displayName : 'Uncovered';
+    return `${who}: ${describeWindow(twin.dueFrom, twin.dueTo, clock.now())}`;
+  });
 
   function onStartChange(start: string | null): void {
     if (start && follows) setValue('dueTo', usualWindow(Date.parse(start)).dueTo);
@@ -63,8 +84,15 @@ export function PlanFields({ first, endFollows }: PlanFieldsProps): ReactElement
           />
         )}
       </Bound>
-      {first && first.dueTo <= toInstant(clock.now()) && (
+      {plan && plan.dueTo <= toInstant(clock.now()) && (
         <Notice tone="warning" message="This window is over, so the patrol will count as missed." />
+      )}
+      {twins.length > 0 && (
+        <Notice
+          tone="warning"
+          title="This work is already planned here"
+          message={twins.slice(0, 3).join('\n')}
+        />
       )}
     </>
   );

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui';
+import { useConfirmRetirement } from '@/lib/hooks/plan/useConfirmRetirement';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { editSetup } from '@/lib/services/work/commands/setup';
-import { confirm } from '@/lib/stores/dialog';
 
 const EFFECTS = {
-  client:
-    'It is no longer offered for new properties. Its present ones stay until you retire them.',
-  property: 'It is no longer offered for new work. Assigned patrols stay until you withdraw them.',
+  client: 'It is no longer offered for new properties, and its schedules stop.',
+  property: 'It is no longer offered for new work, and its schedules stop.',
   checkpoint: 'It leaves the route of patrols that have not started.',
 };
 
@@ -18,6 +17,7 @@ interface RetireButtonProps {
 
 export function RetireButton({ kind, record: { id, active } }: RetireButtonProps): ReactElement {
   const edit = useAction(editSetup, active ? 'Retired' : 'Restored');
+  const confirm = useConfirmRetirement();
 
   async function toggle(): Promise<void> {
     const question = {
@@ -25,7 +25,8 @@ export function RetireButton({ kind, record: { id, active } }: RetireButtonProps
       message: `${EFFECTS[kind]} Past work is kept, and you can restore it.`,
       confirmLabel: 'Retire',
     };
-    if (!active || (await confirm(question))) await edit(kind, id, { active: !active });
+    if (!active || (await confirm({ kind, id }, question)))
+      await edit(kind, id, { active: !active });
   }
 
   return (

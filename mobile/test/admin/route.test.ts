@@ -25,15 +25,15 @@ test('checkpoints that share a place number can still be reordered', async () =>
   await eventually(async () => expect(await route()).toEqual([first, third, second]));
 });
 
-test('if one patrol of a series is refused, none is assigned', async () => {
+test('a patrol that is refused on the phone is never sent', async () => {
   const { property } = await server.api.addSite();
   const session = await startApp(server.url, SUPERVISOR);
   const [dueFrom, dueTo] = ['2037-01-06T22:00:00.000Z', '2037-01-07T06:00:00.000Z'];
   const plan = { propertyId: property.id, officerId: session.user.id, dueFrom, dueTo };
 
-  const series = setup().assignPatrols(session, [plan, { ...plan, dueTo: dueFrom }]);
-  await expect(series).rejects.toThrow('The window must end after it starts.');
-  await setup().assignPatrols(session, [plan]);
+  const empty = setup().createSetup(session, 'assignment', { ...plan, dueTo: dueFrom });
+  await expect(empty).rejects.toThrow('The window must end after it starts.');
+  await setup().createSetup(session, 'assignment', plan);
   await session.sync.syncNow();
   expect(await server.api.all('assignment')).toHaveLength(1);
 });

@@ -2,6 +2,7 @@ import { belongsToDay, DAY, MINUTE, patrolState, toInstant } from '@patrol/core'
 import { startOfDay } from 'date-fns';
 import { countRecords, findRecords } from '@/lib/services/store/records';
 import { supervisedDay } from '@/lib/services/work/queries/patrols';
+import { useUncoveredOfDay } from '../plan/useUncoveredOfDay';
 import { useServerNow } from '../ui/useNow';
 import { useStoreQuery } from '../data/useStoreQuery';
 
@@ -25,6 +26,7 @@ export function useTeamCounts(): TeamCounts | undefined {
     onDuty: await countRecords(tx, 'shift', { status: 'active' }),
     patrols: await findRecords(tx, 'assignment', { status: COUNTED, from }),
   }));
+  const uncovered = useUncoveredOfDay(now, now).map(({ state }) => state);
   if (!data) return undefined;
   const states = data.patrols
     .filter((patrol) => belongsToDay(patrol, today, now))
@@ -34,6 +36,6 @@ export function useTeamCounts(): TeamCounts | undefined {
     onDuty: data.onDuty,
     running: running.length,
     overdue: running.filter(({ status }) => status === 'missed').length,
-    missed: states.filter(({ phase }) => phase === 'missed').length,
+    missed: [...states, ...uncovered].filter(({ phase }) => phase === 'missed').length,
   };
 }

@@ -1,11 +1,14 @@
 import {
   assignmentInput,
+  beatInput,
   checkpointInput,
   clientInput,
+  closureInput,
   companyInput,
   excuseInput,
   excusePatrol,
   inRouteOrder,
+  isPatrol,
   keysOf,
   LIMITS,
   newAssignment,
@@ -13,6 +16,8 @@ import {
   propertyInput,
   Refusal,
   requireStillAhead,
+  scheduleInput,
+  uncoveredInput,
   type AnyRecord,
   type Assignment,
   type AssignmentInput,
@@ -25,6 +30,7 @@ import type { Tx } from '../../store/database';
 import { unsentEntries, updateEntries } from '../../store/outbox';
 import { findRecords, requireRecord } from '../../store/records';
 import { enqueueAction, enqueue, parentsOf } from '../../sync/enqueue';
+import { inBeatOrder } from '../queries/plan';
 
 const INPUTS = {
   company: companyInput,
@@ -32,6 +38,10 @@ const INPUTS = {
   property: propertyInput,
   checkpoint: checkpointInput,
   assignment: assignmentInput,
+  beat: beatInput,
+  schedule: scheduleInput,
+  closure: closureInput,
+  uncovered: uncoveredInput,
 };
 
 /** What supervisors set up. Like all else it is written on the phone first. */
@@ -41,7 +51,7 @@ export type SetupInput<K extends SetupKind> = z.input<(typeof INPUTS)[K]>;
 /** Refuses what the property's route does not allow, and gives the checkpoints that must go first. */
 async function checkRoute(tx: Tx, kind: SetupKind, record: AnyRecord): Promise<string[]> {
   const { propertyId } = keysOf(kind, record as never);
-  if ((kind !== 'checkpoint' && kind !== 'assignment') || !propertyId) return [];
+  if (!['checkpoint', 'assignment', 'schedule'].includes(kind) || !propertyId) return [];
 
   const checkpoints = await findRecords(tx, 'checkpoint', { propertyId });
   const route = checkpoints.filter(({ active, id }) => active && id !== record.id);
@@ -50,7 +60,8 @@ async function checkRoute(tx: Tx, kind: SetupKind, record: AnyRecord): Promise<s
     const message = `A property has at most ${LIMITS.checkpointsPerProperty} checkpoints.`;
     throw new Refusal('too_many_checkpoints', message);
   }
-  if (!route.length && !(record as Assignment).withdrawn) {
+  const visit = record as Assignment;
+  if (kind === 'assignment' && !route.length && !visit.withdrawn && isPatrol(visit)) {
     throw new Refusal('no_checkpoints', 'Add a checkpoint to this property first.');
   }
   return route.filter(({ syncState }) => syncState === 'local').map(({ id }) => id);
@@ -68,7 +79,13 @@ async function addSetup<K extends SetupKind>(
   const record =
     kind === 'assignment'
       ? newAssignment(id, fields as AssignmentInput, at)
-      : ({ id, ...fields, createdAt: at, updatedAt: '' } as AnyRecord);
+      : ({
+          id,
+          ...fields,
+          ...(kind === 'beat' && { covers: [] }),
+          createdAt: at,
+          updatedAt: '',
+        } as AnyRecord);
   await enqueue(tx, account, kind, record, { after: await checkRoute(tx, kind, record) });
   return id;
 }
@@ -126,12 +143,6 @@ export const editSetup = <K extends SetupKind>(
   changes: Partial<SetupInput<K>>,
 ): Promise<void> => account.store.write((tx) => changeSetup(tx, account, kind, id, changes));
 
-/** All of them or, if one is refused, none. */
-export const assignPatrols = (account: Account, plans: SetupInput<'assignment'>[]): Promise<void> =>
-  account.store.write(async (tx) => {
-    for (const plan of plans) await addSetup(tx, account, 'assignment', plan);
-  });
-
 export const excuseMiss = (account: Account, id: string, why: string): Promise<void> =>
   account.store.write(async (tx) => {
     const patrol = await requireRecord(tx, 'assignment', id);
@@ -152,6 +163,24 @@ export const appendCheckpoint = (
     return addSetup(tx, account, 'checkpoint', { ...input, order });
   });
 
+/** The places keep their numbers, so only two records change, unless numbers were shared. */
+async function swapPlaces(
+  tx: Tx,
+  account: Account,
+  kind: 'checkpoint' | 'schedule',
+  places: { id: string; order: number | null }[],
+  ids: (string | undefined)[],
+): Promise<void> {
+  const [moved, neighbour] = ids.map((id) => places.find((place) => place.id === id));
+  if (!moved || !neighbour) return;
+  let order = -Infinity;
+  for (const place of places) {
+    order = Math.max(order + 1, place.order ?? 1);
+    const taker = place === moved ? neighbour : place === neighbour ? moved : place;
+    if (taker.order !== order) await changeSetup(tx, account, kind, taker.id, { order });
+  }
+}
+
 /** Swaps a checkpoint with the one before (-1) or after (1) it in the route. */
 export const moveCheckpoint = (account: Account, id: string, step: -1 | 1): Promise<void> =>
   account.store.write(async (tx) => {
@@ -159,14 +188,21 @@ export const moveCheckpoint = (account: Account, id: string, step: -1 | 1): Prom
     const checkpoints = await findRecords(tx, 'checkpoint', { propertyId });
     const route = checkpoints.filter(({ active }) => active).sort(inRouteOrder);
     const from = route.findIndex((checkpoint) => checkpoint.id === id);
-    const [moved, neighbour] = [route[from], route[from + step]];
-    if (!moved || !neighbour) return;
+    await swapPlaces(tx, account, 'checkpoint', route, [id, route[from + step]?.id]);
+  });
 
-    // The places keep their numbers, so only two checkpoints change, unless numbers were shared.
-    let order = -Infinity;
-    for (const place of route) {
-      order = Math.max(order + 1, place.order);
-      const taker = place === moved ? neighbour : place === neighbour ? moved : place;
-      if (taker.order !== order) await changeSetup(tx, account, 'checkpoint', taker.id, { order });
-    }
+/** It takes the last place at once, so that the order is the same before and after a sync. */
+export const appendSchedule = (account: Account, input: SetupInput<'schedule'>): Promise<string> =>
+  account.store.write(async (tx) => {
+    const others = await findRecords(tx, 'schedule', { parentId: input.beatId });
+    const order = Math.max(0, ...others.map((other) => other.order ?? 0)) + 1;
+    return addSetup(tx, account, 'schedule', { ...input, order });
+  });
+
+/** Two schedules of a beat change places in its driving order. */
+export const swapSchedules = (account: Account, id: string, otherId: string): Promise<void> =>
+  account.store.write(async (tx) => {
+    const { beatId } = await requireRecord(tx, 'schedule', id);
+    const stops = (await findRecords(tx, 'schedule', { parentId: beatId })).sort(inBeatOrder);
+    await swapPlaces(tx, account, 'schedule', stops, [id, otherId]);
   });
