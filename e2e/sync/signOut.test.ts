@@ -1,11 +1,13 @@
 import { HOUR, SECOND } from '@patrol/core';
 import { expect, onTestFinished, test } from 'vitest';
+import type { Session } from '@/lib/services/phone';
 import { systemClock } from '@/lib/services/systemClock';
 import { endOwnShift, startShift } from '@/lib/services/work/commands/shifts';
 import { recordFixes } from '@/lib/services/work/commands/track';
-import { ORIGIN } from '../../testkit/api/api';
+import { Api, ORIGIN } from '../../testkit/api/api';
 import { memoryVault, openNodePhone } from '../../testkit/phone/nodePhone';
 import { scratchFolder } from '../../testkit/scratch';
+import { restoreAndCheck, takeSnapshot } from '../../testkit/server/snapshot';
 import { fixAt, heldOn, pendingOn, startCompany } from './rig';
 
 /** An officer who has started a shift on one device. */
@@ -135,3 +137,60 @@ test.each(['signed in', 'expired'])(
     expect(await stored()).toContain(notes.accessNotes);
   },
 );
+
+const allOn = ({ store }: Session) =>
+  store
+    .read(async (tx) => [
+      await tx.all('SELECT * FROM records'),
+      await tx.all('SELECT * FROM outbox'),
+    ])
+    .then(JSON.stringify);
+
+test.for(['signs out', 'is followed by another user'])(
+  'an officer who %s leaves no access notes behind, and has them again on their return',
+  async (way) => {
+    const { server, api, officer, property, first } = await onShift();
+    const { session } = first;
+    const notes = { accessNotes: 'Gate code', regularOfficerIds: [officer.id] };
+    await api.patch(`/properties/${property.id}`, notes);
+    await session.sync.pull();
+    expect(await allOn(session)).toContain(notes.accessNotes);
+
+    if (way === 'signs out') await first.phone().signOut();
+    else await first.phone().signIn(server.url, await api.addUser('Next'));
+    expect(await allOn(session)).not.toContain(notes.accessNotes);
+    expect(await heldOn(session, 'property')).toMatchObject([{ name: property.name }]);
+
+    await (await first.phone().signIn(server.url, officer)).sync.pull();
+    expect(await allOn(session)).toContain(notes.accessNotes);
+  },
+);
+
+test('a supervisor who signed out and was disabled loses the notes on trying again', async () => {
+  const { server, api, property, first } = await onShift();
+  const deputy = await api.addUser('Deputy', 'supervisor');
+  await api.patch(`/properties/${property.id}`, { accessNotes: 'Gate code' });
+  const session = await first.phone().signIn(server.url, deputy);
+  await session.sync.pull();
+  await first.phone().signOut();
+  expect(await allOn(session)).toContain('Gate code');
+
+  await api.patch(`/users/${deputy.id}`, { active: false });
+  await expect(first.phone().signIn(server.url, deputy)).rejects.toThrow('disabled');
+  expect(await allOn(session)).not.toContain('Gate code');
+});
+
+test('a disabled supervisor keeps no notes in what was to go back to a restored server', async () => {
+  const { server, api, property, phone } = await startCompany();
+  const deputy = await api.addUser('Deputy', 'supervisor');
+  const desk = await phone(deputy);
+  const backup = await takeSnapshot(server.deps.db);
+  await api.patch(`/properties/${property.id}`, { accessNotes: 'Gate code' });
+  await desk.session.sync.pull();
+  await restoreAndCheck(server.deps, backup);
+  const session = await desk.signIn();
+
+  await (await Api.signIn(api.url, api.user)).patch(`/users/${deputy.id}`, { active: false });
+  await session.sync.pull();
+  expect(await allOn(session)).not.toContain('Gate code');
+});

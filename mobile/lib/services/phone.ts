@@ -16,7 +16,7 @@ import { ServerClock } from './serverClock';
 import { SignOuts } from './signOuts';
 import { Database, type Store, type Tx } from './store/database';
 import { saved } from './store/saved';
-import { forgetAccessNotes } from './store/secrets';
+import { forgetAccessNotes, withholdAccessNotes } from './store/secrets';
 import { SyncEngine } from './sync/engine';
 import { keepsEpoch } from './sync/epoch';
 import { pullAfresh } from './sync/feed';
@@ -71,6 +71,34 @@ async function accountNumber(tx: Tx, server: string, userId: string): Promise<nu
   if (!row) throw new Error('The account could not be stored on this phone.');
   return row.id;
 }
+
+/** The account of someone who has used this phone, whether or not they are signed in. */
+async function formerAccount(
+  tx: Tx,
+  server: string,
+  email: string,
+): Promise<{ id: number; user: User } | null> {
+  const [row] = await tx.all<{ id: number; body: string }>(
+    `SELECT accounts.id, body FROM accounts JOIN records
+       ON account = accounts.id AND kind = 'user' AND records.id = user_id
+     WHERE server = ? AND body ->> '$.email' = ?`,
+    server,
+    email,
+  );
+  return row ? { id: row.id, user: JSON.parse(row.body) } : null;
+}
+
+const forgetNotesOf = (store: Store, user: User): Promise<void> =>
+  store.write(async (tx) => {
+    await forgetAccessNotes(tx, user);
+    await pullAfresh(tx);
+  });
+
+/** Once its user has left, the phone cannot hear that their notes have lapsed or they are disabled. */
+const leaveNoNotes = ({ store, user }: Session): Promise<void> =>
+  store.write(async (tx) => {
+    if (await withholdAccessNotes(tx, user)) await pullAfresh(tx);
+  });
 
 /** The phone's data and who is using it. Each user's records and queue are kept apart. */
 export class Phone {
@@ -130,7 +158,9 @@ export class Phone {
       await savedSession.write(tx, stored);
       await savedLastServer.write(tx, server);
     });
+    const former = this.session;
     this.present(session);
+    if (former && former.user.id !== user.id) await leaveNoNotes(former);
     return session;
   }
 
@@ -152,6 +182,7 @@ export class Phone {
     await this.device.write((tx) => savedSession.write(tx, null));
     this.present(null);
     await vault.erase();
+    await leaveNoNotes(session);
     await within(clock, SIGN_OUT_PATIENCE_MS, this.signOuts.deliver());
   }
 
@@ -160,21 +191,18 @@ export class Phone {
     if (!session) return;
     const standing = refusal.code === 'account_disabled' ? 'disabled' : 'expired';
     this.present({ ...session, signInState: standing });
-    if (standing === 'disabled') {
-      await session.store.write(async (tx) => {
-        await forgetAccessNotes(tx, session.user);
-        await pullAfresh(tx);
-      });
-    }
+    if (standing === 'disabled') await forgetNotesOf(session.store, session.user);
     await this.device.write((tx) => savedSession.write(tx, { ...stored, standing }));
   }
 
-  /** An expired sign-in hears that its account is disabled only when its user tries again. */
+  /** Whoever is no longer signed in hears that they are disabled only when they try again. */
   private async noteRefusedSignIn(server: string, email: string, error: unknown): Promise<never> {
     if (error instanceof ServerRefusal && error.code === 'account_disabled') {
       const stored = await this.device.read(savedSession.read);
+      const former = await this.device.read((tx) => formerAccount(tx, server, email));
       if (stored?.server === server && stored.user.email === email)
         await this.revoke(stored, error);
+      else if (former) await forgetNotesOf(this.database.storeFor(former.id), former.user);
     }
     throw error;
   }
