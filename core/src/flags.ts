@@ -25,6 +25,7 @@ export const FLAG_LABELS = {
   typed_time: 'Time typed in',
   future_time: 'Gives a time that was still to come',
   outside_shift: 'Done outside a shift, wholly or in part',
+  recorded_twice: 'Same service as another report, counted once',
   end_before_work: 'Its end was dated before work done in it',
   own_approval: 'Approved by its own author',
   after_submission: 'Added to after the report was submitted',

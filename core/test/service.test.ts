@@ -212,6 +212,25 @@ test('drafts, returned reports and services not done are no delivered work', () 
   });
 });
 
+test("one officer's overlapping reports of a service count once, and no minute twice", () => {
+  const from = (minutes: number, fields: Partial<Report> = {}, kind = 'lock_up') =>
+    report(completeService(kind, NIGHT + minutes * MINUTE, PROPERTY), {
+      id: id(100 + minutes),
+      ...fields,
+    });
+  expect(serviceTotals([from(20), from(0), from(10), from(35)]).all).toMatchObject({
+    delivered: 2,
+    durationMs: 50 * MINUTE,
+    recordedTwice: 2,
+  });
+  const others = [
+    from(1, { authorId: id(90) }),
+    from(2, { propertyId: id(91) }),
+    from(3, {}, 'escort'),
+  ];
+  expect(serviceTotals([from(0), ...others]).all).toMatchObject({ delivered: 4, recordedTwice: 0 });
+});
+
 test('a title names the kind, or is the one given, on one line', () => {
   const titled = (title: string) => reportTitle(report(service('other', { answers: { title } })));
   expect(reportTitle(report(service('lock_up')))).toBe('Lock-up');

@@ -74,6 +74,7 @@ test('on a patrol, no slip of the thumb loses or makes a record', async ({ api, 
     await button(page, "Can't check in here").click();
     await field(page, 'Reason').fill('New padlock');
     await button(page, 'Back').click();
+    await expect(button(page, 'Open reason')).toBeInViewport({ ratio: 1 });
     await button(page, 'Open reason').click();
     await button(page, 'Record reason').click();
     await page.getByTestId('stop').nth(1).click();
@@ -115,6 +116,39 @@ test('a double tap on Start now does not finish, and a hidden field that is too 
   await button(page, 'Finish now').click();
   await button(page, 'Submit').click();
   await expect(shown(page, 'Use at most 2000 characters.')).toBeVisible();
+});
+
+test('a new report that is left empty goes, and one with a word in it stays', async ({
+  api,
+  phoneOf,
+}) => {
+  await api.addSite();
+  const page = await phoneOf(await api.addUser());
+  await newReport(page, 'Lock-up');
+  await expect.poll(() => api.all('report')).toHaveLength(1);
+  await button(page, 'Back').click();
+  await expect.poll(() => api.all('report')).toEqual([]);
+  await newReport(page, 'Incident');
+  await field(page, 'Narrative').fill('Fence');
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('report-card')).toContainText('Fence');
+});
+
+test('a service that two phones started with no signal says so on both', async ({
+  api,
+  phoneOf,
+}) => {
+  await api.addSite();
+  const officer = await api.addUser();
+  const pages = [await phoneOf(officer), await phoneOf(officer)];
+  for (const page of pages) await page.context().setOffline(true);
+  for (const page of pages) {
+    await newReport(page, 'Lock-up');
+    await button(page, 'Start now').click();
+    await expect(button(page, 'Finish now')).toBeVisible();
+  }
+  for (const page of pages) await page.context().setOffline(false);
+  for (const page of pages) await expect(button(page, 'Open the other')).toBeVisible();
 });
 
 test('a list whose records are still on their way does not read as empty', async ({

@@ -1,15 +1,17 @@
-import { findServiceKind, MINUTE, newService, type Report } from '@patrol/core';
+import { DAY, findServiceKind, MINUTE, newService, serviceTotals, type Report } from '@patrol/core';
 import { describe, expect, test } from 'vitest';
 import type { Session } from '@/lib/services/phone';
+import { recordLeftReasons } from '@/lib/services/work/commands/leftReasons';
 import * as patrols from '@/lib/services/work/commands/patrols';
 import { keepShot, removeDeletedPhotos } from '@/lib/services/work/commands/photos';
 import { settleConflict } from '@/lib/services/work/commands/reportConflicts';
 import * as reports from '@/lib/services/work/commands/reports';
 import { contentOf, saveTyping } from '@/lib/services/work/commands/reportTyping';
 import { openLinkedIncident, stampService } from '@/lib/services/work/commands/services';
-import { endShift, startShift } from '@/lib/services/work/commands/shifts';
+import { endOwnShift, endShift, startShift } from '@/lib/services/work/commands/shifts';
 import { addSkipPhoto, setSkipReason } from '@/lib/services/work/commands/skipDrafts';
 import { readConflict } from '@/lib/services/work/queries/reports';
+import { completeService } from '../../core/test/serviceSamples';
 import { fixAt, heldOn, pendingOn, shot, startCompany } from './rig';
 
 const sync = async (...sessions: Session[]) => {
@@ -41,6 +43,54 @@ describe('on a patrol', () => {
     expect(patrol!.skips).toMatchObject([{ reason: 'New padlock', photoIds: [photo!.id] }]);
     const earlier = Date.parse(patrol!.completedAt!) - Date.parse(patrol!.skips[0]!.at);
     expect(earlier).toBeGreaterThanOrEqual(5 * MINUTE);
+  });
+
+  type Walk = Awaited<ReturnType<typeof walking>>;
+  test.each<[string, (walk: Walk) => Promise<unknown>]>([
+    ['is abandoned', ({ pass }) => pass(DAY)],
+    ['is closed', ({ api, id }) => api.post(`/assignments/${id}/close`, { reason: 'Sent home' })],
+    ['ends with the shift', ({ session }) => endOwnShift(session)],
+  ])('a reason and photo left unrecorded are recorded once when the walk %s', async (_, end) => {
+    const walk = await walking();
+    const { api, id, session, checkpointId } = walk;
+    await setSkipReason(session, { patrolId: id, checkpointId }, 'New padlock');
+    await addSkipPhoto(session, { patrolId: id, checkpointId }, await shot());
+    const writtenBy = session.clock.stamp().at;
+    await recordLeftReasons(session);
+    await sync(session);
+    expect(await api.all('assignment')).toMatchObject([{ skips: [] }]);
+
+    await end(walk);
+    for (let turn = 0; turn < 3; turn++) {
+      await recordLeftReasons(session);
+      await sync(session);
+    }
+    const [[patrol], [photo]] = [await api.all('assignment'), await api.all('photo')];
+    expect(patrol).toMatchObject({
+      completedAt: null,
+      skips: [{ reason: 'New padlock', photoIds: [photo!.id] }],
+    });
+    expect(patrol!.skips[0]!.at <= writtenBy).toBe(true);
+    expect((await pendingOn(session)).total).toBe(0);
+  });
+
+  test('a reason begun on a patrol that is withdrawn unstarted becomes a Patrol note', async () => {
+    const { api, property, officer, checkpoints, phone } = await startCompany();
+    const { id } = await api.assignPatrol(property, officer);
+    const { session } = await phone();
+    await startShift(session);
+    const place = { patrolId: id, checkpointId: checkpoints[0]!.id };
+    await setSkipReason(session, place, 'New padlock');
+    await addSkipPhoto(session, place, await shot());
+    await api.patch(`/assignments/${id}`, { withdrawn: true });
+    await sync(session);
+    await recordLeftReasons(session);
+    await sync(session);
+    const [photo] = await api.all('photo');
+    expect(await api.all('report')).toMatchObject([
+      { type: 'patrol', narrative: 'Could not check in: New padlock', photoIds: [photo!.id] },
+    ]);
+    expect(await api.all('assignment')).toMatchObject([{ startedAt: null }]);
   });
 
   test('a recorded reason takes additions of any length and photos, but not itself twice', async () => {
@@ -179,4 +229,37 @@ test("a service's incident follows it to another property", async () => {
   const base = contentOf((await heldOn(session, 'report', { id }))[0]!);
   await saveTyping(session, id, base, { ...base, propertyId: other.id });
   expect(await heldOn(session, 'report', { propertyId: other.id })).toHaveLength(2);
+});
+
+test('a service that is left is discarded only if nothing was done in it', async () => {
+  const { property, phone } = await startCompany();
+  const { session } = await phone();
+  const open = () =>
+    reports.createReport(session, {
+      ...{ type: 'service', propertyId: property.id },
+      service: newService('lock_up'),
+    });
+  const [empty, started] = [await open(), await open()];
+  await stampService(session, started, 'start', nowhere);
+  await sync(session);
+  for (const id of [empty, started]) await reports.discardIfEmpty(session, id);
+  expect(await heldOn(session, 'report')).toMatchObject([{ id: started }]);
+});
+
+test('a service recorded on two phones with no signal is kept twice, marked, and counted once', async () => {
+  const { api, property, phone, pass } = await startCompany();
+  const phones = [(await phone()).session, (await phone()).session];
+  const began = phones[0]!.clock.now();
+  await pass(60 * MINUTE);
+  for (const [index, session] of phones.entries()) {
+    const service = completeService('lock_up', began + index * 10 * MINUTE, property);
+    const draft = { type: 'service', propertyId: property.id, narrative: 'Done.' } as const;
+    const occurredAt = service.start!.at;
+    const id = await reports.createReport(session, { ...draft, service, occurredAt });
+    await reports.submitReport(session, id);
+  }
+  await sync(...phones);
+  const stored = (await api.all('report')).sort((a, b) => a.number! - b.number!);
+  expect(stored.map(({ flags }) => flags.includes('recorded_twice'))).toEqual([false, true]);
+  expect(serviceTotals(stored).all).toMatchObject({ delivered: 1, recordedTwice: 1 });
 });

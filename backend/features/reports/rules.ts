@@ -33,6 +33,7 @@ import { zoneAt } from '../company';
 import { followServiceReport } from '../patrols/services';
 import { coverageFlags } from '../shifts/work';
 import { isUntouchedDraft, reportOn, subjectOf } from './generated';
+import { twinFlags } from './twins';
 
 /** The author's phone makes a generated draft too, and sends it as new. */
 async function restsOnOlderVersion(
@@ -134,7 +135,11 @@ async function submit(writer: Writer, user: User, report: Report): Promise<void>
     submittedAt: writer.instant,
     asOf: await asOfSubmission(writer, report),
     timeZone: report.timeZone ?? (await zoneAt(writer, report.propertyId)),
-    flags: joinFlags(report.flags, await shiftFlags(writer, report)),
+    flags: joinFlags(
+      report.flags,
+      await shiftFlags(writer, report),
+      await twinFlags(writer, report),
+    ),
   });
   writer.archive('report', submitted, user.displayName);
 }

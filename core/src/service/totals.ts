@@ -1,6 +1,9 @@
 import type { Report } from '../records/report';
 import { serviceDurationMs } from './details';
 import { findServiceKind, SERVICE_KINDS } from './kinds';
+import { groupTwins } from './twins';
+
+export { isSameService } from './twins';
 
 export interface ServiceCounts {
   /** Submitted or approved, and done or partly done. */
@@ -11,6 +14,8 @@ export interface ServiceCounts {
   awaitingReview: number;
   /** Counted apart, with no hours. */
   notDone: number;
+  /** Further reports of a service that is counted already. */
+  recordedTwice: number;
 }
 
 export interface ServiceTotals {
@@ -24,10 +29,8 @@ export interface ServiceTotals {
   leftOut: number;
 }
 
-type Counted = Pick<Report, 'type' | 'status' | 'service'>;
-
 /** The company's own kinds. One that was renamed counts once, under the name in its latest report. */
-function ownKindsIn(reports: Counted[]): { key: string; label: string }[] {
+function ownKindsIn(reports: Report[]): { key: string; label: string }[] {
   const names = reports
     .flatMap(({ service }) => (service && !findServiceKind(service.kind) ? service : []))
     .sort((a, b) => (a.start?.at ?? '').localeCompare(b.start?.at ?? ''))
@@ -37,22 +40,31 @@ function ownKindsIn(reports: Counted[]): { key: string; label: string }[] {
     .sort((a, b) => a.label.localeCompare(b.label));
 }
 
-function count(reports: Counted[]): ServiceCounts {
-  const delivered = reports.filter(({ service }) => service?.result !== 'not_done');
+/** From the first start to the last finish, so that no minute is billed twice. */
+function durationOf(twins: Report[]): number {
+  const start = twins[0]?.service?.start ?? null;
+  const ends = twins.flatMap(({ service }) => service?.end ?? []);
+  const end = ends.sort((a, b) => Date.parse(a.at) - Date.parse(b.at)).at(-1) ?? null;
+  return serviceDurationMs({ start, end }) ?? 0;
+}
+
+function count(reports: Report[]): ServiceCounts {
+  const done = reports.filter(({ service }) => service?.result !== 'not_done');
+  const delivered = groupTwins(done);
+  const whereAll = (test: (report: Report) => boolean): number =>
+    delivered.filter((twins) => twins.every(test)).length;
   return {
     delivered: delivered.length,
-    durationMs: delivered.reduce(
-      (sum, { service }) => sum + ((service && serviceDurationMs(service)) ?? 0),
-      0,
-    ),
-    partlyDone: delivered.filter(({ service }) => service?.result === 'partly_done').length,
-    awaitingReview: delivered.filter(({ status }) => status === 'submitted').length,
-    notDone: reports.length - delivered.length,
+    durationMs: delivered.reduce((sum, twins) => sum + durationOf(twins), 0),
+    partlyDone: whereAll(({ service }) => service?.result === 'partly_done'),
+    awaitingReview: whereAll(({ status }) => status === 'submitted'),
+    notDone: reports.length - done.length,
+    recordedTwice: done.length - delivered.length,
   };
 }
 
 /** Counts and hours by kind, of the reports of one client and period. */
-export function serviceTotals(reports: Counted[]): ServiceTotals {
+export function serviceTotals(reports: Report[]): ServiceTotals {
   const services = reports.filter(({ type }) => type === 'service');
   const counted = services.filter(({ status }) => status === 'submitted' || status === 'approved');
   const kinds = [...SERVICE_KINDS, ...ownKindsIn(counted), { key: null, label: 'Kind not given' }];

@@ -1,9 +1,9 @@
-import { plural, type Assignment } from '@patrol/core';
+import { isWalkable, plural, type Assignment } from '@patrol/core';
 import { useState, type ReactElement } from 'react';
 import { Field, ReasonField } from '@/components/forms';
 import { PatrolAbsent } from '@/components/patrol/PatrolAbsent';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
-import { Button, Notice, Screen, Text } from '@/components/ui';
+import { Button, EmptyState, Notice, Screen, Text } from '@/components/ui';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { useRecord } from '@/lib/hooks/data/useRecords';
 import { useSkipDraft } from '@/lib/hooks/patrol/usePatrol';
@@ -94,6 +94,14 @@ export function PatrolSkipScreen({ route }: ScreenProps<'PatrolSkip'>): ReactEle
   const place = { patrolId: route.params.id, checkpointId: route.params.checkpointId };
   const { data: patrol, error } = useRecord('assignment', place.patrolId);
   const draft = useSkipDraft(place);
+  const { clock } = useSession();
   if (!patrol || !draft) return <PatrolAbsent loading={patrol !== null} error={error} />;
+  if (!isWalkable(patrol, clock.now())) {
+    return (
+      <Screen title="Can't check in here">
+        <EmptyState icon="flag" title="This patrol is over" message="What you wrote is kept." />
+      </Screen>
+    );
+  }
   return <SkipForm key={place.checkpointId} patrol={patrol} place={place} draft={draft} />;
 }

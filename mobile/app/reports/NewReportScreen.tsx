@@ -16,6 +16,7 @@ import {
   type IconName,
 } from '@/components/ui';
 import { useNearestProperties } from '@/lib/hooks/data/usePropertyOptions';
+import { useDiscardWhenLeft } from '@/lib/hooks/reports/useDiscardWhenLeft';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { createReport } from '@/lib/services/work/commands/reports';
 import type { ScreenProps } from '../navigation/routes';
@@ -66,6 +67,7 @@ export function NewReportScreen({ navigation }: ScreenProps<'NewReport'>): React
   const [subject, setSubject] = useState<Subject | null>(null);
   const { options, locating } = useNearestProperties();
   const create = useAction(createReport);
+  const discardWhenLeft = useDiscardWhenLeft();
   // A glove can land on two rows, and must still make one draft.
   const creating = useRef(false);
   if (!subject) return <TypeChoice onChoose={setSubject} />;
@@ -75,6 +77,7 @@ export function NewReportScreen({ navigation }: ScreenProps<'NewReport'>): React
     creating.current = true;
     const id = await create({ ...subject, propertyId }).finally(() => (creating.current = false));
     navigation.replace('Report', { id });
+    discardWhenLeft(id);
   };
   return (
     <Screen

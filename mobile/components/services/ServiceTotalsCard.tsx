@@ -10,11 +10,12 @@ function hoursAndMinutes(ms: number): string {
 }
 
 function CountsRow({ label, counts }: { label: string; counts: ServiceCounts }): ReactElement {
-  const { delivered, durationMs, partlyDone, awaitingReview, notDone } = counts;
+  const { delivered, durationMs, partlyDone, awaitingReview, notDone, recordedTwice } = counts;
   const remarks = [
     partlyDone && `${partlyDone} partly done`,
     awaitingReview && `${awaitingReview} awaiting review`,
     notDone && `${notDone} more not done`,
+    recordedTwice && `${recordedTwice} recorded twice, counted once`,
   ].filter(Boolean);
   return (
     <Stack gap="none" testID="service-total">

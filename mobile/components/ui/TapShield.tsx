@@ -4,7 +4,8 @@ import { create } from 'zustand';
 
 /** A gloved double tap is slower than a bare one. */
 export const DOUBLE_TAP_MS = 700;
-const REACH = 56;
+/** Under the distance between two controls' centres, so that a quick tap on the next one counts. */
+const REACH = 32;
 
 const useTappedSpot = create<{ spot: { left: number; top: number } | null }>(() => ({
   spot: null,

@@ -2,11 +2,12 @@ import { approach, isPatrol, LIMITS, plural, type Assignment } from '@patrol/cor
 import { useLayoutEffect, useRef } from 'react';
 import { signal } from '@/lib/services/device/signals';
 import { checkIn, finishPatrol, startPatrol } from '@/lib/services/work/commands/patrols';
-import { createReport, discardIfEmpty } from '@/lib/services/work/commands/reports';
+import { createReport } from '@/lib/services/work/commands/reports';
 import { momentOnShift } from '@/lib/services/work/commands/shifts';
 import { askText, confirm } from '@/lib/stores/dialog';
 import { dayAndTime } from '@/lib/utils/dates';
 import type { Stop } from '@/lib/utils/patrolStops';
+import { useDiscardWhenLeft } from '../reports/useDiscardWhenLeft';
 import { useAction } from '../ui/useAction';
 import { useAppNavigation } from '../ui/useAppNavigation';
 import { useSession } from '../account/useSession';
@@ -99,14 +100,11 @@ export function useFinishPatrol(patrol: Assignment, stops: Stop[]): () => Promis
 
 export function useReportIncident(): (propertyId: string, checkpointId: string) => Promise<void> {
   const navigation = useAppNavigation();
-  const session = useSession();
+  const discardWhenLeft = useDiscardWhenLeft();
   const create = useAction(createReport);
   return async (propertyId, checkpointId) => {
     const id = await create({ type: 'incident', propertyId, checkpointId });
     navigation.navigate('Report', { id });
-    const stop = navigation.addListener('focus', () => {
-      stop();
-      discardIfEmpty(session, id).catch((error: unknown) => console.error(error));
-    });
+    discardWhenLeft(id);
   };
 }

@@ -3,6 +3,7 @@ import { deletedPhotos } from './deletedPhotos';
 import { dutyReminders } from './dutyReminders';
 import { housekeeping } from './housekeeping';
 import { missedPatrols } from './missedPatrols';
+import { leftReasons } from './leftReasons';
 import { patrolNews } from './patrolNews';
 import { shiftCutShort } from './shiftCutShort';
 import { silentOfficers } from './silentOfficers';
@@ -18,5 +19,6 @@ export const MONITORS: MakeMonitor[] = [
   silentOfficers,
   housekeeping,
   deletedPhotos,
+  leftReasons,
   roundReminders,
 ];

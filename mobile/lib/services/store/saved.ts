@@ -28,3 +28,13 @@ export function saved<T>(key: string): Saved<T> {
     },
   };
 }
+
+/** What follows `prefix` in the keys that have a value. */
+export async function savedUnder(tx: Tx, prefix: string): Promise<string[]> {
+  const rows = await tx.all<{ key: string }>(
+    'SELECT key FROM notes WHERE account = ? AND key GLOB ?',
+    tx.account,
+    `${prefix}*`,
+  );
+  return rows.map(({ key }) => key.slice(prefix.length));
+}

@@ -194,7 +194,7 @@ interface SkipAccount {
 }
 
 /** A reason that one entry cannot hold goes on in the next. */
-async function recordSkip(
+export async function recordSkip(
   tx: Tx,
   account: Account,
   patrol: Assignment,

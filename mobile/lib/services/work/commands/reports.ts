@@ -6,12 +6,15 @@ import {
   Refusal,
   reportInput,
   SECOND,
+  serviceInput,
   submissionIssues,
   type Report,
   type ReportInput,
   type ReviewInput,
   type ServiceCheck,
+  type ServiceDetails,
 } from '@patrol/core';
+import { sameData } from '../../../utils/sameData';
 import type { Account } from '../../account';
 import { refresh } from '../../store/copies';
 import type { Tx } from '../../store/database';
@@ -185,13 +188,20 @@ export async function deleteReport(account: Account, id: string): Promise<void> 
   await removePhotoFiles(account, photoIds);
 }
 
-/** Drops an incident that was opened and left with nothing in it. */
+const isBlank = (service: ServiceDetails): boolean =>
+  sameData(
+    serviceInput.parse(service),
+    serviceInput.parse({ kind: service.kind, form: service.form }),
+  );
+
+/** Drops a draft that was opened and left with nothing in it. */
 export const discardIfEmpty = (account: Account, id: string): Promise<void> =>
   account.store.write(async (tx) => {
     const report = await getRecord(tx, 'report', id);
     if (report?.status !== 'draft' || report.syncState === 'conflict') return;
     const filled = report.narrative.trim() || report.photoIds?.length || report.timeTyped;
-    if (filled || (await typedContent(id).read(tx))) return;
+    if (filled || (report.service && !isBlank(report.service))) return;
+    if (await typedContent(id).read(tx)) return;
     await queueReport(tx, account, report, { type: 'delete' });
   });
 

@@ -1,17 +1,22 @@
 import type { Account } from '../../account';
 import type { Tx } from '../../store/database';
-import { saved, type Saved } from '../../store/saved';
+import { getRecord } from '../../store/records';
+import { saved, savedUnder, type Saved } from '../../store/saved';
+import { activeShift } from '../queries/shifts';
 import { keepShot, removePhotoFiles, type KeptPhoto, type Shot } from './photos';
 
 /**
  * A "Can't check in here" that is still being written. It outlives a kill and going back, and
- * finishing the patrol records it.
+ * the end of the walk records it.
  */
 export interface SkipDraft {
   reason: string;
   photos: KeptPhoto[];
   /** When it was last added to. */
   stamp?: ReturnType<Account['clock']['stamp']>;
+  shiftId?: string;
+  /** The patrol itself can leave the phone. */
+  propertyId?: string;
 }
 
 export interface SkipPlace {
@@ -19,8 +24,12 @@ export interface SkipPlace {
   checkpointId: string;
 }
 
+const PREFIX = 'skipDrafts/';
+
 export const savedSkipDrafts = (patrolId: string): Saved<Record<string, SkipDraft>> =>
-  saved(`skipDrafts/${patrolId}`);
+  saved(PREFIX + patrolId);
+
+export const patrolsWithSkipDrafts = (tx: Tx): Promise<string[]> => savedUnder(tx, PREFIX);
 
 export async function readSkipDraft(tx: Tx, place: SkipPlace): Promise<SkipDraft> {
   const drafts = await savedSkipDrafts(place.patrolId).read(tx);
@@ -35,9 +44,13 @@ const editDraft = (
   account.store.write(async (tx) => {
     const drafts = savedSkipDrafts(place.patrolId);
     const draft = await readSkipDraft(tx, place);
-    const edited = {
-      [place.checkpointId]: { ...draft, ...edit(draft), stamp: account.clock.stamp() },
+    const setting = {
+      stamp: account.clock.stamp(),
+      shiftId: (await activeShift(tx, account.user.id))?.id,
+      propertyId:
+        (await getRecord(tx, 'assignment', place.patrolId))?.propertyId ?? draft.propertyId,
     };
+    const edited = { [place.checkpointId]: { ...draft, ...edit(draft), ...setting } };
     await drafts.write(tx, { ...(await drafts.read(tx)), ...edited });
   });
 
