@@ -9,6 +9,7 @@ import { recordFixes } from '@/lib/services/work/commands/track';
 import { ORIGIN } from '../../testkit/api/api';
 import { SERVICE_ACTIONS } from './serviceActions';
 import type { Action } from './user';
+import { VISIT_ACTIONS } from './visits';
 import { wordsIn } from './witness';
 
 const SHOT = { uri: 'camera', fix: null };
@@ -107,5 +108,6 @@ export const OFFICER_ACTIONS: [number, string, Action][] = [
     await settleConflict(user.session, report.id, 'newDraft');
   }],
   ...SERVICE_ACTIONS,
+  ...VISIT_ACTIONS,
   [2, 'sync now', async ({ session }) => void session.sync.syncNow()],
 ];

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import type { Alarm, Assignment, Report } from '@patrol/core';
 import { find, matches, repeats, type Truth } from './truth';
+import { auditVisits } from './visits';
 import type { AlarmOrder, Tap, Witness } from './witness';
 
 const isConfirmed = ({ confirmed }: Tap) => confirmed;
@@ -35,7 +36,9 @@ function auditReplans(patrol: Assignment, firstOfficers: string[], witness: Witn
 }
 
 export function auditAssignments(truth: Truth, witness: Witness) {
+  auditVisits(truth, witness);
   for (const patrol of truth.assignment) {
+    if (patrol.unplanned) continue;
     const { id, propertyId, dueFrom, dueTo } = patrol;
     const plans = witness.plans.filter((plan) => matches(plan, { propertyId, dueFrom, dueTo }));
     const stored = truth.assignment.filter((p) => matches(p, { propertyId, dueFrom, dueTo }));

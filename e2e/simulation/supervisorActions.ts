@@ -8,6 +8,7 @@ import { createSetup, editSetup } from '@/lib/services/work/commands/setup';
 import { endShift } from '@/lib/services/work/commands/shifts';
 import { ORIGIN } from '../../testkit/api/api';
 import type { Action, User } from './user';
+import { VISIT_ORDERS } from './visits';
 
 export async function addSite({ session, dice, witness }: User) {
   const place = offsetM(ORIGIN, dice.below(5000), dice.below(5000));
@@ -47,6 +48,7 @@ export async function assignPatrol(user: User) {
 export const SUPERVISOR_ACTIONS: [number, string, Action][] = [
   [1, 'add site', addSite],
   [10, 'assign patrol', assignPatrol],
+  ...VISIT_ORDERS,
   [5, 'move or withdraw patrol', async (user) => {
     const { id, officerId } = await user.choose('assignment', {}, (patrol) => !patrol.startedAt);
     const change = user.dice.chance(0.7) ? { officerId: (await user.choose('user', {}, (other) => other.id !== officerId)).id } : { withdrawn: true };
