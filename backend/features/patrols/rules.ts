@@ -66,6 +66,8 @@ async function changePlan(
   const plan = parseEdit(assignmentInput, current, fields);
   if (current) {
     if (isDeepStrictEqual({ ...current, ...plan }, current)) return;
+    // Made a second time, as after a restore, it is no edit of the past.
+    if (change.baseUpdatedAt === null) throw changedMeanwhile('assignment');
     requireStillAhead(current, plan, writer.now);
     if (isStale(change, current)) throw changedMeanwhile('assignment');
   }
