@@ -104,6 +104,7 @@ function Run({ data }: { data: PatrolData }): ReactElement {
         stops={stops}
         offerFinish={Boolean(picked) || stops.some((s) => s.state !== 'scanned' && !s.skipped)}
       />
+      <UnrecordedReasons id={patrol.id} stops={stops} />
       {/* Until the first check-in, getting in is the next thing to do. */}
       {!last && accessNotes}
       <RunMap stops={stops} onPress={pressStop} />
@@ -116,7 +117,6 @@ function Run({ data }: { data: PatrolData }): ReactElement {
         />
       )}
       <TargetCard patrol={patrol} stops={stops} last={last} />
-      <UnrecordedReasons id={patrol.id} stops={stops} />
       {last && accessNotes}
       <Card filled>
         <GpsRow />
