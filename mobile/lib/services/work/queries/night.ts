@@ -34,7 +34,8 @@ const isAheadThisWeek = (visit: Assignment, now: number): boolean =>
   !visit.withdrawn &&
   !visit.startedAt &&
   Date.parse(visit.dueTo) > now &&
-  Date.parse(visit.dueFrom) < now + WEEK_MS;
+  // A beat's night is listed whole or not at all.
+  Date.parse(visit.beatStartsAt ?? visit.dueFrom) < now + WEEK_MS;
 
 export async function readNight(tx: Tx, account: Account): Promise<Night> {
   const now = account.clock.now();
