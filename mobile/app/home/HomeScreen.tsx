@@ -6,6 +6,7 @@ import { PasswordReminder } from '@/components/home/PasswordReminder';
 import { TeamOverview } from '@/components/home/TeamOverview';
 import { NextStepButton } from '@/components/night/NextStepButton';
 import { TodaysPatrols } from '@/components/patrol/TodaysPatrols';
+import { TonightsBeats } from '@/components/plan/TonightsBeats';
 import { ShiftReadiness } from '@/components/readiness/ShiftReadiness';
 import { OpenReports } from '@/components/reports/OpenReports';
 import { describeEnd } from '@/components/shift/endCauses';
@@ -137,6 +138,7 @@ export function HomeScreen(): ReactElement {
           <Stack grow={3} gap="xl">
             {ready && team}
             {ready && <OpenAlarms />}
+            {ready && supervises && <TonightsBeats />}
           </Stack>
           <Stack grow={2} gap="lg">
             {duty}
@@ -152,6 +154,7 @@ export function HomeScreen(): ReactElement {
             <>
               {team}
               {!alarmed && supervises && <OpenAlarms />}
+              {supervises && <TonightsBeats />}
               {ownWork}
               {!alarmed && !supervises && <OpenAlarms />}
             </>

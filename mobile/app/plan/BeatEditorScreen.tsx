@@ -71,7 +71,7 @@ function BeatForm({ plan, beat }: { plan: Plan; beat?: Local<'beat'> }): ReactEl
         name="startsAt"
         part="time"
         label="Starts at"
-        hint={`In ${plan.company.timeZone}. Its officer has every visit that falls due in the next 24 hours.`}
+        hint={`In ${plan.company.timeZone}. That day's officer has the visits due in the 24 hours from then.`}
       />
       <Bound control={control} name="officerIds">
         {(field) => <RotaField plan={plan} beatId={beat?.id} {...field} />}

@@ -131,6 +131,9 @@ function Night(props: NightProps): ReactElement {
       <RecordNotices record={beat} />
       {night && (
         <Card filled gap="none">
+          <Text variant="overline" tone="muted">
+            Officer
+          </Text>
           <Row justify="between">
             <Text variant="heading" grow>
               {officerName(plan, night.officerId)}
@@ -167,7 +170,7 @@ function Night(props: NightProps): ReactElement {
         />
       )}
       {night && visits.length > 0 && (
-        <Section title="Visits" meta={progressOf(night, now)}>
+        <Section title="In driving order" meta={progressOf(night, now)}>
           <Stack gap="none">
             {visits.map((visit, index) => (
               <Fragment key={visit.id}>

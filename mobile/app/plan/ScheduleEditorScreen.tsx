@@ -127,7 +127,7 @@ function ScheduleForm({ plan, property, schedule, beatId = '' }: ScheduleFormPro
         {(field) => <WeekdaysField {...field} />}
       </Bound>
       <Grid>
-        <BoundTime control={control} name="from" part="time" label="From" hint={zone} />
+        <BoundTime control={control} name="from" part="time" label="From" hint={`In ${zone}`} />
         <BoundTime control={control} name="to" part="time" label="Until" />
       </Grid>
       <BoundNumber

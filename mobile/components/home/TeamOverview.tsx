@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { TonightsBeats } from '@/components/plan/TonightsBeats';
 import { Card, Grid, Icon, Row, Section, Text, type IconName } from '@/components/ui';
 import { useTeamCounts } from '@/lib/hooks/home/useTeamCounts';
 import { useAwaitingReview } from '@/lib/hooks/reports/useReportCounts';
@@ -46,41 +45,35 @@ export function TeamOverview(): ReactElement {
   const { navigate } = useAppNavigation();
   const counts = useTeamCounts();
   return (
-    <>
-      <Section
-        title="Team"
-        action={{ label: 'All patrols', onPress: () => navigate('PatrolBoard') }}
-      >
-        <Grid>
-          <Figure
-            label="On duty"
-            icon="person-pin-circle"
-            count={counts?.onDuty}
-            onPress={() => navigate('Tabs', { screen: 'Map' })}
-          />
-          <Figure
-            label="Awaiting review"
-            icon="rate-review"
-            count={useAwaitingReview()}
-            onPress={() => navigate('ReviewQueue')}
-          />
-          <Figure
-            label="Patrols running"
-            icon="directions-walk"
-            count={counts?.running}
-            remark={counts?.overdue ? `${counts.overdue} late` : undefined}
-            onPress={() => navigate('PatrolBoard', { phase: 'running' })}
-          />
-          <Figure
-            alarming
-            label="Patrols missed"
-            icon="event-busy"
-            count={counts?.missed}
-            onPress={() => navigate('PatrolBoard', { phase: 'missed' })}
-          />
-        </Grid>
-      </Section>
-      <TonightsBeats />
-    </>
+    <Section title="Team" action={{ label: 'All patrols', onPress: () => navigate('PatrolBoard') }}>
+      <Grid>
+        <Figure
+          label="On duty"
+          icon="person-pin-circle"
+          count={counts?.onDuty}
+          onPress={() => navigate('Tabs', { screen: 'Map' })}
+        />
+        <Figure
+          label="Awaiting review"
+          icon="rate-review"
+          count={useAwaitingReview()}
+          onPress={() => navigate('ReviewQueue')}
+        />
+        <Figure
+          label="Patrols running"
+          icon="directions-walk"
+          count={counts?.running}
+          remark={counts?.overdue ? `${counts.overdue} late` : undefined}
+          onPress={() => navigate('PatrolBoard', { phase: 'running' })}
+        />
+        <Figure
+          alarming
+          label="Patrols missed"
+          icon="event-busy"
+          count={counts?.missed}
+          onPress={() => navigate('PatrolBoard', { phase: 'missed' })}
+        />
+      </Grid>
+    </Section>
   );
 }
