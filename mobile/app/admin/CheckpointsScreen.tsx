@@ -33,7 +33,8 @@ function RoutePlanner({ property }: { property: Local<'property'> }): ReactEleme
   }
   // Returns to the form that sent the supervisor here, if one did.
   const assign = (): void => navigation.navigate('AssignmentEditor', { propertyId }, { pop: true });
-  const schedule = (): void => navigation.navigate('ScheduleEditor', { propertyId }, { pop: true });
+  const schedule = (): void =>
+    navigation.navigate('ScheduleEditor', { propertyId }, { pop: true, merge: true });
   const assignable = property.active && route.length > 0;
 
   return (
