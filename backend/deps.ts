@@ -13,6 +13,8 @@ export interface Deps {
   rules: Rules & { chores: ((deps: Deps) => Promise<void>)[] };
   db: Db;
   now: () => number;
+  /** For what cannot be undone: it follows a step of the machine's clock only after a day. */
+  waryNow: () => number;
   photos: PhotoStore;
   disk: DiskWatch;
   /** This process's line for the write lock. */

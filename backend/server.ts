@@ -1,6 +1,6 @@
 import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { LIMITS, MINUTE, type BackupStatus, type ConfigReply } from '@patrol/core';
+import { DAY, LIMITS, MINUTE, type BackupStatus, type ConfigReply } from '@patrol/core';
 import { openPasswords } from './auth/passwords';
 import { Presence } from './auth/presence';
 import type { Deps } from './deps';
@@ -93,6 +93,7 @@ export async function openServer(options: ServerOptions): Promise<PatrolServer> 
     now: steadyClock(now, monotonic, (stepMs) =>
       app.log.warn({ stepMs }, 'The clock has been set'),
     ),
+    waryNow: steadyClock(now, monotonic, () => {}, DAY),
     passwords: await openPasswords(options.cheapHashes ?? false),
     presence: new Presence(),
     wakeups: new Wakeups(),

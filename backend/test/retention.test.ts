@@ -3,6 +3,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '@patrol/core';
 import { change } from '../../testkit/api/caller';
 import { startCompany, type Company } from '../../testkit/api/company';
 import { startTrack, type Track } from '../../testkit/api/track';
+import { Time } from '../../testkit/time';
 
 const stored = async ({ server }: Company) =>
   (await server.deps.db.selectFrom('points').select('id').execute()).length;
@@ -98,4 +99,22 @@ describe('tracks', () => {
     await company.pass(0);
     expect(await stored(company)).toBe(0);
   });
+});
+
+test('a clock that steps two years ahead deletes no track until it has held for a day', async () => {
+  const errors = { ms: 0 };
+  const time = new Time();
+  const company = await startCompany({ now: () => time.now() + errors.ms, monotonic: time.now });
+  const track = await startTrack(company);
+  await track.send(track.point(0));
+  errors.ms = 730 * DAY;
+  for (const [ms, left] of [
+    [0, 1],
+    [5 * HOUR, 1],
+    [DAY, 0],
+  ] as const) {
+    time.ms += ms;
+    await company.server.sweep();
+    expect(await stored(company)).toBe(left);
+  }
 });

@@ -78,8 +78,8 @@ async function thinOneTrack(
 }
 
 /** Deletes some of the points whose time is up. Each sweep goes on where the last one stopped. */
-export async function expirePoints({ db, now: clock }: Deps): Promise<void> {
-  const now = clock();
+export async function expirePoints({ db, now: clock, waryNow }: Deps): Promise<void> {
+  const now = Math.min(clock(), waryNow());
   // By the hour, or every track would be visited once for each of its points.
   const hour = now - (now % HOUR);
   const { trackRetentionDays, trackRetentionConfirmed } = await readCompany(new Reader(db));
