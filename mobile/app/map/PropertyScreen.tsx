@@ -18,6 +18,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useLivePosition } from '@/lib/hooks/tracking/useLivePosition';
+import { useHeldProperty } from '@/lib/hooks/data/useHeldProperty';
 import { useRecord, useRecords } from '@/lib/hooks/data/useRecords';
 import { useIsSupervisor } from '@/lib/hooks/account/useSession';
 import type { ScreenProps } from '../navigation/routes';
@@ -25,7 +26,7 @@ import type { ScreenProps } from '../navigation/routes';
 export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): ReactElement {
   const { id } = route.params;
   const supervises = useIsSupervisor();
-  const { data: property, error, refetch } = useRecord('property', id);
+  const { data: property, error, refetch } = useHeldProperty(id);
   const client = useRecord('client', property?.clientId).data;
   const stored = useRecords('checkpoint', { propertyId: id }).data;
   const { fix } = useLivePosition();
