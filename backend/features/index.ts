@@ -1,6 +1,7 @@
 import { combine, type Features } from '../feature';
 import { accounts } from './accounts';
 import { alarms } from './alarms';
+import { checklists } from './checklists';
 import { company } from './company';
 import { patrols } from './patrols';
 import { registerPdfRoutes } from './pdf/routes';
@@ -14,6 +15,7 @@ export const FEATURES: Features = combine(
   accounts,
   company,
   sites,
+  checklists,
   shifts,
   patrols,
   plan,

@@ -192,6 +192,7 @@ function visibleTo(user: User, truth: Truth, now: number): Record<Kind, AnyRecor
   return {
     user: own('user'),
     company: truth.company,
+    checklist: truth.checklist,
     beat: [],
     schedule: [],
     closure: [],

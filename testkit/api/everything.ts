@@ -17,6 +17,7 @@ export async function oneOfEach(company: Company): Promise<Record<Kind, { id: st
   const fields = { id: randomUUID(), reportId: report.id, takenAt: company.at() };
   const { body: photo } = await officer.upload(fields, await jpeg());
   const checkpoint = company.checkpoints[0]!;
+  const checklist = await company.supervisor.ok('POST', '/checklists', { work: 'unlock' });
   const beat = await company.addBeat(null);
   const schedule = await company.addSchedule(beat, { weekdays: [5] });
   const holiday = { type: 'holiday', firstDate: '2027-12-25' };
@@ -28,6 +29,7 @@ export async function oneOfEach(company: Company): Promise<Record<Kind, { id: st
     client,
     property,
     checkpoint,
+    checklist,
     beat,
     schedule,
     closure,
@@ -47,6 +49,7 @@ const KIND_AT: Record<string, Kind> = {
   clients: 'client',
   properties: 'property',
   checkpoints: 'checkpoint',
+  checklists: 'checklist',
   beats: 'beat',
   schedules: 'schedule',
   closures: 'closure',

@@ -1,6 +1,7 @@
 import {
   findServiceKind,
   isPatrol,
+  offeredKinds,
   Refusal,
   workOf,
   type Assignment,
@@ -23,7 +24,9 @@ export async function requirePlannable(
     throw new Refusal('invalid', "This property's client has been retired.");
   }
   if (!isPatrol(plan)) {
-    if (findServiceKind(workOf(plan))) return;
+    const work = workOf(plan);
+    if (findServiceKind(work)) return;
+    if (offeredKinds(await reader.all('checklist')).some(({ key }) => key === work)) return;
     throw new Refusal('invalid', 'work: Give patrol or a kind of service, such as lock_up.');
   }
   if (!(await activeRoute(reader, property.id)).length) {

@@ -29,6 +29,7 @@ import {
   notYours,
   type ChangeRule,
 } from '../../records/rule';
+import { withChecklistCopy } from '../checklists';
 import { zoneAt } from '../company';
 import { followServiceReport } from '../patrols/services';
 import { coverageFlags } from '../shifts/work';
@@ -167,6 +168,7 @@ async function write(
   const next = {
     ...(current ?? { ...newReport(change.id, input), receivedAt: writer.instant }),
     ...input,
+    service: await withChecklistCopy(writer, input, current),
     status,
   };
   const submits = input.status === 'submitted' && isEditable(next);

@@ -1,7 +1,8 @@
 import { patrolState } from '../patrol/state';
+import type { Checklist } from '../records/checklist';
 import { PATROL, type Assignment } from '../records/patrol';
 import type { UncoveredVisit } from '../records/plan';
-import { findServiceKind } from '../service/kinds';
+import { kindName } from '../service/checklists';
 import { toInstant } from '../time';
 
 /** Work owed at a property within a window, whether or not it has an officer. */
@@ -13,8 +14,9 @@ export const workOf = ({ work }: { work?: string }): string => work ?? PATROL;
 
 export const isPatrol = (visit: { work?: string }): boolean => workOf(visit) === PATROL;
 
-export const workLabel = (work: string): string =>
-  work === PATROL ? 'Patrol' : (findServiceKind(work)?.label ?? 'Service');
+/** The company's own kinds of service are named by its checklists. */
+export const workLabel = (work: string, checklists: Checklist[] = []): string =>
+  work === PATROL ? 'Patrol' : (kindName(checklists, work) ?? 'Service');
 
 const wasWalked = (visit: Assignment): boolean =>
   [visit, ...(visit.earlierRuns ?? [])].some((run) => run.startedAt);

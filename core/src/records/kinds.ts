@@ -4,6 +4,7 @@ import { isDropped, isPatrol } from '../plan/visits';
 import { withUnsentSave } from '../report/rules';
 import { DAY, toInstant } from '../time';
 import type { Alarm } from './alarm';
+import type { Checklist } from './checklist';
 import type { Company } from './company';
 import { FOREVER, type KindRow, type RecordKeys } from './kindRow';
 import type { Assignment, Scan } from './patrol';
@@ -26,6 +27,7 @@ export interface RecordOf {
   client: Client;
   property: Property;
   checkpoint: Checkpoint;
+  checklist: Checklist;
   beat: Beat;
   schedule: Schedule;
   closure: Closure;
@@ -100,6 +102,15 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
     keys: ({ propertyId }) => ({ propertyId }),
     seenBy: { supervisor: ALL, officer: { records: 'route', fields: 'all' } },
     remembers: ['label', 'lat', 'lng', 'radiusM', 'active'],
+    keep: 'always',
+    lane: 'bulk',
+  },
+  checklist: {
+    noun: 'checklist',
+    titles: ['New checklist', 'Change to a checklist'],
+    keys: ({ propertyId }) => ({ propertyId }),
+    // An officer can begin a service at any property, with no signal.
+    seenBy: { supervisor: ALL, officer: ALL },
     keep: 'always',
     lane: 'bulk',
   },

@@ -18,6 +18,7 @@ const MENU = {
     { to: 'Clients', title: 'Clients', icon: 'business-center' },
     { to: 'Properties', title: 'Properties', icon: 'apartment' },
     { to: 'Closures', title: 'Holidays and suspensions', icon: 'event-busy' },
+    { to: 'Checklists', title: 'Checklists', icon: 'checklist' },
     { to: 'Company', title: 'Company', icon: 'settings' },
     { to: 'Users', title: 'Users', icon: 'group' },
   ],

@@ -6,6 +6,7 @@ import { RecordGate } from '@/components/admin/RecordGate';
 import { RecordNotices } from '@/components/admin/RecordMarks';
 import { RetireButton } from '@/components/admin/RetireButton';
 import { SaveBar } from '@/components/admin/SaveBar';
+import { ChecklistsLink } from '@/components/checklists/ChecklistsLink';
 import { Bound, BoundPicker, BoundText, PickerField, TextField } from '@/components/forms';
 import { SchedulesLink } from '@/components/plan/SchedulesLink';
 import { Card, ListRow, Screen } from '@/components/ui';
@@ -118,6 +119,7 @@ function PropertyForm({
           />
         )}
       </Bound>
+      {property && <ChecklistsLink propertyId={property.id} />}
       {property && <RetireButton kind="property" record={property} />}
     </Screen>
   );

@@ -55,6 +55,9 @@ export type SupervisorRoutes = {
     radiusM?: string;
   };
   AssignmentEditor: { id?: string; propertyId?: string } | undefined;
+  Checklists: { propertyId?: string } | undefined;
+  /** Without `work` it adds a kind of service. */
+  ChecklistEditor: { work?: string; propertyId?: string } | undefined;
   Company: undefined;
   Week: undefined;
   /** `date` is the one on which the beat starts. */

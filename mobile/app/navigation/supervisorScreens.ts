@@ -6,6 +6,8 @@ export { PropertyEditorScreen as PropertyEditor } from '../admin/PropertyEditorS
 export { CheckpointsScreen as Checkpoints } from '../admin/CheckpointsScreen';
 export { CheckpointEditorScreen as CheckpointEditor } from '../admin/CheckpointEditorScreen';
 export { AssignmentEditorScreen as AssignmentEditor } from '../admin/AssignmentEditorScreen';
+export { ChecklistsScreen as Checklists } from '../admin/ChecklistsScreen';
+export { ChecklistEditorScreen as ChecklistEditor } from '../admin/ChecklistEditorScreen';
 export { CompanyScreen as Company } from '../admin/CompanyScreen';
 export { WeekScreen as Week } from '../plan/WeekScreen';
 export { CoverScreen as Cover } from '../plan/CoverScreen';

@@ -1,8 +1,9 @@
-import { plural, workLabel, workOf, type Assignment } from '@patrol/core';
+import { plural, workOf, type Assignment } from '@patrol/core';
 import { format, parseISO } from 'date-fns';
 import { useMemo, useState, type ReactElement } from 'react';
 import { EmptyState, List, ListRow, Meta, Screen, Stack, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { useServiceKinds } from '@/lib/hooks/data/useServiceKinds';
 import { useComingWeek } from '@/lib/hooks/night/useNight';
 import type { ListedPatrol } from '@/lib/services/work/queries/patrols';
 import { timeOfDay } from '@/lib/utils/dates';
@@ -31,6 +32,7 @@ function summary({ visits }: ComingNight): string {
 }
 
 function NightRow({ night }: { night: ComingNight }): ReactElement {
+  const { labelOf } = useServiceKinds();
   const [open, setOpen] = useState(false);
   return (
     <ListRow
@@ -43,7 +45,7 @@ function NightRow({ night }: { night: ComingNight }): ReactElement {
           <Stack key={patrol.id} gap="none" style={{ marginTop: space.sm }}>
             <Text>{propertyName}</Text>
             <Meta>
-              {`${workLabel(workOf(patrol))} · ${timeOfDay(patrol.dueFrom)} – ${timeOfDay(patrol.dueTo)}`}
+              {`${labelOf(workOf(patrol))} · ${timeOfDay(patrol.dueFrom)} – ${timeOfDay(patrol.dueTo)}`}
             </Meta>
           </Stack>
         ))}

@@ -1,10 +1,11 @@
-import { generatedReportId, SECOND, timeLeft, workLabel, workOf } from '@patrol/core';
+import { generatedReportId, SECOND, timeLeft, workOf } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { PatrolAbsent } from '@/components/patrol/PatrolAbsent';
 import { SiteAccess } from '@/components/services/SiteAccess';
 import { Button, Card, Detail, Screen } from '@/components/ui';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { useRecord } from '@/lib/hooks/data/useRecords';
+import { useServiceKinds } from '@/lib/hooks/data/useServiceKinds';
 import { useMayStart } from '@/lib/hooks/patrol/usePatrolActions';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useServerNow } from '@/lib/hooks/ui/useNow';
@@ -17,6 +18,7 @@ import { ReportPage } from '../reports/ReportScreen';
 
 /** Looking starts nothing. Once the visit has its report, this is the report's form. */
 export function ServiceVisitScreen({ route }: ScreenProps<'ServiceVisit'>): ReactElement {
+  const { labelOf } = useServiceKinds();
   const { id } = route.params;
   const now = useServerNow(15 * SECOND);
   const { data: visit, error } = useRecord('assignment', id);
@@ -37,7 +39,7 @@ export function ServiceVisitScreen({ route }: ScreenProps<'ServiceVisit'>): Reac
   };
   return (
     <Screen
-      title={workLabel(workOf(visit))}
+      title={labelOf(workOf(visit))}
       subtitle={property?.name}
       footer={
         visit.startedAt ? (

@@ -5,7 +5,6 @@ import {
   isEditable,
   isPast,
   isPatrol,
-  workLabel,
   workOf,
   isWalkable,
   LIMITS,
@@ -41,6 +40,7 @@ import {
 } from '@/components/ui';
 import { useIsSupervisor, useSession } from '@/lib/hooks/account/useSession';
 import { useRecord } from '@/lib/hooks/data/useRecords';
+import { useServiceKinds } from '@/lib/hooks/data/useServiceKinds';
 import { useOpenPatrol } from '@/lib/hooks/patrol/useOpenPatrol';
 import { usePatrol, type PatrolData } from '@/lib/hooks/patrol/usePatrol';
 import { useSupervisorSteps } from '@/lib/hooks/plan/useSupervisorSteps';
@@ -55,6 +55,7 @@ import { dayAndTime } from '@/lib/utils/dates';
 import type { ScreenProps } from '../navigation/routes';
 
 function PatrolSummary(patrol: PatrolData & { approvedAt: Instant | null }): ReactElement {
+  const { labelOf } = useServiceKinds();
   const { assignment, scans } = patrol;
   const now = useServerNow(15 * SECOND);
   const officer = useRecord('user', assignment.officerId).data;
@@ -66,7 +67,7 @@ function PatrolSummary(patrol: PatrolData & { approvedAt: Instant | null }): Rea
     <Card>
       <Text variant="heading">{officer?.displayName ?? 'Officer'}</Text>
       <Row wrap>
-        {!isPatrol(assignment) && <Pill label={workLabel(workOf(assignment))} icon="build" />}
+        {!isPatrol(assignment) && <Pill label={labelOf(workOf(assignment))} icon="build" />}
         <Pill label={label} icon={icon} tone={tone} />
         {unsent && <UploadPill state={unsent.syncState} />}
       </Row>

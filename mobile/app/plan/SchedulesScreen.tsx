@@ -18,12 +18,14 @@ import {
   Text,
 } from '@/components/ui';
 import { useSession } from '@/lib/hooks/account/useSession';
+import { useServiceKinds } from '@/lib/hooks/data/useServiceKinds';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import type { Local } from '@/lib/services/store/records';
 import type { Plan } from '@/lib/services/work/queries/plan';
 import type { ScreenProps } from '../navigation/routes';
 
 function Schedules({ plan, property }: { plan: Plan; property: Local<'property'> }): ReactElement {
+  const { labelOf } = useServiceKinds();
   const { navigate } = useAppNavigation();
   const propertyId = property.id;
   const today = dateIn(zoneOf(property, plan.company), useSession().clock.now());
@@ -59,7 +61,7 @@ function Schedules({ plan, property }: { plan: Plan; property: Local<'property'>
             <Row>
               <Stack gap="none" grow>
                 <Text variant="strong" tone={next ? 'text' : 'muted'}>
-                  {scheduleLine(schedule)}
+                  {scheduleLine(schedule, labelOf(schedule.work))}
                 </Text>
                 <Meta>{`${beatNames(plan, [schedule.beatId])} · ${when}`}</Meta>
               </Stack>

@@ -1,4 +1,4 @@
-import { newService, reportTitle, SERVICE_KINDS, type ReportInput } from '@patrol/core';
+import { reportTitle } from '@patrol/core';
 import { useRef, useState, type ReactElement } from 'react';
 import { TYPE_ICONS } from '@/components/reports/icons';
 import { NoRecords } from '@/components/sync/NoRecords';
@@ -17,14 +17,17 @@ import {
 } from '@/components/ui';
 import { useNearestProperties } from '@/lib/hooks/data/usePropertyOptions';
 import { useDiscardWhenLeft } from '@/lib/hooks/reports/useDiscardWhenLeft';
+import { useServiceKinds } from '@/lib/hooks/data/useServiceKinds';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { createReport } from '@/lib/services/work/commands/reports';
+import { createServiceReport } from '@/lib/services/work/commands/services';
 import type { ScreenProps } from '../navigation/routes';
 
-type Subject = Pick<ReportInput, 'type' | 'service'>;
+type Subject = { type: 'incident' | 'patrol' } | { type: 'service'; work: string };
 
 /** The kinds of service are offered at once, which spares every lock-up a tap. */
 function TypeChoice({ onChoose }: { onChoose: (subject: Subject) => void }): ReactElement {
+  const { kinds } = useServiceKinds();
   return (
     <Screen title="New report" subtitle="Choose the type">
       <Stack gap="sm">
@@ -32,17 +35,17 @@ function TypeChoice({ onChoose }: { onChoose: (subject: Subject) => void }): Rea
           icon={TYPE_ICONS.incident}
           title="Incident"
           detail="Something that happened or was found"
-          onPress={() => onChoose({ type: 'incident', service: null })}
+          onPress={() => onChoose({ type: 'incident' })}
         />
         <Divider />
         <ListRow icon={TYPE_ICONS.service} title="Service" detail="Choose its kind" />
         <Grid>
-          {SERVICE_KINDS.map(({ key, label, icon }) => (
+          {kinds.map(({ key, label, icon }) => (
             <Card
               key={key}
               grow
               accessibilityLabel={label}
-              onPress={() => onChoose({ type: 'service', service: newService(key) })}
+              onPress={() => onChoose({ type: 'service', work: key })}
             >
               <Row grow>
                 <Icon name={icon as IconName} size={20} />
@@ -56,7 +59,7 @@ function TypeChoice({ onChoose }: { onChoose: (subject: Subject) => void }): Rea
           icon={TYPE_ICONS.patrol}
           title="Patrol note"
           detail="A remark, without check-ins"
-          onPress={() => onChoose({ type: 'patrol', service: null })}
+          onPress={() => onChoose({ type: 'patrol' })}
         />
       </Stack>
     </Screen>
@@ -66,8 +69,10 @@ function TypeChoice({ onChoose }: { onChoose: (subject: Subject) => void }): Rea
 export function NewReportScreen({ navigation }: ScreenProps<'NewReport'>): ReactElement {
   const [subject, setSubject] = useState<Subject | null>(null);
   const { options, locating } = useNearestProperties();
+  const { labelOf } = useServiceKinds();
   const create = useAction(createReport);
   const discardWhenLeft = useDiscardWhenLeft();
+  const createService = useAction(createServiceReport);
   // A glove can land on two rows, and must still make one draft.
   const creating = useRef(false);
   if (!subject) return <TypeChoice onChoose={setSubject} />;
@@ -75,13 +80,21 @@ export function NewReportScreen({ navigation }: ScreenProps<'NewReport'>): React
   const start = async (propertyId: string): Promise<void> => {
     if (creating.current) return;
     creating.current = true;
-    const id = await create({ ...subject, propertyId }).finally(() => (creating.current = false));
+    const created =
+      subject.type === 'service'
+        ? createService(subject.work, propertyId)
+        : create({ ...subject, propertyId });
+    const id = await created.finally(() => (creating.current = false));
     navigation.replace('Report', { id });
     discardWhenLeft(id);
   };
   return (
     <Screen
-      title={reportTitle({ ...subject, assignmentId: null })}
+      title={
+        subject.type === 'service'
+          ? labelOf(subject.work)
+          : reportTitle({ ...subject, service: null, assignmentId: null })
+      }
       subtitle="Choose the property"
       scroll={false}
       onBack={() => setSubject(null)}

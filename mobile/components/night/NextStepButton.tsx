@@ -1,8 +1,9 @@
-import { describeDistance, SECOND, timeLeft, workLabel, workOf } from '@patrol/core';
+import { describeDistance, SECOND, timeLeft, workOf } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { LeaveDutyButton } from '@/components/shift/LeaveDutyButton';
 import { Button, Stack, Text } from '@/components/ui';
 import { useRecord } from '@/lib/hooks/data/useRecords';
+import { useServiceKinds } from '@/lib/hooks/data/useServiceKinds';
 import { useDistanceTo } from '@/lib/hooks/night/useDistanceTo';
 import type { NextStep } from '@/lib/hooks/night/useNextStep';
 import { useOpenPatrol } from '@/lib/hooks/patrol/useOpenPatrol';
@@ -19,11 +20,12 @@ interface NextVisitProps {
 }
 
 function NextVisit({ visit, waits, shiftId }: NextVisitProps): ReactElement {
+  const { labelOf } = useServiceKinds();
   const { patrol, propertyName } = visit;
   const now = useServerNow(15 * SECOND);
   const open = useOpenPatrol();
   const metres = useDistanceTo(useRecord('property', patrol.propertyId).data, shiftId);
-  const work = workLabel(workOf(patrol));
+  const work = labelOf(workOf(patrol));
   const label = waits
     ? `${work} from ${timeOfDay(patrol.dueFrom)}`
     : `${patrol.startedAt ? 'Resume' : 'Next'}: ${work}`;

@@ -1,7 +1,8 @@
-import { isPatrol, isUnderWay, timeLeft, workLabel, workOf, type Assignment } from '@patrol/core';
+import { isPatrol, isUnderWay, timeLeft, workOf, type Assignment } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { UploadPill } from '@/components/sync/UploadPill';
 import { Card, Icon, Meta, Pill, ProgressBar, Row, Stack, Text } from '@/components/ui';
+import { useServiceKinds } from '@/lib/hooks/data/useServiceKinds';
 import type { PatrolWithState } from '@/lib/hooks/patrol/usePatrolsOfDay';
 import { dayAndTime, describeWindow } from '@/lib/utils/dates';
 import { PHASE_PILLS } from './icons';
@@ -13,13 +14,14 @@ interface PatrolCardProps extends PatrolWithState {
   onPress: () => unknown;
 }
 
-function describeVisit(visit: Assignment, now: number): string {
+function describeVisit(visit: Assignment, work: string, now: number): string {
   if (visit.unplanned) return `Unplanned patrol · ${dayAndTime(visit.dueFrom, now)}`;
   const window = describeWindow(visit.dueFrom, visit.dueTo, now);
-  return isPatrol(visit) ? window : `${workLabel(workOf(visit))} · ${window}`;
+  return isPatrol(visit) ? window : `${work} · ${window}`;
 }
 
 export function PatrolCard(props: PatrolCardProps): ReactElement {
+  const { labelOf } = useServiceKinds();
   const { patrol, propertyName, tally, state, interrupted, now, officerName, onPress } = props;
   const { icon, tone } = PHASE_PILLS[state.phase];
   const underWay = isUnderWay(patrol, now);
@@ -30,7 +32,7 @@ export function PatrolCard(props: PatrolCardProps): ReactElement {
         <Stack gap="none" grow>
           <Text variant="strong">{propertyName}</Text>
           {officerName ? <Text variant="meta">{officerName}</Text> : null}
-          <Meta>{describeVisit(patrol, now)}</Meta>
+          <Meta>{describeVisit(patrol, labelOf(workOf(patrol)), now)}</Meta>
         </Stack>
         <Icon name="chevron-right" tone="muted" />
       </Row>

@@ -6,6 +6,7 @@ import { Badge, Divider, IconButton, ListRow, Meta, Section, Stack } from '@/com
 import { useSession } from '@/lib/hooks/account/useSession';
 import { usePropertyOptions } from '@/lib/hooks/data/usePropertyOptions';
 import { useDirectory } from '@/lib/hooks/data/useRecords';
+import { useServiceKinds } from '@/lib/hooks/data/useServiceKinds';
 import { useAction } from '@/lib/hooks/ui/useAction';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { swapSchedules } from '@/lib/services/work/commands/setup';
@@ -14,6 +15,7 @@ import { scheduleLine } from './words';
 
 /** A beat's schedules in driving order. A move is saved at once. */
 export function BeatStops({ plan, beatId }: { plan: Plan; beatId: string }): ReactElement {
+  const { labelOf } = useServiceKinds();
   const { navigate } = useAppNavigation();
   const properties = useDirectory('property');
   const swap = useAction(swapSchedules);
@@ -44,7 +46,7 @@ export function BeatStops({ plan, beatId }: { plan: Plan; beatId: string }): Rea
               <ListRow
                 leading={<Badge label={index + 1} />}
                 title={name}
-                detail={scheduleLine(schedule)}
+                detail={scheduleLine(schedule, labelOf(schedule.work))}
                 onPress={() => navigate('ScheduleEditor', { propertyId, id })}
                 actions={
                   <>

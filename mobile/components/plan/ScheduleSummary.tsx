@@ -10,6 +10,7 @@ import {
 } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { Card, Meta, Notice, Text } from '@/components/ui';
+import { useServiceKinds } from '@/lib/hooks/data/useServiceKinds';
 import type { Plan } from '@/lib/services/work/queries/plan';
 import { beatNames } from './words';
 
@@ -28,6 +29,7 @@ export function ScheduleSummary({
   plan,
   today,
 }: ScheduleSummaryProps): ReactElement {
+  const { labelOf } = useServiceKinds();
   const dates = schedule && nextDates(schedule, closuresAt(property, plan.closures), today);
   const next = dates?.map((date) => describeDate(date).replaceAll(' ', '\u00a0')).join(', ');
   const twins = schedule ? duplicateSchedules(schedule, plan.schedules) : [];
@@ -39,7 +41,9 @@ export function ScheduleSummary({
     <>
       <Card filled gap="xs" testID="schedule-summary">
         <Text variant="strong" aria-live="polite">
-          {schedule ? describeSchedule(schedule, today) : 'Fill in the weekdays, times and dates.'}
+          {schedule
+            ? describeSchedule(schedule, today, labelOf(schedule.work))
+            : 'Fill in the weekdays, times and dates.'}
         </Text>
         {dates && <Meta>{next ? `Next: ${next}` : 'It has no coming dates.'}</Meta>}
       </Card>

@@ -1,8 +1,8 @@
-import { workLabel } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { UploadPill } from '@/components/sync/UploadPill';
 import { Card, Icon, Meta, Row, Stack, Text } from '@/components/ui';
 import { useDirectory } from '@/lib/hooks/data/useRecords';
+import { useServiceKinds } from '@/lib/hooks/data/useServiceKinds';
 import type { Local } from '@/lib/services/store/records';
 import { describeWindow } from '@/lib/utils/dates';
 import { VisitPill } from './VisitRow';
@@ -14,6 +14,7 @@ interface UncoveredCardProps {
 }
 
 export function UncoveredCard({ visit, now, onPress }: UncoveredCardProps): ReactElement {
+  const { labelOf } = useServiceKinds();
   const officer = useDirectory('user')[visit.officerId ?? '']?.displayName;
   return (
     <Card stripe onPress={onPress}>
@@ -21,7 +22,7 @@ export function UncoveredCard({ visit, now, onPress }: UncoveredCardProps): Reac
         <Stack gap="none" grow>
           <Text variant="strong">{useDirectory('property')[visit.propertyId]?.name}</Text>
           <Text variant="meta">
-            {[workLabel(visit.work), visit.beatName, officer].filter(Boolean).join(' · ')}
+            {[labelOf(visit.work), visit.beatName, officer].filter(Boolean).join(' · ')}
           </Text>
           <Meta>{describeWindow(visit.dueFrom, visit.dueTo, now)}</Meta>
         </Stack>

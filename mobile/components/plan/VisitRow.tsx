@@ -1,15 +1,9 @@
-import {
-  isAssignment,
-  patrolState,
-  visitOutcome,
-  workLabel,
-  workOf,
-  type Visit,
-} from '@patrol/core';
+import { isAssignment, patrolState, visitOutcome, workOf, type Visit } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { PHASE_PILLS } from '@/components/patrol/icons';
 import { ListRow, Pill } from '@/components/ui';
 import { useDirectory } from '@/lib/hooks/data/useRecords';
+import { useServiceKinds } from '@/lib/hooks/data/useServiceKinds';
 import { useAppNavigation } from '@/lib/hooks/ui/useAppNavigation';
 import { timeOfDay } from '@/lib/utils/dates';
 
@@ -34,6 +28,7 @@ interface VisitRowProps {
 }
 
 export function VisitRow({ visit, now, usualOfficerId }: VisitRowProps): ReactElement {
+  const { labelOf } = useServiceKinds();
   const { id, propertyId, officerId, dueFrom, dueTo } = visit;
   const { navigate } = useAppNavigation();
   const users = useDirectory('user');
@@ -42,7 +37,7 @@ export function VisitRow({ visit, now, usualOfficerId }: VisitRowProps): ReactEl
   return (
     <ListRow
       title={useDirectory('property')[propertyId]?.name ?? 'Property'}
-      detail={[`${workLabel(workOf(visit))} ${window}`, other].filter(Boolean).join(' · ')}
+      detail={[`${labelOf(workOf(visit))} ${window}`, other].filter(Boolean).join(' · ')}
       trailing={<VisitPill visit={visit} now={now} />}
       onPress={() => navigate(isAssignment(visit) ? 'PatrolDetail' : 'UncoveredVisit', { id })}
     />

@@ -1,7 +1,6 @@
 import {
   describeDate,
   describeWeekdays,
-  workLabel,
   type BeatNight,
   type Closure,
   type Schedule,
@@ -18,8 +17,8 @@ export const whoHas = (plan: Plan, night: BeatNight): string =>
   night.uncovered ? 'Uncovered' : officerName(plan, night.officerId);
 
 /** "Patrol × 3, 22:00–06:00, every day". */
-export const scheduleLine = ({ work, visits, from, to, weekdays }: Schedule): string =>
-  `${workLabel(work)}${visits > 1 ? ` × ${visits}` : ''}, ${from}–${to}, ${describeWeekdays(weekdays)}`;
+export const scheduleLine = ({ visits, from, to, weekdays }: Schedule, work: string): string =>
+  `${work}${visits > 1 ? ` × ${visits}` : ''}, ${from}–${to}, ${describeWeekdays(weekdays)}`;
 
 export const CLOSURE_TYPES = { holiday: 'Holiday', suspension: 'Suspension' };
 

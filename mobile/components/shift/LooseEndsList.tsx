@@ -1,7 +1,8 @@
-import { ALARM_TYPE_LABELS, plural, workLabel, workOf } from '@patrol/core';
+import { ALARM_TYPE_LABELS, plural, workOf } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { describePending } from '@/components/sync/pendingWords';
 import { ListRow, Notice, Stack } from '@/components/ui';
+import { useServiceKinds } from '@/lib/hooks/data/useServiceKinds';
 import type { Leaving } from '@/lib/hooks/shift/useLooseEnds';
 import { useDirectory } from '@/lib/hooks/data/useRecords';
 import { timeOfDay } from '@/lib/utils/dates';
@@ -15,6 +16,7 @@ interface LooseEndsListProps {
 }
 
 export function LooseEndsList(props: LooseEndsListProps): ReactElement {
+  const { labelOf } = useServiceKinds();
   const { leaving, drafts, returned, stopsUploads } = props;
   const properties = useDirectory('property');
   const at = (id: string): string => (properties[id] ? ` at ${properties[id].name}` : '');
@@ -49,7 +51,7 @@ export function LooseEndsList(props: LooseEndsListProps): ReactElement {
         <ListRow
           key={patrol.id}
           icon="directions-walk"
-          title={`${workLabel(workOf(patrol))}${at(patrol.propertyId)}`}
+          title={`${labelOf(workOf(patrol))}${at(patrol.propertyId)}`}
           detail={`${patrol.startedAt ? 'Not finished' : 'Not started'}, due by ${timeOfDay(patrol.dueTo)}`}
         />
       ))}

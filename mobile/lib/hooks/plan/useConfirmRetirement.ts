@@ -1,8 +1,9 @@
-import { plural, workLabel, workOf, type Retirement, type Visit } from '@patrol/core';
+import { plural, workOf, type Retirement, type Visit } from '@patrol/core';
 import { findStranded, type Stranded } from '@/lib/services/work/queries/plan';
 import { confirm, type ConfirmOptions } from '@/lib/stores/dialog';
 import { dayAndTime } from '@/lib/utils/dates';
 import { useSession } from '../account/useSession';
+import { useServiceKinds } from '../data/useServiceKinds';
 
 const NAMED = 4;
 
@@ -11,10 +12,10 @@ const FATES = {
   withdrawn: 'will be withdrawn',
 };
 
-function describeStranded(stranded: Stranded): string[] {
+function describeStranded(stranded: Stranded, labelOf: (work: string) => string): string[] {
   const { ahead, become, underWay, beatNames, properties, now } = stranded;
   const line = (visit: Visit): string =>
-    `• ${dayAndTime(visit.dueFrom, now)}, ${workLabel(workOf(visit))}, ${properties[visit.propertyId]?.name ?? 'a property'}`;
+    `• ${dayAndTime(visit.dueFrom, now)}, ${labelOf(workOf(visit))}, ${properties[visit.propertyId]?.name ?? 'a property'}`;
   const list = (heading: string, visits: Visit[]): string[] => {
     const more = visits.length > NAMED ? [`• and ${visits.length - NAMED} more`] : [];
     return visits.length
@@ -34,8 +35,9 @@ export function useConfirmRetirement(): (
   question: ConfirmOptions,
 ) => Promise<boolean> {
   const session = useSession();
+  const { labelOf } = useServiceKinds();
   return async (what, question) => {
-    const touched = describeStranded(await findStranded(session, what));
+    const touched = describeStranded(await findStranded(session, what), labelOf);
     return confirm({ ...question, message: [question.message, ...touched].join('\n\n') });
   };
 }

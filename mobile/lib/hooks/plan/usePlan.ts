@@ -3,11 +3,9 @@ import {
   dateIn,
   MINUTE,
   PATROL,
-  SERVICE_KINDS,
   toInstant,
   tonightOf,
   weekGrid,
-  workLabel,
   type LocalDate,
   type PlanRecords,
 } from '@patrol/core';
@@ -15,6 +13,7 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Option } from '@/components/ui';
 import { readPlan, readVisits, type LocalVisit, type Plan } from '@/lib/services/work/queries/plan';
+import { useServiceKinds } from '../data/useServiceKinds';
 import { useStoreQuery } from '../data/useStoreQuery';
 import { useServerNow } from '../ui/useNow';
 
@@ -68,9 +67,9 @@ export const useVisitsAt = (propertyId: string): LocalVisit[] =>
     readVisits(tx, { propertyId }),
   ).data ?? [];
 
-/** Patrols, and the kinds of service. */
-export const useWorkOptions = (): Option[] =>
-  [PATROL, ...SERVICE_KINDS.map(({ key }) => key)].map((value) => ({
-    value,
-    label: workLabel(value),
-  }));
+/** Patrols, and the kinds of service. `current` stays among them though it was retired. */
+export function useWorkOptions(current: string = PATROL): Option[] {
+  const { kinds, labelOf } = useServiceKinds();
+  const works = new Set([PATROL, ...kinds.map(({ key }) => key), current]);
+  return [...works].map((value) => ({ value, label: labelOf(value) }));
+}

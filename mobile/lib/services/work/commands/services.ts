@@ -19,6 +19,7 @@ import type { DeviceFix } from '../../ports';
 import type { Tx } from '../../store/database';
 import { getRecord } from '../../store/records';
 import { runningServices } from '../queries/reports';
+import { newServiceAt } from '../queries/checklists';
 import type { Shot } from './photos';
 import {
   addDraft,
@@ -51,6 +52,17 @@ async function refuseSecondRun(tx: Tx, report: Report): Promise<void> {
     throw new Refusal('invalid', `${title} is already running here. Finish that one, from Home.`);
   }
 }
+
+/** A draft of a service that no visit planned. */
+export const createServiceReport = (
+  account: Account,
+  work: string,
+  propertyId: string,
+): Promise<string> =>
+  account.store.write(async (tx) => {
+    const service = await newServiceAt(tx, work, propertyId);
+    return addDraft(tx, account, { type: 'service', propertyId, service });
+  });
 
 function editService(
   account: Account,

@@ -1,6 +1,7 @@
 import {
   assignmentInput,
   beatInput,
+  checklistInput,
   checkpointInput,
   clientInput,
   closureInput,
@@ -37,6 +38,7 @@ const INPUTS = {
   client: clientInput,
   property: propertyInput,
   checkpoint: checkpointInput,
+  checklist: checklistInput,
   assignment: assignmentInput,
   beat: beatInput,
   schedule: scheduleInput,
@@ -67,7 +69,7 @@ async function checkRoute(tx: Tx, kind: SetupKind, record: AnyRecord): Promise<s
   return route.filter(({ syncState }) => syncState === 'local').map(({ id }) => id);
 }
 
-async function addSetup<K extends SetupKind>(
+export async function addSetup<K extends SetupKind>(
   tx: Tx,
   account: Account,
   kind: K,
@@ -91,7 +93,7 @@ async function addSetup<K extends SetupKind>(
 }
 
 /** Only fields that differ are sent, so an edit never writes back stale values of the others. */
-async function changeSetup<K extends SetupKind>(
+export async function changeSetup<K extends SetupKind>(
   tx: Tx,
   account: Account,
   kind: K,

@@ -2,7 +2,6 @@ import {
   draftPatrolReport,
   inRouteOrder,
   isPatrol,
-  newService,
   newUnplannedPatrol,
   Refusal,
   serviceStampInput,
@@ -17,6 +16,7 @@ import type { Account } from '../../account';
 import type { DeviceFix } from '../../ports';
 import { findRecords } from '../../store/records';
 import { enqueue } from '../../sync/enqueue';
+import { newServiceAt } from '../queries/checklists';
 import { savedLastRun } from '../queries/patrols';
 import { readRoutineDrafts } from '../queries/routineDrafts';
 import { readUnplannedPlaces } from '../queries/night';
@@ -29,10 +29,15 @@ const tappedAt = (at: Instant | null | undefined): ServiceStamp | null =>
   at ? serviceStampInput.parse({ at, typed: false }) : null;
 
 /** A draft that is made again begins with what the visit has kept of the deleted one. */
-function draftOf(visit: Assignment, at: Instant, entered: Partial<ServiceDetails>): Report {
+function draftOf(
+  visit: Assignment,
+  at: Instant,
+  blank: ServiceDetails,
+  entered: Partial<ServiceDetails>,
+): Report {
   const { startedAt, service: kept } = visit;
   const service = {
-    ...newService(workOf(visit)),
+    ...blank,
     start: startedAt ? serviceStampInput.parse({ at: startedAt, typed: true }) : null,
     end: tappedAt(kept?.endedAt),
     result: kept?.result ?? null,
@@ -51,7 +56,8 @@ export const openServiceReport = (
     const visit = await ownPatrol(tx, account, visitId);
     if (isPatrol(visit)) throw new Refusal('invalid', 'This visit is a patrol.');
     if (!visit.startedAt) await momentOnShift(tx, account);
-    return ensureDraft(tx, account, draftOf(visit, account.clock.stamp().at, entered));
+    const blank = await newServiceAt(tx, workOf(visit), visit.propertyId);
+    return ensureDraft(tx, account, draftOf(visit, account.clock.stamp().at, blank, entered));
   });
 
 /** Starting twice starts one. */
