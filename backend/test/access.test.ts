@@ -114,6 +114,7 @@ const RECORDS: Record<Kind, { read: Who[]; write: Who[]; edit: object }> = {
   company: { read: STAFF, write: SUPERVISOR, edit: { name: 'Edited' } },
   client: { read: STAFF, write: SUPERVISOR, edit: { name: 'Edited' } },
   property: { read: STAFF, write: SUPERVISOR, edit: { name: 'Edited' } },
+  confirmation: { read: OWNER_AND_SUPERVISOR, write: OWNER, edit: { flags: [] } },
   checkpoint: { read: OWNER_AND_SUPERVISOR, write: SUPERVISOR, edit: { label: 'Edited' } },
   checklist: { read: STAFF, write: SUPERVISOR, edit: { active: false } },
   beat: { read: SUPERVISOR, write: SUPERVISOR, edit: { name: 'Edited' } },

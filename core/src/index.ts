@@ -25,6 +25,7 @@ export * from './plan/words';
 export * from './protocol';
 export * from './records/actions';
 export * from './records/alarm';
+export * from './records/briefing';
 export * from './records/checklist';
 export * from './records/company';
 export * from './records/fields';

@@ -197,6 +197,7 @@ function visibleTo(user: User, truth: Truth, now: number): Record<Kind, AnyRecor
     schedule: [],
     closure: [],
     uncovered: [],
+    confirmation: own('confirmation'),
     shift: own('shift'),
     readiness: own('readiness'),
     scan: own('scan'),
@@ -209,13 +210,18 @@ function visibleTo(user: User, truth: Truth, now: number): Record<Kind, AnyRecor
     property: truth.property
       .filter(({ id, active }) => active || isAt(id, anyWork))
       .map((property) => (isRegular(property) ? { ...property, regular: true as const } : property))
-      .map(({ accessNotes, regularOfficerIds, seal: _, ...listed }) =>
-        isAt(listed.id, openWork) || (listed.active && regularOfficerIds?.includes(user.id))
-          ? { ...listed, accessNotes }
-          : listed,
+      .map(({ regularOfficerIds, seal: _, ...site }) =>
+        isAt(site.id, openWork) || (site.active && regularOfficerIds?.includes(user.id))
+          ? site
+          : withoutPrivate(site),
       ),
   };
 }
+
+const PRIVATE = ['accessNotes', 'contacts', 'keyNumber', 'hazards', 'notice', 'noticePostedAt'];
+
+const withoutPrivate = <Site extends object>(site: Site) =>
+  Object.fromEntries(Object.entries(site).filter(([key]) => !PRIVATE.includes(key))) as Site;
 
 export async function holdsExactlyItsShare(session: Session, truth: Truth, now: number) {
   const visible = visibleTo(session.user, truth, now);

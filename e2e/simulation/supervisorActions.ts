@@ -14,7 +14,11 @@ export async function addSite({ session, dice, witness }: User) {
   const place = offsetM(ORIGIN, dice.below(5000), dice.below(5000));
   const clientId = await createSetup(session, 'client', { name: 'Client', contactNote: 'Private' });
   const site = { clientId, name: 'Site', address: 'Road', accessNotes: 'Code 1234', ...place };
-  const propertyId = await createSetup(session, 'property', site);
+  const propertyId = await createSetup(session, 'property', {
+    ...site,
+    ...{ keyNumber: 'K1', hazards: 'Dog', contacts: [{ name: 'Keyholder', phone: '555 0100' }] },
+    notice: { text: 'Roofers', from: '2020-01-01T00:00:00Z', until: '2190-01-01T00:00:00Z' },
+  });
   witness.records.set(clientId, 'client').set(propertyId, 'property');
   for (const order of [1, 2]) {
     const door = { propertyId, label: 'Door', radiusM: 30, ...offsetM(place, order * 100, 0) };

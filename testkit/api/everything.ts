@@ -16,6 +16,8 @@ export async function oneOfEach(company: Company): Promise<Record<Kind, { id: st
   const report = await officer.apply(company.report());
   const fields = { id: randomUUID(), reportId: report.id, takenAt: company.at() };
   const { body: photo } = await officer.upload(fields, await jpeg());
+  const read = { propertyId: property.id, postedAt: company.at(), readAt: company.at() };
+  const confirmation = await officer.apply(creation('confirmation', read));
   const checkpoint = company.checkpoints[0]!;
   const checklist = await company.supervisor.ok('POST', '/checklists', { work: 'unlock' });
   const beat = await company.addBeat(null);
@@ -28,6 +30,7 @@ export async function oneOfEach(company: Company): Promise<Record<Kind, { id: st
     company: { id: COMPANY_ID },
     client,
     property,
+    confirmation,
     checkpoint,
     checklist,
     beat,

@@ -13,6 +13,7 @@ import type { Feature } from '../../feature';
 import type { Reader } from '../../records/reader';
 import { supervisorEdited, type KindRules, type Returned } from '../../records/rule';
 import { knownZone } from '../company/zones';
+import { changeConfirmation, noticePosting } from './notices';
 
 export async function activeRoute(reader: Reader, propertyId: string): Promise<Checkpoint[]> {
   const checkpoints = await reader.atProperty('checkpoint', propertyId);
@@ -30,10 +31,11 @@ const client = supervisorEdited(
 );
 
 const property: KindRules<'property'> = {
-  ...supervisorEdited('property', '/properties', propertyInput, async (input, writer) => {
+  ...supervisorEdited('property', '/properties', propertyInput, async (input, writer, current) => {
     await writer.parent('client', input.clientId);
     for (const id of input.regularOfficerIds) await writer.parent('user', id);
-    return input.timeZone ? { ...input, timeZone: knownZone(input.timeZone) } : input;
+    const zone = input.timeZone ? { timeZone: knownZone(input.timeZone) } : {};
+    return { ...input, ...zone, ...noticePosting(writer, input, current) };
   }),
   returned: { names: ({ regularOfficerIds = [] }) => regularOfficerIds },
   async regrant({ db }, write) {
@@ -75,7 +77,12 @@ const returnedCheckpoint: Returned<'checkpoint'> = {
 };
 
 export const sites = {
-  kinds: { client, property, checkpoint: { ...checkpoint, returned: returnedCheckpoint } },
+  kinds: {
+    client,
+    property,
+    confirmation: { change: changeConfirmation },
+    checkpoint: { ...checkpoint, returned: returnedCheckpoint },
+  },
   async grants(writer, { user_id, property_id }) {
     const { active, regularOfficerIds } = await writer.parent('property', property_id);
     const regular = regularOfficerIds?.includes(user_id) ? FOREVER : 0;

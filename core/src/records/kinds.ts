@@ -4,6 +4,7 @@ import { isDropped, isPatrol } from '../plan/visits';
 import { withUnsentSave } from '../report/rules';
 import { DAY, toInstant } from '../time';
 import type { Alarm } from './alarm';
+import type { Confirmation } from './briefing';
 import type { Checklist } from './checklist';
 import type { Company } from './company';
 import { FOREVER, type KindRow, type RecordKeys } from './kindRow';
@@ -26,6 +27,7 @@ export interface RecordOf {
   company: Company;
   client: Client;
   property: Property;
+  confirmation: Confirmation;
   checkpoint: Checkpoint;
   checklist: Checklist;
   beat: Beat;
@@ -95,6 +97,15 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
     remembers: ['clientId', 'name', 'address', 'lat', 'lng'],
     keep: 'always',
     lane: 'bulk',
+  },
+  confirmation: {
+    noun: 'confirmation',
+    titles: ['Notice read', 'Notice read'],
+    keys: ({ userId, propertyId, readAt }) => ({ ownerId: userId, propertyId, at: readAt }),
+    seenBy: { supervisor: ALL, officer: OWN },
+    keep: 'always',
+    lane: 'bulk',
+    fieldwork: true,
   },
   checkpoint: {
     noun: 'checkpoint',

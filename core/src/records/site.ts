@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Instant } from '../time';
+import { briefingFields } from './briefing';
 import {
   chosenId,
   idField,
@@ -40,6 +41,7 @@ export const propertyInput = z.object({
   /** If it is not the company's. */
   timeZone: zoneField.nullish(),
   accessNotes: optionalText(),
+  ...briefingFields,
   regularOfficerIds: z.array(idField).max(200, 'Name at most 200 officers.').default([]),
   active: z.boolean().default(true),
 });
@@ -48,6 +50,8 @@ export type PropertyInput = z.output<typeof propertyInput>;
 export interface Property extends Stored, Omit<PropertyInput, 'accessNotes' | 'regularOfficerIds'> {
   /** Absent for an officer who has no unfinished work there and is not one of its regulars. */
   accessNotes?: string | null;
+  /** When the notice got its present words. */
+  noticePostedAt?: Instant;
   /** Supervisors only. */
   regularOfficerIds?: string[];
   /** For an officer who is one of them. */
@@ -73,7 +77,9 @@ export function officersProperty(property: Property, viewer: Viewer): Property |
     updatedAt,
     formerly,
   };
-  return viewer.holds('notes', id) ? { ...listed, accessNotes: property.accessNotes } : listed;
+  if (!viewer.holds('notes', id)) return listed;
+  const { accessNotes, contacts, keyNumber, hazards, notice, noticePostedAt } = property;
+  return { ...listed, accessNotes, contacts, keyNumber, hazards, notice, noticePostedAt };
 }
 
 export const checkpointInput = z.object({

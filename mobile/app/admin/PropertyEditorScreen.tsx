@@ -1,6 +1,7 @@
 import { plural, propertyInput } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { BriefingFields, NO_BRIEFING } from '@/components/admin/BriefingFields';
 import { PinField } from '@/components/admin/PinField';
 import { RecordGate } from '@/components/admin/RecordGate';
 import { RecordNotices } from '@/components/admin/RecordMarks';
@@ -51,13 +52,11 @@ function PropertyForm({
   const clients = useOnceKnown(useClientList().data)
     ?.filter(({ id, active }) => active || id === clientId)
     .map(({ id, name }) => ({ value: id, label: name }));
-  const { form, saveChanges, leave } = useEditorForm(
-    propertyInput,
-    property ?? {
-      ...{ clientId, name: '', address: '', accessNotes: '', regularOfficerIds: [] },
-      ...{ lat: undefined, lng: undefined },
-    },
-  );
+  const { form, saveChanges, leave } = useEditorForm(propertyInput, {
+    ...{ clientId, name: '', address: '', accessNotes: '', regularOfficerIds: [] },
+    ...{ lat: undefined, lng: undefined, ...NO_BRIEFING },
+    ...property,
+  });
 
   const save = form.handleSubmit(async (values) => {
     if (property) return saveChanges(values, (changes) => edit('property', property.id, changes));
@@ -88,11 +87,14 @@ function PropertyForm({
         control={form.control}
         name="accessNotes"
         label="Access notes"
-        hint="Gates, keys and hazards. Officers see this while they have work here."
+        hint="Gates and codes. Officers see this, and the details below, while they have work here."
         optional
         multiline
         lines={3}
       />
+      <FormProvider {...form}>
+        <BriefingFields property={property} />
+      </FormProvider>
       <Bound control={form.control} name="regularOfficerIds">
         {(field) => (
           <PickerField

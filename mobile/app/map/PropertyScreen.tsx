@@ -2,6 +2,7 @@ import { describeDistance, distanceM, inRouteOrder } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { SiteMap, type MapPin } from '@/components/map';
 import { UnplannedPatrolButton } from '@/components/night/UnplannedPatrolButton';
+import { SiteBriefing } from '@/components/site/SiteBriefing';
 import { NoRecords } from '@/components/sync/NoRecords';
 import {
   AbsentScreen,
@@ -43,7 +44,7 @@ export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): 
     );
   }
 
-  const { name, address, lat, lng, accessNotes, active } = property;
+  const { name, address, lat, lng, active } = property;
   const checkpoints = stored?.filter((checkpoint) => checkpoint.active).sort(inRouteOrder);
   const pins: MapPin[] = [
     { id, lat, lng, title: name, shape: 'property', tone: 'done' },
@@ -120,13 +121,13 @@ export function PropertyScreen({ route, navigation }: ScreenProps<'Property'>): 
               <Detail label="Address" value={address} />
               {client && <Detail label="Client" value={client.name} />}
               {client?.contactNote ? <Detail label="Contact" value={client.contactNote} /> : null}
-              {accessNotes ? <Detail label="Access notes" value={accessNotes} /> : null}
               <Detail
                 label="Pin"
                 value={`${lat.toFixed(5)}, ${lng.toFixed(5)}${fix ? ` · ${describeDistance(distanceM(fix, property))} from you` : ''}`}
               />
             </Card>
             <UnplannedPatrolButton propertyId={id} />
+            <SiteBriefing property={property} />
             <Section title="Checkpoints" />
           </>
         }

@@ -10,6 +10,7 @@ import { GpsRow, UploadRow } from '@/components/patrol/RunStatus';
 import { stopPins } from '@/components/patrol/stopPins';
 import { StopRow, stopSummary } from '@/components/patrol/StopRow';
 import { TargetCard } from '@/components/patrol/TargetCard';
+import { SiteBriefing } from '@/components/site/SiteBriefing';
 import { UnrecordedReasons } from '@/components/patrol/UnrecordedReasons';
 import { Card, EmptyState, List, ListRow, Notice, Screen, Section, Stack } from '@/components/ui';
 import { useSession } from '@/lib/hooks/account/useSession';
@@ -93,9 +94,7 @@ function Run({ data }: { data: PatrolData }): ReactElement {
     list.current?.scrollToOffset({ offset: 0 });
   });
 
-  const accessNotes = property?.accessNotes ? (
-    <Notice icon="vpn-key" title="Access notes" message={property.accessNotes} />
-  ) : null;
+  const accessNotes = <SiteBriefing property={property} />;
   const header = (
     <Stack>
       <RunNotices {...data} />

@@ -1,6 +1,7 @@
 import { describeDistance, distanceM, type Property } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { SiteMap, type MapPin } from '@/components/map';
+import { SiteBriefing } from '@/components/site/SiteBriefing';
 import { Card, Detail, StatusRow, Text } from '@/components/ui';
 import { useLivePosition } from '@/lib/hooks/tracking/useLivePosition';
 import { useActiveShift } from '@/lib/hooks/shift/useShifts';
@@ -74,9 +75,7 @@ export function AlarmPlace({ view, now }: { view: AlarmView; now: number }): Rea
       {!own && open && <OfficerStatus view={view} now={now} />}
       {!own && !open && <Detail label="Officer" value={officerOf(view)} />}
       {alarm.note ? <Detail label="Dispatcher's note" value={alarm.note} /> : null}
-      {open && property?.accessNotes ? (
-        <Detail label="Access notes" value={property.accessNotes} />
-      ) : null}
+      {open && <SiteBriefing property={property} />}
       {property &&
         (own && open ? (
           <Approach property={property} />
