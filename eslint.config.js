@@ -28,7 +28,7 @@ const NO_FEATURES = {
   message: 'Plumbing lies below the features, and learns of them through backend/feature.ts.',
 };
 const NO_IO = {
-  regex: '^(?!\\.|zod$|uuid$)|(^|/)(backend|mobile)(/|$)',
+  regex: '^(?!\\.|zod$|uuid$|@noble/hashes/)|(^|/)(backend|mobile)(/|$)',
   message: 'Core holds rules alone: no I/O and no React.',
 };
 const NO_NODE = {

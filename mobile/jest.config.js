@@ -43,7 +43,7 @@ function project(platform, testPathIgnorePatterns) {
       '^@patrol/core$': '<rootDir>/../core/src/index.ts',
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid|@noble))',
       '/node_modules/@react-native/babel-preset/',
     ],
   };

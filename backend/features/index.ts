@@ -10,6 +10,7 @@ import { plan } from './plan';
 import { reports } from './reports';
 import { shifts } from './shifts';
 import { sites } from './sites';
+import { registerTagRoutes } from './tags/routes';
 
 export const FEATURES: Features = combine(
   accounts,
@@ -23,4 +24,5 @@ export const FEATURES: Features = combine(
   reports,
   photos,
   { routes: registerPdfRoutes },
+  { routes: registerTagRoutes },
 );

@@ -34,6 +34,8 @@ const ROUTES: Record<string, Who[]> = {
   'PATCH /properties/{id}': SUPERVISOR,
   'POST /checkpoints': SUPERVISOR,
   'PATCH /checkpoints/{id}': SUPERVISOR,
+  'POST /checkpoints/{id}/tag': SUPERVISOR,
+  'GET /properties/{id}/tags': SUPERVISOR,
   'POST /beats': SUPERVISOR,
   'PATCH /beats/{id}': SUPERVISOR,
   'POST /beats/{id}/cover': SUPERVISOR,

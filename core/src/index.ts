@@ -13,6 +13,7 @@ export * from './patrol/past';
 export * from './patrol/run';
 export * from './patrol/scanDoubts';
 export * from './patrol/state';
+export * from './patrol/tags';
 export * from './patrol/unplanned';
 export * from './plan/night';
 export * from './periods';

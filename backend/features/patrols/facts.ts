@@ -72,9 +72,11 @@ async function freezeRoute(
   return { checkpointIds, flags: same ? [] : ['route_changed'] };
 }
 
-/** Also if only the circle that the phone knew let it pass, since its officer was asked no reason. */
+/** Also if only the circle or tag that the phone knew let it pass, since its officer was asked no reason. */
 const passed = (scan: Scan): boolean =>
-  scan.counted || (scan.checkedAgainst !== null && judgeScan(scan, scan.checkedAgainst).counted);
+  scan.counted ||
+  (scan.checkedAgainst !== null &&
+    judgeScan(scan, scan.checkedAgainst, scan.tagProof ? 'current' : undefined).counted);
 
 async function requireReason(writer: Writer, walked: Assignment, route: string[]): Promise<void> {
   const scans = await writer.children('scan', walked.id);

@@ -4,6 +4,7 @@ import {
   joinFlags,
   MINUTE,
   pairFlags,
+  placeScan,
   toInstant,
   TRACK_WINDOW_MS,
   type Flag,
@@ -43,7 +44,7 @@ async function flagsByTrack(reader: Reader, scan: Scan): Promise<Flag[]> {
   const at = Date.parse(scannedAt);
   const [from, to] = [at - TRACK_WINDOW_MS, at + TRACK_WINDOW_MS];
   const track = await fixesBetween(reader.db, packId(shiftId), from, to);
-  const off = isOffTrack(scan, track.map(readingOf));
+  const off = isOffTrack(await placed(reader, scan), track.map(readingOf));
   if (off === null) return flags;
   return off ? joinFlags(flags, ['off_track']) : flags.filter((flag) => flag !== 'off_track');
 }
@@ -66,10 +67,8 @@ async function neighboursOf(reader: Reader, scan: Scan): Promise<Scan[]> {
   );
 }
 
-const placed = async (reader: Reader, scan: Scan): Promise<PlacedScan> => ({
-  ...scan,
-  pin: scan.checkedAgainst ?? (await reader.parent('checkpoint', scan.checkpointId)),
-});
+const placed = async (reader: Reader, scan: Scan): Promise<PlacedScan> =>
+  placeScan(scan, scan.checkedAgainst ?? (await reader.parent('checkpoint', scan.checkpointId)));
 
 /** A new stamp must not make the scan look as if it had only just arrived. */
 function remark(writer: Writer, scan: Scan, flags: Flag[]): void {

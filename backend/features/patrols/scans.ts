@@ -9,6 +9,7 @@ import {
   patrolOf,
   Refusal,
   scanInput,
+  tagScanInput,
   type Checkpoint,
   type Circle,
   type Flag,
@@ -21,6 +22,7 @@ import { unknownParent } from '../../records/reader';
 import { eventFlags, notYours, type ChangeRule } from '../../records/rule';
 import { lateFlags, reportOn } from '../reports/generated';
 import { dutyFlags } from '../shifts/duty';
+import { standingOf } from '../tags/codes';
 import { overtakenFlags, recordRun } from './facts';
 import { withDoubts } from './scanDoubts';
 
@@ -57,7 +59,7 @@ async function checkIn(writer: Writer, user: User, id: string, input: ScanInput)
 
   const duty = await dutyFlags(writer, user.id, input.scannedAt, input.shiftId);
   const { circle, flags: moved } = await circleFor(writer, input, checkpoint);
-  const verdict = judgeScan(input, circle);
+  const verdict = judgeScan(input, circle, standingOf(writer, checkpoint, { ...input, id }));
   const flags = joinFlags(
     verdict.flags,
     moved,
@@ -71,6 +73,7 @@ async function checkIn(writer: Writer, user: User, id: string, input: ScanInput)
     id,
     ...input,
     userId: user.id,
+    ...(checkpoint.tag && { proof: 'position' as const }),
     ...verdict,
     flags,
     receivedAt: writer.instant,
@@ -115,5 +118,6 @@ export const changeScan: ChangeRule = async (writer, user, { id, record, baseUpd
     return annotateScan(writer, current, staleCopy ? additionsOf(record, current) : record);
   }
   if (baseUpdatedAt !== null && !('assignmentId' in record)) throw unknownParent('scan');
-  return checkIn(writer, user, id, parseOrRefuse(scanInput, record));
+  const byTag = 'tagProof' in record && record.tagProof !== null;
+  return checkIn(writer, user, id, parseOrRefuse(byTag ? tagScanInput : scanInput, record));
 };

@@ -13,6 +13,7 @@ import type { Feature } from '../../feature';
 import type { Reader } from '../../records/reader';
 import { supervisorEdited, type KindRules, type Returned } from '../../records/rule';
 import { knownZone } from '../company/zones';
+import { tagFields, withLatestTag } from '../tags/codes';
 import { changeConfirmation, noticePosting } from './notices';
 
 export async function activeRoute(reader: Reader, propertyId: string): Promise<Checkpoint[]> {
@@ -63,12 +64,17 @@ const checkpoint = supervisorEdited(
     if (added && (await activeRoute(writer, input.propertyId)).length >= most) {
       throw new Refusal('too_many_checkpoints', `A property can have at most ${most} checkpoints.`);
     }
-    return { ...input, createdAt: current?.createdAt ?? writer.creationTime() };
+    return {
+      ...input,
+      ...tagFields(current),
+      createdAt: current?.createdAt ?? writer.creationTime(),
+    };
   },
 );
 
 /** A scan made against an earlier circle counts only if the history has that circle. */
 const returnedCheckpoint: Returned<'checkpoint'> = {
+  join: async (_writer, fork) => withLatestTag(fork),
   async afterwards(writer, { before, after, returned }) {
     for (const former of [before, returned]) {
       if (former && former.updatedAt !== after?.updatedAt) writer.archive('checkpoint', former, '');

@@ -4,16 +4,26 @@ import type { Flag } from '../flags';
 import { distanceM, type LatLng } from '../geo';
 import type { ScanInput } from '../records/patrol';
 import { MINUTE } from '../time';
+import { positionOf, TAG_REACH_M, type Circle } from './checkIn';
 
 /** How far in time from a scan its officer's track is consulted. */
 export const TRACK_WINDOW_MS = 5 * MINUTE;
 const ONE_SPOT_M = 15;
 const WELL_APART_M = 150;
 
-/** A scan, with the pin of its checkpoint. */
-export type PlacedScan = ScanInput & { pin: LatLng };
+type Located = ScanInput & LatLng;
 
-const readingOf = (scan: ScanInput): Reading => ({
+/** A scan, with the pin of its checkpoint. */
+export type PlacedScan = Located & { pin: LatLng };
+
+/** A tag that was scanned with no position says that its officer was near the pin. */
+export const placeScan = (scan: ScanInput, pin: Circle): PlacedScan => ({
+  ...scan,
+  ...(positionOf(scan) ?? { lat: pin.lat, lng: pin.lng, accuracyM: TAG_REACH_M }),
+  pin,
+});
+
+const readingOf = (scan: Located): Reading => ({
   ...scan,
   timestamp: Date.parse(scan.scannedAt),
 });
@@ -31,7 +41,7 @@ export function pairFlags(a: PlacedScan, b: PlacedScan): Flag[] {
 }
 
 /** Whether the believable fix that is nearest in time rules the scan out. Null if there is none. */
-export function isOffTrack(scan: ScanInput, track: readonly Reading[]): boolean | null {
+export function isOffTrack(scan: Located, track: readonly Reading[]): boolean | null {
   const made = readingOf(scan);
   const gapMs = ({ timestamp }: Reading): number => Math.abs(timestamp - made.timestamp);
   const [nearest] = believable(track).sort((a, b) => gapMs(a) - gapMs(b));

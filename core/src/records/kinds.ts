@@ -14,8 +14,10 @@ import type { Readiness } from './readiness';
 import { photoInput, type Photo, type Report } from './report';
 import type { Shift } from './shift';
 import {
+  officersCheckpoint,
   officersClient,
   officersProperty,
+  wasTagged,
   type Checkpoint,
   type Client,
   type Property,
@@ -111,8 +113,9 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
     noun: 'checkpoint',
     titles: ['New checkpoint', 'Change to a checkpoint'],
     keys: ({ propertyId }) => ({ propertyId }),
-    seenBy: { supervisor: ALL, officer: { records: 'route', fields: 'all' } },
+    seenBy: { supervisor: ALL, officer: { records: 'route', fields: officersCheckpoint } },
     remembers: ['label', 'lat', 'lng', 'radiusM', 'active'],
+    isShownInPart: wasTagged,
     keep: 'always',
     lane: 'bulk',
   },

@@ -175,13 +175,27 @@ export const scanInput = z.object({
   note: optionalText(),
   photoIds: photoIdsField.default([]),
 });
-export type ScanInput = z.output<typeof scanInput>;
+
+/** A scan of a tag needs no position. */
+export const tagScanInput = scanInput
+  .extend({
+    ...whereaboutsFields,
+    tagProof: z.string().regex(/^[\da-f]{64}$/, 'Give a SHA-256 in lower-case hexadecimal.'),
+  })
+  .refine(
+    ({ lat, lng }) => (lat === null) === (lng === null),
+    'Give both lat and lng, or neither.',
+  );
+
+export type ScanInput = Omit<z.output<typeof tagScanInput>, 'tagProof'> & { tagProof?: string };
 
 export interface Scan extends Stored, Received, ScanInput {
   userId: string;
   /** Recomputed by the server. */
-  distanceM: number;
+  distanceM: number | null;
   counted: boolean;
+  /** What it was judged by, at a checkpoint with a tag. Elsewhere it is always the position. */
+  proof?: 'tag' | 'position';
   /** Its `updatedAt` before other scans or its track changed its flags. */
   stampBeforeMarks?: Instant;
   flags: Flag[];

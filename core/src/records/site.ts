@@ -96,7 +96,17 @@ export type CheckpointInput = z.output<typeof checkpointInput>;
 
 export interface Checkpoint extends Stored, CheckpointInput {
   createdAt: Instant;
+  /** Its printed QR tag, known by the hash of its code. */
+  tag?: { hash: string; issuedAt: Instant } | null;
+  /** The tags that were replaced or removed, oldest first. Present once it has had a tag. */
+  formerTags?: { hash: string; until: Instant }[];
 }
+
+export const wasTagged = ({ formerTags }: Checkpoint): boolean => formerTags !== undefined;
+
+/** The seal of a tagged checkpoint holds its codes, which officers do not get even encrypted. */
+export const officersCheckpoint = (checkpoint: Checkpoint): Checkpoint =>
+  wasTagged(checkpoint) ? { ...checkpoint, seal: undefined } : checkpoint;
 
 /** What a report needs of a checkpoint, which is neither its place nor its instruction. */
 export type CheckpointListing = Pick<Checkpoint, 'id' | 'label' | 'order' | 'active' | 'createdAt'>;

@@ -32,7 +32,7 @@ export interface CheckpointVisit {
   stateLabel: string;
   at: Instant;
   time: string;
-  /** From the checkpoint, with the accuracy of the fix. */
+  /** From the checkpoint, with the accuracy of the fix, after which proof it was if there are tags. */
   distance: string | null;
   /** When it reached the server, if that was late. */
   arrival: string | null;
@@ -60,9 +60,15 @@ const cameAfterApproval = (
   approvedAt?: Instant | null,
 ): boolean => (stampBeforeMarks ?? updatedAt) > (approvedAt ?? updatedAt);
 
+/** Where no tag comes into it, a distance says by itself that the position was the proof. */
+function describeProof({ proof, distanceM, accuracyM }: Scan, all: Scan[]): string {
+  const place = distanceM === null ? 'no position' : describePlace(distanceM, accuracyM);
+  return all.some((scan) => scan.proof) ? `By ${proof ?? 'position'}, ${place}` : place;
+}
+
 function scanVisit(
   scan: Scan,
-  { approvedAt }: ReportedPatrol,
+  { approvedAt, scans }: ReportedPatrol,
   formatTime: FormatTime,
 ): CheckpointVisit {
   const state = scan.counted ? 'scanned' : 'uncounted';
@@ -72,7 +78,7 @@ function scanVisit(
     stateLabel: CHECKPOINT_STATE_LABELS[state],
     at: scan.scannedAt,
     time: formatTime(scan.scannedAt),
-    distance: describePlace(scan.distanceM, scan.accuracyM),
+    distance: describeProof(scan, scans),
     arrival: lateArrival(scan.scannedAt, scan.receivedAt, formatTime),
     note: scan.note,
     photoIds: scan.photoIds,

@@ -1,6 +1,7 @@
 import { LIMITS, radiusField, type CheckpointInput } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
+import { CheckpointTag } from '@/components/admin/CheckpointTag';
 import { PinField } from '@/components/admin/PinField';
 import { RecordGate } from '@/components/admin/RecordGate';
 import { RecordNotices } from '@/components/admin/RecordMarks';
@@ -84,6 +85,7 @@ function CheckpointForm({ property, checkpoint, initial }: CheckpointFormProps):
         multiline
         lines={2}
       />
+      {checkpoint?.active && <CheckpointTag checkpoint={checkpoint} />}
       {checkpoint && <RetireButton kind="checkpoint" record={checkpoint} />}
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { LatLng } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CheckpointRow } from '@/components/admin/CheckpointRow';
+import { PrintTags } from '@/components/admin/CheckpointTag';
 import { RecordGate } from '@/components/admin/RecordGate';
 import { sitePins } from '@/components/admin/sitePins';
 import { SiteMap } from '@/components/map';
@@ -85,11 +86,14 @@ function RoutePlanner({ property }: { property: Local<'property'> }): ReactEleme
             keyOf={({ id }) => id}
             header={
               known && (
-                <Text tone="muted">
-                  {route.length
-                    ? 'Tap the map to add a checkpoint.'
-                    : 'No checkpoints yet. Tap the map where the first one is.'}
-                </Text>
+                <Stack>
+                  <Text tone="muted">
+                    {route.length
+                      ? 'Tap the map to add a checkpoint.'
+                      : 'No checkpoints yet. Tap the map where the first one is.'}
+                  </Text>
+                  <PrintTags route={route} />
+                </Stack>
               )
             }
             renderItem={(checkpoint, index) => (

@@ -49,7 +49,7 @@ function Remarks({
   return (
     <Screen
       title={checkpoint?.label ?? 'Checkpoint'}
-      subtitle={`Checked in ${timeOfDay(scan.scannedAt)}, ${describeDistance(scan.distanceM)} away`}
+      subtitle={`Checked in ${timeOfDay(scan.scannedAt)}, ${scan.proof === 'tag' || scan.distanceM === null ? 'by tag' : `${describeDistance(scan.distanceM)} away`}`}
       footer={<Button large icon="check" label="Done" onPress={done} />}
     >
       <Cautions cautions={flagLabels(scan.flags)} />

@@ -20,12 +20,12 @@ export function CheckpointRow({
 }: CheckpointRowProps): ReactElement {
   const navigation = useAppNavigation();
   const move = useAction(moveCheckpoint);
-  const { id, propertyId, label, radiusM, instruction, active } = checkpoint;
+  const { id, propertyId, label, radiusM, instruction, active, tag } = checkpoint;
   return (
     <ListRow
       leading={active && <Badge label={`${place}`} />}
       title={label}
-      detail={[`${radiusM} m`, instruction].filter(Boolean).join(' · ')}
+      detail={[`${radiusM} m`, tag && 'Tag', instruction].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('CheckpointEditor', { id, propertyId })}
       actions={
         active && (

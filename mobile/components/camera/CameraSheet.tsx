@@ -1,11 +1,11 @@
 import { CameraView } from 'expo-camera';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, Notice, Sheet } from '@/components/ui';
-import { darkTheme, radius } from '@/constants/theme';
+import { StyleSheet } from 'react-native';
+import { Button, Notice, Sheet } from '@/components/ui';
 import { takePhoto } from '@/lib/services/device/camera';
 import { discardCapture } from '@/lib/services/device/files';
 import { errorMessage } from '@/lib/utils/errorMessage';
+import { Finder, NO_CAMERA, TorchButton, type Problem } from './Finder';
 
 interface CameraSheetProps {
   visible: boolean;
@@ -13,16 +13,6 @@ interface CameraSheetProps {
   /** Gets the shrunk JPEG. The sheet closes once this resolves, and shows why if it rejects. */
   onPhoto: (uri: string) => Promise<void>;
 }
-
-interface Problem {
-  title: string;
-  message: string;
-}
-
-const NO_CAMERA: Problem = {
-  title: 'The camera did not start',
-  message: 'Close other apps that use it, check that Patrol may use it, and open it again.',
-};
 
 /** A camera says that it is ready before it has found its exposure, and its first frames are black. */
 const SETTLE_MS = 800;
@@ -74,14 +64,7 @@ function OpenCamera({ onClose, onPhoto }: Omit<CameraSheetProps, 'visible'>): Re
       padded
       // Closing in mid-save would hide a failure.
       onClose={() => !busy && onClose()}
-      action={
-        <IconButton
-          icon={torch ? 'flashlight-on' : 'flashlight-off'}
-          label={torch ? 'Turn torch off' : 'Turn torch on'}
-          outlined={torch}
-          onPress={() => setTorch(!torch)}
-        />
-      }
+      action={<TorchButton on={torch} onChange={setTorch} />}
       footer={
         <>
           {problem && (
@@ -103,7 +86,7 @@ function OpenCamera({ onClose, onPhoto }: Omit<CameraSheetProps, 'visible'>): Re
         </>
       }
     >
-      <View style={styles.finder}>
+      <Finder>
         <CameraView
           ref={camera}
           style={StyleSheet.absoluteFill}
@@ -112,16 +95,7 @@ function OpenCamera({ onClose, onPhoto }: Omit<CameraSheetProps, 'visible'>): Re
           onCameraReady={() => setSettled(new Promise((resolve) => setTimeout(resolve, SETTLE_MS)))}
           onMountError={() => setProblem(NO_CAMERA)}
         />
-      </View>
+      </Finder>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  finder: {
-    flex: 1,
-    overflow: 'hidden',
-    borderRadius: radius.card,
-    backgroundColor: darkTheme.colors.background,
-  },
-});

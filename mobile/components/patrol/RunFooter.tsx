@@ -10,6 +10,7 @@ import { useStartShift } from '@/lib/hooks/shift/useStartShift';
 import { makeStyles } from '@/lib/hooks/ui/useTheme';
 import { stopName, type Stop } from '@/lib/utils/patrolStops';
 import { DemoWalk } from './DemoWalk';
+import { ScanTag } from './ScanTag';
 
 /**
  * After a check-in the button rests this long. It is about to mean something else, the next
@@ -88,9 +89,17 @@ export function RunFooter({ patrol, stops }: { patrol: Assignment; stops: Stop[]
   return (
     <>
       {target && <DemoWalk to={target} arrived={offered === target || tap !== null} />}
+      {stops.some(({ tag }) => tag) && (
+        <ScanTag
+          patrol={patrol}
+          stops={stops}
+          onScanned={(stop) => setTap({ stop, saved: true })}
+        />
+      )}
       <Line>{tap ? `In range of ${stopName(tap.stop)}` : describe(guidance)}</Line>
       <Button
-        large
+        large={!target?.tag}
+        variant={target?.tag ? 'outlined' : 'solid'}
         icon="where-to-vote"
         label="Check in"
         disabled={!offered && !tap}

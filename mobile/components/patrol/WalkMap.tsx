@@ -1,4 +1,4 @@
-import { plural, type Scan } from '@patrol/core';
+import { plural, positionOf, type Scan } from '@patrol/core';
 import { useMemo, type ReactElement } from 'react';
 import { SiteMap, type MapPin } from '@/components/map';
 import { Meta, Notice, Stack } from '@/components/ui';
@@ -11,13 +11,15 @@ import { stopPins } from './stopPins';
 /** A check-in this far from its checkpoint would shrink the site to a dot. */
 const STRAY_M = 1000;
 
-const scanPin = ({ id, lat, lng, counted, scannedAt, distanceM }: Scan, place: string): MapPin => ({
-  ...{ id, lat, lng },
-  title: `${counted ? 'Check-in' : 'Uncounted check-in'} at ${place}, ${timeOfDay(scannedAt)}`,
-  shape: 'scan',
-  tone: counted ? 'normal' : 'alert',
-  stray: distanceM > STRAY_M,
-});
+/** A tag that was scanned with no position has no mark. */
+function scanPins(scan: Scan, place: string): MapPin[] {
+  const { id, counted, scannedAt, distanceM } = scan;
+  const position = positionOf(scan);
+  if (!position || distanceM === null) return [];
+  const title = `${counted ? 'Check-in' : 'Uncounted check-in'} at ${place}, ${timeOfDay(scannedAt)}`;
+  const tone = counted ? 'normal' : 'alert';
+  return [{ id, ...position, title, shape: 'scan', tone, stray: distanceM > STRAY_M }];
+}
 
 /** Where the officer stood at each check-in, and the track that their phone recorded between. */
 export function WalkMap({ data }: { data: PatrolData }): ReactElement {
@@ -27,7 +29,7 @@ export function WalkMap({ data }: { data: PatrolData }): ReactElement {
     const labels = new Map(data.checkpoints.map(({ id, label }) => [id, label]));
     const scans = data.scans
       .filter(({ userId }) => userId === officerId)
-      .map((scan) => scanPin(scan, labels.get(scan.checkpointId) ?? 'a checkpoint'));
+      .flatMap((scan) => scanPins(scan, labels.get(scan.checkpointId) ?? 'a checkpoint'));
     return [...stopPins(routeStops(data)), ...scans];
   }, [data, officerId]);
 

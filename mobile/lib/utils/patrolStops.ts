@@ -11,7 +11,7 @@ import { timeOfDay } from './dates';
 export interface Stop
   extends
     OpenStop,
-    Pick<Checkpoint, 'label' | 'instruction'>,
+    Pick<Checkpoint, 'label' | 'instruction' | 'tag'>,
     Pick<CheckpointRow, 'state' | 'visits'> {
   /** From 1. */
   position: number;

@@ -20,6 +20,12 @@ export const Camera = {
 export class CameraView extends Component<CameraViewProps> {
   override componentDidMount(): void {
     const { cameraAccess, camera } = world.device;
+    // The library scans only for a view that has a handler, and only the types that it names.
+    camera.showCode = (data) => {
+      if (!this.props.barcodeScannerSettings?.barcodeTypes.includes('qr')) return;
+      const bounds = { origin: { x: 0, y: 0 }, size: { width: 0, height: 0 } };
+      this.props.onBarcodeScanned?.({ type: 'qr', data, bounds, cornerPoints: [] });
+    };
     if (cameraAccess === 'granted' && !camera.broken) this.props.onCameraReady?.();
     else this.props.onMountError?.({ message: 'Camera component could not be rendered' });
   }
@@ -30,6 +36,7 @@ export class CameraView extends Component<CameraViewProps> {
 
   override componentWillUnmount(): void {
     world.device.camera.torch = false;
+    world.device.camera.showCode = null;
   }
 
   takePictureAsync(): Promise<{ uri: string; width: number; height: number }> {

@@ -116,7 +116,15 @@ function newDevice(root: string) {
     rung: [] as PostedNotice[],
     lastTap: null as unknown,
 
-    camera: { width: 4000, height: 3000, torch: false, failures: [] as Error[], broken: false },
+    camera: {
+      width: 4000,
+      height: 3000,
+      torch: false,
+      failures: [] as Error[],
+      broken: false,
+      /** Holds a QR code before the open camera, for one frame. */
+      showCode: null as ((data: string) => void) | null,
+    },
     sounds: [] as string[],
     haptics: [] as string[],
     shared: [] as { uri: string; mimeType?: string }[],

@@ -8,6 +8,7 @@ export type Twins = [
   Twin<typeof import('./location'), typeof import('./location.web')>,
   Twin<typeof import('./notifications'), typeof import('./notifications.web')>,
   Twin<typeof import('./photoFiles'), typeof import('./photoFiles.web')>,
+  Twin<typeof import('./scanner'), typeof import('./scanner.web')>,
   Twin<typeof import('./serverAddress'), typeof import('./serverAddress.web')>,
   Twin<typeof import('./settings'), typeof import('./settings.web')>,
   Twin<typeof import('./sounds'), typeof import('./sounds.web')>,

@@ -68,7 +68,7 @@ export async function ownPatrol(tx: Tx, { user }: Account, id: string): Promise<
 }
 
 /** The patrol, started now if it was not, with the route that it will be held to. */
-async function runningPatrol(tx: Tx, account: Account, id: string): Promise<Assignment> {
+export async function runningPatrol(tx: Tx, account: Account, id: string): Promise<Assignment> {
   const patrol = await ownPatrol(tx, account, id);
   if (!isPatrol(patrol))
     throw new Refusal('invalid', 'This visit is a service, with no check-ins.');
@@ -116,7 +116,7 @@ export const checkIn = (
       scannedAt: at,
     });
     const verdict = judgeScan(input, checkedAgainst);
-    if (!verdict.counted) throw new Refusal('invalid', outOfRangeMessage(verdict.distanceM));
+    if (!verdict.counted) throw new Refusal('invalid', outOfRangeMessage(verdict.distanceM ?? 0));
 
     const id = account.newId();
     const record: Scan = { id, ...input, ...verdict, userId: account.user.id, updatedAt: '' };
