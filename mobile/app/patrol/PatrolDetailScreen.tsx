@@ -74,6 +74,14 @@ function PatrolSummary(patrol: PatrolData & { approvedAt: Instant | null }): Rea
       <Cautions cautions={result?.cautions ?? []} />
       {result?.detail ? <Detail label="Reason for finishing early" value={result.detail} /> : null}
       {assignment.excuse && <Detail label="Why it was excused" value={assignment.excuse.reason} />}
+      {assignment.closed && (
+        <Detail
+          label={`${assignment.closed.officerId ? 'Handed over' : 'Closed'} by ${assignment.closed.byName}`}
+          value={[dayAndTime(assignment.closed.at, now), assignment.closed.reason]
+            .filter(Boolean)
+            .join(' · ')}
+        />
+      )}
       {facts.map((fact) => (
         <Stack key={fact.label} gap="xs">
           <Detail inline label={fact.label} value={fact.value} />
