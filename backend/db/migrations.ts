@@ -139,6 +139,23 @@ const migrationsFor = (engine: Engine): Record<string, Migration> => ({
       }
     },
   },
+  '009-watches': {
+    async up(db: Db): Promise<void> {
+      for (const statement of [
+        `create table watches (id text primary key, due_at bigint not null)`,
+        `create index watches_due on watches (due_at, id)`,
+        `create index concerns_by_watch on records (kind, type) where kind = 'concern'`,
+        `alter table meta add watched_since bigint not null default 0`,
+        `update meta set watched_since = stamp`,
+        // The patrols of 0.1.0 that are still to do are watched by the date on which they close.
+        `insert into watches (id, due_at)
+          select distinct 'night/single/' || substr(at, 1, 10), 0 from records
+          where kind = 'assignment' and open_until > (select stamp from meta)`,
+      ]) {
+        await sql.raw(statement).execute(db);
+      }
+    },
+  },
 });
 
 /** Kysely holds a lock meanwhile, so several processes may start at once. */

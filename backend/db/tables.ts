@@ -93,6 +93,8 @@ export interface MetaRow {
   lost_since: number;
   /** Set until a supervisor has checked the accounts after a restore. */
   restore_code: string | null;
+  /** The last stamp before the upgrade that brought concerns. */
+  watched_since: number;
 }
 
 export interface Tables {
@@ -104,6 +106,8 @@ export interface Tables {
   points: PointRow;
   positions: FixColumns & { shift_id: string };
   tracks: TrackRow;
+  /** When each subject is next looked at for concerns. */
+  watches: { id: string; due_at: number };
   contacts: { user_id: string; at: number };
   accounts: { user_id: string; email: string; password_hash: string };
   tokens: { hash: string; user_id: string; used_at: number; revoked: 0 | 1 | 2 };

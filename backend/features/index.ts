@@ -3,6 +3,7 @@ import { accounts } from './accounts';
 import { alarms } from './alarms';
 import { checklists } from './checklists';
 import { company } from './company';
+import { concerns } from './concerns';
 import { patrols } from './patrols';
 import { registerPdfRoutes } from './pdf/routes';
 import { photos } from './photos';
@@ -23,6 +24,8 @@ export const FEATURES: Features = combine(
   alarms,
   reports,
   photos,
+  // Last, since it follows what the others' `afterWrites` have written too.
+  concerns,
   { routes: registerPdfRoutes },
   { routes: registerTagRoutes },
 );

@@ -1,6 +1,10 @@
 export * from './alarm/actions';
 export * from './alarm/labels';
 export * from './alarm/progress';
+export { watchedFrom } from './concern/night';
+export * from './concern/review';
+export * from './concern/state';
+export * from './concern/types';
 export * from './doubts';
 export * from './fix';
 export * from './flags';
@@ -29,6 +33,7 @@ export * from './records/alarm';
 export * from './records/briefing';
 export * from './records/checklist';
 export * from './records/company';
+export * from './records/concern';
 export * from './records/fields';
 export * from './records/kindRow';
 export * from './records/formerly';

@@ -198,6 +198,7 @@ function visibleTo(user: User, truth: Truth, now: number): Record<Kind, AnyRecor
     closure: [],
     uncovered: [],
     confirmation: own('confirmation'),
+    concern: [],
     shift: own('shift'),
     readiness: own('readiness'),
     scan: own('scan'),

@@ -15,11 +15,13 @@ import { startShift } from '@/lib/services/work/commands/shifts';
 import { OFFICER_ACTIONS } from './actions';
 import * as audit from './audit';
 import { auditAssignments, auditDispatches, auditReviews } from './auditOrders';
+import { auditConcerns, auditPlan } from './auditPlan';
 import { auditServices } from './auditServices';
 import { auditClocks, restartOnAnotherClock } from './clocks';
 import { Device } from './device';
 import { Dice } from '../../testkit/dice';
 import { Network, SERVER } from './network';
+import { openPlan, PLAN_ACTIONS } from './planActions';
 import { Restores } from './restores';
 import type { Servers } from './servers';
 import { Staff, type Member } from './staff';
@@ -53,6 +55,8 @@ export class Night {
   private readonly surprises: unknown[] = [];
   /** The actions that this night dwells on, so that their rarer sequences come up. */
   private readonly focus: RegExp;
+  /** Every third night has beats and schedules besides its single visits. */
+  private readonly plans: boolean;
 
   constructor(
     seed: number,
@@ -68,6 +72,7 @@ export class Night {
       /service|submit|review/,
       /invite|disable|edit property/,
     ])!;
+    this.plans = seed % 3 === 0;
     const world = { time: this.time, dice, network, jpeg };
     this.devices = [0, 1, 2].map((index) => new Device(`phone ${index}`, world));
     this.staff = new Staff(servers);
@@ -117,7 +122,7 @@ export class Night {
       for (const step of script) {
         if (step === 'back up' || step === 'restore') await this.backUpOrRestore();
         else {
-          const choices = [...OFFICER_ACTIONS, ...this.supervisorActions];
+          const choices = [...OFFICER_ACTIONS, ...this.supervisorActions, ...PLAN_ACTIONS];
           await this.act(
             device,
             choices.find(([, name]) => name === step)!,
@@ -139,7 +144,7 @@ export class Night {
   }
 
   private get supervisorActions() {
-    return [...SUPERVISOR_ACTIONS, ...this.staff.actions];
+    return [...SUPERVISOR_ACTIONS, ...this.staff.actions, ...(this.plans ? PLAN_ACTIONS : [])];
   }
 
   private userOf({ name, session }: Device) {
@@ -162,6 +167,7 @@ export class Night {
     const first = this.userOf(this.devices[0]!);
     for (let site = 0; site < 2; site++) await addSite(first);
     for (let patrol = 0; patrol < 4; patrol++) await assignPatrol(first);
+    if (this.plans) await openPlan(first);
     await this.quiet();
     await this.pullEverywhere();
     for (const { session } of this.devices) if (this.dice.chance(0.7)) await startShift(session!);
@@ -349,10 +355,13 @@ export class Night {
     const truth = await readTruth(this.servers);
     audit.nothingLost(truth, this.witness, this.devices);
     audit.nothingDoubled(truth, this.witness);
-    auditAssignments(truth, this.witness);
+    const singles = truth.assignment.filter(({ scheduleId }) => !scheduleId);
+    auditAssignments({ ...truth, assignment: singles }, this.witness);
     auditDispatches(truth, this.witness);
     auditReviews(truth, this.witness);
     auditServices(truth, this.witness);
+    auditPlan(truth, this.witness, this.time.ms);
+    auditConcerns(truth, this.witness, this.time.ms);
     auditClocks(truth, this.devices);
     this.restores.audit(truth);
     this.devices.forEach((device) => audit.rangOnlyForItsUser(device, truth));

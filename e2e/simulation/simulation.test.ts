@@ -9,6 +9,7 @@ import {
 } from '@patrol/core';
 import { afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { savedClock } from '@/lib/services/serverClock';
+import { Reader } from '../../backend/records/reader';
 import { Writer } from '../../backend/records/writer';
 import { Receipts } from '../../backend/sync/receipts';
 import { noisyJpeg } from '../../testkit/jpeg';
@@ -84,7 +85,82 @@ const isEditedSinceReturn = ({ status, narrative }: Report) =>
 const REVIEWED = ['new report', 'submit report', 'review'];
 const ROUND = ['new service', 'stamp service', 'stamp service'];
 
+const PLANNED = ['add beat', 'add schedule'];
+/** Long enough for the beat's officer to be late. */
+const LATE = [...PLANNED, ...Array<string>(6).fill('sync now')];
+
+/** Makes the server pass over some of what it should store. */
+const forget = <K extends Kind>(kind: K, test: (record: RecordOf[K]) => unknown) =>
+  vi.spyOn(Writer.prototype, 'put').mockImplementation(function (this: Writer, anyKind, ...rest) {
+    const skips = anyKind === kind && test(rest[0] as RecordOf[K]);
+    return skips ? rest[0] : put.call(this, anyKind, ...rest);
+  });
+
+const PLAN_BUGS: Bug[] = [
+  {
+    name: 'a night of a schedule that is never made, nor after a restore',
+    plant: () => forget('assignment', ({ date }) => date === '2027-03-03'),
+    script: ['back up', ...PLANNED, 'restore'],
+    complaint: /lost visit/,
+    seed: 1,
+  },
+  {
+    name: 'a visit that is made twice, where the plan drops none',
+    plant: () =>
+      misstore('assignment', (visit, storeToo) => {
+        if (visit.scheduleId && !visit.updatedAt) storeToo({ ...visit, id: randomUUID() });
+        return { dropped: undefined, withdrawn: false };
+      }),
+    script: PLANNED,
+    complaint: /doubled or stray visit/,
+    seed: 1,
+  },
+  {
+    name: 'a cover that reaches no visit',
+    plant: () => {
+      const { children } = Reader.prototype;
+      vi.spyOn(Reader.prototype, 'children').mockImplementation(async function (
+        this: Reader,
+        kind,
+        id,
+      ) {
+        return kind === 'schedule' ? [] : children.call(this, kind, id);
+      });
+    },
+    script: [...PLANNED, 'cover'],
+    complaint: /visit \S+ has the wrong officer/,
+    seed: 1,
+  },
+  {
+    name: 'a concern that is never raised',
+    plant: () => forget('concern', () => true),
+    script: PLANNED,
+    complaint: /lost concern/,
+    seed: 1,
+  },
+  {
+    name: 'a concern that is raised twice',
+    plant: () =>
+      misstore(
+        'concern',
+        (concern, storeToo) =>
+          !concern.updatedAt && !storeToo({ ...concern, id: randomUUID(), watch: 'another' }),
+      ),
+    script: PLANNED,
+    complaint: /doubled concern/,
+    seed: 1,
+  },
+  {
+    name: 'an answer that does not come back after a restore',
+    plant: () => misreturn('concern', () => ({ answers: [] })),
+    script: [...LATE, 'back up', 'answer concern', 'restore'],
+    complaint: /lost answer/,
+    seed: 1,
+  },
+];
+
 const BUGS: Bug[] = [
+  ...PLAN_BUGS,
   {
     name: 'a server that forgets which changes it has applied',
     plant: () => vi.spyOn(Receipts.prototype, 'add').mockReturnValue(undefined),

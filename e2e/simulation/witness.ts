@@ -55,6 +55,8 @@ export class Witness {
 
   readonly plans: (Tap & Omit<AssignmentInput, 'withdrawn'>)[] = [];
   readonly replans: (Tap & { id: string; officerId?: string; withdrawn?: boolean })[] = [];
+  readonly covers: (Tap & { id: string; date: string; officerId: string | null })[] = [];
+  readonly answers: (Tap & { id: string; round: number; causeIds: string[] })[] = [];
   /** Properties that someone retired, or where they retired a checkpoint. */
   readonly retiredSites = new Set<string>();
   readonly dispatches: (Tap & Omit<DispatchInput, 'createdAt'>)[] = [];

@@ -21,10 +21,11 @@ export async function oneOfEach(company: Company): Promise<Record<Kind, { id: st
   const checkpoint = company.checkpoints[0]!;
   const checklist = await company.supervisor.ok('POST', '/checklists', { work: 'unlock' });
   const beat = await company.addBeat(null);
-  const schedule = await company.addSchedule(beat, { weekdays: [5] });
+  const schedule = await company.addSchedule(beat, { weekdays: [2, 5] });
   const holiday = { type: 'holiday', firstDate: '2027-12-25' };
   const closure = await company.supervisor.ok('POST', '/closures', holiday);
   const { visits } = await company.supervisor.ok('GET', '/uncovered');
+  const { concerns } = await company.supervisor.ok('GET', '/concerns');
   return {
     user: officer.user,
     company: { id: COMPANY_ID },
@@ -37,6 +38,7 @@ export async function oneOfEach(company: Company): Promise<Record<Kind, { id: st
     schedule,
     closure,
     uncovered: visits[0],
+    concern: concerns[0],
     shift,
     readiness,
     assignment,
@@ -57,6 +59,7 @@ const KIND_AT: Record<string, Kind> = {
   schedules: 'schedule',
   closures: 'closure',
   uncovered: 'uncovered',
+  concerns: 'concern',
   shifts: 'shift',
   assignments: 'assignment',
   alarms: 'alarm',

@@ -10,6 +10,7 @@ const TABLES = ['meta', 'records', 'accounts', 'tokens', 'contacts', 'grants'].c
   'points',
   'positions',
   'tracks',
+  'watches',
 ]);
 
 /** A backup that is restored without stopping the server. */

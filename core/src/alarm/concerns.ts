@@ -11,7 +11,7 @@ import { findEvent, officerProgress, silencedReceipt } from './progress';
 const ACKNOWLEDGE_WITHIN_MS = 2 * MINUTE;
 const ON_SCENE_WITHIN_MS = 20 * MINUTE;
 
-export interface Concern {
+export interface ConcernOfAlarm {
   kind: AlarmConcern;
   since: Instant;
   /** The officer's reason for declining. */
@@ -41,11 +41,11 @@ function onSceneBy(firstDispatchedAt: Instant, sentAt: Instant): number {
 }
 
 /** Why an open alarm needs a supervisor now, gravest first. */
-export function alarmConcerns(alarm: Alarm, now: number): Concern[] {
+export function alarmConcerns(alarm: Alarm, now: number): ConcernOfAlarm[] {
   const { sentAt, timeline } = alarm;
   if (alarm.status === 'cleared' || !sentAt) return [];
 
-  const concern = (kind: AlarmConcern, since: Instant, cause?: AlarmEvent): Concern => ({
+  const concern = (kind: AlarmConcern, since: Instant, cause?: AlarmEvent): ConcernOfAlarm => ({
     kind,
     since,
     note: cause?.note ?? null,
@@ -55,7 +55,7 @@ export function alarmConcerns(alarm: Alarm, now: number): Concern[] {
         .slice(cause ? timeline.indexOf(cause) : 0)
         .find((event) => event.type === 'responded' && event.concern === kind) ?? null,
   });
-  const overdue = (kind: AlarmConcern, due: number): Concern[] =>
+  const overdue = (kind: AlarmConcern, due: number): ConcernOfAlarm[] =>
     now >= due ? [concern(kind, toInstant(due))] : [];
 
   return ALARM_CONCERNS.flatMap((kind) => {
@@ -76,7 +76,7 @@ export function alarmConcerns(alarm: Alarm, now: number): Concern[] {
   });
 }
 
-export const unansweredConcerns = (alarm: Alarm, now: number): Concern[] =>
+export const unansweredConcerns = (alarm: Alarm, now: number): ConcernOfAlarm[] =>
   alarmConcerns(alarm, now).filter(({ response }) => !response);
 
 /** The assignee's phone rings for as long as this holds. */

@@ -2,11 +2,13 @@ import type { z } from 'zod';
 import { applyAlarmAction, type ActionContext, type DatedAlarmAction } from '../alarm/actions';
 import { ALARM_EVENT_LABELS } from '../alarm/labels';
 import { newAlarm, type Actor } from '../alarm/progress';
+import { withAnswer } from '../concern/state';
 import { excusePatrol } from '../patrol/past';
 import { closeVisit, withCover } from '../plan/cover';
 import { applyReview } from '../report/rules';
 import type { Instant } from '../time';
 import { ALARM_ACTION_INPUTS, type Alarm, type AlarmActionName } from './alarm';
+import { answerInput } from './concern';
 import type { Lane } from './kindRow';
 import type { Kind, RecordOf } from './kinds';
 import { closeInput, excuseInput } from './patrol';
@@ -139,6 +141,17 @@ export const ACTIONS = {
     title: ({ officerId }) => (officerId ? 'Handover of a visit' : 'Closing of a visit'),
     apply: (visit, { officerId, reason, at }, { actor }) =>
       closeVisit(visit, { officerId, reason, at, byName: actor.displayName }),
+  }),
+  'concern.answer': action({
+    kind: 'concern',
+    path: '/concerns/:id/answer',
+    access: 'supervisor',
+    summary: 'Answer a concern, for every supervisor',
+    input: answerInput,
+    lane: 'urgent',
+    title: () => 'Answer to a concern',
+    apply: (concern, { round = concern.round, causeIds = concern.causeIds, note, at }, { actor }) =>
+      withAnswer(concern, { round, causeIds, note, at, by: actor.id, byName: actor.displayName }),
   }),
   'report.review': action({
     kind: 'report',

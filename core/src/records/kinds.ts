@@ -1,3 +1,4 @@
+import { concernStatus } from '../concern/state';
 import { mergeRun, patrolOf } from '../patrol/run';
 import { openUntil } from '../patrol/state';
 import { isDropped, isPatrol } from '../plan/visits';
@@ -7,6 +8,7 @@ import type { Alarm } from './alarm';
 import type { Confirmation } from './briefing';
 import type { Checklist } from './checklist';
 import type { Company } from './company';
+import type { Concern } from './concern';
 import { FOREVER, type KindRow, type RecordKeys } from './kindRow';
 import type { Assignment, Scan } from './patrol';
 import type { Beat, Closure, Schedule, UncoveredVisit } from './plan';
@@ -43,6 +45,7 @@ export interface RecordOf {
   alarm: Alarm;
   report: Report;
   photo: Photo;
+  concern: Concern;
 }
 export type Kind = keyof RecordOf;
 export type AnyRecord = RecordOf[Kind];
@@ -296,6 +299,19 @@ const KIND_TABLE: { [K in Kind]: KindRow<RecordOf[K], Kind> } = {
     // Its file is gone, or its draft was deleted on another device.
     isLost: ({ reportId }, error) =>
       error === 'photo_missing' || (reportId !== null && error === 'unknown_parent'),
+  },
+  concern: {
+    noun: 'concern',
+    titles: ['Concern', 'Change to a concern'],
+    keys: (concern) => ({
+      at: concern.raisedAt,
+      status: concernStatus(concern),
+      type: concern.watch,
+      openUntil: concernStatus(concern) === 'open' ? FOREVER : null,
+    }),
+    seenBy: { supervisor: ALL },
+    keep: 'recent',
+    lane: 'bulk',
   },
 };
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { RestoreCheck } from '@/components/admin/RestoreCheck';
 import { OpenAlarms } from '@/components/alarms/OpenAlarms';
 import { PasswordReminder } from '@/components/home/PasswordReminder';
+import { Concerns } from '@/components/concerns/Concerns';
 import { TeamOverview } from '@/components/home/TeamOverview';
 import { NextStepButton } from '@/components/night/NextStepButton';
 import { TodaysPatrols } from '@/components/patrol/TodaysPatrols';
@@ -136,6 +137,7 @@ export function HomeScreen(): ReactElement {
       {twoPanes ? (
         <Row align="start" gap="xxl">
           <Stack grow={3} gap="xl">
+            {ready && <Concerns />}
             {ready && team}
             {ready && <OpenAlarms />}
             {ready && supervises && <TonightsBeats />}
@@ -149,6 +151,7 @@ export function HomeScreen(): ReactElement {
       ) : (
         <>
           {alarmed && <OpenAlarms />}
+          {ready && supervises && <Concerns />}
           {duty}
           {ready && (
             <>

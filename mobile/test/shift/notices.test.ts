@@ -112,7 +112,7 @@ test('supervisors hear once of a patrol that is missed, but not of those missed 
   expect(rungTitles()).toEqual([]);
 
   await phone.passTime(6 * MINUTE);
-  await eventually(() => expect(rungTitles()).toEqual(['Patrol missed']));
+  await eventually(() => expect(rungTitles()).toEqual(['Visit missed']));
   expect(phone.state.rung[0]?.content.body).toMatch(/^Late Officer: North Depot/);
   await restart();
   expect(rungTitles()).toHaveLength(1);
@@ -143,8 +143,10 @@ test('a patrol that is still being walked is not told as missed until it is give
   await look();
   expect(told()).toEqual([]);
   await phone.passTime(12 * HOUR);
-  await look();
-  expect(told()).toEqual(['Patrol missed']);
+  await eventually(async () => {
+    await look();
+    expect(told()).toEqual(['Visit missed']);
+  });
   const end = { changeId: randomUUID(), kind: 'shift', id: shift.id, baseUpdatedAt: null };
   await officer.post('/sync', {
     changes: [{ ...end, record: { ...shift, endedAt: toInstant(Date.now()) } }],

@@ -1,8 +1,8 @@
 import { alarmMonitor } from './alarms';
+import { concernNotices } from './concerns';
 import { deletedPhotos } from './deletedPhotos';
 import { dutyReminders } from './dutyReminders';
 import { housekeeping } from './housekeeping';
-import { missedPatrols } from './missedPatrols';
 import { leftReasons } from './leftReasons';
 import { patrolNews } from './patrolNews';
 import { shiftCutShort } from './shiftCutShort';
@@ -15,7 +15,7 @@ export const MONITORS: MakeMonitor[] = [
   patrolNews,
   dutyReminders,
   shiftCutShort,
-  missedPatrols,
+  concernNotices,
   silentOfficers,
   housekeeping,
   deletedPhotos,

@@ -7,7 +7,7 @@ import {
   SECOND,
   unansweredConcerns,
   type Alarm,
-  type Concern,
+  type ConcernOfAlarm,
   type Instant,
   type User,
 } from '@patrol/core';
@@ -64,7 +64,7 @@ function callOffPush(view: AlarmView, restoredAt: Instant): AlarmPush {
   };
 }
 
-const concernPush = (view: AlarmView, { kind, since, note }: Concern): AlarmPush => ({
+const concernPush = (view: AlarmView, { kind, since, note }: ConcernOfAlarm): AlarmPush => ({
   id: `alarm/${view.alarm.id}/${kind}/${since}`,
   alarmId: view.alarm.id,
   reason: kind,
