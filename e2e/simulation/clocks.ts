@@ -85,7 +85,11 @@ export function auditClocks(truth: Truth, devices: Device[]) {
     assert(!(honest && setBack) && !(allHonest && wrong), `honest work ${id} is marked`);
   }
 
-  for (const patrol of truth.assignment) {
+  // A service has no scans, and an unplanned patrol no time that it is due by.
+  const owed = truth.assignment.filter(
+    ({ work = 'patrol', unplanned }) => work === 'patrol' && !unplanned,
+  );
+  for (const patrol of owed) {
     for (const { officerId, status, checkpointIds } of [patrol, ...(patrol.earlierRuns ?? [])]) {
       const scans = truth.scan.filter(
         (scan) => scan.counted && scan.assignmentId === patrol.id && scan.userId === officerId,

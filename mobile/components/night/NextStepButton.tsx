@@ -1,16 +1,14 @@
-import { describeDistance, SECOND, timeLeft, workOf } from '@patrol/core';
+import { workOf } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { LeaveDutyButton } from '@/components/shift/LeaveDutyButton';
 import { Button, Stack, Text } from '@/components/ui';
-import { useRecord } from '@/lib/hooks/data/useRecords';
 import { useServiceKinds } from '@/lib/hooks/data/useServiceKinds';
-import { useDistanceTo } from '@/lib/hooks/night/useDistanceTo';
 import type { NextStep } from '@/lib/hooks/night/useNextStep';
 import { useOpenPatrol } from '@/lib/hooks/patrol/useOpenPatrol';
-import { useServerNow } from '@/lib/hooks/ui/useNow';
 import type { ListedPatrol } from '@/lib/services/work/queries/patrols';
 import { timeOfDay } from '@/lib/utils/dates';
 import { SubmitDraftsButton } from './SubmitDraftsButton';
+import { WayThere } from './WayThere';
 
 interface NextVisitProps {
   visit: ListedPatrol;
@@ -22,23 +20,18 @@ interface NextVisitProps {
 function NextVisit({ visit, waits, shiftId }: NextVisitProps): ReactElement {
   const { labelOf } = useServiceKinds();
   const { patrol, propertyName } = visit;
-  const now = useServerNow(15 * SECOND);
   const open = useOpenPatrol();
-  const metres = useDistanceTo(useRecord('property', patrol.propertyId).data, shiftId);
   const work = labelOf(workOf(patrol));
   const label = waits
     ? `${work} from ${timeOfDay(patrol.dueFrom)}`
     : `${patrol.startedAt ? 'Resume' : 'Next'}: ${work}`;
-  const facts = [metres !== null && `${describeDistance(metres)} away`, timeLeft(patrol, now)];
   return (
     <>
       <Stack gap="none">
         <Text variant="strong" align="center" numberOfLines={1}>
           {propertyName}
         </Text>
-        <Text variant="meta" align="center" numberOfLines={2}>
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
+        <WayThere visit={patrol} shiftId={shiftId} />
       </Stack>
       <Button
         large

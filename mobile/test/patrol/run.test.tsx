@@ -148,7 +148,7 @@ test('a tapped notification wins over reopening the run', async () => {
   await press('Back');
   await see('Running, 0 of 2');
   expect(screen.queryByLabelText('Check in')).toBeNull();
-  await press(/Resume/);
+  await press('Resume: Patrol at Test Warehouse');
   await eventually(() => button('Check in'));
 });
 
@@ -164,7 +164,7 @@ test('an alarm keeps the reopened app from the run, which Home offers to resume'
   await showApp();
   await see('Interrupted by an alarm');
   expect(screen.queryByText('0 of 2 checked in')).toBeNull();
-  await press(/Resume/);
+  await press('Resume: Patrol at Test Warehouse');
   await see('0 of 2 checked in');
 });
 

@@ -104,13 +104,15 @@ describe("the officer's own fix", () => {
     return { walkTo, first: checkpoints[0]! };
   }
 
-  test("redraws only the shift's card on Home", async () => {
+  test("redraws only the shift's card and the next visit's distance on Home", async () => {
     const { walkTo } = await onShift();
     await walkTo(ORIGIN, 5);
     const drawn = await drawnBy(() => walkTo(offsetM(ORIGIN, 60, 0), 7));
     expect(drawn).toContainEqual(expect.stringMatching(/^Position .+ ±7 m$/));
     const card = /^(On shift since .+|Position .+|[\d:])$/;
-    expect(drawn.filter((words) => !card.test(words))).toEqual([]);
+    const way = /^\d+ m away · .+ left$/;
+    expect(drawn).toContainEqual(expect.stringMatching(/^60 m away · /));
+    expect(drawn.filter((words) => !card.test(words) && !way.test(words))).toEqual([]);
   });
 
   test('redraws only what guides the officer on a patrol', async () => {
