@@ -79,7 +79,8 @@ test('on a patrol, no slip of the thumb loses or makes a record', async ({ api, 
     await button(page, 'Record reason').click();
     await page.getByTestId('stop').nth(1).click();
     await button(page, 'Add to the reason').click();
-    await field(page, 'More to tell').fill('Keyholder rung');
+    await field(page, 'More to tell').pressSequentially('Keyholder rung');
+    await expect(field(page, 'More to tell')).toBeFocused();
     await takePhoto(page);
     await button(page, 'Back').click();
     await button(page, 'Finish patrol').click();
@@ -141,9 +142,9 @@ test('a service that two phones started with no signal says so on both', async (
   await api.addSite();
   const officer = await api.addUser();
   const pages = [await phoneOf(officer), await phoneOf(officer)];
-  for (const page of pages) await page.context().setOffline(true);
   for (const page of pages) {
     await newReport(page, 'Lock-up');
+    await page.context().setOffline(true);
     await button(page, 'Start now').click();
     await expect(button(page, 'Finish now')).toBeVisible();
   }

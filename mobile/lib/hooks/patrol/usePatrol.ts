@@ -1,4 +1,4 @@
-import { useId, useMemo } from 'react';
+import { useId, useMemo, useState } from 'react';
 import { getRecord, type Local } from '@/lib/services/store/records';
 import { savedNoteRests } from '@/lib/services/work/commands/longNotes';
 import {
@@ -52,7 +52,11 @@ export function useSkipDraft(place: SkipPlace): SkipDraft | undefined {
     [savedSkipDrafts(place.patrolId).topic],
     (tx) => readSkipDraft(tx, place),
   );
-  return isFetchedAfterMount || !isStale ? data : undefined;
+  // Each key that is saved makes it stale again, which must not take the form away.
+  const [readFor, setReadFor] = useState<string>();
+  const key = `${place.patrolId} ${place.checkpointId}`;
+  if (readFor !== key && data && (isFetchedAfterMount || !isStale)) setReadFor(key);
+  return readFor === key ? data : undefined;
 }
 
 export const useSkipDrafts = (patrolId: string): PlacedSkipDraft[] | undefined =>
