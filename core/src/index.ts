@@ -66,6 +66,7 @@ export * from './service/kinds';
 export * from './service/kindShape';
 export * from './service/rounds';
 export * from './service/totals';
+export { isSameService } from './service/twins';
 export * from './service/visit';
 export * from './text';
 export * from './time';

@@ -3,8 +3,6 @@ import { serviceDurationMs } from './details';
 import { findServiceKind, SERVICE_KINDS } from './kinds';
 import { groupTwins } from './twins';
 
-export { isSameService } from './twins';
-
 export interface ServiceCounts {
   /** Submitted or approved, and done or partly done. */
   delivered: number;
