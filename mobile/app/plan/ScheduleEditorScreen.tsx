@@ -112,7 +112,7 @@ function ScheduleForm({ plan, property, schedule, beatId = '' }: ScheduleFormPro
           action={{ label: 'Add beat', onPress: () => navigate('BeatEditor') }}
         />
       )}
-      <BoundPicker control={control} name="work" label="Work" options={useWorkOptions()} />
+      <BoundPicker control={control} name="work" label="Work" options={useWorkOptions(schedule?.work)} />
       {lacksRoute && (
         <Notice
           tone="warning"
