@@ -112,7 +112,12 @@ function ScheduleForm({ plan, property, schedule, beatId = '' }: ScheduleFormPro
           action={{ label: 'Add beat', onPress: () => navigate('BeatEditor') }}
         />
       )}
-      <BoundPicker control={control} name="work" label="Work" options={useWorkOptions(schedule?.work)} />
+      <BoundPicker
+        control={control}
+        name="work"
+        label="Work"
+        options={useWorkOptions(schedule?.work)}
+      />
       {lacksRoute && (
         <Notice
           tone="warning"
