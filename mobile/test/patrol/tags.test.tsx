@@ -64,7 +64,7 @@ test('a tag is scanned once by torchlight, offline, after a wrong code', async (
 
 test('a refused camera leads to the settings', async () => {
   await openTaggedRun();
-  phone.state.answers.camera = 'denied';
+  phone.state.cameraAccess = 'denied';
   await press('Scan tag');
   await see('The camera is not allowed. Allow it in settings to scan tags.');
   expect(screen.queryByTestId('camera')).toBeNull();
