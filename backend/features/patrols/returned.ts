@@ -36,6 +36,7 @@ export const returnedScan: Returned<'scan'> = {
       ? second.note
       : [first.note, second.note].filter(Boolean).join('\n') || null,
     photoIds: [...new Set([...first.photoIds, ...second.photoIds])],
+    flags: joinFlags(first.flags, second.flags),
   }),
   /** The patrol may already count scans that are still to come back, so its tally only rises. */
   async afterwards(writer, { before, after }) {
