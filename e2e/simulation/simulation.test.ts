@@ -162,6 +162,22 @@ const PLAN_BUGS: Bug[] = [
 const BUGS: Bug[] = [
   ...PLAN_BUGS,
   {
+    name: "a server that drops a service visit's tapped end",
+    plant: () =>
+      misstore(
+        'assignment',
+        ({ service }) => !!service && { service: { ...service, endedAt: null } },
+      ),
+    complaint: /lost end of visit|wrong status of visit/,
+    seed: 1,
+  },
+  {
+    name: 'a server that marks an unplanned patrol missed',
+    plant: () => misstore('assignment', ({ unplanned }) => !!unplanned && { status: 'missed' }),
+    complaint: /was missed/,
+    seed: 1,
+  },
+  {
     name: 'a server that forgets which changes it has applied',
     plant: () => vi.spyOn(Receipts.prototype, 'add').mockReturnValue(undefined),
     complaint: /a repeat got another result/,
