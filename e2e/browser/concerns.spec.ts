@@ -17,7 +17,12 @@ test("a concern is on every supervisor's Home, and one's answer holds for all", 
   const other = await phoneOf(await api.addUser('Second Desk', 'supervisor'));
   await expect(button(desk, /^Find cover: 1 visit uncovered, Harbour/)).toBeVisible();
 
-  await button(other, /^I'm on it: 1 visit uncovered, Harbour/).click();
+  const answer = button(other, /^I'm on it: 1 visit uncovered, Harbour/);
+  await expect(answer).toBeVisible();
+  await other.context().setOffline(true);
+  await answer.click();
+  await expect(other.getByText(/^Answered by Second Desk/)).toBeVisible();
+  await other.context().setOffline(false);
   await expect(desk.getByText(/^Answered by Second Desk/)).toBeVisible();
   await expect(button(desk, /^Find cover/)).toBeHidden();
 });

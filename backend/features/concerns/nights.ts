@@ -9,6 +9,7 @@ import {
   type Visit,
 } from '@patrol/core';
 import type { Write, Writer } from '../../records/writer';
+import { runningShifts } from '../shifts/duty';
 import type { Touch, Watcher } from './watcher';
 
 const SINGLES = 'single';
@@ -29,12 +30,14 @@ const isOwed = (visit: Visit): boolean =>
 const touchOf = (visit: Visit): Touch => ({ subject: nightOf(visit), from: watchedFrom(visit) });
 
 async function shiftOf(writer: Writer, userId: string): Promise<Shift | undefined> {
-  await writer.load('shift', `running or last of ${userId}`, (all) =>
+  const [running] = await runningShifts(writer, userId);
+  if (running) return running;
+  // Ones that a wrong clock dated ahead can stand before the last.
+  await writer.load('shift', `last of ${userId}`, (all) =>
     all.where('owner_id', '=', userId).orderBy('at', 'desc').limit(sql.lit(3)),
   );
   const shifts = writer.known('shift', (shift) => shift.userId === userId);
-  // A running one ends last of all.
-  return shifts.sort((a, b) => (b.endedAt ?? 'Z').localeCompare(a.endedAt ?? 'Z'))[0];
+  return shifts.sort((a, b) => (b.endedAt ?? '').localeCompare(a.endedAt ?? ''))[0];
 }
 
 /** A start or an end of shift bears on the visits that its officer has next. */

@@ -26,8 +26,9 @@ export function withAnswer(concern: Concern, answer: Answer): Concern {
   return { ...concern, answers: [...concern.answers, { ...answer, causeIds }] };
 }
 
-/** Then the one that has waited longest. */
+/** Then the earlier night, and the one that has waited longest. */
 export const worstFirst = (a: Concern, b: Concern): number =>
   CONCERN_TYPES.indexOf(a.type) - CONCERN_TYPES.indexOf(b.type) ||
+  (a.beat?.date ?? '').localeCompare(b.beat?.date ?? '') ||
   a.raisedAt.localeCompare(b.raisedAt) ||
   a.id.localeCompare(b.id);

@@ -137,9 +137,10 @@ export function HomeScreen(): ReactElement {
       {twoPanes ? (
         <Row align="start" gap="xxl">
           <Stack grow={3} gap="xl">
-            {ready && <Concerns />}
+            {ready && !alarmed && <Concerns />}
             {ready && team}
             {ready && <OpenAlarms />}
+            {ready && alarmed && <Concerns />}
             {ready && supervises && <TonightsBeats />}
           </Stack>
           <Stack grow={2} gap="lg">
