@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { toInstant } from '@patrol/core';
 import { openServer, type PatrolServer } from '../../backend/server';
+import { Wakeups } from '../../backend/sync/wakeups';
 import { freshDatabase, TEST_DATABASE_URL } from '../../testkit/server/database';
 import { untilListening, type Listening } from '../../testkit/server/child';
 import { send, type Call } from '../../testkit/api/http';
@@ -88,14 +89,17 @@ export class Servers {
   /** Answers while each commit fails if `fails` says so, as on a bug that some records draw. */
   async answerFaultily(path: string, call: Call, fails: () => boolean): Promise<Answer> {
     const { app, deps } = this.server;
-    const lastStep = deps.wakeups.tellOtherProcesses;
+    // The class's own, so that two answers which overlap cannot leave the fault in for later nights.
+    const lastStep = Wakeups.prototype.tellOtherProcesses;
     deps.wakeups.tellOtherProcesses = (...args) =>
       fails() ? Promise.reject(new Error('planted')) : lastStep.apply(deps.wakeups, args);
     app.log.level = 'silent';
-    const answer = await this.answer(path, call, false);
-    app.log.level = 'error';
-    deps.wakeups.tellOtherProcesses = lastStep;
-    return answer;
+    try {
+      return await this.answer(path, call, false);
+    } finally {
+      app.log.level = 'error';
+      deps.wakeups.tellOtherProcesses = lastStep;
+    }
   }
 
   sweep() {
