@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { DAY, DEVICE_HISTORY_MS, kindRow, type Kind } from '@patrol/core';
-import { creation } from '../../testkit/api/caller';
+import { change, creation } from '../../testkit/api/caller';
 import { startCompany } from '../../testkit/api/company';
 
 // What a new kind would get from its row, shown by changing the row of one that exists.
@@ -56,8 +56,12 @@ test.each([
     const patrol = await company.assign();
     await company.startShift();
     await company.officer.apply(company.scan(patrol, 0));
+    // The abandoned walk leaves a draft, which would keep its patrol.
+    await company.pass(DAY);
+    const [draft] = await company.supervisor.all('report');
+    await company.officer.apply(change('report', draft.id, null, draft.updatedAt));
     // Calls on the way keep the token alive.
-    for (const ms of [DAY, DEVICE_HISTORY_MS / 2, DEVICE_HISTORY_MS / 2, DAY]) {
+    for (const ms of [DEVICE_HISTORY_MS / 2, DEVICE_HISTORY_MS / 2, DAY]) {
       await company.pass(ms);
       await company.officer.call('GET', `/photos/${randomUUID()}`);
     }

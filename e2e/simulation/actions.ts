@@ -1,4 +1,4 @@
-import { ALARM_OUTCOMES, officerProgress, offsetM, SECOND, statusAfter } from '@patrol/core';
+import { ALARM_OUTCOMES, isPatrol, officerProgress, offsetM, SECOND, statusAfter } from '@patrol/core';
 import { actOnAlarm } from '@/lib/services/work/commands/alarms';
 import * as patrols from '@/lib/services/work/commands/patrols';
 import { keepShot } from '@/lib/services/work/commands/photos';
@@ -50,7 +50,7 @@ export const OFFICER_ACTIONS: [number, string, Action][] = [
     await patrols.addScanPhoto(user.session, scan.id, SHOT);
   }],
   [3, 'finish patrol', async (user) => {
-    const patrol = await user.choose('assignment', { ownerId: user.id }, (p) => p.startedAt);
+    const patrol = await user.choose('assignment', { ownerId: user.id }, (p) => isPatrol(p) && p.startedAt);
     const reportId = await patrols.finishPatrol(user.session, patrol.id, 'Called away');
     user.witness.finishes.push({ patrolId: patrol.id, userId: user.id });
     user.witness.records.set(reportId, 'report');
