@@ -64,6 +64,8 @@ export class Servers {
       sweptByHand: true,
       logger: { level: 'error' },
     });
+    // Otherwise it would start up inside its first answer, which may be a faulty one.
+    await this.server.app.ready();
     // No power is cut here, and waiting for the disk would take most of a run's time.
     if (!this.database) await sql`pragma synchronous = off`.execute(this.deps.db);
   }

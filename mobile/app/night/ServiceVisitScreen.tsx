@@ -1,7 +1,7 @@
 import { generatedReportId, SECOND, timeLeft, workOf } from '@patrol/core';
 import type { ReactElement } from 'react';
 import { PatrolAbsent } from '@/components/patrol/PatrolAbsent';
-import { SiteAccess } from '@/components/services/SiteAccess';
+import { SiteAccess } from '@/components/site/SiteAccess';
 import { Button, Card, Detail, Screen } from '@/components/ui';
 import { useSession } from '@/lib/hooks/account/useSession';
 import { useRecord } from '@/lib/hooks/data/useRecords';

@@ -10,7 +10,7 @@ import { GpsRow, UploadRow } from '@/components/patrol/RunStatus';
 import { stopPins } from '@/components/patrol/stopPins';
 import { StopRow, stopSummary } from '@/components/patrol/StopRow';
 import { TargetCard } from '@/components/patrol/TargetCard';
-import { SiteBriefing } from '@/components/site/SiteBriefing';
+import { SiteAccess } from '@/components/site/SiteAccess';
 import { UnrecordedReasons } from '@/components/patrol/UnrecordedReasons';
 import { Card, EmptyState, List, ListRow, Notice, Screen, Section, Stack } from '@/components/ui';
 import { useSession } from '@/lib/hooks/account/useSession';
@@ -94,7 +94,7 @@ function Run({ data }: { data: PatrolData }): ReactElement {
     list.current?.scrollToOffset({ offset: 0 });
   });
 
-  const accessNotes = <SiteBriefing property={property} />;
+  const accessNotes = <SiteAccess propertyId={patrol.propertyId} />;
   const header = (
     <Stack>
       <RunNotices {...data} />

@@ -12,7 +12,7 @@ import { NextServiceStep } from '@/components/services/NextServiceStep';
 import { ServiceFields } from '@/components/services/ServiceFields';
 import { ServiceContacts } from '@/components/services/ServiceOutcome';
 import { ServiceTimes } from '@/components/services/ServiceTimes';
-import { SiteAccess } from '@/components/services/SiteAccess';
+import { SiteAccess } from '@/components/site/SiteAccess';
 import { Button, Card, IconButton, Notice, Screen } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAction } from '@/lib/hooks/ui/useAction';

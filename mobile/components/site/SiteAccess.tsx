@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { SiteBriefing } from '@/components/site/SiteBriefing';
+import { SiteBriefing } from './SiteBriefing';
 import { useHeldProperty } from '@/lib/hooks/data/useHeldProperty';
 
-/** What the officer of a service visit needs to get in. */
+/** What the officer of a visit needs to get in, for as long as they may know it. */
 export function SiteAccess({ propertyId }: { propertyId: string }): ReactElement | null {
   return <SiteBriefing property={useHeldProperty(propertyId).data} />;
 }
