@@ -6,6 +6,17 @@ const REST_MS = 3;
 /** After a slice that could not be kept this short, others get the excess to catch up in. */
 const SLICE_MS = 25;
 
+/** An event loop that is busy for less than this share of a rest has nobody else to serve. */
+const IDLE_SHARE = 0.15;
+
+async function restWhileOthersWork(mostMs: number): Promise<void> {
+  for (const end = performance.now() + mostMs; performance.now() < end;) {
+    const before = performance.eventLoopUtilization();
+    await pause(REST_MS);
+    if (performance.eventLoopUtilization(before).utilization < IDLE_SHARE) return;
+  }
+}
+
 let lastInLine: Promise<void> = Promise.resolve();
 
 /**
@@ -17,8 +28,7 @@ export function makeWay(): Promise<void> {
   lastInLine = mine.then(async () => {
     const start = performance.now();
     await nextTurn();
-    const excess = performance.now() - start - SLICE_MS;
-    if (excess > 0) await pause(excess);
+    await restWhileOthersWork(performance.now() - start - SLICE_MS);
   });
   return mine;
 }

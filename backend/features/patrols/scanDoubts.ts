@@ -58,12 +58,13 @@ async function neighboursOf(reader: Reader, scan: Scan): Promise<Scan[]> {
     all.where('owner_id', '=', scan.userId).where('at', '>=', from).where('at', '<=', to),
   );
   await reader.children('scan', scan.assignmentId);
+  const [earliest, latest] = [toInstant(at - HOUR), toInstant(at + HOUR)];
   return reader.known(
     'scan',
     ({ id, userId, assignmentId, scannedAt }) =>
       id !== scan.id &&
       userId === scan.userId &&
-      (assignmentId === scan.assignmentId || Math.abs(Date.parse(scannedAt) - at) <= HOUR),
+      (assignmentId === scan.assignmentId || (scannedAt >= earliest && scannedAt <= latest)),
   );
 }
 
