@@ -123,6 +123,17 @@ describe('an unplanned patrol', () => {
     return { company, officer: company.officer, propertyId, unplanned };
   }
 
+  test('is kept though its officer lost the visit before it arrived', async () => {
+    const { company, officer, unplanned } = await start();
+    const beat = await company.addBeat();
+    await company.addSchedule(beat);
+    const made = unplanned();
+    const officerIds = beat.officerIds.map(() => null);
+    await company.supervisor.ok('PATCH', `/beats/${beat.id}`, { officerIds });
+    expect(await company.supervisor.all('uncovered')).not.toEqual([]);
+    expect(await officer.outcome(made)).toBe('applied');
+  });
+
   test('needs a visit there that night, or a regular officer', async () => {
     const { company, officer, propertyId, unplanned } = await start();
     await company.assign(officer, { dueFrom: company.at(2 * DAY), dueTo: company.at(3 * DAY) });

@@ -2,7 +2,6 @@ import {
   allowsUnplanned,
   asItWas,
   DAY,
-  isAssignment,
   newUnplannedPatrol,
   parseOrRefuse,
   patrolOf,
@@ -16,7 +15,7 @@ import {
   type User,
 } from '@patrol/core';
 import type { Writer } from '../../records/writer';
-import { visitsAt } from '../plan/visits';
+import { storedAt } from '../plan/visits';
 import { recordRun } from './facts';
 import { nightOf } from './plannable';
 
@@ -37,8 +36,7 @@ async function wasRegular(
 }
 
 async function hadVisit(writer: Writer, user: User, id: string, at: number): Promise<boolean> {
-  return (await visitsAt(writer, id, at - SAME_NIGHT_MS))
-    .filter(isAssignment)
+  return (await storedAt(writer, 'assignment', id, at - SAME_NIGHT_MS))
     .filter((visit) => patrolOf(visit, user.id))
     .flatMap((visit) => [visit, asItWas(visit, { at: toInstant(at - DAY) })])
     .some((visit) => allowsUnplanned(visit, at));

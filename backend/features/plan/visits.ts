@@ -4,6 +4,7 @@ import {
   toInstant,
   workOf,
   type Assignment,
+  type RecordOf,
   type UncoveredVisit,
   type Visit,
   type VisitPlace,
@@ -42,20 +43,30 @@ export function planOf(visit: Visit): VisitPlan {
 export const readVisit = async (reader: Reader, id: string): Promise<Visit | null> =>
   (await reader.get('uncovered', id)) ?? reader.get('assignment', id);
 
+/** The records of one kind at a property whose windows close after a moment. */
+export async function storedAt<K extends 'assignment' | 'uncovered'>(
+  reader: Reader,
+  kind: K,
+  propertyId: string,
+  after: number,
+): Promise<RecordOf[K][]> {
+  const since = toInstant(after);
+  await reader.load(kind, `at ${propertyId} after ${since}`, (all) =>
+    all.where('property_id', '=', propertyId).where('at', '>', since),
+  );
+  return reader.known(kind, (one) => one.propertyId === propertyId && one.dueTo > since);
+}
+
 /** The visits at a property whose windows close after a moment, dropped ones too. */
 export async function visitsAt(
   reader: Reader,
   propertyId: string,
   after: number,
 ): Promise<Visit[]> {
-  const since = toInstant(after);
   const visits = new Map<string, Visit>();
   for (const kind of ['assignment', 'uncovered'] as const) {
-    await reader.load(kind, `at ${propertyId} after ${since}`, (all) =>
-      all.where('property_id', '=', propertyId).where('at', '>', since),
-    );
-    const here = reader.known(kind, (one) => one.propertyId === propertyId && one.dueTo > since);
-    for (const visit of here) visits.set(visit.id, visit);
+    for (const visit of await storedAt(reader, kind, propertyId, after))
+      visits.set(visit.id, visit);
   }
   return [...visits.values()];
 }

@@ -74,7 +74,7 @@ test.each(builds)(
 
     await (await server.api.as(officer)).startShift();
     await startApp(server.url, officer, { rendered: true, arrange });
-    await press(/North Depot/);
+    await press('Next: Patrol at North Depot');
     await waitFor(() => {
       const pins = plan
         ? screen
