@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks';
 import { setImmediate as nextTurn, setTimeout as pause } from 'node:timers/promises';
 
 /** Long enough for a waiting request to be read and answered, which takes the event loop several turns. */
