@@ -1,10 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SECOND } from '@patrol/core';
 import { reviewGrants } from '../access/grants';
 import type { Db, GrantRow, RecordRow } from '../db/tables';
 import type { Deps } from '../deps';
 import type { Writer } from './writer';
-import { transact } from './transact';
+import { workOff } from './transact';
 
 const SWEEP_MS = SECOND;
 const SWEEPS_PER_PRESENCE_SAVE = 10;
@@ -46,17 +45,19 @@ async function reviewRecords(deps: Deps, writer: Writer): Promise<void> {
 
 /** Does what time alone calls for: each kind's work that is due, and the end of grants. */
 export async function sweep(deps: Deps): Promise<void> {
-  while ((await dueRecords(deps.db, deps.now())).length) {
-    await transact(deps, (writer) => reviewRecords(deps, writer));
-    await nextTurn();
-  }
-  while ((await dueGrants(deps.db, deps.now())).length) {
-    await transact(deps, async (writer) => {
+  await workOff(
+    deps,
+    (db) => dueRecords(db, deps.now()),
+    (writer) => reviewRecords(deps, writer),
+  );
+  await workOff(
+    deps,
+    (db) => dueGrants(db, deps.now()),
+    async (writer) => {
       for (const grant of await dueGrants(writer.db, writer.now))
         await reviewGrants(deps.rules, writer, grant);
-    });
-    await nextTurn();
-  }
+    },
+  );
   for (const chore of deps.rules.chores) await chore(deps);
 }
 

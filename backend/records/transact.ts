@@ -7,6 +7,7 @@ import { onlyRow, prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import type { Deps } from '../deps';
 import type { Audience } from '../sync/wakeups';
+import { makeWay } from '../turns';
 import { Writer } from './writer';
 
 const takeLock = prepared((db) =>
@@ -90,4 +91,16 @@ export async function transact<Result>(
   // The officer's held pull is answered before the caller is.
   await nextTurn();
   return result;
+}
+
+/** Works off a backlog in as many transactions as it takes, and lets other work pass between them. */
+export async function workOff(
+  deps: Deps,
+  due: (db: Db) => Promise<unknown[]>,
+  turn: (writer: Writer) => Promise<void>,
+): Promise<void> {
+  for (let turns = 0; (await due(deps.db)).length; turns++) {
+    if (turns) await makeWay();
+    await transact(deps, turn);
+  }
 }

@@ -1,12 +1,11 @@
 // A watch is a stored deadline, named `topic/subject`. A write brings it forward, and the sweeper
 // then raises and ends its concerns under the write lock, so only one process does.
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { reviewConcerns, type ReviewTime, type Topic } from '@patrol/core';
 import { inChunks } from '../../db/chunks';
 import type { Db } from '../../db/tables';
 import type { Deps } from '../../deps';
-import { transact } from '../../records/transact';
+import { workOff } from '../../records/transact';
 import type { Writer } from '../../records/writer';
 import { nights } from './nights';
 import type { Watcher } from './watcher';
@@ -83,13 +82,10 @@ export async function reviewDueWatches(deps: Deps, aheadMs: number = 0): Promise
   const done = new Set<string>();
   const due = async (db: Db): Promise<string[]> =>
     (await dueWatches(db, by)).map(({ id }) => id).filter((id) => !done.has(id));
-  while ((await due(deps.db)).length) {
-    await transact(deps, async (writer) => {
-      for (const watch of await due(writer.db)) {
-        done.add(watch);
-        await reviewWatch(writer, watch);
-      }
-    });
-    await nextTurn();
-  }
+  await workOff(deps, due, async (writer) => {
+    for (const watch of await due(writer.db)) {
+      done.add(watch);
+      await reviewWatch(writer, watch);
+    }
+  });
 }
