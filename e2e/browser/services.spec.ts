@@ -138,6 +138,8 @@ test('each kind of service goes offline, through a kill, to a PDF with every ans
   await expect(page.getByTestId('pending-reports')).toHaveText(String(SERVICE_KINDS.length));
   expect(await api.all('report')).toEqual([]);
 
+  // The address follows the way back a moment later, and the reload must open Home.
+  await expect(page).not.toHaveURL(/\/Report\?/);
   await restoreLink();
   await expect(page.getByTestId('pending-reports')).toHaveText('0');
   const reports = await api.all('report');
