@@ -291,7 +291,7 @@ export class Night {
       const { kind, id, op, state, changeId } = entry;
       if (isSetAside(entry) && (op.type === 'return' || entry.message?.includes('is disabled'))) {
         await retrySetAside(session, changeId);
-      } else if (isSetAside(entry) && kind === 'assignment' && op.type === 'put') {
+      } else if (state === 'refused' && kind === 'assignment' && op.type === 'put') {
         await reopenSite(session, (op.record as Assignment).propertyId);
         break;
       } else if (isSetAside(entry) && canDiscard(entry)) await discardSetAside(session, changeId);
