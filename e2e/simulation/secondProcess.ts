@@ -3,22 +3,16 @@ import { openServer } from '../../backend/server';
 
 const [dataDir, databaseUrl] = process.argv.slice(2) as [string, string];
 let now = 0;
-let answering = 0;
-
-// Between requests its clock reads zero, so that its sweeper never acts on the time of an earlier run.
-const clock = () => (answering ? now : 0);
 const server = await openServer({
   dataDir,
   databaseUrl,
-  now: clock,
+  now: () => now,
   cheapHashes: true,
   sweptByHand: true,
 });
 server.app.addHook('onRequest', async ({ headers }) => {
   now = Number(headers['x-now']);
-  answering++;
 });
-server.app.addHook('onResponse', async () => void answering--);
 
 const stop = () => void server.close().then(() => process.exit());
 process.once('SIGTERM', stop);
