@@ -1,4 +1,4 @@
-import { DAY, HOUR, KINDS, MINUTE, type AnyRecord } from '@patrol/core';
+import { DAY, HOUR, KINDS, MINUTE, toInstant, type AnyRecord } from '@patrol/core';
 import { expect, test } from 'vitest';
 import type { Session } from '@/lib/services/phone';
 import { readAlarmNews } from '@/lib/services/push/news';
@@ -227,4 +227,21 @@ test('an approval wins over text typed into the restored draft, which becomes a 
     { id, status: 'approved', narrative: 'Fence.', number: 1 },
     { status: 'draft', narrative: 'Fence, and the gate.' },
   ]);
+});
+
+test('a report that was returned on both sides of a restore takes its unsent edit', async () => {
+  const { server, api, property, phone } = await startCompany();
+  const field = await phone();
+  const id = await submitIncident(field.session, property.id, 'Fence.');
+  const backup = await takeSnapshot(server.deps.db);
+  const review = { status: 'returned', reviewComment: 'Where?', at: toInstant(server.deps.now()) };
+  await api.post(`/reports/${id}/review`, review);
+  await field.session.sync.syncNow();
+  await reports.editReport(field.session, id, () => ({ narrative: 'Fence, by the gate.' }));
+
+  await restoreAndCheck(server.deps, backup);
+  const restored = await Api.signIn(api.url, api.user);
+  await restored.post(`/reports/${id}/review`, review);
+  await comeBack(field);
+  expect(await restored.all('report')).toMatchObject([{ id, narrative: 'Fence, by the gate.' }]);
 });

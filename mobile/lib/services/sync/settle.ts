@@ -1,4 +1,5 @@
 import { DAY, kindRow, MINUTE, type ChangeResult, type PushReply } from '@patrol/core';
+import { sameData } from '../../utils/sameData';
 import type { Account } from '../account';
 import { refKey, refresh, type Refresh } from '../store/copies';
 import { LIST, type Tx } from '../store/database';
@@ -10,6 +11,7 @@ import {
   queuedEntries,
   updateEntries,
   type Entry,
+  type Sealed,
 } from '../store/outbox';
 import { markPoints, type QueuedPoint } from '../store/points';
 import { retryDelayMs, URGENT_BACKOFF_MS } from './backoff';
@@ -79,6 +81,19 @@ async function keepAnswer(tx: Tx, entry: Entry, result: ChangeResult): Promise<v
   await updateEntries(tx, [entry], { answer: { record, seal, at } });
 }
 
+/** A returned version can prevail whole under a new stamp. Unsent edits that rest on it still hold. */
+async function followReissue(tx: Tx, sent: Sealed, { record }: ChangeResult): Promise<void> {
+  if (
+    !record ||
+    !sameData({ ...sent.record, updatedAt: record.updatedAt, seal: record.seal }, record)
+  )
+    return;
+  await tx.run(
+    `UPDATE outbox SET base = ? WHERE account = ? AND id = ? AND base = ? AND state != 'done'`,
+    ...[record.updatedAt, tx.account, record.id, sent.at],
+  );
+}
+
 /** Nobody else could have made it, so after a restore it has come back from another device. */
 const cameBack = ({ kind, op, base }: Entry, { status, record }: ChangeResult): boolean =>
   op.type === 'put' && !base && !kindRow(kind).savedWhole && status === 'conflict' && !!record;
@@ -129,6 +144,7 @@ export async function settleEntries(
     }
     if (entry.op.type === 'return') {
       returned.push(entry);
+      await followReissue(tx, entry.op, result);
       continue;
     }
     await keepAnswer(tx, entry, result);
