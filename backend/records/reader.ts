@@ -101,7 +101,8 @@ export class Reader {
 
   async children<K extends Kind>(kind: K, parentId: string): Promise<RecordOf[K][]> {
     await this.load(kind, `of ${parentId}`, (all) => all.where('parent_id', '=', parentId));
-    return this.known(kind, (record) => keysOf(kind, record).parentId === parentId);
+    const { keys } = kindRow(kind);
+    return this.known(kind, (record) => keys(record).parentId === parentId);
   }
 
   /** Retired ones too. */
