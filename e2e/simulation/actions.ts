@@ -1,4 +1,11 @@
-import { ALARM_OUTCOMES, isPatrol, officerProgress, offsetM, SECOND, statusAfter } from '@patrol/core';
+import {
+  ALARM_OUTCOMES,
+  isPatrol,
+  officerProgress,
+  offsetM,
+  SECOND,
+  statusAfter,
+} from '@patrol/core';
 import { actOnAlarm } from '@/lib/services/work/commands/alarms';
 import * as patrols from '@/lib/services/work/commands/patrols';
 import { keepShot } from '@/lib/services/work/commands/photos';
