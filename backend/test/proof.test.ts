@@ -106,7 +106,7 @@ describe('work is not shown as more than it was', () => {
     await step('on_scene', { at: company.at(-30 * MINUTE) });
     await step('cleared', { outcome: 'secured', narrative: 'Shut.' });
     expect(await printed(company, generatedReportId(alarm.id, company.officer.id))).toContain(
-      "Time to scene 0 s Reached the server 1 Mar 2027, 23:00 UTC, 30 min later Phone's clock was wrong",
+      'Time to scene 0 s Reached the server 1 Mar 2027, 23:00 UTC, 30 min later Dated before the step that led to it',
     );
   });
 

@@ -7,6 +7,7 @@ export const FLAG_LABELS = {
   clock_set_back: "Phone's clock had been set back, so the time is not proven",
   server_clock: "Server's clock was wrong, so the time is not proven",
   misdated_fix: "Position's date was wrong, and was corrected",
+  out_of_order: 'Dated before the step that led to it',
   out_of_range: 'Out of range, not counted',
   poor_accuracy: 'Position too uncertain, not counted',
   far_from_tag: 'Tag scanned far from its checkpoint, not counted',

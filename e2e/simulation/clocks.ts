@@ -73,16 +73,28 @@ export function auditClocks(truth: Truth, devices: Device[]) {
     ...truth.scan.map((scan) => ({ ...scan, at: scan.scannedAt })),
     ...truth.alarm.flatMap(({ timeline }) => timeline.filter((step) => 'clockOffsetMs' in step)),
   ];
+  const phoneOf = (id: string) => devices.find(({ clock }) => clock.made.has(id));
+  const followsOtherPhone = (id: string) => {
+    const { timeline, assignedTo } = truth.alarm.find((it) =>
+      it.timeline.some((step) => step.id === id),
+    )!;
+    return timeline.some((step) => step.by === assignedTo && phoneOf(step.id) !== phoneOf(id));
+  };
   for (const { id, at, flags } of events) {
     const { trueMs, honest } = made.get(id) ?? {};
     if (trueMs === undefined) continue;
     const [setBack, wrong] = [flags.includes('clock_set_back'), flags.includes('wrong_clock')];
+    const disordered = flags.includes('out_of_order');
     assert(
-      setBack || wrong || Date.parse(at) >= trueMs - MARGIN_MS,
+      setBack || wrong || disordered || Date.parse(at) >= trueMs - MARGIN_MS,
       `unmarked backdating of ${id}`,
     );
     // Another phone's wrong clock can misdate the shift or the step that an honest event is held against.
     assert(!(honest && setBack) && !(allHonest && wrong), `honest work ${id} is marked`);
+    assert(
+      !(allHonest && disordered) || followsOtherPhone(id),
+      `honest step ${id} is out of order`,
+    );
   }
 
   // A service has no scans, and an unplanned patrol no time that it is due by.

@@ -82,9 +82,10 @@ function takeStep(alarm: Alarm, step: Step, bare: AlarmEvent, property: LatLng |
   }
 
   const cleared = next === 'cleared' ? clearing(step) : null;
-  // A step dated before the one that led to it would shorten the response time.
+  // A step dated before the one that led to it would shorten the response time. The clock need not be
+  // wrong: a second phone may have repeated that step later, and delivered it first.
   const backdated = spanMs(step.at, findEvent(alarm, progress)?.at ?? step.at) > CLOCK_TOLERANCE_MS;
-  const flags = joinFlags(bare.flags, backdated ? ['wrong_clock'] : []);
+  const flags = joinFlags(bare.flags, backdated ? ['out_of_order'] : []);
   const event = {
     ...withPlace({ ...bare, flags }, step, property),
     ...(cleared && { ...cleared, policeReference: step.policeReference }),
