@@ -184,3 +184,12 @@ test.each([
     expect(idsOf(await visits())).toEqual(idsOf(before));
   },
 );
+
+test('a withdrawal that finds its visit uncovered is refused, not passed off as done', async () => {
+  const { company, supervisor, officer, uncovered } = await startPlanned();
+  const { id } = await company.assign();
+  await supervisor.ok('PATCH', `/users/${officer.id}`, { active: false });
+  const late = await supervisor.call('PATCH', `/assignments/${id}`, { withdrawn: true });
+  expect(late).toMatchObject({ status: 409, body: { error: 'conflict' } });
+  expect(idsOf(await uncovered())).toContain(id);
+});

@@ -127,3 +127,23 @@ test("a patrol that the restored server took for missed is completed by its offi
     earlierRuns: [{ officerId: colleague.id }],
   });
 });
+
+test('a decision is back in the history though the later submission returns first', async () => {
+  const company = await startCompany();
+  const { officer, supervisor, server } = company;
+  const backup = await takeSnapshot(server.deps.db);
+  const first = await officer.apply(company.report({ status: 'submitted' }));
+  const path = `/reports/${first.id}`;
+  await company.pass(HOUR);
+  await supervisor.ok('POST', `${path}/review`, { status: 'returned', reviewComment: 'Where?' });
+  await company.pass(HOUR);
+  const second = await officer.apply(change('report', first.id, { status: 'submitted' }));
+
+  await restoreAndCheck(server.deps, backup);
+  const phone = await again(company, officer);
+  await phone.push(returned('report', second), returned('report', first));
+  const history = await phone.ok('GET', `${path}/history`);
+  expect(history).toMatchObject(
+    ['submitted', 'returned', 'submitted'].map((status) => ({ report: { status } })),
+  );
+});

@@ -65,6 +65,10 @@ async function changePlan(
   const fields = change.record ?? { withdrawn: true };
   const plan = parseEdit(assignmentInput, current, fields);
   if (current) {
+    // It only looks withdrawn: the visit is still owed, and waits for an officer.
+    const waiting = current.dropped && (await writer.get('uncovered', current.id));
+    const withdraws = 'withdrawn' in fields && fields.withdrawn;
+    if (waiting && !waiting.withdrawn && withdraws) throw changedMeanwhile('assignment');
     if (isDeepStrictEqual({ ...current, ...plan }, current)) return;
     // Made a second time, as after a restore, it is no edit of the past.
     if (change.baseUpdatedAt === null) throw changedMeanwhile('assignment');

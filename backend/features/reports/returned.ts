@@ -50,6 +50,9 @@ async function rearchive(writer: Writer, report: Report): Promise<void> {
   if (status === 'submitted' && !submissions.some(isKept)) {
     const author = await writer.parent('user', report.authorId);
     writer.archive('report', report, author.displayName, submittedAt);
+    // The next submission may have come back first, with a decision that could not be placed then.
+    const next = submissions.find(({ version }) => version === report.version + 1);
+    if (next) await rearchive(writer, next);
   }
   if (!reviewedAt) return;
 
