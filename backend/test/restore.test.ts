@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, type AnyRecord, type Kind } from '@patrol/core';
 import { expect, test } from 'vitest';
-import { Caller, change, signIn, type Member } from '../../testkit/api/caller';
+import { Caller, change, creation, signIn, type Member } from '../../testkit/api/caller';
 import { startCompany, type Company } from '../../testkit/api/company';
 import { noisyJpeg } from '../../testkit/jpeg';
 import { restoreAndCheck, restoreSnapshot, takeSnapshot } from '../../testkit/server/snapshot';
@@ -146,4 +146,21 @@ test('a decision is back in the history though the later submission returns firs
   expect(history).toMatchObject(
     ['submitted', 'returned', 'submitted'].map((status) => ({ report: { status } })),
   );
+});
+
+test("a regular officer's unplanned patrol is kept though a later list comes back first", async () => {
+  const company = await startCompany();
+  const { officer, supervisor, server, property } = company;
+  const name = (regularOfficerIds: string[]) =>
+    supervisor.ok('PATCH', `/properties/${property.id}`, { regularOfficerIds });
+  await name([officer.id]);
+  await company.startShift();
+  const backup = await takeSnapshot(server.deps.db);
+  const later = await name([]);
+
+  await restoreAndCheck(server.deps, backup);
+  await (await again(company, supervisor)).apply(returned('property', later));
+  const patrol = { propertyId: property.id, unplanned: true, startedAt: company.at() };
+  const phone = await again(company, officer);
+  expect(await phone.outcome(creation('assignment', patrol))).toBe('applied');
 });

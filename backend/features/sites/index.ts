@@ -31,6 +31,15 @@ const client = supervisorEdited(
   }),
 );
 
+/** Offline work is judged by the circle or the regular officers of its time, so the history needs them. */
+const archiveFormer =
+  <K extends 'property' | 'checkpoint'>(kind: K): Returned<K>['afterwards'] =>
+  async (writer, { before, after, returned }) => {
+    for (const former of [before, returned]) {
+      if (former && former.updatedAt !== after?.updatedAt) writer.archive(kind, former, '');
+    }
+  };
+
 const property: KindRules<'property'> = {
   ...supervisorEdited('property', '/properties', propertyInput, async (input, writer, current) => {
     await writer.parent('client', input.clientId);
@@ -38,7 +47,10 @@ const property: KindRules<'property'> = {
     const zone = input.timeZone ? { timeZone: knownZone(input.timeZone) } : {};
     return { ...input, ...zone, ...noticePosting(writer, input, current) };
   }),
-  returned: { names: ({ regularOfficerIds = [] }) => regularOfficerIds },
+  returned: {
+    names: ({ regularOfficerIds = [] }) => regularOfficerIds,
+    afterwards: archiveFormer('property'),
+  },
   async regrant({ db }, write) {
     const [before, after] = [write.before?.record, write.after.record];
     const regulars = [...(before?.regularOfficerIds ?? []), ...(after?.regularOfficerIds ?? [])];
@@ -72,14 +84,9 @@ const checkpoint = supervisorEdited(
   },
 );
 
-/** A scan made against an earlier circle counts only if the history has that circle. */
 const returnedCheckpoint: Returned<'checkpoint'> = {
   join: async (_writer, fork) => withLatestTag(fork),
-  async afterwards(writer, { before, after, returned }) {
-    for (const former of [before, returned]) {
-      if (former && former.updatedAt !== after?.updatedAt) writer.archive('checkpoint', former, '');
-    }
-  },
+  afterwards: archiveFormer('checkpoint'),
 };
 
 export const sites = {
