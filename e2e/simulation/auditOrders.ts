@@ -10,13 +10,21 @@ const isConfirmed = ({ confirmed }: Tap) => confirmed;
 /** True if its phone had not yet heard of the server's last restore, and so may have replayed it. */
 const predatesRestore = ({ epoch }: Tap, truth: Truth) => epoch !== truth.epoch;
 
-function auditReplans(patrol: Assignment, firstOfficers: string[], witness: Witness) {
+function auditReplans(patrol: Assignment, firstOfficers: string[], truth: Truth, witness: Witness) {
   const { id, officerId, dropped } = patrol;
   // A disabled officer's coming patrols wait for another, which is no withdrawal.
   assert(!dropped || witness.disabledUsers.has(officerId), `patrol ${id} lost its officer`);
   const withdrawn = patrol.withdrawn && !dropped;
   const replans = witness.replans.filter((replan) => replan.id === id);
-  const binds = (tap: Tap) => tap.confirmed && !witness.refusedRecords.has(`${tap.seat} ${id}`);
+  const tookEffect = (tap: Tap) =>
+    tap.confirmed && !witness.refusedRecords.has(`${tap.seat} ${id}`);
+  // Of two edits on either side of a restore, the later stands whole.
+  const isCrossed = (tap: (typeof replans)[number]) =>
+    predatesRestore(tap, truth) &&
+    replans
+      .slice(replans.indexOf(tap) + 1)
+      .some((later) => later.seat !== tap.seat && tookEffect(later));
+  const binds = (tap: (typeof replans)[number]) => tookEffect(tap) && !isCrossed(tap);
 
   const withdrawals = replans.filter((replan) => replan.withdrawn);
   const hadCause = withdrawals.length || witness.retiredSites.has(patrol.propertyId);
@@ -46,6 +54,7 @@ export function auditAssignments(truth: Truth, witness: Witness) {
     auditReplans(
       patrol,
       plans.map(({ officerId }) => officerId),
+      truth,
       witness,
     );
   }

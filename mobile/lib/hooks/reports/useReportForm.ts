@@ -32,6 +32,11 @@ export interface ReportForm {
 /** Only the word waits this long, so that it does not flicker between keys. The write never waits. */
 const SAY_SAVED_AFTER_MS = 500;
 
+const savesUnderWay = new Map<string, Promise<void>>();
+
+/** Resolves once what was typed into a report is stored, though its form may have closed. */
+export const typingSaved = async (id: string): Promise<void> => savesUnderWay.get(id);
+
 /** A form that is the stored report: each change is saved at once, and each outside change shows. */
 export function useReportForm(report: Report): ReportForm {
   const session = useSession();
@@ -77,8 +82,11 @@ export function useReportForm(report: Report): ReportForm {
       clearTimeout(timer);
       setSaving(true);
       void form.trigger();
-      save().then(
+      const saved = save();
+      savesUnderWay.set(report.id, saved);
+      saved.then(
         () => {
+          if (savesUnderWay.get(report.id) === saved) savesUnderWay.delete(report.id);
           if (change === changes) timer = setTimeout(() => setSaving(false), SAY_SAVED_AFTER_MS);
         },
         () => setSaving(false),
@@ -91,7 +99,7 @@ export function useReportForm(report: Report): ReportForm {
     keepUp();
     void form.trigger();
     return () => stops.forEach((stop) => stop());
-  }, [form, save, session]);
+  }, [form, save, session, report.id]);
 
   return {
     form,
