@@ -26,6 +26,8 @@ export function openSqlite(file: string | null): Db {
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
   connection.pragma('fullfsync = ON');
+  // Pages that many commits in a row rewrite, as the indexes' are, reach the main file less often.
+  connection.pragma('wal_autocheckpoint = 16000');
   connection.pragma('foreign_keys = ON');
 
   const statements = new Map<string, Database.Statement>();

@@ -11,7 +11,7 @@ const SWEEPS_PER_PRESENCE_SAVE = 10;
 /** Keeps each turn with the write lock short. */
 const BATCH = 200;
 /** A schedule writes many records or reads them, so few that repeat fit in a turn. */
-const REPEATS_PER_TURN = 8;
+const REPEATS_PER_TURN = 12;
 
 const dueRecords = (db: Db, now: number): Promise<Pick<RecordRow, 'kind' | 'id' | 'review_at'>[]> =>
   db
